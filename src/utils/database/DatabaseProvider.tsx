@@ -1,0 +1,46 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactNode, useEffect, useState } from 'react';
+
+import { useRequiredContext } from '@/utils/required-context';
+
+import type { Database } from './database';
+
+const DatabaseContext = createContext<Database | null>(null);
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Results change only on commit. `gcTime: 0` keeps a reopened screen from showing old data.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+interface DatabaseProviderProps {
+  database: Database;
+  children: ReactNode;
+}
+
+/** Provides the database, and refetches every mounted database query after each commit. */
+export function DatabaseProvider({ database, children }: DatabaseProviderProps): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(
+    () =>
+      database.subscribeToCommits(() => {
+        void queryClient.invalidateQueries({ queryKey: ['database'] });
+      }),
+    [database, queryClient],
+  );
+
+  return (
+    <DatabaseContext value={database}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </DatabaseContext>
+  );
+}
+
+export function useDatabase(): Database {
+  return useRequiredContext(DatabaseContext, 'DatabaseContext');
+}

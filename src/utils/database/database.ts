@@ -1,0 +1,75 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection, SqlValue } from './connection';
+import { applyMigrations, readSchemaVersion } from './migrate';
+
+/** Drizzle's query builder plus raw `execute`. Valid only inside `read` or `write`. */
+export type Session = SqliteRemoteDatabase & SqlConnection;
+
+/** A session inside an open transaction. Every function that writes requires one. */
+export type Transaction = Session & { readonly isTransaction: true };
+
+export interface Database {
+  read: <Result>(query: (session: Session) => Promise<Result>) => Promise<Result>;
+  /** Runs `mutation` in one transaction. Calling `read` or `write` inside it deadlocks. */
+  write: <Result>(mutation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  /** Registers a listener for committed transactions and returns its unsubscribe function. */
+  subscribeToCommits: (listener: () => void) => () => void;
+}
+
+function createSession(connection: SqlConnection): Session {
+  const queryBuilder = drizzle(async (sql, parameters: SqlValue[], method) => {
+    const rows = await connection.execute(sql, parameters);
+    // For `get`, Drizzle expects the row itself, or undefined when there is none.
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+  return Object.assign(queryBuilder, { execute: connection.execute });
+}
+
+/** Serializes all access, because overlapping transactions on one connection are not atomic. */
+function createDatabase(connection: SqlConnection): Database {
+  const mutex = new Mutex();
+  const commitListeners = new Set<() => void>();
+  const session = createSession(connection);
+  const transaction = Object.assign(createSession(connection), { isTransaction: true as const });
+
+  async function runTransaction<Result>(
+    mutation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      await connection.execute('BEGIN IMMEDIATE');
+      const result = await mutation(transaction);
+      await connection.execute('COMMIT');
+      return result;
+    } catch (error) {
+      // SQLite rolls back by itself on some errors (SQLITE_FULL), and ROLLBACK then fails.
+      await connection.execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    read: (query) => mutex.runExclusive(() => query(session)),
+    async write(mutation) {
+      const result = await mutex.runExclusive(() => runTransaction(mutation));
+      commitListeners.forEach((listener) => listener());
+      return result;
+    },
+    subscribeToCommits(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+  };
+}
+
+/** Configures and migrates the database. A database from a newer release is left untouched. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  const schemaVersion = await readSchemaVersion(connection);
+  await connection.execute('PRAGMA journal_mode = WAL');
+  await connection.execute('PRAGMA synchronous = FULL');
+  await connection.execute('PRAGMA foreign_keys = ON');
+  const database = createDatabase(connection);
+  await database.write((transaction) => applyMigrations(transaction, schemaVersion));
+  return database;
+}

@@ -1,0 +1,65 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Session } from './database';
+import { useDatabase } from './DatabaseProvider';
+
+export const PAGE_SIZE = 50;
+
+interface DatabaseQueryOptions {
+  enabled?: boolean;
+  /** Keeps the previous result on screen while a changed `key` loads. For filters and search. */
+  keepsPreviousData?: boolean;
+}
+
+/** Runs `query`, and again after every commit. `key` must contain every input of `query`. */
+export function useDatabaseQuery<Result>(
+  key: readonly unknown[],
+  query: (session: Session) => Promise<Result>,
+  { enabled, keepsPreviousData }: DatabaseQueryOptions = {},
+): UseQueryResult<Result> {
+  const database = useDatabase();
+  return useQuery<Result>({
+    queryKey: ['database', ...key],
+    queryFn: () => database.read(query),
+    enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export interface PagedRows<Row> {
+  /** Undefined until the first page has loaded. */
+  data: Row[] | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+  loadNextPage: () => void;
+}
+
+/** Keyset pagination. `queryPage` returns up to `PAGE_SIZE` rows that follow `lastRow`. */
+export function useDatabasePages<Row>(
+  key: readonly unknown[],
+  queryPage: (session: Session, lastRow: Row | null) => Promise<Row[]>,
+): PagedRows<Row> {
+  const database = useDatabase();
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['database', ...key],
+    queryFn: ({ pageParam }) =>
+      database.read((session) => queryPage(session, pageParam as Row | null)),
+    initialPageParam: null as Row | null,
+    getNextPageParam: (lastPage: Row[]) => (lastPage.length < PAGE_SIZE ? null : lastPage.at(-1)),
+    placeholderData: keepPreviousData,
+  });
+  const rows = useMemo(() => data?.pages.flat(), [data]);
+
+  function loadNextPage(): void {
+    // Cancelling a running refetch would leave the loaded pages stale.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data: rows, isError, refetch, loadNextPage };
+}

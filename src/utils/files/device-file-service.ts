@@ -1,0 +1,78 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns the synchronous errors of expo-file-system into rejections. */
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService, FileStore, ReadableFile } from './file-service';
+
+function createReadableFile(file: File, name: string): ReadableFile {
+  if (!file.exists) throw new Error(`File "${name}" does not exist`);
+  const { size } = file;
+  return {
+    name,
+    size,
+    async read(offset, length) {
+      const byteCount = Math.min(length, size - offset);
+      if (byteCount <= 0) return new Uint8Array();
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(byteCount);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+function createDeviceFileStore(root: 'document' | 'cache', directoryName: string): FileStore {
+  const getDirectory = (): Directory => new Directory(Paths[root], directoryName);
+  const getFile = (name: string): File => new File(getDirectory(), name);
+  const ensureDirectory = (): void =>
+    getDirectory().create({ intermediates: true, idempotent: true });
+
+  return {
+    async list() {
+      const directory = getDirectory();
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+    open: async (name) => createReadableFile(getFile(name), name),
+    async create(name) {
+      ensureDirectory();
+      const file = getFile(name);
+      file.create({ overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      return {
+        write: async (chunk) => handle.writeBytes(chunk),
+        close: async () => handle.close(),
+      };
+    },
+    async copyFrom(sourceUri, name) {
+      ensureDirectory();
+      await new File(sourceUri).copy(getFile(name));
+    },
+    async remove(name) {
+      const file = getFile(name);
+      if (file.exists) file.delete();
+    },
+    getUri: async (name) => getFile(name).uri,
+  };
+}
+
+export function createDeviceFileService(): FileService {
+  const exportStore = createDeviceFileStore('cache', 'exports');
+  return {
+    photos: createDeviceFileStore('document', 'photos'),
+    snapshots: createDeviceFileStore('document', 'snapshots'),
+    exports: exportStore,
+    async shareExport(name, { mimeType, uti }) {
+      await shareAsync(await exportStore.getUri(name), { mimeType, UTI: uti });
+    },
+    async pickFile() {
+      // Android providers report inconsistent MIME types for CSV and zip, so none is filtered.
+      const result = await getDocumentAsync({ copyToCacheDirectory: true });
+      const asset = result.assets?.[0];
+      return asset ? createReadableFile(new File(asset.uri), asset.name) : null;
+    },
+  };
+}

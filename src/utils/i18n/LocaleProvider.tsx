@@ -1,0 +1,35 @@
+import { useLocales } from 'expo-localization';
+import { createContext, type ReactNode, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { useRequiredContext } from '@/utils/required-context';
+
+import { createFormatters, type Formatters } from './format';
+import { createI18n } from './i18n';
+import { type AppLocale, type LanguagePreference, resolveLocale } from './locale';
+
+const LocaleContext = createContext<(AppLocale & Formatters) | null>(null);
+
+interface LocaleProviderProps {
+  preference: LanguagePreference;
+  children: ReactNode;
+}
+
+export function LocaleProvider({ preference, children }: LocaleProviderProps): ReactNode {
+  const deviceLocales = useLocales();
+  const locale = useMemo(() => {
+    const appLocale = resolveLocale(preference, deviceLocales);
+    return { ...appLocale, ...createFormatters(appLocale) };
+  }, [preference, deviceLocales]);
+  const i18n = useMemo(() => createI18n(locale.language), [locale.language]);
+
+  return (
+    <LocaleContext value={locale}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LocaleContext>
+  );
+}
+
+export function useLocale(): AppLocale & Formatters {
+  return useRequiredContext(LocaleContext, 'LocaleContext');
+}

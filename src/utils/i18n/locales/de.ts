@@ -1,0 +1,33 @@
+import { backup } from './de/backup';
+import { calculator } from './de/calculator';
+import { common } from './de/common';
+import { cutPlan } from './de/cut-plan';
+import { home } from './de/home';
+import { legal } from './de/legal';
+import { measure } from './de/measure';
+import { movements } from './de/movements';
+import { premium } from './de/premium';
+import { reelForm } from './de/reel-form';
+import { reels } from './de/reels';
+import { settings } from './de/settings';
+import { spreadsheets } from './de/spreadsheets';
+import { stock } from './de/stock';
+import { templates } from './de/templates';
+
+export const de = {
+  backup,
+  calculator,
+  common,
+  cutPlan,
+  home,
+  legal,
+  measure,
+  movements,
+  premium,
+  reelForm,
+  reels,
+  settings,
+  spreadsheets,
+  stock,
+  templates,
+};

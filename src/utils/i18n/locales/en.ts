@@ -1,0 +1,33 @@
+import { backup } from './en/backup';
+import { calculator } from './en/calculator';
+import { common } from './en/common';
+import { cutPlan } from './en/cut-plan';
+import { home } from './en/home';
+import { legal } from './en/legal';
+import { measure } from './en/measure';
+import { movements } from './en/movements';
+import { premium } from './en/premium';
+import { reelForm } from './en/reel-form';
+import { reels } from './en/reels';
+import { settings } from './en/settings';
+import { spreadsheets } from './en/spreadsheets';
+import { stock } from './en/stock';
+import { templates } from './en/templates';
+
+export const en = {
+  backup,
+  calculator,
+  common,
+  cutPlan,
+  home,
+  legal,
+  measure,
+  movements,
+  premium,
+  reelForm,
+  reels,
+  settings,
+  spreadsheets,
+  stock,
+  templates,
+};

@@ -1,0 +1,11 @@
+export const reels = {
+  fields: {
+    name: 'Name',
+    reference: 'Reference',
+    cableType: 'Cable type',
+    location: 'Location',
+    job: 'Job',
+    note: 'Note',
+  },
+  changeUndone: 'Change undone',
+} as const;

@@ -1,0 +1,33 @@
+import { backup } from './fr/backup';
+import { calculator } from './fr/calculator';
+import { common } from './fr/common';
+import { cutPlan } from './fr/cut-plan';
+import { home } from './fr/home';
+import { legal } from './fr/legal';
+import { measure } from './fr/measure';
+import { movements } from './fr/movements';
+import { premium } from './fr/premium';
+import { reelForm } from './fr/reel-form';
+import { reels } from './fr/reels';
+import { settings } from './fr/settings';
+import { spreadsheets } from './fr/spreadsheets';
+import { stock } from './fr/stock';
+import { templates } from './fr/templates';
+
+export const fr = {
+  backup,
+  calculator,
+  common,
+  cutPlan,
+  home,
+  legal,
+  measure,
+  movements,
+  premium,
+  reelForm,
+  reels,
+  settings,
+  spreadsheets,
+  stock,
+  templates,
+};
