@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { LiveRegion } from './LiveRegion';
+import { Text } from './Text';
+
+const MIN_FONT_SIZE = 48;
+const UNIT_SIZE_RATIO = 0.45;
+// Advance widths in Barlow Semi Condensed Bold, as fractions of the font size.
+const DIGIT_WIDTH_EM = 0.52;
+const UNIT_WIDTH_EM = 0.45;
+/** The content width of a card on the narrowest supported phone. */
+const INITIAL_WIDTH = 256;
+
+interface BigLengthProps {
+  /** Null shows a dash. */
+  lengthMm: number | null;
+  maxFontSize: number;
+  align?: 'left' | 'center';
+}
+
+/** The main result of a screen, sized to fit one line and announced when it changes. */
+export function BigLength({ lengthMm, maxFontSize, align = 'center' }: BigLengthProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLengthValue, formatSpokenLength, lengthUnit } = useLengthFormat();
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const valueText = lengthMm === null ? '—' : formatLengthValue(lengthMm);
+  const fittingSize = Math.floor(width / (valueText.length * DIGIT_WIDTH_EM + UNIT_WIDTH_EM));
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingSize));
+
+  return (
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width || INITIAL_WIDTH)}>
+      <LiveRegion message={lengthMm === null ? t('common.noResult') : formatSpokenLength(lengthMm)}>
+        <Text variant="number" size={fontSize} maxScale={1} align={align}>
+          {valueText}
+          {lengthMm !== null && (
+            <Text
+              variant="number"
+              size={fontSize * UNIT_SIZE_RATIO}
+              maxScale={1}
+              color="muted"
+              isNested
+            >
+              {` ${lengthUnit}`}
+            </Text>
+          )}
+        </Text>
+      </LiveRegion>
+    </View>
+  );
+}

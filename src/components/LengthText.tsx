@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { Text } from './Text';
+import type { ColorName } from './theme';
+
+interface LengthTextProps {
+  lengthMm: number;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A length in a row or card: tabular figures and a small unit. */
+export function LengthText({ lengthMm, size, color }: LengthTextProps): ReactNode {
+  const { formatLengthValue, lengthUnit } = useLengthFormat();
+  return (
+    <Text variant="number" size={size} color={color} style={{ flexShrink: 0 }}>
+      {formatLengthValue(lengthMm)}
+      <Text variant="captionStrong" color="muted" isNested>{` ${lengthUnit}`}</Text>
+    </Text>
+  );
+}

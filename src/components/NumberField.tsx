@@ -1,0 +1,163 @@
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { Chip } from './Chip';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { applyKey, type KeypadKey } from './keypad/apply-key';
+import { useFieldScope } from './keypad/FieldScope';
+import { useLayout } from './LayoutProvider';
+import { Notice } from './Notice';
+import { Row } from './Row';
+import { useTextStyle } from './Text';
+import { SPACING } from './theme';
+import { useIsSettled } from './use-is-settled';
+
+/** `8` on the way to `800` is not a mistake, so an error waits for a pause in typing. */
+const ERROR_DELAY_MS = 700;
+const MIN_FRAME_WIDTH = 128;
+
+export interface NumberFieldProps {
+  ref?: Ref<{ focus: () => void }>;
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A unit shown inside the frame. */
+  suffix?: string;
+  error?: string | null;
+  /** Replacement texts for an ambiguous number. */
+  choices?: string[];
+  /** A control beside the frame, such as a unit selector. */
+  accessory?: ReactNode;
+  hasFractions?: boolean;
+  isLarge?: boolean;
+  autoFocus?: boolean;
+  /** Content under the field that stays in view while typing. */
+  children?: ReactNode;
+}
+
+/** A real text input that is edited with the app's keypad, a hardware keyboard or paste. */
+export function NumberField({
+  ref,
+  label,
+  value,
+  onChangeText,
+  suffix,
+  error,
+  choices,
+  accessory,
+  hasFractions = false,
+  isLarge = false,
+  autoFocus = false,
+  children,
+}: NumberFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const textStyle = useTextStyle({ variant: 'number', size: isLarge ? 48 : undefined });
+  const { fontScale } = useLayout();
+  const { activeField, setActiveField, setHasFractionKey, numberFields } = useFieldScope();
+  const containerRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  const keyHandlerRef = useRef<(key: KeypadKey) => void>(null);
+  const isTextSelectedRef = useRef(false);
+  const field = useMemo(() => ({ containerRef, inputRef, keyHandlerRef }), []);
+  const isActive = activeField === field;
+  const isTypingPaused = useIsSettled(error ? value : undefined, ERROR_DELAY_MS);
+  const visibleError = !isActive || isTypingPaused || value === '' ? error : null;
+
+  function changeText(text: string): void {
+    isTextSelectedRef.current = false;
+    onChangeText(text);
+  }
+
+  function handleFocus(): void {
+    isTextSelectedRef.current = true;
+    setActiveField(field);
+    // Android leaves the system keyboard open when the focus comes from a text field.
+    if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
+  }
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  useImperativeHandle(
+    keyHandlerRef,
+    () => (key: KeypadKey) => changeText(applyKey(isTextSelectedRef.current ? '' : value, key)),
+  );
+
+  useEffect(() => {
+    numberFields.add(field);
+    return () => {
+      numberFields.delete(field);
+      setActiveField((current) => (current === field ? null : current));
+    };
+  }, [field, numberFields, setActiveField]);
+
+  useLayoutEffect(() => {
+    if (isActive) setHasFractionKey(hasFractions);
+  }, [isActive, hasFractions, setHasFractionKey]);
+
+  useLayoutEffect(() => {
+    if (!autoFocus) return undefined;
+    // The keypad is part of the first frame. The focus waits until an enclosing modal is attached.
+    setActiveField(field);
+    const frame = requestAnimationFrame(() => inputRef.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [autoFocus, field, setActiveField]);
+
+  return (
+    <View ref={containerRef} collapsable={false} style={styles.container}>
+      <Row style={styles.row}>
+        <View style={[styles.frame, { flexBasis: MIN_FRAME_WIDTH * fontScale }]}>
+          <FieldFrame
+            label={label}
+            suffix={suffix}
+            isActive={isActive}
+            hasError={Boolean(visibleError)}
+          >
+            <TextInput
+              ref={inputRef}
+              aria-label={label}
+              accessibilityHint={visibleError ?? undefined}
+              value={value}
+              onChangeText={changeText}
+              onFocus={handleFocus}
+              onSelectionChange={({ nativeEvent: { selection } }) => {
+                isTextSelectedRef.current = selection.end - selection.start === value.length;
+              }}
+              selectTextOnFocus={value !== ''}
+              inputMode="none"
+              showSoftInputOnFocus={false}
+              autoComplete="off"
+              autoCorrect={false}
+              allowFontScaling={false}
+              style={[fieldStyles.input, textStyle]}
+            />
+          </FieldFrame>
+        </View>
+        {accessory}
+      </Row>
+      {visibleError ? <Notice tone="error" message={visibleError} /> : null}
+      {visibleError && choices ? (
+        <Row>
+          {choices.map((choice) => (
+            <Chip key={choice} label={choice} onPress={() => changeText(choice)} />
+          ))}
+        </Row>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  row: { alignItems: 'stretch', rowGap: SPACING.xs },
+  // Takes nearly all spare width from an accessory, which still fills a line of its own.
+  frame: { flexGrow: 1000, flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { Text } from './Text';
+import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the radio group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map((option) => {
+        const isChecked = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isChecked}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, isChecked && styles.checked]}
+          >
+            <Text variant="strong" color={isChecked ? 'background' : 'text'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    borderRadius: RADIUS,
+    backgroundColor: colors.sunken,
+  },
+  option: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
+  checked: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,158 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ConfirmPanel } from './Confirm';
+import { IconButton } from './IconButton';
+import { FieldScope } from './keypad/FieldScope';
+import { InputDock } from './keypad/InputDock';
+import { useLayout } from './LayoutProvider';
+import { ModalWindow } from './ModalWindow';
+import { useOverlaySetters, useOverlayState } from './OverlayProvider';
+import { FixedArea, ScrollArea } from './ScrollArea';
+import { createThemedStyles, SPACING } from './theme';
+import { TitleBar } from './TitleBar';
+import { Toast } from './Toast';
+import { useIsSettled } from './use-is-settled';
+import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+const MAX_WIDTH = 560;
+const MAX_LANDSCAPE_WIDTH = 760;
+/** The second tap of a double tap must not dismiss the sheet that the first one opened. */
+const SCRIM_GUARD_MS = 500;
+
+interface SheetProps {
+  controller: SheetController;
+  title: string;
+  /** Stays under the keypad. */
+  footer?: ReactNode;
+  /** False makes the sheet full height, for children that hold a `List`. */
+  isScrollable?: boolean;
+  /** Shows the keypad without Next and Hide. */
+  hasSingleField?: boolean;
+  /** Protects typed input: a tap on the scrim no longer closes the sheet. */
+  hasInput?: boolean;
+  children: ReactNode;
+}
+
+/** The only wrapper of the bottom sheet library. Open at most one at a time. */
+export function Sheet({
+  controller,
+  title,
+  footer,
+  isScrollable = true,
+  hasSingleField = false,
+  hasInput = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height, isShort, isLargeText } = useLayout();
+  const { toast, confirmRequest } = useOverlayState();
+  const { setIsSheetOpen, setToast } = useOverlaySetters();
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  const isScrimEnabled = useIsSettled(true, SCRIM_GUARD_MS) && !hasInput;
+  const { isClosing } = controller;
+
+  useEffect(() => {
+    setIsSheetOpen(true);
+    setToast(null);
+    return () => setIsSheetOpen(false);
+  }, [setIsSheetOpen, setToast]);
+
+  useEffect(() => {
+    if (isClosing) bottomSheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  function requestClose(): void {
+    if (confirmRequest) confirmRequest.resolve(false);
+    else void controller.close();
+  }
+
+  const maxHeight = height - insets.top - SPACING.sm;
+  const sheetWidth = Math.min(
+    width - insets.left - insets.right,
+    isShort ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH,
+  );
+  const Area = isScrollable ? ScrollArea : FixedArea;
+
+  return (
+    <ModalWindow label={title} onRequestClose={requestClose}>
+      <GestureHandlerRootView style={styles.root}>
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => isScrimEnabled}
+          onResponderRelease={requestClose}
+        />
+        <BottomSheet
+          ref={bottomSheetRef}
+          // The library's default makes the whole sheet one element for screen readers.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={null}
+          handleComponent={null}
+          // A gloved thumb slides while it presses a key, which must not drag the sheet.
+          enableContentPanningGesture={false}
+          overDragResistanceFactor={0}
+          style={{ marginHorizontal: (width - sheetWidth) / 2 }}
+        >
+          <BottomSheetView>
+            <View
+              onAccessibilityEscape={requestClose}
+              style={[
+                styles.sheet,
+                isClosing && styles.inert,
+                isScrollable || confirmRequest ? { maxHeight } : { height: maxHeight },
+              ]}
+            >
+              {confirmRequest && (
+                <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+                  <ConfirmPanel request={confirmRequest} />
+                </View>
+              )}
+              <View style={[styles.body, confirmRequest && styles.hidden]}>
+                <FieldScope>
+                  <InputDock
+                    keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
+                    footer={footer}
+                  >
+                    <TitleBar
+                      title={title}
+                      trailing={
+                        <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
+                      }
+                    />
+                    <Area>{children}</Area>
+                    {toast?.isError && <Toast toast={toast} />}
+                  </InputDock>
+                </FieldScope>
+              </View>
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </ModalWindow>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  root: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+  body: { flexGrow: 1, flexShrink: 1 },
+  hidden: { display: 'none' },
+  inert: { pointerEvents: 'none' },
+}));

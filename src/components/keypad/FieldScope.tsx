@@ -1,0 +1,64 @@
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type RefObject,
+  type SetStateAction,
+  useMemo,
+  useState,
+} from 'react';
+import type { TextInput, View } from 'react-native';
+
+import { useRequiredContext } from '@/utils/required-context';
+
+import type { KeypadKey } from './apply-key';
+
+export interface FieldHandle {
+  /** Encloses the input and its messages, and is kept in view while the field is active. */
+  containerRef: RefObject<View | null>;
+  inputRef: RefObject<TextInput | null>;
+  /** Null for a field that uses the system keyboard. */
+  keyHandlerRef: RefObject<((key: KeypadKey) => void) | null> | null;
+}
+
+interface FieldScopeValue {
+  /** The field being edited. It stays active while a keypad key holds the focus. */
+  activeField: FieldHandle | null;
+  setActiveField: Dispatch<SetStateAction<FieldHandle | null>>;
+  /** Blurs the active field, which hides the keypad or the system keyboard. */
+  finishEditing: () => void;
+  isKeypadVisible: boolean;
+  hasFractionKey: boolean;
+  setHasFractionKey: (hasFractionKey: boolean) => void;
+  /** The mounted number fields. */
+  numberFields: Set<FieldHandle>;
+}
+
+const FieldScopeContext = createContext<FieldScopeValue | null>(null);
+
+/** Connects the fields of one screen or sheet to its keypad and its scroll view. */
+export function FieldScope({ children }: { children: ReactNode }): ReactNode {
+  const [activeField, setActiveField] = useState<FieldHandle | null>(null);
+  const [hasFractionKey, setHasFractionKey] = useState(false);
+  const [numberFields] = useState(() => new Set<FieldHandle>());
+  const value = useMemo(
+    () => ({
+      activeField,
+      setActiveField,
+      finishEditing() {
+        activeField?.inputRef.current?.blur();
+        setActiveField(null);
+      },
+      isKeypadVisible: activeField !== null && activeField.keyHandlerRef !== null,
+      hasFractionKey,
+      setHasFractionKey,
+      numberFields,
+    }),
+    [activeField, hasFractionKey, numberFields],
+  );
+  return <FieldScopeContext value={value}>{children}</FieldScopeContext>;
+}
+
+export function useFieldScope(): FieldScopeValue {
+  return useRequiredContext(FieldScopeContext, 'FieldScopeContext');
+}

@@ -1,0 +1,137 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Delete from 'lucide-react-native/icons/delete';
+import { memo, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import type { KeypadKey } from './apply-key';
+import { type FieldHandle, useFieldScope } from './FieldScope';
+import { Key, KEY_GAP } from './Key';
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+const FRACTION_ROWS = [
+  ['1/16', '1/8', '3/16', '1/4'],
+  ['5/16', '3/8', '7/16', '1/2'],
+  ['9/16', '5/8', '11/16', '3/4'],
+];
+const LAST_FRACTION_ROW = ['13/16', '7/8', '15/16'];
+
+/** Fields mount in any order, so the reading order comes from their positions. */
+function findNextField(
+  fields: Set<FieldHandle>,
+  activeField: FieldHandle,
+): FieldHandle | undefined {
+  const getTop = (field: FieldHandle): number =>
+    field.containerRef.current?.getBoundingClientRect().top ?? 0;
+  const orderedFields = [...fields].sort((first, second) => getTop(first) - getTop(second));
+  return orderedFields[orderedFields.indexOf(activeField) + 1];
+}
+
+/** Next is amber only where no other primary action is in view. `singleField` has no Next. */
+export type KeypadLayout = 'primaryNext' | 'plainNext' | 'singleField';
+
+/** The glove-sized keypad for the active number field. */
+export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout }): ReactNode {
+  const { t } = useTranslation();
+  const { decimalMark } = useLocale();
+  const { activeField, finishEditing, hasFractionKey, numberFields } = useFieldScope();
+  const [isFractionMode, setIsFractionMode] = useState(false);
+
+  function pressKey(key: KeypadKey): void {
+    activeField?.keyHandlerRef?.current?.(key);
+    if (key.type === 'fraction') setIsFractionMode(false);
+  }
+
+  function focusNextField(): void {
+    const nextField = activeField && findNextField(numberFields, activeField);
+    if (nextField) nextField.inputRef.current?.focus();
+    else finishEditing();
+  }
+
+  function renderKeys(
+    type: 'digit' | 'decimalMark' | 'fraction',
+    texts: string[],
+    span = 1,
+  ): ReactNode {
+    return texts.map((text) => (
+      <Key key={text} label={text} span={span} onPress={() => pressKey({ type, text })} />
+    ));
+  }
+
+  function renderRows(type: 'digit' | 'fraction', rows: string[][]): ReactNode {
+    return rows.map((row) => (
+      <View key={row[0]} style={styles.row}>
+        {renderKeys(type, row)}
+      </View>
+    ));
+  }
+
+  const backspaceKey = (
+    <Key
+      label={t('common.keypad.backspace')}
+      face={Delete}
+      onPress={() => pressKey({ type: 'backspace' })}
+    />
+  );
+  const showsFractions = isFractionMode && hasFractionKey;
+  const hasSideKeys = layout !== 'singleField';
+
+  return (
+    <View role="group" aria-label={t('common.keypad.label')} style={styles.keypad}>
+      {showsFractions ? (
+        <View style={styles.mainKeys}>
+          {renderRows('fraction', FRACTION_ROWS)}
+          <View style={styles.row}>
+            {renderKeys('fraction', LAST_FRACTION_ROW)}
+            <Key
+              label={t('common.keypad.digits')}
+              face="123"
+              onPress={() => setIsFractionMode(false)}
+            />
+          </View>
+        </View>
+      ) : (
+        <View style={styles.mainKeys}>
+          {renderRows('digit', DIGIT_ROWS)}
+          <View style={styles.row}>
+            {renderKeys('decimalMark', [decimalMark])}
+            {renderKeys('digit', ['0'], hasSideKeys && !hasFractionKey ? 2 : 1)}
+            {hasFractionKey && (
+              <Key
+                label={t('common.keypad.fraction')}
+                face="½ ¼"
+                onPress={() => setIsFractionMode(true)}
+              />
+            )}
+            {!hasSideKeys && backspaceKey}
+          </View>
+        </View>
+      )}
+      {hasSideKeys && !showsFractions && (
+        <View style={styles.sideKeys}>
+          {backspaceKey}
+          <Key label={t('common.keypad.hide')} face={ChevronDown} onPress={finishEditing} />
+          <Key
+            label={t('common.keypad.next')}
+            variant={layout === 'primaryNext' ? 'primary' : 'word'}
+            span={2}
+            onPress={focusNextField}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  keypad: { flexDirection: 'row', gap: KEY_GAP, alignSelf: 'center', width: '100%', maxWidth: 560 },
+  mainKeys: { flexGrow: 3, flexBasis: 2 * KEY_GAP, gap: KEY_GAP },
+  sideKeys: { flexGrow: 1, flexBasis: 0, gap: KEY_GAP },
+  row: { flexDirection: 'row', gap: KEY_GAP },
+});

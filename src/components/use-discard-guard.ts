@@ -1,0 +1,38 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './Confirm';
+
+/** Asks before leaving a screen with unsaved input. Call the returned function after saving. */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isReleasedRef = useRef(false);
+
+  function confirmDiscard(): Promise<boolean> {
+    return confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+  }
+
+  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
+    if (isReleasedRef.current) {
+      navigation.dispatch(action);
+      return;
+    }
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(action);
+    });
+  });
+
+  return function releaseGuard() {
+    isReleasedRef.current = true;
+  };
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { waitForTimeout } from '@/utils/delay';
+
+export const SHEET_ANIMATION_MS = 180;
+
+export interface SheetController {
+  isClosing: boolean;
+  /** Slides the sheet out, then calls `onClosed`. Await it before a follow-up action. */
+  close: () => Promise<void>;
+}
+
+/** A sheet is open while it is mounted, so `onClosed` must unmount it. */
+export function useSheet(onClosed: () => void): SheetController {
+  const [isClosing, setIsClosing] = useState(false);
+
+  async function close(): Promise<void> {
+    if (isClosing) return;
+    setIsClosing(true);
+    await waitForTimeout(SHEET_ANIMATION_MS);
+    onClosed();
+    // iOS cannot present another modal in the frame that dismisses this one.
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+  }
+
+  return { isClosing, close };
+}
