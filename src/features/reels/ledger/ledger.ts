@@ -1,0 +1,146 @@
+// The only module that writes a reel's length. Every function runs in its caller's transaction.
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
+
+import type { Session, Transaction } from '@/utils/database/database';
+import { insertRows } from '@/utils/database/insert-rows';
+import { type Movement, movements } from '@/utils/database/schema/movements';
+import { type Reel, type ReelProperties, reels } from '@/utils/database/schema/reels';
+
+import type { ReelDetails } from '../reel-details';
+import { getReel } from '../reel-records';
+import { getReplacedValues, type Transition } from './apply-changes';
+import {
+  applyCopy,
+  applyCreation,
+  applyDuplication,
+  applyMeasurement,
+  applyProperties,
+  applyUse,
+  type LengthChange,
+  type NewReel,
+  type Use,
+} from './transitions';
+
+async function saveTransition(
+  transaction: Transaction,
+  { reel, movement }: Transition,
+): Promise<Movement> {
+  const { id, ...columns } = reel;
+  await transaction.update(reels).set(columns).where(eq(reels.id, id));
+  return transaction.insert(movements).values(movement).returning().get();
+}
+
+async function insertNewReels(
+  transaction: Transaction,
+  transitions: Transition[],
+): Promise<Reel[]> {
+  const newReels = transitions.map(({ reel }) => reel);
+  await insertRows(transaction, reels, newReels);
+  await insertRows(
+    transaction,
+    movements,
+    transitions.map(({ movement }) => movement),
+  );
+  return newReels;
+}
+
+export function createReels(transaction: Transaction, newReels: NewReel[]): Promise<Reel[]> {
+  const now = Date.now();
+  return insertNewReels(
+    transaction,
+    newReels.map((newReel) => applyCreation(newReel, now)),
+  );
+}
+
+export async function createReel(transaction: Transaction, newReel: NewReel): Promise<Reel> {
+  const transition = applyCreation(newReel, Date.now());
+  await insertNewReels(transaction, [transition]);
+  return transition.reel;
+}
+
+/** Creates one copy for each entry of `copies`. Each copy needs a photo file of its own. */
+export async function duplicateReel(
+  transaction: Transaction,
+  reelId: string,
+  copies: Required<Pick<ReelDetails, 'name' | 'photoFileName'>>[],
+): Promise<Reel[]> {
+  const source = await getReel(transaction, reelId);
+  const now = Date.now();
+  await saveTransition(transaction, applyDuplication(source, now));
+  return insertNewReels(
+    transaction,
+    copies.map((details) => applyCopy(source, details, now)),
+  );
+}
+
+/** Subtracts a used length, clamping at zero. */
+export async function recordUse(
+  transaction: Transaction,
+  reelId: string,
+  use: Use,
+): Promise<Movement> {
+  const reel = await getReel(transaction, reelId);
+  return saveTransition(transaction, applyUse(reel, use, Date.now()));
+}
+
+/** Replaces the length with a correction or a new measurement. */
+export async function recordLength(
+  transaction: Transaction,
+  reelId: string,
+  change: LengthChange,
+): Promise<Movement> {
+  const reel = await getReel(transaction, reelId);
+  return saveTransition(transaction, applyMeasurement(reel, change, Date.now()));
+}
+
+/** Stores edited dimensions and keeps the tracked length. Writes nothing when none differs. */
+export async function recordProperties(
+  transaction: Transaction,
+  reelId: string,
+  properties: Partial<ReelProperties>,
+): Promise<void> {
+  const reel = await getReel(transaction, reelId);
+  if (Object.keys(getReplacedValues(reel, properties)).length === 0) return;
+  await saveTransition(transaction, applyProperties(reel, properties, Date.now()));
+}
+
+/** Returns the reel's latest standing movement, skipping `duplicated` and stopping at `created`. */
+export async function findUndoableMovement(
+  session: Session,
+  reelId: string,
+): Promise<Movement | null> {
+  const [movement] = await session
+    .select()
+    .from(movements)
+    .where(
+      and(
+        eq(movements.reelId, reelId),
+        isNull(movements.undoneAt),
+        ne(movements.type, 'duplicated'),
+      ),
+    )
+    .orderBy(desc(movements.sequence))
+    .limit(1);
+  return movement && movement.type !== 'created' ? movement : null;
+}
+
+/** Restores everything that the movement changed. Throws unless it is the undoable movement. */
+export async function undoMovement(
+  transaction: Transaction,
+  { reelId, sequence }: Pick<Movement, 'reelId' | 'sequence'>,
+): Promise<void> {
+  const reel = await getReel(transaction, reelId);
+  const movement = await findUndoableMovement(transaction, reel.id);
+  if (movement?.sequence !== sequence) {
+    throw new Error(`Movement ${sequence} is not the latest undoable movement of reel ${reelId}`);
+  }
+  const now = Date.now();
+  await transaction
+    .update(reels)
+    .set({ ...movement.previousState, currentLengthMm: movement.lengthBeforeMm, updatedAt: now })
+    .where(eq(reels.id, reelId));
+  await transaction
+    .update(movements)
+    .set({ undoneAt: now })
+    .where(eq(movements.sequence, sequence));
+}
