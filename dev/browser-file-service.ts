@@ -1,0 +1,77 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import {
+  type FileService,
+  type FileStore,
+  type ReadableFile,
+  writeFile,
+} from '@/utils/files/file-service';
+
+function createReadableFile(file: File): ReadableFile {
+  return {
+    name: file.name,
+    size: file.size,
+    read: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  };
+}
+
+/** A directory in the origin private file system, which survives a reload. */
+function createBrowserFileStore(directoryName: string): FileStore {
+  async function getDirectory(): Promise<FileSystemDirectoryHandle> {
+    const root = await navigator.storage.getDirectory();
+    return root.getDirectoryHandle(directoryName, { create: true });
+  }
+
+  async function getFile(name: string): Promise<File> {
+    const handle = await (await getDirectory()).getFileHandle(name);
+    return handle.getFile();
+  }
+
+  const store: FileStore = {
+    list: async () => Array.fromAsync((await getDirectory()).keys()),
+    open: async (name) => createReadableFile(await getFile(name)),
+    async create(name) {
+      const handle = await (await getDirectory()).getFileHandle(name, { create: true });
+      const stream = await handle.createWritable();
+      return {
+        write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
+        close: () => stream.close(),
+      };
+    },
+    async copyFrom(sourceUri, name) {
+      const response = await fetch(sourceUri);
+      await writeFile(store, name, new Uint8Array(await response.arrayBuffer()));
+    },
+    async remove(name) {
+      try {
+        await (await getDirectory()).removeEntry(name);
+      } catch (error) {
+        if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
+      }
+    },
+    getUri: async (name) => URL.createObjectURL(await getFile(name)),
+  };
+  return store;
+}
+
+/** Stands in for expo-file-system and expo-sharing. Sharing a file downloads it. */
+export function createBrowserFileService(): FileService {
+  const exportStore = createBrowserFileStore('exports');
+  return {
+    photos: createBrowserFileStore('photos'),
+    snapshots: createBrowserFileStore('snapshots'),
+    exports: exportStore,
+    async shareExport(name) {
+      const link = document.createElement('a');
+      link.href = await exportStore.getUri(name);
+      link.download = name;
+      link.click();
+    },
+    async pickFile() {
+      const result = await getDocumentAsync({ base64: false });
+      const file = result.assets?.[0]?.file;
+      return file ? createReadableFile(file) : null;
+    },
+  };
+}

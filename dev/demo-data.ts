@@ -1,0 +1,46 @@
+interface DemoWinding {
+  coreDiameterMm: number;
+  outerDiameterMm: number;
+  widthMm: number;
+  cableDiameterMm: number;
+}
+
+export interface DemoReel {
+  name: string;
+  reference: string;
+  cableType: string;
+  location: string;
+  /** A known length in metres, or the dimensions to estimate it from. */
+  length: number | DemoWinding;
+}
+
+const LARGE_DRUM = { coreDiameterMm: 400, widthMm: 500 };
+const SMALL_DRUM = { coreDiameterMm: 200, widthMm: 320 };
+
+// prettier-ignore
+export const DEMO_REELS: DemoReel[] = [
+  { name: 'Site feeder', reference: 'DR-0412', cableType: 'NYY-J 5×10', location: 'Van 2', length: { ...LARGE_DRUM, outerDiameterMm: 800, cableDiameterMm: 20 } },
+  { name: 'Van sockets', reference: '00731', cableType: 'NYM-J 3×2.5', location: 'Van 2', length: 500 },
+  { name: 'Data, floor 2', reference: 'DR-0388', cableType: 'Cat6A', location: 'Mill Lane', length: 100 },
+  { name: 'Lighting', reference: 'DR-0420', cableType: 'NYM-J 3×1.5', location: 'Van 1', length: { ...SMALL_DRUM, outerDiameterMm: 450, cableDiameterMm: 9 } },
+  { name: 'Sensors', reference: 'DR-0519', cableType: 'LiYCY 4×0.5', location: 'Workshop', length: 200 },
+  { name: 'Backbone', reference: 'DR-0101', cableType: 'Fibre 24 core', location: 'Yard', length: 4000 },
+  { name: 'Yard sockets', reference: 'DR-0433', cableType: 'NYM-J 3×2.5', location: 'Yard', length: 500 },
+  { name: 'Kitchen ring', reference: 'DR-0434', cableType: 'NYM-J 3×2.5', location: 'Van 1', length: { ...SMALL_DRUM, outerDiameterMm: 360, cableDiameterMm: 10.5 } },
+  { name: 'Spare lighting', reference: 'DR-0441', cableType: 'NYM-J 3×1.5', location: 'Yard', length: 100 },
+  { name: 'Pump supply', reference: 'DR-0290', cableType: 'NYY-J 5×10', location: 'Yard', length: { ...LARGE_DRUM, outerDiameterMm: 700, cableDiameterMm: 20 } },
+  { name: 'Fire alarm loop', reference: 'DR-0502', cableType: 'FP200 2×1.5', location: 'Mill Lane', length: 500 },
+  { name: 'Data pull box', reference: 'BX-0017', cableType: 'Cat6A', location: 'Van 1', length: 305 },
+];
+
+export const DEMO_JOBS = ['Mill Lane', 'Pump house', 'Harbour offices', 'Oak Street school', null];
+
+export const DEMO_TEMPLATES = [
+  { name: 'Std 500', ...LARGE_DRUM, cableDiameterMm: 20, flangeDiameterMm: 1000 },
+  { name: 'Plywood 3×1.5', ...SMALL_DRUM, cableDiameterMm: 9 },
+];
+
+export const DEMO_MINIMUMS = [
+  { cableType: 'Cat6A', minimumMm: 400_000 },
+  { cableType: 'NYM-J 3×2.5', minimumMm: 200_000 },
+];

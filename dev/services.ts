@@ -1,0 +1,40 @@
+import { Platform } from 'react-native';
+
+import type { Services } from '@/features/shell/ServicesProvider';
+import { openDeviceDatabase } from '@/utils/database/device-database';
+import { createDeviceFileService } from '@/utils/files/device-file-service';
+
+import { createBrowserFileService } from './browser-file-service';
+import { SEED_NAMES, seedDatabase } from './seed';
+import { createStandInBilling, PLANS, STORE_BEHAVIORS } from './stand-in-billing';
+
+const PLAN_STORAGE_KEY = 'cabletally-dev-plan';
+
+const isBrowser = Platform.OS === 'web';
+const parameters = new URLSearchParams(isBrowser ? window.location.search : '');
+const storage = isBrowser ? window.localStorage : null;
+
+function findOption<Option extends string>(
+  options: readonly Option[],
+  text: string | null | undefined,
+): Option | undefined {
+  return options.find((option) => option === text);
+}
+
+const seedName = findOption(SEED_NAMES, parameters.get('seed'));
+
+export const services: Services = {
+  async openDatabase() {
+    const database = await openDeviceDatabase();
+    if (seedName) await seedDatabase(database, seedName);
+    return database;
+  },
+  files: isBrowser ? createBrowserFileService() : createDeviceFileService(),
+  billing: createStandInBilling({
+    plan: findOption(PLANS, parameters.get('plan') ?? storage?.getItem(PLAN_STORAGE_KEY)),
+    behavior: findOption(STORE_BEHAVIORS, parameters.get('store')),
+    isOnline: () => !isBrowser || navigator.onLine,
+    onPlanChange: (plan) => storage?.setItem(PLAN_STORAGE_KEY, plan),
+  }),
+  fontScale: Number(parameters.get('fontScale')) || undefined,
+};

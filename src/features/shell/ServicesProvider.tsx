@@ -1,0 +1,41 @@
+import { createContext, type ReactNode } from 'react';
+
+import { LayoutProvider } from '@/components/LayoutProvider';
+import { type BillingService, BillingServiceContext } from '@/features/premium/billing-service';
+import type { Database } from '@/utils/database/database';
+import type { FileService } from '@/utils/files/file-service';
+import { FileServiceContext } from '@/utils/files/file-service-context';
+import { useRequiredContext } from '@/utils/required-context';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  openDatabase: () => Promise<Database>;
+  files: FileService;
+  /** Null in a build without billing. */
+  billing: BillingService | null;
+  /** Replaces the system's text scale. */
+  fontScale?: number;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <BillingServiceContext value={services.billing}>
+        <FileServiceContext value={services.files}>
+          <LayoutProvider fontScale={services.fontScale}>{children}</LayoutProvider>
+        </FileServiceContext>
+      </BillingServiceContext>
+    </ServicesContext>
+  );
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
