@@ -1,0 +1,75 @@
+/** Runs in the page. Lists small targets, and text that is clipped or overlaps other text. */
+export function findLayoutProblems() {
+  const MIN_TARGET_SIZE = 56;
+  const TOLERANCE = 1;
+  const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+  const problems = [];
+
+  const controlSelector =
+    'button, input, textarea, a[href], [role=button], [role=radio], [role=checkbox], [role=link], [role=switch]';
+  for (const control of root.querySelectorAll(controlSelector)) {
+    if (!control.checkVisibility()) continue;
+    const { width, height } = control.getBoundingClientRect();
+    const name = control.getAttribute('aria-label');
+    if (!name) problems.push(`Unnamed control: ${control.outerHTML.slice(0, 80)}`);
+    if (Math.min(width, height) < MIN_TARGET_SIZE - 0.1)
+      problems.push(`Target "${name}" is ${width} x ${height}`);
+  }
+
+  /** Returns the part of `box` inside its scroll containers, and whether anything else clips it. */
+  function clipToAncestors(box, element) {
+    const visibleBox = { ...box };
+    let isClipped = box.left < -TOLERANCE || box.right > innerWidth + TOLERANCE;
+    let isInScrollContainer = false;
+    for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
+      const { overflowX, overflowY, position } = getComputedStyle(ancestor);
+      const bounds = ancestor.getBoundingClientRect();
+      const isControl = ancestor.matches(controlSelector);
+      if (overflowX !== 'visible' || isControl) {
+        isClipped ||= box.left < bounds.left - TOLERANCE || box.right > bounds.right + TOLERANCE;
+      }
+      if (overflowY === 'auto' || overflowY === 'scroll') {
+        isInScrollContainer = true;
+        isClipped ||= bounds.height < box.bottom - box.top;
+        visibleBox.top = Math.max(visibleBox.top, bounds.top);
+        visibleBox.bottom = Math.min(visibleBox.bottom, bounds.bottom);
+      } else if (
+        !isInScrollContainer &&
+        (overflowY !== 'visible' || isControl || position === 'fixed')
+      ) {
+        isClipped ||= box.top < bounds.top - TOLERANCE || box.bottom > bounds.bottom + TOLERANCE;
+      }
+    }
+    return { visibleBox, isClipped };
+  }
+
+  const words = [];
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    if (!node.parentElement.checkVisibility({ opacityProperty: true })) continue;
+    for (const match of node.data.matchAll(/\S+/g)) {
+      const range = new Range();
+      range.setStart(node, match.index);
+      range.setEnd(node, match.index + match[0].length);
+      for (const { left, right, top, bottom, height } of range.getClientRects()) {
+        // A line box includes blank space above and below the glyphs.
+        const box = { left, right, top: top + height * 0.2, bottom: bottom - height * 0.15 };
+        const { visibleBox, isClipped } = clipToAncestors(box, node.parentElement);
+        if (isClipped) problems.push(`Text "${node.data}" is clipped`);
+        words.push({ node, ...visibleBox });
+      }
+    }
+  }
+
+  words.forEach((first, index) => {
+    for (const second of words.slice(index + 1)) {
+      const overlapWidth = Math.min(first.right, second.right) - Math.max(first.left, second.left);
+      const overlapHeight = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
+      if (first.node !== second.node && overlapWidth > TOLERANCE && overlapHeight > TOLERANCE) {
+        problems.push(`Text "${first.node.data}" overlaps "${second.node.data}"`);
+      }
+    }
+  });
+  return [...new Set(problems)];
+}

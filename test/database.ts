@@ -1,0 +1,57 @@
+import initSqlJs from 'sql.js';
+
+import type { SqlConnection, SqlValue } from '@/utils/database/connection';
+import { type Database, openDatabase } from '@/utils/database/database';
+
+export interface TestConnection extends SqlConnection {
+  /** Makes one statement fail, after `statementCount` more have succeeded. Null disarms it. */
+  failAfter: (statementCount: number | null) => void;
+  exportBytes: () => Uint8Array;
+}
+
+/** An in-memory SQLite connection, optionally loaded from the bytes of a database file. */
+export async function createTestConnection(bytes?: Uint8Array): Promise<TestConnection> {
+  const sqlite = new (await initSqlJs()).Database(bytes);
+  let remainingCount: number | null = null;
+  return {
+    async execute(sql, parameters = []) {
+      if (remainingCount === 0) {
+        remainingCount = null;
+        throw new Error(`Injected failure at: ${sql.slice(0, 60)}`);
+      }
+      if (remainingCount !== null) remainingCount -= 1;
+      const statement = sqlite.prepare(sql, parameters);
+      try {
+        const rows = [];
+        while (statement.step()) rows.push(statement.get() as SqlValue[]);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    failAfter(statementCount) {
+      remainingCount = statementCount;
+    },
+    exportBytes: () => sqlite.export(),
+  };
+}
+
+export type TestDatabase = Database & { connection: TestConnection };
+
+export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDatabase> {
+  const connection = await createTestConnection(bytes);
+  return { ...(await openDatabase(connection)), connection };
+}
+
+/** Returns every row of every table, by table name. */
+export function dumpDatabase(database: Database) {
+  return database.read(async (session) => {
+    const tables: Record<string, SqlValue[][]> = {};
+    for (const [name] of await session.execute(
+      "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    )) {
+      tables[String(name)] = await session.execute(`SELECT * FROM "${name}" ORDER BY 1`);
+    }
+    return tables;
+  });
+}
