@@ -3,7 +3,6 @@ import {
   createContext,
   type ReactNode,
   type RefObject,
-  useCallback,
   useContext,
   useEffect,
   useMemo,
@@ -15,14 +14,15 @@ import { AppState } from 'react-native';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useRequiredContext } from '@/utils/required-context';
 
-import { BillingServiceContext, type Entitlement } from './billing-service';
+import { type BillingService, BillingServiceContext, type Entitlement } from './billing-service';
 import { entitlementCache, hasPremiumAccess } from './entitlement';
+import { createOrderedBilling } from './ordered-billing';
 
 interface PremiumState {
   isPremium: boolean;
   entitlement: Entitlement | null;
-  /** Applies an answer from the store at once, and caches it. */
-  applyEntitlement: (entitlement: Entitlement) => void;
+  /** Its responses update `entitlement` and the cache. Null in a build without billing. */
+  billing: BillingService | null;
   /** The action that opened the paywall. It runs after a purchase. */
   pendingActionRef: RefObject<(() => unknown) | null>;
 }
@@ -37,27 +37,27 @@ interface PremiumProviderProps {
 /** Rechecks the entitlement at start, on reconnecting and on returning to the foreground. */
 export function PremiumProvider({ cachedEntitlement, children }: PremiumProviderProps): ReactNode {
   const database = useDatabase();
-  const billing = useContext(BillingServiceContext);
+  const billingService = useContext(BillingServiceContext);
   const [entitlement, setEntitlement] = useState(cachedEntitlement);
   const [evaluatedAt, setEvaluatedAt] = useState(Date.now);
   const pendingActionRef = useRef<() => unknown>(null);
 
-  const applyEntitlement = useCallback(
-    (storeEntitlement: Entitlement) => {
+  const billing = useMemo(() => {
+    if (!billingService) return null;
+    return createOrderedBilling(billingService, (storeEntitlement) => {
       setEntitlement(storeEntitlement);
       database
         .write((transaction) =>
           entitlementCache.write(transaction, { ...storeEntitlement, checkedAt: Date.now() }),
         )
         .catch((error: unknown) => console.warn('Entitlement cache write failed', error));
-    },
-    [database],
-  );
+    });
+  }, [billingService, database]);
 
   useEffect(() => {
     function checkStore(): void {
       // When the store is unreachable, the cached entitlement stays in force.
-      billing?.getEntitlement().then(applyEntitlement, () => undefined);
+      billing?.getEntitlement().catch(() => undefined);
     }
     checkStore();
     const subscriptions = [
@@ -71,12 +71,12 @@ export function PremiumProvider({ cachedEntitlement, children }: PremiumProvider
       }),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [billing, applyEntitlement]);
+  }, [billing]);
 
   const isPremium = hasPremiumAccess(entitlement, evaluatedAt);
   const state = useMemo(
-    () => ({ isPremium, entitlement, applyEntitlement, pendingActionRef }),
-    [isPremium, entitlement, applyEntitlement],
+    () => ({ isPremium, entitlement, billing, pendingActionRef }),
+    [isPremium, entitlement, billing],
   );
   return <PremiumContext value={state}>{children}</PremiumContext>;
 }

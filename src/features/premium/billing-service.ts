@@ -12,13 +12,15 @@ export interface Product {
 export interface Entitlement {
   isPremium: boolean;
   productId: string | null;
-  /** Milliseconds since the Unix epoch. */
+  /** The end of the paid period or of the store's own billing grace, in Unix milliseconds. */
   expiresAt: number | null;
   inTrial: boolean;
 }
 
 export type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
+  /** Awaits an approval or a deferred payment. A later `getEntitlement` reports the outcome. */
+  | { status: 'pending' }
   | { status: 'cancelled' }
   | { status: 'refused' };
 

@@ -15,3 +15,16 @@ export function hasPremiumAccess(entitlement: Entitlement | null, now: number): 
   if (!entitlement?.isPremium) return false;
   return entitlement.expiresAt === null || now <= entitlement.expiresAt + GRACE_PERIOD_MS;
 }
+
+/** `unconfirmed`: the grace period ended before the store could be reached. */
+type SubscriptionStatus = 'free' | 'trial' | 'active' | 'expired' | 'unconfirmed';
+
+export function getSubscriptionStatus(
+  entitlement: Entitlement | null,
+  hasAccess: boolean,
+): SubscriptionStatus {
+  if (!entitlement) return 'free';
+  if (hasAccess) return entitlement.inTrial ? 'trial' : 'active';
+  if (entitlement.isPremium) return 'unconfirmed';
+  return entitlement.expiresAt === null ? 'free' : 'expired';
+}

@@ -1,0 +1,52 @@
+import { router, Stack } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { navigateBack } from '@/utils/navigation';
+
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
+import { PlanOffer } from './PlanOffer';
+import { PremiumBenefits } from './PremiumBenefits';
+import { usePremium } from './PremiumProvider';
+import { PremiumStatus } from './PremiumStatus';
+import { RestorePurchasesButton } from './RestorePurchasesButton';
+import { useClosePaywallOnUnlock } from './use-close-paywall';
+
+/** The pending action may open a modal, which iOS does not present reliably during a transition. */
+const SCREEN_OPTIONS = { animation: 'none' } as const;
+
+export function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isPremium } = usePremium();
+  useClosePaywallOnUnlock();
+
+  return (
+    <Screen
+      title={t('premium.title')}
+      leading={<IconButton label={t('common.close')} icon={X} onPress={navigateBack} />}
+      aside={<PremiumBenefits />}
+    >
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      {isPremium ? <PremiumStatus /> : <PlanOffer />}
+      <RestorePurchasesButton />
+      <ManageSubscriptionButton />
+      <Grid minCellWidth={160}>
+        <Button
+          variant="plain"
+          label={t('legal.terms.title')}
+          onPress={() => router.navigate('/terms')}
+        />
+        <Button
+          variant="plain"
+          label={t('legal.privacy.title')}
+          onPress={() => router.navigate('/privacy')}
+        />
+      </Grid>
+    </Screen>
+  );
+}

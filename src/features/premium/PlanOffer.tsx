@@ -1,0 +1,57 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import Store from 'lucide-react-native/icons/store';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Text } from '@/components/Text';
+import { useColors } from '@/components/theme';
+
+import { usePremium } from './PremiumProvider';
+import { PurchaseForm } from './PurchaseForm';
+
+/** Loads the store's plans, and shows them or the reason why there are none. */
+export function PlanOffer(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { billing } = usePremium();
+  const query = useQuery({ queryKey: ['products'], queryFn: billing?.getProducts ?? skipToken });
+  const products = query.data ?? [];
+  const defaultProduct = products.find(({ period }) => period === 'annual') ?? products[0];
+
+  if (query.isFetching) {
+    return (
+      <Card style={styles.loading}>
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.muted} />
+        <Text color="muted" align="center">
+          {t('premium.loading')}
+        </Text>
+      </Card>
+    );
+  }
+  if (query.isError) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title={t('premium.unreachable.title')}
+        message={t('premium.unreachable.message')}
+        action={{ label: t('common.retry'), variant: 'primary', onPress: query.refetch }}
+      />
+    );
+  }
+  if (!billing || !defaultProduct) {
+    return (
+      <EmptyState
+        icon={Store}
+        title={t('premium.unavailable.title')}
+        message={t('premium.unavailable.message')}
+      />
+    );
+  }
+  return <PurchaseForm billing={billing} products={products} defaultProduct={defaultProduct} />;
+}
+
+const styles = StyleSheet.create({ loading: { minHeight: 168, justifyContent: 'center' } });

@@ -1,0 +1,78 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { useLayout } from '@/components/LayoutProvider';
+import { Text } from '@/components/Text';
+import { createThemedStyles, SPACING } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+
+import type { Product } from './billing-service';
+
+interface PlanOptionProps {
+  product: Product;
+  isChecked: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+/** Both stores require the billed amount to be the most prominent part of an offer. */
+export function PlanOption({
+  product: { period, price, trialDays },
+  isChecked,
+  isDisabled,
+  onPress,
+}: PlanOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useLayout();
+  const styles = useStyles();
+  const name = t(`premium.plans.${period}.name`);
+  const billedPrice = t(`premium.plans.${period}.billedPrice`, { price });
+  const trial = trialDays > 0 ? t('premium.trial', { count: trialDays }) : null;
+
+  return (
+    <Touchable
+      role="radio"
+      label={[name, billedPrice, trial].filter(Boolean).join(', ')}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.option, isChecked && styles.checked, !isLargeText && styles.row]}
+    >
+      <Icon icon={isChecked ? CircleCheck : Circle} color={isChecked ? 'text' : 'muted'} />
+      <View style={!isLargeText && styles.name}>
+        <Text variant="heading">{name}</Text>
+        {trial !== null && (
+          <Text variant="captionStrong" color="good">
+            {trial}
+          </Text>
+        )}
+      </View>
+      <View style={!isLargeText && styles.price}>
+        <Text variant="number" size={30}>
+          {price}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t(`premium.plans.${period}.period`)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  option: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 2,
+    borderColor: colors.sunken,
+    backgroundColor: colors.card,
+  },
+  checked: { borderColor: colors.text },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
+  price: { alignItems: 'flex-end', maxWidth: '55%' },
+}));

@@ -1,0 +1,37 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import { getSubscriptionStatus } from './entitlement';
+import { usePremium } from './PremiumProvider';
+
+export function PremiumStatus(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const { isPremium, entitlement } = usePremium();
+  const status = getSubscriptionStatus(entitlement, isPremium);
+  const expiresAt = entitlement?.expiresAt ?? null;
+  const color = isPremium ? 'good' : 'text';
+
+  return (
+    <Card>
+      <Row>
+        <Icon icon={isPremium ? BadgeCheck : Lock} color={color} />
+        <Text variant="heading" color={color}>
+          {t(`premium.status.${status}.title`)}
+        </Text>
+      </Row>
+      {status !== 'free' && expiresAt !== null && (
+        <Text>{t(`premium.status.${status}.expiry`, { date: formatDate(expiresAt) })}</Text>
+      )}
+      {!isPremium && <Text color="muted">{t('premium.alwaysFree')}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/components/theme';
+
+import type { BillingService, Product } from './billing-service';
+import { PlanOption } from './PlanOption';
+import { useStoreRequest } from './use-store-request';
+
+interface PurchaseFormProps {
+  billing: BillingService;
+  products: Product[];
+  defaultProduct: Product;
+}
+
+export function PurchaseForm({ billing, products, defaultProduct }: PurchaseFormProps): ReactNode {
+  const { t } = useTranslation();
+  const [{ id, period, price, trialDays }, setSelectedProduct] = useState(defaultProduct);
+  const purchase = useStoreRequest(() => billing.purchase(id));
+  const hasTrial = trialDays > 0;
+  const billedPrice = t(`premium.plans.${period}.billedPrice`, { price });
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('premium.plan')} style={styles.plans}>
+        {products.map((product) => (
+          <PlanOption
+            key={product.id}
+            product={product}
+            isChecked={product.id === id}
+            isDisabled={purchase.isPending}
+            onPress={() => setSelectedProduct(product)}
+          />
+        ))}
+      </View>
+      {purchase.isError && <Notice tone="error" message={t('premium.requestFailed')} />}
+      {purchase.result?.status === 'refused' && (
+        <Notice tone="error" message={t('premium.purchase.refused')} />
+      )}
+      {purchase.result?.status === 'pending' && <Notice message={t('premium.purchase.pending')} />}
+      <Button
+        variant="primary"
+        size="large"
+        label={t(hasTrial ? 'premium.purchase.startTrial' : 'premium.purchase.subscribe')}
+        isBusy={purchase.isPending}
+        onPress={purchase.send}
+      />
+      <Text variant="caption" color="muted" align="center" style={styles.terms}>
+        {hasTrial
+          ? t('premium.purchase.trialTerms', { count: trialDays, billedPrice })
+          : t('premium.purchase.terms', { billedPrice })}{' '}
+        {t('premium.purchase.renewal')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: SPACING.sm },
+  terms: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,35 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useToast } from '@/components/Toast';
+
+import { usePremium } from './PremiumProvider';
+import { useStoreRequest } from './use-store-request';
+
+/** Renders nothing in a build without billing. */
+export function RestorePurchasesButton(): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { billing } = usePremium();
+  const restore = useStoreRequest(async () => {
+    try {
+      const entitlement = await billing?.restore();
+      if (entitlement?.isPremium) showToast({ message: t('premium.restore.restored') });
+      else showToast({ message: t('premium.restore.notFound'), isError: true });
+    } catch {
+      showToast({ message: t('premium.requestFailed'), isError: true });
+    }
+  });
+
+  if (!billing) return null;
+  return (
+    <Button
+      label={t('premium.restore.action')}
+      icon={RotateCcw}
+      isBusy={restore.isPending}
+      onPress={restore.send}
+    />
+  );
+}
