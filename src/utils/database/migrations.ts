@@ -66,6 +66,9 @@ const INITIAL_SCHEMA = [
   'CREATE INDEX movements_by_reel ON movements (reel_id)',
   'CREATE INDEX movements_by_type ON movements (type)',
   'CREATE INDEX movements_by_job ON movements (job_key)',
+  'CREATE INDEX movements_by_date ON movements (created_at)',
+  `CREATE INDEX standing_uses_by_job ON movements (job_key, created_at, cable_type_key, entered_mm)
+    WHERE type = 'used' AND undone_at IS NULL`,
   `CREATE TABLE templates (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,

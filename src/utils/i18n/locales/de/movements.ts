@@ -1,4 +1,71 @@
 import type { Translation } from '../../catalog';
 import type { movements as english } from '../en/movements';
 
-export const movements: Translation<typeof english> = {};
+export const movements: Translation<typeof english> = {
+  title: 'Buchungen',
+  types: {
+    created: 'Angelegt',
+    used: 'Entnahme',
+    corrected: 'Korrigiert',
+    remeasured: 'Neu gemessen',
+    duplicated: 'Dupliziert',
+  },
+  methods: {
+    dimensions: 'Aus den Maßen',
+    rim: 'Vom Flanschrand',
+    turns: 'Windungen gezählt',
+    weight: 'Gewogen',
+    marks: 'Nach Metermarkierung',
+    known: 'Bekannte Länge',
+    empty: 'Als leer markiert',
+    import: 'Aus einer Tabelle',
+  },
+  row: {
+    today: 'Heute {{time}}',
+    yesterday: 'Gestern {{time}}',
+    left: 'Rest {{length}}',
+    entered: '{{length}} eingegeben',
+    dimensionsEdited: 'Maße geändert',
+    undone: 'Rückgängig gemacht',
+    deletedReel: 'gelöschte Trommel',
+  },
+  deleted: {
+    message: 'Die Trommel {{name}} wurde gelöscht',
+    action: 'Verlauf',
+  },
+  filters: {
+    value: '{{name}}: {{value}}',
+    type: 'Art',
+    allTypes: 'Alle Arten',
+    reel: 'Trommel',
+    allReels: 'Alle Trommeln',
+    allJobs: 'Alle Aufträge',
+    noJob: 'Ohne Auftrag',
+    clear: 'Filter löschen',
+  },
+  dates: {
+    title: 'Zeitraum',
+    presets: {
+      today: 'Heute',
+      lastSevenDays: 'Letzte 7 Tage',
+      thisMonth: 'Dieser Monat',
+      lastMonth: 'Letzter Monat',
+      thisYear: 'Dieses Jahr',
+      allTime: 'Gesamte Zeit',
+    },
+    custom: 'Tage wählen',
+    earlier: 'Früherer Zeitraum',
+    later: 'Späterer Zeitraum',
+    previousMonth: 'Vorheriger Monat',
+    nextMonth: 'Nächster Monat',
+    first: 'Vom {{date}}',
+    last: 'Bis {{date}}',
+    span: '{{first}} bis {{last}}',
+  },
+  empty: {
+    title: 'Noch keine Buchungen',
+    message: 'Jede neue Trommel, Entnahme und Korrektur erscheint hier.',
+    action: 'Zu Ihren Trommeln',
+  },
+  noMatches: 'Keine Buchungen für diese Filter',
+};

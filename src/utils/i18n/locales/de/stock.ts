@@ -1,4 +1,77 @@
 import type { Translation } from '../../catalog';
 import type { stock as english } from '../en/stock';
 
-export const stock: Translation<typeof english> = {};
+export const stock: Translation<typeof english> = {
+  title: 'Bestand',
+  allLocations: 'Alle Lagerorte',
+  noLocation: 'Ohne Lagerort',
+  reelCount_one: '{{count}} Trommel',
+  reelCount_other: '{{count}} Trommeln',
+  typeCount_one: '{{count}} Kabeltyp',
+  typeCount_other: '{{count}} Kabeltypen',
+  noReels: 'Keine Trommel mehr',
+  noCableType: 'Ohne Kabeltyp',
+  longest: 'längste {{length}}',
+  includesEstimates: 'Enthält Schätzungen: wohl {{length}} oder mehr',
+  legend: {
+    longest: 'Längstes Stück',
+    others: 'Übrige Trommeln',
+  },
+  low: {
+    status: 'Knapp: unter dem Minimum von {{minimum}}',
+    statusOverall: 'Knapp: {{total}} an allen Lagerorten, Minimum {{minimum}}',
+    notice_one: 'Bestand knapp: {{cableType}}',
+    notice_other: 'Bestand knapp: {{count}} Kabeltypen',
+  },
+  actions: {
+    showReels: 'Trommeln anzeigen',
+    planCuts: 'Schnitte planen',
+    setMinimum: 'Minimum festlegen',
+    changeMinimum: 'Minimum ändern',
+  },
+  minimum: {
+    label: 'Minimum',
+    value: 'Minimum {{minimum}}',
+    hint: 'Sie haben {{total}} an allen Lagerorten.',
+    remove: 'Minimum entfernen',
+  },
+  empty: {
+    title: 'Kein Kabel im Bestand',
+    message: 'Ihre Trommeln werden hier nach Kabeltyp summiert.',
+  },
+  usage: {
+    title: 'Verbrauch je Auftrag',
+    useCount_one: '{{count}} Entnahme',
+    useCount_other: '{{count}} Entnahmen',
+    export: 'Exportieren',
+    rule: 'Nur Entnahmen zählen, ohne Korrekturen und rückgängig gemachte Entnahmen.',
+    empty: {
+      title: 'Kein Verbrauch in diesem Zeitraum',
+      titleAllTime: 'Noch kein Verbrauch',
+      message: 'Geben Sie bei einer Entnahme den Auftrag an, dann wird sein Kabel hier summiert.',
+      action: 'Alles anzeigen',
+    },
+  },
+  pull: {
+    title: 'Kabelzug von mehreren Trommeln',
+    hint: 'Wählen Sie die gemeinsam gezogenen Trommeln.',
+    next_zero: 'Weiter',
+    next_one: 'Weiter: {{count}} Trommel',
+    next_other: 'Weiter: {{count}} Trommeln',
+    deselect: '{{name}} entfernen',
+    sheetTitle_one: 'Zug von {{count}} Trommel',
+    sheetTitle_other: 'Zug von {{count}} Trommeln',
+    length: 'Länge je Trommel',
+    leaves: 'Rest {{length}}',
+    hasOnly: 'hat nur {{length}}',
+    addDetails: 'Auftrag oder Notiz',
+    overuse: {
+      title: 'Mehr entnehmen als vorhanden?',
+      message_one: '{{reels}} hat weniger als {{length}} und ist danach leer.',
+      message_other: 'Diese Trommeln haben weniger als {{length}} und sind danach leer: {{reels}}.',
+    },
+    saved_one: '{{length}} von {{count}} Trommel entnommen',
+    saved_other: 'Je {{length}} von {{count}} Trommeln entnommen',
+    empty: 'Keine Trommeln vorhanden',
+  },
+};

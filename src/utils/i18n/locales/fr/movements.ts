@@ -1,4 +1,71 @@
 import type { Translation } from '../../catalog';
 import type { movements as english } from '../en/movements';
 
-export const movements: Translation<typeof english> = {};
+export const movements: Translation<typeof english> = {
+  title: 'Mouvements',
+  types: {
+    created: 'Création',
+    used: 'Prélèvement',
+    corrected: 'Correction',
+    remeasured: 'Nouvelle mesure',
+    duplicated: 'Duplication',
+  },
+  methods: {
+    dimensions: 'D’après les dimensions',
+    rim: 'Depuis le bord de la joue',
+    turns: 'Par comptage des spires',
+    weight: 'Par pesée',
+    marks: 'D’après le marquage métrique',
+    known: 'Longueur connue',
+    empty: 'Déclaré vide',
+    import: 'Depuis un tableur',
+  },
+  row: {
+    today: 'Aujourd’hui {{time}}',
+    yesterday: 'Hier {{time}}',
+    left: 'reste {{length}}',
+    entered: '{{length}} saisis',
+    dimensionsEdited: 'Dimensions modifiées',
+    undone: 'Annulé',
+    deletedReel: 'touret supprimé',
+  },
+  deleted: {
+    message: 'Le touret {{name}} a été supprimé',
+    action: 'Historique',
+  },
+  filters: {
+    value: '{{name}} : {{value}}',
+    type: 'Type',
+    allTypes: 'Tous les types',
+    reel: 'Touret',
+    allReels: 'Tous les tourets',
+    allJobs: 'Tous les chantiers',
+    noJob: 'Sans chantier',
+    clear: 'Effacer les filtres',
+  },
+  dates: {
+    title: 'Période',
+    presets: {
+      today: 'Aujourd’hui',
+      lastSevenDays: '7 derniers jours',
+      thisMonth: 'Ce mois-ci',
+      lastMonth: 'Le mois dernier',
+      thisYear: 'Cette année',
+      allTime: 'Depuis le début',
+    },
+    custom: 'Choisir les dates',
+    earlier: 'Période précédente',
+    later: 'Période suivante',
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    first: 'Du {{date}}',
+    last: 'Au {{date}}',
+    span: '{{first}} au {{last}}',
+  },
+  empty: {
+    title: 'Aucun mouvement',
+    message: 'Chaque nouveau touret, prélèvement et correction apparaît ici.',
+    action: 'Voir vos tourets',
+  },
+  noMatches: 'Aucun mouvement pour ces filtres',
+};

@@ -1,4 +1,77 @@
 import type { Translation } from '../../catalog';
 import type { stock as english } from '../en/stock';
 
-export const stock: Translation<typeof english> = {};
+export const stock: Translation<typeof english> = {
+  title: 'Stock',
+  allLocations: 'Tous les emplacements',
+  noLocation: 'Sans emplacement',
+  reelCount_one: '{{count}} touret',
+  reelCount_other: '{{count}} tourets',
+  typeCount_one: '{{count}} type de câble',
+  typeCount_other: '{{count}} types de câble',
+  noReels: 'Plus aucun touret',
+  noCableType: 'Sans type de câble',
+  longest: 'le plus long {{length}}',
+  includesEstimates: 'Comprend des estimations : probablement {{length}} ou plus',
+  legend: {
+    longest: 'Plus grande longueur',
+    others: 'Autres tourets',
+  },
+  low: {
+    status: 'Stock bas : sous le minimum de {{minimum}}',
+    statusOverall: 'Stock bas : {{total}} au total, minimum {{minimum}}',
+    notice_one: 'Stock bas : {{cableType}}',
+    notice_other: 'Stock bas : {{count}} types de câble',
+  },
+  actions: {
+    showReels: 'Voir les tourets',
+    planCuts: 'Planifier les coupes',
+    setMinimum: 'Définir un minimum',
+    changeMinimum: 'Modifier le minimum',
+  },
+  minimum: {
+    label: 'Minimum',
+    value: 'Minimum {{minimum}}',
+    hint: 'Vous avez {{total}}, tous emplacements confondus.',
+    remove: 'Supprimer le minimum',
+  },
+  empty: {
+    title: 'Aucun câble en stock',
+    message: 'Vos tourets sont totalisés ici par type de câble.',
+  },
+  usage: {
+    title: 'Consommation par chantier',
+    useCount_one: '{{count}} prélèvement',
+    useCount_other: '{{count}} prélèvements',
+    export: 'Exporter',
+    rule: 'Seuls les prélèvements comptent, hors corrections et prélèvements annulés.',
+    empty: {
+      title: 'Aucun prélèvement sur cette période',
+      titleAllTime: 'Aucun prélèvement pour l’instant',
+      message: 'Indiquez un chantier à chaque prélèvement : son câble sera totalisé ici.',
+      action: 'Tout afficher',
+    },
+  },
+  pull: {
+    title: 'Tirage sur plusieurs tourets',
+    hint: 'Cochez les tourets tirés ensemble.',
+    next_zero: 'Suivant',
+    next_one: 'Suivant : {{count}} touret',
+    next_other: 'Suivant : {{count}} tourets',
+    deselect: 'Retirer {{name}}',
+    sheetTitle_one: 'Tirage sur {{count}} touret',
+    sheetTitle_other: 'Tirage sur {{count}} tourets',
+    length: 'Longueur par touret',
+    leaves: 'reste {{length}}',
+    hasOnly: 'n’a que {{length}}',
+    addDetails: 'Ajouter chantier ou note',
+    overuse: {
+      title: 'Prélever plus qu’il ne reste ?',
+      message_one: '{{reels}} a moins de {{length}} et sera vide.',
+      message_other: 'Ces tourets ont moins de {{length}} et seront vides : {{reels}}.',
+    },
+    saved_one: '{{length}} prélevés sur {{count}} touret',
+    saved_other: '{{length}} prélevés sur chacun des {{count}} tourets',
+    empty: 'Aucun touret disponible',
+  },
+};

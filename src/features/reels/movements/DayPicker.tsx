@@ -1,0 +1,96 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { LiveRegion } from '@/components/LiveRegion';
+import { Text } from '@/components/Text';
+import { createThemedStyles } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import {
+  createDayRange,
+  createMonthRange,
+  type DateRange,
+  listDays,
+  shiftRange,
+} from './date-range';
+
+/** Seven glove-sized columns do not fit on a phone, so each day names its own weekday. */
+const COLUMN_COUNT = 5;
+const MAX_TEXT_SCALE = 1.4;
+
+interface DayPickerProps {
+  /** The highlighted days. The picker opens on the month of the first one. */
+  range: DateRange;
+  onSelect: (day: number) => void;
+}
+
+export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMonth } = useLocale();
+  const styles = useStyles();
+  const [month, setMonth] = useState(() => createMonthRange(range.from));
+
+  function renderDay(day: number): ReactNode {
+    const isInRange = day >= range.from && day < range.to;
+    const isBound = day === range.from || createDayRange(day).to === range.to;
+    return (
+      <Touchable
+        key={day}
+        label={formatDate(day)}
+        onPress={() => onSelect(day)}
+        style={[styles.day, isInRange && styles.dayInRange, isBound && styles.boundDay]}
+      >
+        <Text
+          variant="number"
+          size={22}
+          color={isBound ? 'background' : 'text'}
+          maxScale={MAX_TEXT_SCALE}
+        >
+          {new Date(day).getDate()}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <IconButton
+          label={t('movements.dates.previousMonth')}
+          icon={ChevronLeft}
+          onPress={() => setMonth(shiftRange(month, -1))}
+        />
+        <LiveRegion message={formatMonth(month.from)} style={styles.monthName}>
+          <Text variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
+            {formatMonth(month.from)}
+          </Text>
+        </LiveRegion>
+        <IconButton
+          label={t('movements.dates.nextMonth')}
+          icon={ChevronRight}
+          onPress={() => setMonth(shiftRange(month, 1))}
+        />
+      </View>
+      <View style={styles.grid}>{listDays(month).map(renderDay)}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  monthName: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  day: {
+    width: `${100 / COLUMN_COUNT}%`,
+    alignItems: 'center',
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+  dayInRange: { backgroundColor: colors.sunken },
+  boundDay: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+
+import { useDatabaseQuery } from '@/utils/database/use-database-query';
+
+import { listMinimums, type MinimumStatus } from './minimums';
+
+/** Returns the cable types whose stock in all locations is under their minimum. */
+export function useLowCableTypes(): MinimumStatus[] {
+  const { data: minimums } = useDatabaseQuery(['stockMinimums'], listMinimums);
+  return useMemo(() => minimums?.filter(({ isLow }) => isLow) ?? [], [minimums]);
+}
+
+export function useLowCableTypeKeys(): ReadonlySet<string> {
+  const lowTypes = useLowCableTypes();
+  return useMemo(() => new Set(lowTypes.map(({ cableTypeKey }) => cableTypeKey)), [lowTypes]);
+}
