@@ -18,12 +18,16 @@ const INITIAL_WIDTH = 256;
 interface BigLengthProps {
   /** Null shows a dash. */
   lengthMm: number | null;
-  maxFontSize: number;
+  maxFontSize?: number;
   align?: 'left' | 'center';
 }
 
 /** The main result of a screen, sized to fit one line and announced when it changes. */
-export function BigLength({ lengthMm, maxFontSize, align = 'center' }: BigLengthProps): ReactNode {
+export function BigLength({
+  lengthMm,
+  maxFontSize = MIN_FONT_SIZE,
+  align = 'center',
+}: BigLengthProps): ReactNode {
   const { t } = useTranslation();
   const { formatLengthValue, formatSpokenLength, lengthUnit } = useLengthFormat();
   const [width, setWidth] = useState(INITIAL_WIDTH);

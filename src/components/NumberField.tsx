@@ -30,11 +30,14 @@ export interface NumberFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   /** A unit shown inside the frame. */
   suffix?: string;
   error?: string | null;
   /** Replacement texts for an ambiguous number. */
   choices?: string[];
+  /** A way out of the error, shown with it. */
+  errorAction?: ReactNode;
   /** A control beside the frame, such as a unit selector. */
   accessory?: ReactNode;
   hasFractions?: boolean;
@@ -50,9 +53,11 @@ export function NumberField({
   label,
   value,
   onChangeText,
+  onFocus,
   suffix,
   error,
   choices,
+  errorAction,
   accessory,
   hasFractions = false,
   isLarge = false,
@@ -80,6 +85,7 @@ export function NumberField({
   function handleFocus(): void {
     isTextSelectedRef.current = true;
     setActiveField(field);
+    onFocus?.();
     // Android leaves the system keyboard open when the focus comes from a text field.
     if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
   }
@@ -150,6 +156,7 @@ export function NumberField({
           ))}
         </Row>
       ) : null}
+      {visibleError ? errorAction : null}
       {children}
     </View>
   );

@@ -1,6 +1,8 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
@@ -8,7 +10,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   /** The accessible name of the radio group. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value | null;
   onChange: (value: Value) => unknown;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +28,7 @@ export function SegmentedControl<Value extends string>({
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option) => {
         const isChecked = option.value === value;
+        const color = isChecked ? 'background' : 'text';
         return (
           <Touchable
             key={option.value}
@@ -35,7 +38,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.option, isChecked && styles.checked]}
           >
-            <Text variant="strong" color={isChecked ? 'background' : 'text'} align="center">
+            {option.icon && <Icon icon={option.icon} color={color} size={21} />}
+            <Text variant={option.icon ? 'captionStrong' : 'strong'} color={color} align="center">
               {option.label}
             </Text>
           </Touchable>
@@ -53,6 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.sunken,
   },
-  option: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
+  option: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: SPACING.xs },
   checked: { backgroundColor: colors.text },
 }));

@@ -29,6 +29,8 @@ const SCRIM_GUARD_MS = 500;
 interface SheetProps {
   controller: SheetController;
   title: string;
+  /** Stays above the scrolling content. */
+  pinned?: ReactNode;
   /** Stays under the keypad. */
   footer?: ReactNode;
   /** False makes the sheet full height, for children that hold a `List`. */
@@ -44,6 +46,7 @@ interface SheetProps {
 export function Sheet({
   controller,
   title,
+  pinned,
   footer,
   isScrollable = true,
   hasSingleField = false,
@@ -130,6 +133,7 @@ export function Sheet({
                         <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
                       }
                     />
+                    {pinned}
                     <Area>{children}</Area>
                     {toast?.isError && <Toast toast={toast} />}
                   </InputDock>

@@ -7,6 +7,12 @@ export type Unit = (typeof UNITS)[number];
 export const LENGTH_UNITS = ['m', 'ft'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
+/** The units that dimension fields offer, for each length unit. */
+export const DIMENSION_UNITS: Record<LengthUnit, readonly Unit[]> = {
+  m: ['mm', 'cm', 'm'],
+  ft: UNITS,
+};
+
 /** The longest cable length that can be stored: 100,000 m. */
 export const MAX_LENGTH_MM = 100_000_000;
 export const LENGTH_FRACTION_DIGITS = 1;

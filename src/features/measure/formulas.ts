@@ -28,11 +28,6 @@ export function calculateWoundLengthMm(winding: Winding, fillCoefficient: number
   );
 }
 
-/** Solves the winding formula for k. */
-export function calculateFillCoefficient(winding: Winding, knownLengthMm: number): number {
-  return knownLengthMm / calculateWoundLengthMm(winding, 1);
-}
-
 export function calculateOuterDiameterMm(flangeDiameterMm: number, rimGapMm: number): number {
   return flangeDiameterMm - 2 * rimGapMm;
 }

@@ -6,7 +6,7 @@ import { DEFAULT_FILL_COEFFICIENT } from './formulas';
 // Published coefficients for neat winding span 0.67 to 0.83, around the default of 0.785.
 const LOW_FACTOR = 0.85;
 const HIGH_FACTOR = 1.06;
-/** Estimates below this many length units are rounded to tenths, and the others to whole units. */
+/** A range that ends at or below this many length units is rounded to tenths. */
 const WHOLE_UNIT_THRESHOLD = 10;
 
 /** The uncertainty of a length. Both margins are zero when the length is known. */
@@ -28,6 +28,21 @@ export function isEstimate({ marginBelowMm, marginAboveMm }: Margins): boolean {
   return marginBelowMm > 0 || marginAboveMm > 0;
 }
 
+/** Returns both ends in `lengthUnit`, rounded away from each other. */
+export function roundRangeOutward(
+  { lowMm, highMm }: LengthRange,
+  lengthUnit: LengthUnit,
+): { low: number; high: number; fractionDigits: number } {
+  const high = convertFromMm(highMm, lengthUnit);
+  const fractionDigits = high <= WHOLE_UNIT_THRESHOLD ? 1 : 0;
+  const scale = 10 ** fractionDigits;
+  return {
+    low: Math.floor(removeFloatNoise(convertFromMm(lowMm, lengthUnit) * scale)) / scale,
+    high: Math.ceil(removeFloatNoise(high * scale)) / scale,
+    fractionDigits,
+  };
+}
+
 /**
  * Returns the margins of an estimate, with both ends rounded outward in `lengthUnit`.
  * A `typedFillCoefficient` above the default does not raise the low end.
@@ -37,14 +52,15 @@ export function calculateMargins(
   lengthUnit: LengthUnit,
   typedFillCoefficient = DEFAULT_FILL_COEFFICIENT,
 ): Margins {
-  const estimate = convertFromMm(estimateMm, lengthUnit);
-  const stepsPerUnit = estimate < WHOLE_UNIT_THRESHOLD ? 10 : 1;
+  const lengthMm = roundLengthMm(estimateMm);
   const lowFactor = LOW_FACTOR * Math.min(1, DEFAULT_FILL_COEFFICIENT / typedFillCoefficient);
-  const low = Math.floor(removeFloatNoise(estimate * lowFactor * stepsPerUnit)) / stepsPerUnit;
-  const high = Math.ceil(removeFloatNoise(estimate * HIGH_FACTOR * stepsPerUnit)) / stepsPerUnit;
+  const { low, high } = roundRangeOutward(
+    { lowMm: lengthMm * lowFactor, highMm: lengthMm * HIGH_FACTOR },
+    lengthUnit,
+  );
   return {
-    marginBelowMm: roundLengthMm(estimateMm - convertToMm(low, lengthUnit)),
-    marginAboveMm: roundLengthMm(convertToMm(high, lengthUnit) - estimateMm),
+    marginBelowMm: roundLengthMm(lengthMm - convertToMm(low, lengthUnit)),
+    marginAboveMm: roundLengthMm(convertToMm(high, lengthUnit) - lengthMm),
   };
 }
 

@@ -40,10 +40,11 @@ export interface PagedRows<Row> {
   loadNextPage: () => void;
 }
 
-/** Keyset pagination. `queryPage` returns up to `PAGE_SIZE` rows that follow `lastRow`. */
+/** Keyset pagination. `queryPage` returns up to `pageSize` rows that follow `lastRow`. */
 export function useDatabasePages<Row>(
   key: readonly unknown[],
   queryPage: (session: Session, lastRow: Row | null) => Promise<Row[]>,
+  pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
   const database = useDatabase();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -51,7 +52,7 @@ export function useDatabasePages<Row>(
     queryFn: ({ pageParam }) =>
       database.read((session) => queryPage(session, pageParam as Row | null)),
     initialPageParam: null as Row | null,
-    getNextPageParam: (lastPage: Row[]) => (lastPage.length < PAGE_SIZE ? null : lastPage.at(-1)),
+    getNextPageParam: (lastPage: Row[]) => (lastPage.length < pageSize ? null : lastPage.at(-1)),
     placeholderData: keepPreviousData,
   });
   const rows = useMemo(() => data?.pages.flat(), [data]);

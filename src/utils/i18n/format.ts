@@ -12,6 +12,7 @@ export interface Formatters {
   formatTime: (timestamp: number) => string;
   formatDateTime: (timestamp: number) => string;
   formatMonth: (timestamp: number) => string;
+  formatWeekday: (timestamp: number) => string;
 }
 
 const MINUS_SIGN = '\u2212';
@@ -67,6 +68,7 @@ export function createFormatters({
     formatDate,
     formatTime,
     formatDateTime: (timestamp) => `${formatDate(timestamp)} ${formatTime(timestamp)}`,
+    formatWeekday: createDateFormatter(languageTag, { weekday: 'short' }),
     formatMonth: createDateFormatter(languageTag, { month: 'long', year: 'numeric' }),
   };
 }

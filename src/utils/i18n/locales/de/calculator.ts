@@ -1,4 +1,9 @@
 import type { Translation } from '../../catalog';
 import type { calculator as english } from '../en/calculator';
 
-export const calculator: Translation<typeof english> = {};
+export const calculator: Translation<typeof english> = {
+  title: 'Rechner',
+  disclaimer: 'Die echte Länge hängt von der Wicklung ab.',
+  readingDisclaimer: 'Nur so genau wie die Eingaben.',
+  saveAsReel: 'Als Trommel speichern',
+};

@@ -1,4 +1,99 @@
 import type { Translation } from '../../catalog';
 import type { measure as english } from '../en/measure';
 
-export const measure: Translation<typeof english> = {};
+export const measure: Translation<typeof english> = {
+  fields: {
+    coreDiameter: 'Kern-Ø',
+    outerDiameter: 'Außen-Ø',
+    width: 'Wickelbreite',
+    cableDiameter: 'Kabel-Ø',
+    cableWidth: 'Kabelbreite',
+    cableThickness: 'Kabeldicke',
+    flangeDiameter: 'Flansch-Ø',
+    rimGap: 'Randabstand',
+    fillCoefficient: 'Füllfaktor',
+    turnCount: 'Anzahl Windungen',
+    outerMark: 'Äußere Markierung',
+    innerMark: 'Innere Markierung',
+    grossWeight: 'Bruttogewicht',
+    emptyWeight: 'Leergewicht',
+    cableWeight: 'Kabelgewicht',
+    knownLength: 'Bekannte Länge',
+  },
+  unitOf: '{{field}}: Einheit',
+  method: 'Methode',
+  methods: {
+    dimensions: 'Maße',
+    rim: 'Rand',
+    turns: 'Zählen',
+    marks: 'Marken',
+    weight: 'Waage',
+  },
+  hints: {
+    dimensions:
+      'Den Außendurchmesser über das Kabel messen, nicht über den Flansch. Der Kern ist der Wickelkörper, nicht das Achsloch.',
+    rim: 'Den Flanschdurchmesser messen, dann vom Flanschrand bis zur obersten Kabellage.',
+    turns: 'Für die letzte Lage: die Windungen auf dem Kern zählen.',
+    marks:
+      'Die Metermarkierung an beiden Enden ablesen. Die innere steht oft auf dem Trommeletikett.',
+    weight:
+      'Die Trommel mit Kabel wiegen. Das Leergewicht steht auf der Trommel, das Kabelgewicht im Datenblatt.',
+    known: 'Für eine neue Trommel oder Abrollbox: die Länge vom Etikett eingeben.',
+  },
+  diagram: {
+    core: 'Kern',
+    outer: 'Außen-Ø',
+    width: 'Breite',
+    cable: 'Kabel',
+    flange: 'Flansch',
+    gap: 'Abstand',
+    turns: 'Windungen',
+    outerMark: 'Äußere\nMarke',
+    innerMark: 'Innere\nMarke',
+    gross: 'Brutto',
+    empty: 'Leer',
+  },
+  shape: 'Kabelform',
+  shapes: {
+    round: 'Rundkabel',
+    flat: 'Flachkabel',
+  },
+  fill: 'Füllfaktor {{coefficient}}',
+  calibratedFill: 'Füllfaktor {{coefficient}}, kalibriert',
+  countTurns: 'Windungen zählen',
+  markQuestion: 'Die Markierung kann nach 9999 neu begonnen haben. Welche Länge stimmt?',
+  markReading: 'Länge zwischen den Markierungen',
+  incomplete: 'Messwerte eingeben',
+  known: 'Gilt als bekannte Länge',
+  estimate: 'Schätzung, {{range}}',
+  range: 'vermutlich {{low}} bis {{high}} {{unit}}',
+  lengthNeeded: 'Benötigte Länge',
+  verdicts: {
+    enough: 'Reicht',
+    tight: 'Knapp',
+    short: 'Zu kurz',
+  },
+  knownVerdicts: {
+    enough: '{{length}} bleiben übrig',
+    short: '{{length}} fehlen',
+  },
+  estimatedVerdicts: {
+    enough: '{{length}} übrig am unteren Schätzwert',
+    tight: '{{length}} fehlen am unteren Schätzwert',
+    short: '{{length}} fehlen selbst am oberen Schätzwert',
+  },
+  calibrated: 'Der Füllfaktor dieser Trommel ist {{coefficient}}.',
+  errors: {
+    fillCoefficient: 'Muss im Bereich {{range}} liegen',
+    outerNotAboveCore: 'Der Außendurchmesser muss größer als der Kerndurchmesser sein',
+    flangeNotAboveCore: 'Der Flanschdurchmesser muss größer als der Kerndurchmesser sein',
+    gapPastCore: 'Dieser Abstand reicht bis zum Kern oder darüber hinaus',
+    outerAboveFlange: 'Der Außendurchmesser kann nicht größer als der Flansch sein',
+    cableWiderThanReel: 'Das Kabel muss schmaler als die Wickelbreite sein',
+    lastLayer: 'Das ist höchstens eine Lage. Kabelmaß prüfen oder Windungen zählen.',
+    emptyAboveGross: 'Das Leergewicht kann nicht über dem Bruttogewicht liegen',
+    tooLong: 'Das ergibt mehr als {{maximum}}. Bitte Einheiten prüfen.',
+    calibration:
+      'Das ergäbe einen Füllfaktor von {{coefficient}}, außerhalb von {{range}}. Ein Messwert ist falsch.',
+  },
+};

@@ -1,4 +1,99 @@
 import type { Translation } from '../../catalog';
 import type { measure as english } from '../en/measure';
 
-export const measure: Translation<typeof english> = {};
+export const measure: Translation<typeof english> = {
+  fields: {
+    coreDiameter: 'Diamètre du fût',
+    outerDiameter: 'Diamètre extérieur',
+    width: 'Largeur',
+    cableDiameter: 'Diamètre du câble',
+    cableWidth: 'Largeur du câble',
+    cableThickness: 'Épaisseur du câble',
+    flangeDiameter: 'Diamètre de joue',
+    rimGap: 'Garde',
+    fillCoefficient: 'Coefficient de remplissage',
+    turnCount: 'Nombre de spires',
+    outerMark: 'Repère extérieur',
+    innerMark: 'Repère intérieur',
+    grossWeight: 'Poids brut',
+    emptyWeight: 'Poids à vide',
+    cableWeight: 'Poids du câble',
+    knownLength: 'Longueur connue',
+  },
+  unitOf: '{{field}} : unité',
+  method: 'Méthode',
+  methods: {
+    dimensions: 'Mètre',
+    rim: 'Joue',
+    turns: 'Spires',
+    marks: 'Repères',
+    weight: 'Pesée',
+  },
+  hints: {
+    dimensions:
+      'Mesurez le diamètre extérieur sur le câble, pas sur la joue. Le fût est le tambour, pas le trou d’axe.',
+    rim: 'Mesurez le diamètre de la joue, puis la garde entre son bord et le dessus du câble.',
+    turns: 'Pour la dernière couche : comptez les spires restant sur le fût.',
+    marks:
+      'Lisez le marquage métrique à chaque extrémité. Le repère intérieur figure souvent sur l’étiquette.',
+    weight:
+      'Pesez le touret avec son câble. Le poids à vide figure sur le touret, celui du câble sur sa fiche technique.',
+    known: 'Pour un touret neuf ou une boîte dévidoir : saisissez la longueur de l’étiquette.',
+  },
+  diagram: {
+    core: 'Fût',
+    outer: 'Diamètre\nextérieur',
+    width: 'Largeur',
+    cable: 'Câble',
+    flange: 'Joue',
+    gap: 'Garde',
+    turns: 'Spires',
+    outerMark: 'Repère\nextérieur',
+    innerMark: 'Repère\nintérieur',
+    gross: 'Brut',
+    empty: 'À vide',
+  },
+  shape: 'Forme du câble',
+  shapes: {
+    round: 'Câble rond',
+    flat: 'Câble plat',
+  },
+  fill: 'Coefficient {{coefficient}}',
+  calibratedFill: 'Coefficient {{coefficient}}, étalonné',
+  countTurns: 'Compter les spires',
+  markQuestion: 'Le marquage a pu repartir à zéro après 9999. Quelle longueur est la bonne ?',
+  markReading: 'Longueur entre les repères',
+  incomplete: 'Saisissez les mesures',
+  known: 'Compte comme longueur connue',
+  estimate: 'Estimation, {{range}}',
+  range: 'sans doute {{low}} à {{high}} {{unit}}',
+  lengthNeeded: 'Longueur nécessaire',
+  verdicts: {
+    enough: 'Suffisant',
+    tight: 'Juste',
+    short: 'Insuffisant',
+  },
+  knownVerdicts: {
+    enough: 'Il restera {{length}}',
+    short: 'Il manque {{length}}',
+  },
+  estimatedVerdicts: {
+    enough: 'Il restera {{length}} en fourchette basse',
+    tight: 'Il manque {{length}} en fourchette basse',
+    short: 'Il manque {{length}} même en fourchette haute',
+  },
+  calibrated: 'Le coefficient propre à ce touret est de {{coefficient}}.',
+  errors: {
+    fillCoefficient: 'Doit être dans la plage {{range}}',
+    outerNotAboveCore: 'Le diamètre extérieur doit dépasser celui du fût',
+    flangeNotAboveCore: 'Le diamètre de joue doit dépasser celui du fût',
+    gapPastCore: 'Cette garde atteint ou dépasse le fût',
+    outerAboveFlange: 'Le diamètre extérieur ne peut pas dépasser celui de la joue',
+    cableWiderThanReel: 'Le câble doit être plus étroit que la largeur',
+    lastLayer: 'Il reste une couche ou moins. Vérifiez la taille du câble ou comptez les spires.',
+    emptyAboveGross: 'Le poids à vide ne peut pas dépasser le poids brut',
+    tooLong: 'Le résultat dépasse {{maximum}}. Vérifiez les unités.',
+    calibration:
+      'Il faudrait un coefficient de {{coefficient}}, hors de {{range}}. Une mesure est fausse.',
+  },
+};

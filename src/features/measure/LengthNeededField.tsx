@@ -1,0 +1,70 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/Icon';
+import { LiveRegion } from '@/components/LiveRegion';
+import { NumberField, type NumberFieldProps } from '@/components/NumberField';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useLengthInput } from '@/components/use-number-input';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { getVerdict, type LengthRange } from './range';
+
+const VERDICT_STYLES = {
+  enough: { icon: CircleCheck, color: 'good' },
+  tight: { icon: TriangleAlert, color: 'text' },
+  short: { icon: CircleX, color: 'danger' },
+} as const;
+
+function VerdictMessage({ neededMm, range }: { neededMm: number; range: LengthRange }): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const verdict = getVerdict(neededMm, range);
+  const { icon, color } = VERDICT_STYLES[verdict];
+  const differenceMm =
+    verdict === 'short' ? neededMm - range.highMm : Math.abs(range.lowMm - neededMm);
+  const title = t(`measure.verdicts.${verdict}`);
+  const options = { length: formatLength(differenceMm) };
+  const isKnown = range.lowMm === range.highMm;
+  const detail =
+    isKnown && verdict !== 'tight'
+      ? t(`measure.knownVerdicts.${verdict}`, options)
+      : t(`measure.estimatedVerdicts.${verdict}`, options);
+
+  return (
+    <LiveRegion message={`${title}. ${detail}`}>
+      <Row>
+        <Icon icon={icon} color={color} size={26} />
+        <Text variant="title" color={color}>
+          {title}
+        </Text>
+      </Row>
+      <Text variant="caption" size={16}>
+        {detail}
+      </Text>
+    </LiveRegion>
+  );
+}
+
+interface LengthNeededFieldProps extends Pick<
+  NumberFieldProps,
+  'isLarge' | 'autoFocus' | 'onFocus'
+> {
+  /** Null while there is no length to compare with. */
+  range: LengthRange | null;
+}
+
+/** Answers Enough, Tight or Short for the length that the user needs. */
+export function LengthNeededField({ range, ...fieldProps }: LengthNeededFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const needed = useLengthInput();
+  return (
+    <NumberField label={t('measure.lengthNeeded')} {...needed.fieldProps} {...fieldProps}>
+      {range && needed.value !== null && <VerdictMessage neededMm={needed.value} range={range} />}
+    </NumberField>
+  );
+}

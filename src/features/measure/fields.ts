@@ -1,0 +1,100 @@
+import type { ReelProperties } from '@/utils/database/schema/reels';
+
+export const DIMENSION_FIELDS = [
+  'coreDiameter',
+  'outerDiameter',
+  'width',
+  'cableDiameter',
+  'cableWidth',
+  'cableThickness',
+  'flangeDiameter',
+  'rimGap',
+] as const;
+
+export const MEASURE_FIELDS = [
+  ...DIMENSION_FIELDS,
+  'fillCoefficient',
+  'turnCount',
+  'outerMark',
+  'innerMark',
+  'grossWeight',
+  'emptyWeight',
+  'cableWeight',
+  'knownLength',
+] as const;
+
+/** The methods that take input from a form. */
+export const INPUT_METHODS = ['dimensions', 'rim', 'turns', 'marks', 'weight', 'known'] as const;
+
+export type DimensionField = (typeof DIMENSION_FIELDS)[number];
+export type MeasureField = (typeof MEASURE_FIELDS)[number];
+export type InputMethod = (typeof INPUT_METHODS)[number];
+
+/** The valid fields of a form, in base units: mm, kg and kg/km. */
+export type FieldValues = Partial<Record<MeasureField, number>>;
+
+/** The fields that a reel or a template stores, and the column of each. */
+export const STORED_FIELDS = [
+  ['coreDiameter', 'coreDiameterMm'],
+  ['outerDiameter', 'outerDiameterMm'],
+  ['width', 'widthMm'],
+  ['cableDiameter', 'cableDiameterMm'],
+  ['cableWidth', 'cableWidthMm'],
+  ['cableThickness', 'cableThicknessMm'],
+  ['flangeDiameter', 'flangeDiameterMm'],
+  ['fillCoefficient', 'fillCoefficient'],
+  ['emptyWeight', 'emptyWeightKg'],
+  ['cableWeight', 'cableWeightKgPerKm'],
+] as const satisfies readonly (readonly [MeasureField, keyof ReelProperties])[];
+
+export function isDimensionField(field: MeasureField): field is DimensionField {
+  return DIMENSION_FIELDS.some((dimensionField) => dimensionField === field);
+}
+
+/** True for the methods that use the winding formula, and therefore a fill coefficient. */
+export function isWindingMethod(method: InputMethod): boolean {
+  return method === 'dimensions' || method === 'rim';
+}
+
+export function usesCableSize(method: InputMethod): boolean {
+  return isWindingMethod(method) || method === 'turns';
+}
+
+/** Returns the fields that a method needs, in display order. */
+export function getRequiredFields(method: InputMethod, isFlat: boolean): MeasureField[] {
+  const cableFields: MeasureField[] = isFlat ? ['cableWidth', 'cableThickness'] : ['cableDiameter'];
+  switch (method) {
+    case 'dimensions':
+      return ['coreDiameter', 'outerDiameter', 'width', ...cableFields, 'fillCoefficient'];
+    case 'rim':
+      return [
+        'coreDiameter',
+        'flangeDiameter',
+        'rimGap',
+        'width',
+        ...cableFields,
+        'fillCoefficient',
+      ];
+    case 'turns':
+      return ['turnCount', 'coreDiameter', ...cableFields];
+    case 'marks':
+      return ['outerMark', 'innerMark'];
+    case 'weight':
+      return ['grossWeight', 'emptyWeight', 'cableWeight'];
+    case 'known':
+      return ['knownLength'];
+  }
+}
+
+/** Maps field values to reel columns. The size of one cable shape clears that of the other. */
+export function convertToProperties(values: FieldValues): Partial<ReelProperties> {
+  const hasCableSize =
+    (values.cableDiameter ?? values.cableWidth ?? values.cableThickness) !== undefined;
+  const properties: Partial<ReelProperties> = hasCableSize
+    ? { cableDiameterMm: null, cableWidthMm: null, cableThicknessMm: null }
+    : {};
+  for (const [field, column] of STORED_FIELDS) {
+    if (values[field] !== undefined) properties[column] = values[field];
+  }
+  return properties;
+}
