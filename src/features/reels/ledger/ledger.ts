@@ -1,12 +1,12 @@
 // The only module that writes a reel's length. Every function runs in its caller's transaction.
-import { and, desc, eq, isNull, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne } from 'drizzle-orm';
 
 import type { Session, Transaction } from '@/utils/database/database';
 import { insertRows } from '@/utils/database/insert-rows';
 import { type Movement, movements } from '@/utils/database/schema/movements';
 import { type Reel, type ReelProperties, reels } from '@/utils/database/schema/reels';
 
-import type { ReelDetails } from '../reel-details';
+import { buildDetailColumns, type ReelDetails } from '../reel-details';
 import { getReel } from '../reel-records';
 import { getReplacedValues, type Transition } from './apply-changes';
 import {
@@ -91,6 +91,37 @@ export async function recordLength(
 ): Promise<Movement> {
   const reel = await getReel(transaction, reelId);
   return saveTransition(transaction, applyMeasurement(reel, change, Date.now()));
+}
+
+export interface ReelUpdate {
+  reelId: string;
+  details: Partial<ReelDetails>;
+  lengthChange: LengthChange | null;
+}
+
+/** Updates many distinct reels in a few statements. */
+export async function updateReels(transaction: Transaction, updates: ReelUpdate[]): Promise<void> {
+  const reelIds = updates.map(({ reelId }) => reelId);
+  // Rewriting the rows in one batch is much faster than one UPDATE for each reel.
+  const oldReels = await transaction.delete(reels).where(inArray(reels.id, reelIds)).returning();
+  const oldReelsById = new Map(oldReels.map((reel) => [reel.id, reel]));
+  const now = Date.now();
+  const results = updates.map(({ reelId, details, lengthChange }) => {
+    const oldReel = oldReelsById.get(reelId);
+    if (!oldReel) throw new Error(`Reel ${reelId} does not exist`);
+    const reel = { ...oldReel, ...buildDetailColumns({ ...oldReel, ...details }), updatedAt: now };
+    return lengthChange ? applyMeasurement(reel, lengthChange, now) : { reel, movement: null };
+  });
+  await insertRows(
+    transaction,
+    reels,
+    results.map(({ reel }) => reel),
+  );
+  await insertRows(
+    transaction,
+    movements,
+    results.flatMap(({ movement }) => movement ?? []),
+  );
 }
 
 /** Stores edited dimensions and keeps the tracked length. Writes nothing when none differs. */

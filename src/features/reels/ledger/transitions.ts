@@ -1,3 +1,4 @@
+import { keepsCalibration } from '@/features/measure/calibration';
 import type { Measurement } from '@/features/measure/measurement';
 import type { MovementType } from '@/utils/database/schema/movements';
 import type { JacketMark, LedgerState, Reel, ReelProperties } from '@/utils/database/schema/reels';
@@ -18,6 +19,7 @@ export interface NewReel {
   id?: string;
   details: ReelDetails;
   measurement: Measurement;
+  isArchived?: boolean;
 }
 
 export interface Use {
@@ -59,23 +61,11 @@ const EMPTY_STATE: LedgerState = {
   jacketMark: null,
 };
 
-/** A calibrated coefficient is valid only for the values that it was derived from. */
-const CALIBRATION_INPUTS = [
-  'coreDiameterMm',
-  'widthMm',
-  'cableDiameterMm',
-  'cableWidthMm',
-  'cableThicknessMm',
-  'fillCoefficient',
-] as const;
-
 function getPropertyChanges(
   reel: Reel,
   properties: Partial<ReelProperties>,
 ): Partial<ReelProperties> {
-  const replacedValues = getReplacedValues(reel, properties);
-  const isCalibrationIntact = CALIBRATION_INPUTS.every((key) => !(key in replacedValues));
-  return { isCalibrated: reel.isCalibrated && isCalibrationIntact, ...properties };
+  return { isCalibrated: keepsCalibration(reel, properties), ...properties };
 }
 
 export function applyMeasurement(
@@ -103,10 +93,14 @@ export function applyMeasurement(
 }
 
 export function applyCreation(
-  { id = createId(), details, measurement }: NewReel,
+  { id = createId(), details, measurement, isArchived }: NewReel,
   now: number,
 ): Transition {
-  const emptyReel = { ...EMPTY_STATE, ...buildIdentity(id, details, now) };
+  const emptyReel = {
+    ...EMPTY_STATE,
+    ...buildIdentity(id, details, now),
+    archivedAt: isArchived ? now : null,
+  };
   return applyMeasurement(emptyReel, { type: 'created', measurement }, now);
 }
 
