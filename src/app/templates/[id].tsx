@@ -1,0 +1,1 @@
+export { EditTemplateScreen as default } from '@/features/templates/TemplateFormScreens';

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Save from 'lucide-react-native/icons/save';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useFieldScope } from '@/components/keypad/FieldScope';
+import { useLayout } from '@/components/LayoutProvider';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
+import { createDraft } from '@/features/measure/draft';
+import { usesCableSize } from '@/features/measure/fields';
+import { LengthNeededField } from '@/features/measure/LengthNeededField';
+import { MeasureFields } from '@/features/measure/MeasureFields';
+import { MeasureResult } from '@/features/measure/MeasureResult';
+import { MethodSelector } from '@/features/measure/MethodSelector';
+import { getLengthRange } from '@/features/measure/range';
+import { type MeasureForm, useMeasureForm } from '@/features/measure/use-measure-form';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useSettings } from '@/features/settings/SettingsProvider';
+import { useRememberUnit } from '@/features/settings/use-remember-unit';
+import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
+
+import { ResultCard } from './ResultCard';
+
+function SaveAsReelButton({ form }: { form: MeasureForm }): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked, runPremium } = usePremiumGate();
+  const { isKeypadVisible } = useFieldScope();
+
+  function openReelForm(): void {
+    if (!form.validate()) return;
+    runPremium(() =>
+      router.navigate({ pathname: '/reels/new', params: { measure: JSON.stringify(form.draft) } }),
+    );
+  }
+
+  return (
+    <Button
+      label={t('calculator.saveAsReel')}
+      icon={Save}
+      variant={isKeypadVisible ? 'secondary' : 'primary'}
+      isLocked={isLocked}
+      onPress={openReelForm}
+    />
+  );
+}
+
+export function CalculatorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { isWide, isShort, isLargeText } = useLayout();
+  const form = useMeasureForm({
+    createInitialDraft: () => createDraft(settings),
+    onUnitChange: useRememberUnit(),
+  });
+  const { draft, actions, measurement } = form;
+
+  // Where the whole card would leave no room for the active field, only the result is pinned.
+  const isResultAlone = !isWide && (isShort || isLargeText);
+  const isCardPinned = !isWide && !isResultAlone;
+  const card = <ResultCard form={form} hasResult={!isResultAlone} />;
+  const pinnedResult = isResultAlone && <MeasureResult measurement={measurement} />;
+
+  return (
+    <Screen
+      title={t('calculator.title')}
+      pinned={isCardPinned ? card : pinnedResult}
+      aside={!isCardPinned && card}
+    >
+      <MethodSelector method={draft.method} actions={actions} />
+      <MeasureFields form={form} />
+      <LengthNeededField
+        range={measurement && getLengthRange(measurement.lengthMm, measurement)}
+        onFocus={() => actions.setActiveField(null)}
+      />
+      {usesCableSize(draft.method) && (
+        <>
+          <CableShapeSelector isFlat={draft.isFlat} actions={actions} />
+          <ApplyTemplateButton form={form} />
+        </>
+      )}
+      <SaveAsReelButton form={form} />
+      <Notice message={t(`measure.hints.${draft.method}`)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { PremiumRoute } from '@/features/premium/PremiumRoute';
+
+import { TemplateForm } from './TemplateForm';
+import { useTemplates } from './use-templates';
+
+export function NewTemplateScreen(): ReactNode {
+  const { t } = useTranslation();
+  const title = t('templates.create');
+  return (
+    <PremiumRoute title={title}>
+      <TemplateForm title={title} />
+    </PremiumRoute>
+  );
+}
+
+export function EditTemplateScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTemplates();
+  const template = query.data?.find((candidate) => candidate.id === id);
+  const title = t('templates.edit');
+
+  if (!template) {
+    const action = { label: t('templates.title'), onPress: () => router.dismissTo('/templates') };
+    return (
+      <Screen title={title}>
+        <QueryView query={query}>
+          {() => <EmptyState icon={Unlink} title={t('templates.missing')} action={action} />}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <PremiumRoute title={title}>
+      <TemplateForm title={title} template={template} />
+    </PremiumRoute>
+  );
+}

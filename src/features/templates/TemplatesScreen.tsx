@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/Confirm';
+import { IconButton } from '@/components/IconButton';
+import { List } from '@/components/List';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useSave } from '@/components/use-save';
+import { usePropertiesFormat } from '@/features/measure/use-properties-format';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useSettings } from '@/features/settings/SettingsProvider';
+import type { Template } from '@/utils/database/schema/templates';
+
+import { NoTemplates } from './NoTemplates';
+import { deleteTemplate } from './templates';
+import { useTemplates } from './use-templates';
+
+function TemplateRow({ template }: { template: Template }): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked, runPremium } = usePremiumGate();
+  const formatProperties = usePropertiesFormat(useSettings().defaultUnit);
+  const confirm = useConfirm();
+  const save = useSave({ isIdempotent: true });
+  const { id, name } = template;
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('templates.deleteTitle', { name }),
+      message: t('templates.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await save((transaction) => deleteTemplate(transaction, id));
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          title={name}
+          subtitle={formatProperties(template)}
+          isLocked={isLocked}
+          onPress={() => runPremium(() => router.navigate(`/templates/${id}`))}
+        />
+      </View>
+      <IconButton
+        label={t('templates.deleteNamed', { name })}
+        icon={Trash}
+        color="danger"
+        onPress={() => runPremium(confirmDelete)}
+      />
+    </View>
+  );
+}
+
+export function TemplatesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked, runPremium } = usePremiumGate();
+  const createButton = (
+    <Button
+      label={t('templates.create')}
+      icon={Plus}
+      variant="primary"
+      isLocked={isLocked}
+      onPress={() => runPremium(() => router.navigate('/templates/new'))}
+    />
+  );
+  return (
+    <Screen title={t('templates.title')} isScrollable={false} footer={createButton}>
+      <QueryView query={useTemplates()}>
+        {(templates) => (
+          <List
+            data={templates}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <TemplateRow template={item} />}
+            ListEmptyComponent={<NoTemplates />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+});
