@@ -31,7 +31,7 @@ interface DayPickerProps {
 
 export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMonth } = useLocale();
+  const { formatDate, formatMonth, formatWeekday } = useLocale();
   const styles = useStyles();
   const [month, setMonth] = useState(() => createMonthRange(range.from));
 
@@ -41,10 +41,13 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
     return (
       <Touchable
         key={day}
-        label={formatDate(day)}
+        label={`${formatWeekday(day)} ${formatDate(day)}`}
         onPress={() => onSelect(day)}
         style={[styles.day, isInRange && styles.dayInRange, isBound && styles.boundDay]}
       >
+        <Text variant="caption" color={isBound ? 'background' : 'muted'} maxScale={MAX_TEXT_SCALE}>
+          {formatWeekday(day)}
+        </Text>
         <Text
           variant="number"
           size={22}

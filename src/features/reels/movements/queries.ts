@@ -77,3 +77,34 @@ export async function listMovements(
     .orderBy(desc(movements.sequence))
     .limit(PAGE_SIZE);
 }
+
+interface LoggedReel {
+  id: string;
+  name: string;
+  /** The reference, cable type and location that the reel has. */
+  details: string[];
+  isDeleted: boolean;
+}
+
+/** Every reel has one `created` movement. A deleted reel takes the name in its last movement. */
+const LIST_LOGGED_REELS_SQL = `
+  SELECT 0 AS is_deleted, name_key, id, name, reference, cable_type, location FROM reels
+  UNION ALL
+  SELECT 1, lower(reel_name), reel_id, reel_name, NULL, cable_type, NULL FROM movements
+  WHERE sequence IN (
+    SELECT (SELECT max(sequence) FROM movements WHERE reel_id = creation.reel_id)
+    FROM movements AS creation
+    WHERE type = 'created' AND reel_id NOT IN (SELECT id FROM reels)
+  )
+  ORDER BY is_deleted, name_key`;
+
+/** Lists every reel that has movements by name, archived ones included and deleted ones last. */
+export async function listLoggedReels(session: Session): Promise<LoggedReel[]> {
+  const rows = await session.execute(LIST_LOGGED_REELS_SQL);
+  return rows.map(([isDeleted, , id, name, ...details]) => ({
+    id: String(id),
+    name: String(name),
+    details: details.filter((detail) => typeof detail === 'string'),
+    isDeleted: isDeleted === 1,
+  }));
+}

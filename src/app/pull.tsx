@@ -1,0 +1,1 @@
+export { PullScreen as default } from '@/features/stock/pull/PullScreen';

@@ -1,0 +1,1 @@
+export { UsageScreen as default } from '@/features/stock/usage/UsageScreen';

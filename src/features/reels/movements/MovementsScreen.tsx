@@ -1,0 +1,138 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useLayout } from '@/components/LayoutProvider';
+import { List } from '@/components/List';
+import type { PickerOption } from '@/components/PickerSheet';
+import { QueryView } from '@/components/QueryView';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { SPACING } from '@/components/theme';
+import { useToast } from '@/components/Toast';
+import type { MovementType } from '@/utils/database/schema/movements';
+import { useDatabasePages } from '@/utils/database/use-database-query';
+import { createGroupKey } from '@/utils/text';
+
+import { type DateRangeParams, parseDateRange } from './date-range';
+import { DateRangeControl } from './DateRangeControl';
+import { JobFilter, ReelFilter, TypeFilter } from './filters';
+import { MovementRow } from './MovementRow';
+import { type ListedMovement, listMovements } from './queries';
+
+interface LogRowProps {
+  movement: ListedMovement;
+  onFilterByReel: (reel: PickerOption<string>) => void;
+}
+
+/** Opens the movement's reel. For a deleted reel, it offers that reel's history instead. */
+const LogRow = memo(function LogRow({ movement, onFilterByReel }: LogRowProps): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isReelDeleted = movement.currentReelName === null;
+  const name = movement.currentReelName ?? movement.reelName;
+
+  function reportDeletedReel(): void {
+    showToast({
+      message: t('movements.deleted.message', { name }),
+      isError: true,
+      action: {
+        label: t('movements.deleted.action'),
+        onPress: () => onFilterByReel({ value: movement.reelId, label: name }),
+      },
+    });
+  }
+
+  return (
+    <MovementRow
+      movement={movement}
+      reelName={name}
+      isReelDeleted={isReelDeleted}
+      onPress={
+        isReelDeleted ? reportDeletedReel : () => router.navigate(`/reels/${movement.reelId}`)
+      }
+    />
+  );
+});
+
+/** The route parameters `job`, `from` and `to` set the initial filters. An empty `job` means none. */
+export function MovementsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const params = useLocalSearchParams<DateRangeParams & { job?: string }>();
+  const [type, setType] = useState<PickerOption<MovementType> | null>(null);
+  const [reel, setReel] = useState<PickerOption<string> | null>(null);
+  const [job, setJob] = useState<PickerOption<string> | null>(() =>
+    typeof params.job === 'string'
+      ? {
+          value: createGroupKey(params.job),
+          label: params.job.trim() || t('movements.filters.noJob'),
+        }
+      : null,
+  );
+  const [dateRange, setDateRange] = useState(() => parseDateRange(params));
+
+  const filter = { type: type?.value, reelId: reel?.value, jobKey: job?.value, dateRange };
+  const pages = useDatabasePages<ListedMovement>(['movementLog', filter], (session, lastRow) =>
+    listMovements(session, filter, lastRow),
+  );
+
+  function clearFilters(): void {
+    setType(null);
+    setReel(null);
+    setJob(null);
+    setDateRange(null);
+  }
+
+  const pickers = (
+    <>
+      <TypeFilter selection={type} onChange={setType} />
+      <ReelFilter selection={reel} onChange={setReel} />
+      <JobFilter selection={job} onChange={setJob} />
+    </>
+  );
+  const filters = (
+    <View style={styles.filters}>
+      <DateRangeControl value={dateRange} onChange={setDateRange} />
+      {isWide ? pickers : <Row>{pickers}</Row>}
+    </View>
+  );
+  const emptyState =
+    type || reel || job || dateRange ? (
+      <EmptyState
+        icon={SearchX}
+        title={t('movements.noMatches')}
+        action={{ label: t('movements.filters.clear'), onPress: clearFilters }}
+      />
+    ) : (
+      <EmptyState
+        icon={History}
+        title={t('movements.empty.title')}
+        message={t('movements.empty.message')}
+        action={{ label: t('movements.empty.action'), onPress: () => router.navigate('/reels') }}
+      />
+    );
+
+  return (
+    <Screen title={t('movements.title')} isScrollable={false} aside={isWide && filters}>
+      <QueryView query={pages}>
+        {(movements) => (
+          <List
+            data={movements}
+            resetKey={JSON.stringify(filter)}
+            renderItem={({ item }) => <LogRow movement={item} onFilterByReel={setReel} />}
+            onEndReached={pages.loadNextPage}
+            ListHeaderComponent={isWide ? null : filters}
+            ListEmptyComponent={emptyState}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { gap: SPACING.sm, paddingBottom: SPACING.md } });

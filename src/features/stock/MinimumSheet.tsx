@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { NumberField } from '@/components/NumberField';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useLengthInput } from '@/components/use-number-input';
+import { useSave } from '@/components/use-save';
+import { useSheet } from '@/components/use-sheet';
+import type { Transaction } from '@/utils/database/database';
+
+import { removeMinimum, setMinimum } from './minimums';
+
+export interface EditedMinimum {
+  cableType: string;
+  /** Null when the cable type has no minimum yet. */
+  minimumMm: number | null;
+}
+
+export function MinimumSheet({
+  cableType,
+  minimumMm,
+  onClosed,
+}: EditedMinimum & { onClosed: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClosed);
+  const save = useSave();
+  const input = useLengthInput({ initialMm: minimumMm });
+
+  async function saveAndClose(
+    mutation: (transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
+    const { isSaved } = await save(mutation);
+    if (isSaved) await sheet.close();
+  }
+
+  async function submitMinimum(): Promise<void> {
+    const lengthMm = input.value;
+    if (lengthMm === null) input.markRequired();
+    else await saveAndClose((transaction) => setMinimum(transaction, cableType, lengthMm));
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={cableType}
+      hasSingleField
+      hasInput={input.value !== minimumMm}
+      footer={
+        <Button variant="primary" size="large" label={t('common.save')} onPress={submitMinimum} />
+      }
+    >
+      <NumberField label={t('stock.minimum.label')} isLarge autoFocus {...input.fieldProps} />
+      {minimumMm === null ? (
+        <Text color="muted">{t('stock.minimum.hint')}</Text>
+      ) : (
+        <Button
+          label={t('stock.minimum.remove')}
+          onPress={() => saveAndClose((transaction) => removeMinimum(transaction, cableType))}
+        />
+      )}
+    </Sheet>
+  );
+}

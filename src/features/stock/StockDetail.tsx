@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ListIcon from 'lucide-react-native/icons/list';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BigLength } from '@/components/BigLength';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useSheet } from '@/components/use-sheet';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import type { EditedMinimum } from './MinimumSheet';
+import type { CableTypeStock } from './stock-totals';
+import { StockFacts } from './StockRow';
+import { useStockDescription } from './use-stock-description';
+
+interface StockDetailProps {
+  stock: CableTypeStock;
+  /** The active location filter. */
+  locationKey: string | null;
+  onEditMinimum: (minimum: EditedMinimum) => void;
+}
+
+interface StockDetailContentProps extends StockDetailProps {
+  /** Runs an action that navigates or opens a sheet. */
+  runAction: (action: () => void) => unknown;
+}
+
+function StockDetailContent({
+  stock,
+  locationKey,
+  onEditMinimum,
+  runAction,
+}: StockDetailContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const { cableType, cableTypeKey, minimum, groups } = stock;
+  const hasReels = stock.reelCount > 0;
+
+  function showReels(key: string | null): void {
+    const params = key === null ? { cableTypeKey } : { cableTypeKey, locationKey: key };
+    runAction(() => router.navigate({ pathname: '/reels', params }));
+  }
+
+  return (
+    <>
+      <BigLength lengthMm={stock.totalMm} maxFontSize={64} align="left" />
+      <StockFacts stock={stock} />
+      {hasReels && (
+        <Button
+          variant="primary"
+          icon={ListIcon}
+          label={t('stock.actions.showReels')}
+          onPress={() => showReels(locationKey)}
+        />
+      )}
+      {hasReels && cableType !== null && (
+        <Button
+          icon={Scissors}
+          label={t('stock.actions.planCuts')}
+          onPress={() =>
+            runAction(() => router.navigate({ pathname: '/cut-plan', params: { cableType } }))
+          }
+        />
+      )}
+      {cableType !== null && (
+        <Button
+          icon={BellRing}
+          label={
+            minimum
+              ? t('stock.minimum.value', { minimum: formatLength(minimum.minimumMm) })
+              : t('stock.actions.setMinimum')
+          }
+          onPress={() =>
+            runAction(() => onEditMinimum({ cableType, minimumMm: minimum?.minimumMm ?? null }))
+          }
+        />
+      )}
+      {locationKey === null && groups.some(({ location }) => location !== null) && (
+        <Section title={t('stock.byLocation')}>
+          {groups.map((group) => (
+            <ListRow
+              key={group.locationKey}
+              icon={MapPin}
+              title={group.location ?? t('stock.noLocation')}
+              subtitle={`${formatLength(group.totalMm)} · ${t('stock.reelCount', { count: group.reelCount })}`}
+              onPress={() => showReels(group.locationKey)}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** A cable type's total, actions and locations, in the pane beside the list. */
+export function StockDetailPane(props: StockDetailProps): ReactNode {
+  const { name } = useStockDescription(props.stock);
+  return (
+    <Card>
+      <Text variant="title" role="heading" aria-level={2}>
+        {name}
+      </Text>
+      <StockDetailContent {...props} runAction={(action) => action()} />
+    </Card>
+  );
+}
+
+/** The content of `StockDetailPane` for a screen with one pane. */
+export function StockDetailSheet({
+  onClosed,
+  ...props
+}: StockDetailProps & { onClosed: () => void }): ReactNode {
+  const { name } = useStockDescription(props.stock);
+  const sheet = useSheet(onClosed);
+  return (
+    <Sheet controller={sheet} title={name}>
+      <StockDetailContent {...props} runAction={(action) => sheet.close().then(action)} />
+    </Sheet>
+  );
+}

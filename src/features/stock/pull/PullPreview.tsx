@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/components/theme';
+import { getUseOutcome } from '@/features/reels/ledger/remaining-length';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+interface PullPreviewProps {
+  reels: Reel[];
+  /** Null until a valid length is entered. */
+  lengthMm: number | null;
+}
+
+/** Lists what each reel will have left after the pull. */
+export function PullPreview({ reels, lengthMm }: PullPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength, lengthUnit } = useLengthFormat();
+
+  function renderOutcome({ currentLengthMm }: Reel): ReactNode {
+    if (lengthMm === null) return <Text color="muted">{formatLength(currentLengthMm)}</Text>;
+    const { remainingMm, exceedsLength } = getUseOutcome(currentLengthMm, lengthMm, lengthUnit);
+    return (
+      <Text variant="strong" color={exceedsLength ? 'danger' : 'text'}>
+        {exceedsLength
+          ? t('stock.pull.hasOnly', { length: formatLength(currentLengthMm) })
+          : t('stock.pull.leaves', { length: formatLength(remainingMm) })}
+      </Text>
+    );
+  }
+
+  return (
+    <View style={styles.lines}>
+      {reels.map((reel) => (
+        <Row key={reel.id} accessible isSpread style={styles.line}>
+          <Text>{reel.name}</Text>
+          {renderOutcome(reel)}
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: SPACING.xs }, line: { rowGap: 0 } });

@@ -1,0 +1,123 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/Confirm';
+import { NumberField } from '@/components/NumberField';
+import { QueryView } from '@/components/QueryView';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useLengthInput } from '@/components/use-number-input';
+import { useSave } from '@/components/use-save';
+import { useSheet } from '@/components/use-sheet';
+import { getUseOutcome } from '@/features/reels/ledger/remaining-length';
+import { MAX_TEXT_LENGTHS } from '@/features/reels/reel-details';
+import { SuggestionField } from '@/features/reels/SuggestionField';
+import { useUndoToast } from '@/features/reels/use-undo';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { recordPull, usePulledReels } from './pull';
+import { PullPreview } from './PullPreview';
+
+/** The input that outlives the sheet, so that the user can close it to change the reels. */
+export interface PullDraft {
+  lengthMm: number | null;
+  job: string;
+  note: string;
+}
+
+interface PullSheetProps {
+  reelIds: string[];
+  draft: PullDraft;
+  onClosed: (draft: PullDraft) => void;
+  /** Called after `onClosed`. */
+  onSaved: () => void;
+}
+
+export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength, lengthUnit } = useLengthFormat();
+  const confirm = useConfirm();
+  const save = useSave();
+  const showUndoToast = useUndoToast();
+  const reelsQuery = usePulledReels(reelIds);
+  const length = useLengthInput({ initialMm: draft.lengthMm });
+  const [job, setJob] = useState(draft.job);
+  const [note, setNote] = useState(draft.note);
+  const [showsDetails, setShowsDetails] = useState(job !== '' || note !== '');
+  const sheet = useSheet(() => onClosed({ lengthMm: length.value, job, note }));
+
+  async function confirmOveruse(reels: Reel[], lengthMm: number): Promise<boolean> {
+    const shortReels = reels.filter(
+      ({ currentLengthMm }) => getUseOutcome(currentLengthMm, lengthMm, lengthUnit).exceedsLength,
+    );
+    if (shortReels.length === 0) return true;
+    return confirm({
+      title: t('stock.pull.overuse.title'),
+      message: t('stock.pull.overuse.message', {
+        count: shortReels.length,
+        reels: shortReels.map(({ name }) => name).join('; '),
+        length: formatLength(lengthMm),
+      }),
+      confirmLabel: t('common.confirm'),
+    });
+  }
+
+  async function submitPull(): Promise<void> {
+    const lengthMm = length.value;
+    if (lengthMm === null) return length.markRequired();
+    if (!reelsQuery.data || !(await confirmOveruse(reelsQuery.data, lengthMm))) return;
+    const result = await save((transaction) =>
+      recordPull(transaction, reelIds, { lengthMm, lengthUnit, job, note }),
+    );
+    if (!result.isSaved) return;
+    await sheet.close();
+    onSaved();
+    showUndoToast(
+      t('stock.pull.saved', { count: reelIds.length, length: formatLength(lengthMm) }),
+      result.value,
+    );
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={t('stock.pull.sheetTitle', { count: reelIds.length })}
+      hasSingleField
+      hasInput={!length.isEmpty}
+      footer={
+        <Button variant="primary" size="large" label={t('common.confirm')} onPress={submitPull} />
+      }
+    >
+      <NumberField label={t('stock.pull.length')} isLarge autoFocus {...length.fieldProps} />
+      <QueryView query={reelsQuery}>
+        {/* While the sheet closes after a save, the reels already have their new lengths. */}
+        {(reels) => <PullPreview reels={reels} lengthMm={sheet.isClosing ? null : length.value} />}
+      </QueryView>
+      {showsDetails ? (
+        <>
+          <SuggestionField
+            field="job"
+            value={job}
+            onChangeText={setJob}
+            autoFocus={draft.job === '' && draft.note === ''}
+          />
+          <TextField
+            label={t('reels.fields.note')}
+            value={note}
+            onChangeText={setNote}
+            maxLength={MAX_TEXT_LENGTHS.note}
+          />
+        </>
+      ) : (
+        <Button
+          icon={Tag}
+          label={t('stock.pull.addDetails')}
+          onPress={() => setShowsDetails(true)}
+        />
+      )}
+    </Sheet>
+  );
+}
