@@ -60,9 +60,12 @@ export function PremiumProvider({ cachedEntitlement, children }: PremiumProvider
       billing?.getEntitlement().catch(() => undefined);
     }
     checkStore();
+    let wasReachable = false;
     const subscriptions = [
-      addNetworkStateListener(({ isConnected }) => {
-        if (isConnected) checkStore();
+      // Android also emits an event for each change of signal strength or bandwidth.
+      addNetworkStateListener(({ isInternetReachable = false }) => {
+        if (isInternetReachable && !wasReachable) checkStore();
+        wasReachable = isInternetReachable;
       }),
       AppState.addEventListener('change', (appState) => {
         if (appState !== 'active') return;

@@ -1,13 +1,16 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 
 function LegalScreen({ page }: { page: 'privacy' | 'terms' }): ReactNode {
   const { t } = useTranslation();
+  const otherPage = page === 'privacy' ? 'terms' : 'privacy';
   const sections: Record<string, { title: string; body: string }> = t(`legal.${page}.sections`, {
     returnObjects: true,
   });
@@ -22,6 +25,12 @@ function LegalScreen({ page }: { page: 'privacy' | 'terms' }): ReactNode {
           <Text>{body}</Text>
         </Section>
       ))}
+      <Section title={t('legal.seeAlso')}>
+        <ListRow
+          title={t(`legal.${otherPage}.title`)}
+          onPress={() => router.replace(`/${otherPage}`)}
+        />
+      </Section>
     </Screen>
   );
 }

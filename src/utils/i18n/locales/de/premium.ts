@@ -3,7 +3,7 @@ import type { premium as english } from '../en/premium';
 
 export const premium: Translation<typeof english> = {
   title: 'Cabletally Premium',
-  headline: 'Wissen, was auf jeder Trommel übrig ist',
+  headline: 'Jede Trommel im Blick',
   benefits: {
     reels: 'Trommeln mit Foto speichern',
     ledger: 'Entnehmen, korrigieren, nachmessen',

@@ -41,5 +41,4 @@ export const settings: Translation<typeof english> = {
   },
   disclaimer:
     'Eine berechnete Länge ist eine Schätzung. Wickelart, Windungsabstand und Unregelmäßigkeiten können die echte Länge verändern.',
-  version: 'Cabletally {{version}}',
 };

@@ -1,4 +1,5 @@
 export const legal = {
+  seeAlso: 'See also',
   privacy: {
     title: 'Privacy',
     summary:

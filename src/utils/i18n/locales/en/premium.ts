@@ -1,6 +1,6 @@
 export const premium = {
   title: 'Cabletally Premium',
-  headline: 'Know what is left on every reel',
+  headline: 'Keep track of every reel',
   benefits: {
     reels: 'Save reels, with a photo',
     ledger: 'Log uses, correct, re-measure',

@@ -38,5 +38,4 @@ export const settings = {
   },
   disclaimer:
     'A calculated length is an estimate. The winding method, turn spacing and irregularities can change the real length.',
-  version: 'Cabletally {{version}}',
 } as const;

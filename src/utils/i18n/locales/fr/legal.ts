@@ -2,6 +2,7 @@ import type { Translation } from '../../catalog';
 import type { legal as english } from '../en/legal';
 
 export const legal: Translation<typeof english> = {
+  seeAlso: 'Voir aussi',
   privacy: {
     title: 'Confidentialité',
     summary:

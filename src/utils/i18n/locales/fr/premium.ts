@@ -3,7 +3,7 @@ import type { premium as english } from '../en/premium';
 
 export const premium: Translation<typeof english> = {
   title: 'Cabletally Premium',
-  headline: 'Sachez ce qu’il reste sur chaque touret',
+  headline: 'Suivez tous vos tourets',
   benefits: {
     reels: 'Tourets enregistrés, avec photo',
     ledger: 'Prélever, corriger, remesurer',

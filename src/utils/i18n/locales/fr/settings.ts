@@ -41,5 +41,4 @@ export const settings: Translation<typeof english> = {
   },
   disclaimer:
     'Une longueur calculée est une estimation. Le mode d’enroulement, l’écart entre spires et les irrégularités peuvent modifier la longueur réelle.',
-  version: 'Cabletally {{version}}',
 };

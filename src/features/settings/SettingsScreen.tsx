@@ -1,0 +1,117 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useLayout } from '@/components/LayoutProvider';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { ManageSubscriptionButton } from '@/features/premium/ManageSubscriptionButton';
+import { usePremium } from '@/features/premium/PremiumProvider';
+import { PremiumStatus } from '@/features/premium/PremiumStatus';
+import { RestorePurchasesButton } from '@/features/premium/RestorePurchasesButton';
+import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import { DisplaySection } from './DisplaySection';
+import { lastBackupTime } from './last-backup';
+import { MeasuringSection } from './MeasuringSection';
+
+function PremiumSection(): ReactNode {
+  const { t } = useTranslation();
+  const { isPremium } = usePremium();
+  return (
+    <Section title={t('settings.sections.premium')}>
+      <PremiumStatus />
+      {!isPremium && (
+        <Button
+          variant="primary"
+          label={t('premium.locked.action')}
+          onPress={() => router.navigate('/paywall')}
+        />
+      )}
+      <RestorePurchasesButton />
+      <ManageSubscriptionButton />
+    </Section>
+  );
+}
+
+function DataSection(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useLocale();
+  const { data: backupTime } = useDatabaseQuery(['lastBackupTime'], lastBackupTime.read);
+
+  function describeLastBackup(): string | null {
+    if (backupTime === undefined) return null;
+    if (backupTime === null) return t('settings.backup.never');
+    return t('settings.backup.last', { date: formatDateTime(backupTime) });
+  }
+
+  return (
+    <Section title={t('settings.sections.data')}>
+      <ListRow
+        icon={DatabaseBackup}
+        title={t('settings.backup.title')}
+        subtitle={describeLastBackup()}
+        onPress={() => router.navigate('/backup')}
+      />
+      <ListRow
+        icon={FileSpreadsheet}
+        title={t('settings.spreadsheets.title')}
+        subtitle={t('settings.spreadsheets.subtitle')}
+        onPress={() => router.navigate('/spreadsheets')}
+      />
+    </Section>
+  );
+}
+
+function AboutSection(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.sections.about')}>
+      <Notice message={t('settings.disclaimer')} />
+      <ListRow
+        icon={ShieldCheck}
+        title={t('legal.privacy.title')}
+        onPress={() => router.navigate('/privacy')}
+      />
+      <ListRow
+        icon={FileText}
+        title={t('legal.terms.title')}
+        onPress={() => router.navigate('/terms')}
+      />
+      <Text variant="caption" color="muted" align="center">
+        {t('common.appName')} {Constants.expoConfig?.version}
+      </Text>
+    </Section>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  // The left pane on a tablet. On a phone they follow the preferences, which are used more often.
+  const appSections = (
+    <>
+      <PremiumSection />
+      <AboutSection />
+    </>
+  );
+
+  return (
+    <Screen title={t('settings.title')} aside={isWide && appSections}>
+      <MeasuringSection />
+      <DisplaySection />
+      <DataSection />
+      {!isWide && appSections}
+    </Screen>
+  );
+}
