@@ -1,0 +1,1 @@
+export { SpreadsheetsScreen as default } from '@/features/spreadsheets/SpreadsheetsScreen';

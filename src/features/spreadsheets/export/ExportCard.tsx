@@ -1,0 +1,48 @@
+import History from 'lucide-react-native/icons/history';
+import ListIcon from 'lucide-react-native/icons/list';
+import Share from 'lucide-react-native/icons/share';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressBar';
+
+import { FileCard } from '../FileCard';
+import type { ExportKind } from './export-tables';
+import type { Exporter } from './use-export';
+
+const ICONS = { reels: ListIcon, movements: History, usage: Tag };
+
+interface ExportCardProps {
+  kind: ExportKind;
+  exporter: Exporter;
+  isPrimary?: boolean;
+  /** The export's own controls. */
+  children?: ReactNode;
+}
+
+export function ExportCard({ kind, exporter, isPrimary, children }: ExportCardProps): ReactNode {
+  const { t } = useTranslation();
+  const fraction = exporter.progress?.kind === kind ? exporter.progress.fraction : null;
+  return (
+    <FileCard
+      icon={ICONS[kind]}
+      title={t(`spreadsheets.exports.${kind}.title`)}
+      description={t(`spreadsheets.exports.${kind}.description`)}
+    >
+      {children}
+      <Button
+        variant={isPrimary ? 'primary' : 'secondary'}
+        icon={Share}
+        label={t(`spreadsheets.exports.${kind}.action`)}
+        isBusy={fraction !== null}
+        isDisabled={exporter.progress !== null}
+        onPress={() => exporter.startExport(kind)}
+      />
+      {fraction !== null && fraction > 0 && fraction < 1 && (
+        <ProgressBar label={t('spreadsheets.exports.progress')} fraction={fraction} />
+      )}
+    </FileCard>
+  );
+}

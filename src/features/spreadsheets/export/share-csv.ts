@@ -1,0 +1,72 @@
+import { formatISO9075 } from 'date-fns/formatISO9075';
+
+import type { Database } from '@/utils/database/database';
+import { yieldToEventLoop } from '@/utils/delay';
+import type { FileService, FileStore, WritableFile } from '@/utils/files/file-service';
+
+import { type CsvDialect, formatCsvRows } from './csv-format';
+import { EXPORT_TABLES, type ExportKind, type ExportOptions } from './export-tables';
+
+const CSV_FILE_TYPE = { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' };
+/** Without it, Excel reads the file in the system's legacy code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+interface ExportRequest extends ExportOptions {
+  kind: ExportKind;
+  dialect: CsvDialect;
+  /** Receives a fraction from 0 to 1 after each page. */
+  onProgress: (fraction: number) => void;
+}
+
+function formatFileDates({ kind, dateRange }: ExportRequest): string {
+  const timestamps =
+    kind === 'usage' && dateRange ? [dateRange.from, dateRange.to - 1] : [Date.now()];
+  return timestamps.map((time) => formatISO9075(time, { representation: 'date' })).join('_');
+}
+
+async function removeFilesWithPrefix(store: FileStore, prefix: string): Promise<void> {
+  for (const name of await store.list()) {
+    if (name.startsWith(prefix)) await store.remove(name);
+  }
+}
+
+/** Returns the number of data rows. */
+async function writeCsv(
+  database: Database,
+  file: WritableFile,
+  request: ExportRequest,
+): Promise<number> {
+  const { kind, dialect, onProgress } = request;
+  const { getHeaders, countPages, readPage } = EXPORT_TABLES[kind];
+  const encoder = new TextEncoder();
+  await file.write(encoder.encode(BYTE_ORDER_MARK + formatCsvRows([getHeaders(request)], dialect)));
+
+  const pageCount = countPages ? await database.read(countPages) : 1;
+  let rowCount = 0;
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const rows = await database.read((session) => readPage(session, request, pageIndex));
+    await file.write(encoder.encode(formatCsvRows(rows, dialect)));
+    rowCount += rows.length;
+    onProgress((pageIndex + 1) / pageCount);
+    await yieldToEventLoop();
+  }
+  return rowCount;
+}
+
+/** Writes one export and opens the share sheet. Returns false, and shares nothing, if it is empty. */
+export async function shareCsv(
+  database: Database,
+  files: FileService,
+  request: ExportRequest,
+): Promise<boolean> {
+  const prefix = `cabletally-${request.t(`spreadsheets.exports.${request.kind}.fileName`)}-`;
+  const fileName = `${prefix}${formatFileDates(request)}.csv`;
+  // The receiving app may read a file after the share sheet closes, so it stays until now.
+  await removeFilesWithPrefix(files.exports, prefix);
+
+  const file = await files.exports.create(fileName);
+  const rowCount = await writeCsv(database, file, request).finally(() => file.close());
+  if (rowCount === 0) return false;
+  await files.shareExport(fileName, CSV_FILE_TYPE);
+  return true;
+}

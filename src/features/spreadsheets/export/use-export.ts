@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/Toast';
+import type { DateRange } from '@/features/reels/movements/date-range';
+import { useDatabase } from '@/utils/database/DatabaseProvider';
+import { useFileService } from '@/utils/files/file-service-context';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import { getCsvDialect } from './csv-format';
+import type { ExportKind } from './export-tables';
+import { shareCsv } from './share-csv';
+
+export interface Exporter {
+  /** The running export. */
+  progress: { kind: ExportKind; fraction: number } | null;
+  startExport: (kind: ExportKind) => Promise<void>;
+}
+
+/** Runs one export at a time. */
+export function useExport(dateRange: DateRange | null): Exporter {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const files = useFileService();
+  const dialect = getCsvDialect(useLocale());
+  const { lengthUnit } = useLengthFormat();
+  const showToast = useToast();
+  const [progress, setProgress] = useState<Exporter['progress']>(null);
+  const isRunningRef = useRef(false);
+
+  async function startExport(kind: ExportKind): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    const onProgress = (fraction: number): void => setProgress({ kind, fraction });
+    onProgress(0);
+    try {
+      const request = { kind, t, lengthUnit, dateRange, dialect, onProgress };
+      const isShared = await shareCsv(database, files, request);
+      if (!isShared) showToast({ message: t(`spreadsheets.exports.${kind}.empty`), isError: true });
+    } catch (error) {
+      console.warn(`Export of ${kind} failed`, error);
+      showToast({ message: t('spreadsheets.exports.failed'), isError: true });
+    } finally {
+      isRunningRef.current = false;
+      setProgress(null);
+    }
+  }
+
+  return { progress, startExport };
+}
