@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import type { ImportDraft } from './use-import-draft';
+
+const OUTCOMES = ['added', 'updated', 'unchanged', 'skipped'] as const;
+
+export type RowCounts = Record<(typeof OUTCOMES)[number], number>;
+
+export function countRows({ stock, plan, changes }: ImportDraft): RowCounts {
+  const added = changes.additions.length;
+  const updated = changes.updates.length;
+  const skipped = plan.problems.length;
+  const rowCount = stock.rows.length + stock.problems.length;
+  return { added, updated, skipped, unchanged: rowCount - added - updated - skipped };
+}
+
+interface ImportCountsProps {
+  counts: RowCounts;
+  stage: 'planned' | 'done';
+}
+
+export function ImportCounts({ counts, stage }: ImportCountsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useLocale();
+  return (
+    <Row isSpread>
+      {OUTCOMES.map((outcome) => {
+        const isWarning = outcome === 'skipped' && counts.skipped > 0;
+        return (
+          <View key={outcome} accessible style={{ maxWidth: '100%' }}>
+            <Text variant="number" size={34} color={isWarning ? 'danger' : 'text'}>
+              {formatNumber(counts[outcome])}
+            </Text>
+            <Text variant="caption" color={isWarning ? 'danger' : 'muted'}>
+              {t(`spreadsheets.counts.${stage}.${outcome}`)}
+            </Text>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,101 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ListIcon from 'lucide-react-native/icons/list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { useLayout } from '@/components/LayoutProvider';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useSave } from '@/components/use-save';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+
+import type { StockFile } from '../read/read-stock-file';
+import { applyImport } from './apply-import';
+import { countRows, type RowCounts } from './ImportCounts';
+import { ImportOptions } from './ImportOptions';
+import { PreviewList } from './PreviewList';
+import type { SavedReel } from './saved-reels';
+import { useImportDraft } from './use-import-draft';
+
+interface ImportPreviewProps {
+  file: StockFile;
+  savedReels: SavedReel[];
+  onChooseFile: () => unknown;
+  onImported: (counts: RowCounts) => void;
+}
+
+export function ImportPreview({
+  file,
+  savedReels,
+  onChooseFile,
+  onImported,
+}: ImportPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { isLocked, runPremium } = usePremiumGate();
+  const save = useSave();
+  const draft = useImportDraft(file, savedReels);
+  const [progress, setProgress] = useState<number | null>(null);
+  const counts = countRows(draft);
+  useDiscardGuard(draft.selectedReelIds.size > 0 && progress === null);
+
+  async function confirmImport(): Promise<void> {
+    const { isSaved } = await save((transaction) =>
+      applyImport(transaction, draft.changes, setProgress),
+    );
+    if (isSaved) onImported(counts);
+    else setProgress(null);
+  }
+
+  const options = <ImportOptions file={file} draft={draft} />;
+  const placeholder = (
+    <EmptyState
+      icon={ListIcon}
+      title={t(`spreadsheets.preview.${draft.needsDecimalMark ? 'awaitingAnswer' : 'noChanges'}`)}
+    />
+  );
+  const confirmButton = (
+    <Button
+      variant="primary"
+      size="large"
+      label={t('common.confirm')}
+      isLocked={isLocked}
+      isDisabled={draft.needsDecimalMark || counts.added + counts.updated === 0}
+      onPress={() => runPremium(confirmImport)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('spreadsheets.import.title')}
+      isScrollable={false}
+      trailing={
+        progress === null && (
+          <IconButton
+            label={t('spreadsheets.import.chooseAnother')}
+            icon={FolderOpen}
+            onPress={onChooseFile}
+          />
+        )
+      }
+      aside={isWide && options}
+      footer={
+        progress === null ? (
+          confirmButton
+        ) : (
+          <ProgressBar label={t('spreadsheets.import.saving')} fraction={progress} />
+        )
+      }
+    >
+      <PreviewList
+        draft={draft}
+        header={isWide ? null : options}
+        placeholder={isWide ? placeholder : null}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { createTestDatabase, dumpDatabase } from '@test/database';
+import { expectAtomic } from '@test/expect-atomic';
+import { insertKnownReel, insertUse, reloadReel } from '@test/reels';
+import { importContent, listAllReels, planContent } from '@test/spreadsheets';
+
+import { findUndoableMovement } from '@/features/reels/ledger/ledger';
+
+const HEADER = 'Name,Reference,Location,Length (m)\n';
+
+let database;
+let reel;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+  const details = { name: 'Riser', reference: 'R-1', cableType: 'Cat6', location: 'Van 4' };
+  reel = await insertKnownReel(database, 100, details);
+});
+
+function createCsv(rowCount, location) {
+  const rows = Array.from(
+    { length: rowCount },
+    (_, index) => `Reel ${index},N-${index},${location},5`,
+  );
+  return HEADER + rows.join('\n');
+}
+
+test('importing the same 200 rows twice gives 200 reels', async () => {
+  const emptyDatabase = await createTestDatabase();
+  await importContent(emptyDatabase, createCsv(200, 'Store'));
+  await importContent(emptyDatabase, createCsv(200, 'Store'));
+  expect(await listAllReels(emptyDatabase)).toHaveLength(200);
+});
+
+test('adds and updates more rows than one batch holds', async () => {
+  await importContent(database, createCsv(1001, 'Store'));
+  await importContent(database, createCsv(1001, 'Site'));
+  const reels = await listAllReels(database);
+  expect(reels.filter(({ location }) => location === 'Site')).toHaveLength(1001);
+});
+
+test('an old sheet does not bring used cable back', async () => {
+  await insertUse(database, reel, 30);
+  await importContent(database, `${HEADER}Riser,R-1,Store,100`);
+  expect(await reloadReel(database, reel)).toMatchObject({
+    location: 'Store',
+    currentLengthMm: 70_000,
+  });
+});
+
+test('a selected length is an undoable correction', async () => {
+  await importContent(database, `${HEADER}Riser,R-1,Van 4,80`, [reel.id]);
+  expect(await database.read((session) => findUndoableMovement(session, reel.id))).toMatchObject({
+    type: 'corrected',
+    method: 'import',
+    deltaMm: -20_000,
+  });
+});
+
+test('one row changes both details and a selected length', async () => {
+  await importContent(database, `${HEADER}Spur,R-1,Van 4,80`, [reel.id]);
+  expect(await reloadReel(database, reel)).toMatchObject({ name: 'Spur', currentLengthMm: 80_000 });
+});
+
+test('blank cells and missing columns erase nothing', async () => {
+  const initialState = await dumpDatabase(database);
+  await importContent(database, `${HEADER},R-1,,`, [reel.id]);
+  expect(await dumpDatabase(database)).toEqual(initialState);
+});
+
+test('a length that is displayed like the saved one is unchanged', async () => {
+  const plan = await planContent(database, `${HEADER}Riser,R-1,Van 4,100.02`);
+  expect(plan).toMatchObject({ lengthDifferences: [], unchangedCount: 1 });
+});
+
+test.each([
+  ['name', ',R-2,Store,5'],
+  ['length', 'Spur,R-2,Store,'],
+])('a new reel needs a %s', async (field, row) => {
+  const { problems } = await planContent(database, HEADER + row);
+  expect(problems).toEqual([{ line: 2, code: 'missingValue', field }]);
+});
+
+test('an import is atomic', async () => {
+  const content = `${HEADER}Riser,R-1,Store,80\nSpur,R-2,Store,5`;
+  await expectAtomic(database, () => importContent(database, content, [reel.id]));
+});

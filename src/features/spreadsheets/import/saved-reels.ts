@@ -1,0 +1,12 @@
+import type { Session } from '@/utils/database/database';
+import { type Reel, reels } from '@/utils/database/schema/reels';
+
+import type { DetailField } from '../read/columns';
+
+export type SavedReel = Pick<Reel, 'id' | DetailField | 'currentLengthMm'>;
+
+/** Lists every reel that a row can match, archived ones included. */
+export function listSavedReels(session: Session): Promise<SavedReel[]> {
+  const { id, name, reference, cableType, location, currentLengthMm } = reels;
+  return session.select({ id, name, reference, cableType, location, currentLengthMm }).from(reels);
+}

@@ -1,0 +1,125 @@
+import { createTestDatabase } from '@test/database';
+import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
+import { exportCsv, importContent, listAllReels, planContent } from '@test/spreadsheets';
+import fc from 'fast-check';
+
+import { createKnownMeasurement } from '@/features/measure/measurement';
+import { createReel } from '@/features/reels/ledger/ledger';
+import { deleteReelRecord, setReelArchived } from '@/features/reels/reel-records';
+
+const NO_CHANGES = { additions: [], detailUpdates: [], lengthDifferences: [], problems: [] };
+const FORMATS = ['en', 'fr', 'de'].flatMap((language) =>
+  ['m', 'ft'].map((lengthUnit) => ({ language, lengthUnit })),
+);
+
+/** Few values, so that reels often share a name and a reference. */
+const specialText = fc.constantFrom(
+  '=1+1',
+  "'=A1",
+  '-5',
+  '@van',
+  '00731',
+  '3-4',
+  'Total',
+  'Name',
+  'a;b,"c"',
+  'Câble 电缆',
+);
+const anyText = fc.oneof(
+  specialText,
+  fc.string({ unit: 'binary-ascii', maxLength: 20 }).filter((text) => text.trim() !== ''),
+);
+const lengthMm = fc.oneof(
+  fc.integer({ min: 0, max: 10_000_000_000 }).map((hundredths) => hundredths / 100),
+  fc.constantFrom(0, 1125, 12_345),
+);
+
+function createReelSpecs(text) {
+  const optionalText = fc.option(text);
+  return fc.array(
+    fc.record({
+      details: fc.record({
+        name: text,
+        reference: optionalText,
+        cableType: optionalText,
+        location: optionalText,
+      }),
+      lengths: fc.record({ lengthMm, marginBelowMm: lengthMm, marginAboveMm: lengthMm }),
+      isArchived: fc.boolean(),
+    }),
+    { minLength: 1 },
+  );
+}
+
+async function createDatabaseWithReels(reelSpecs) {
+  const database = await createTestDatabase();
+  await database.write(async (transaction) => {
+    for (const { details, lengths, isArchived } of reelSpecs) {
+      const measurement = { ...createKnownMeasurement(0), ...lengths };
+      const reel = await createReel(transaction, { details, measurement });
+      await setReelArchived(transaction, reel.id, isArchived);
+    }
+  });
+  return database;
+}
+
+async function listExportedValues(database) {
+  return (await listAllReels(database)).map((reel) => [
+    [reel.id, reel.name, reel.reference, reel.cableType, reel.location],
+    [reel.currentLengthMm, reel.marginBelowMm, reel.marginAboveMm],
+    reel.archivedAt !== null,
+  ]);
+}
+
+describe.each(FORMATS)('an export in $language and $lengthUnit', (format) => {
+  test('changes nothing when it is imported again', () =>
+    fc.assert(
+      fc.asyncProperty(createReelSpecs(anyText), async (reelSpecs) => {
+        const database = await createDatabaseWithReels(reelSpecs);
+        const { text } = await exportCsv(database, 'reels', format);
+        expect(await planContent(database, text)).toEqual({
+          ...NO_CHANGES,
+          unchangedCount: reelSpecs.length,
+        });
+      }),
+      { numRuns: 25 },
+    ));
+
+  test('gives the same reels on another device', () =>
+    fc.assert(
+      fc.asyncProperty(createReelSpecs(specialText), async (reelSpecs) => {
+        const source = await createDatabaseWithReels(reelSpecs);
+        const target = await createTestDatabase();
+        await importContent(target, (await exportCsv(source, 'reels', format)).text);
+        expect(await listExportedValues(target)).toEqual(await listExportedValues(source));
+      }),
+      { numRuns: 25 },
+    ));
+});
+
+test('a partly used estimate keeps its margins on another device', async () => {
+  const [source, target] = [await createTestDatabase(), await createTestDatabase()];
+  await insertUse(source, await insertReelA(source), 300);
+  await importContent(target, (await exportCsv(source, 'reels')).text);
+  expect(await listAllReels(target)).toMatchObject([
+    { method: 'import', currentLengthMm: 171_000, marginBelowMm: 71_000, marginAboveMm: 29_000 },
+  ]);
+});
+
+test('a reference that lost its zeros in a spreadsheet program changes nothing', async () => {
+  const database = await createTestDatabase();
+  await insertKnownReel(database, 100, { reference: '00731' });
+  const editedText = (await exportCsv(database, 'reels')).text.replace('"\t00731"', '731');
+  expect(editedText).toContain(',731,');
+  expect(await planContent(database, editedText)).toMatchObject(NO_CHANGES);
+});
+
+test("a deleted reel comes back under a new id, without the old one's history", async () => {
+  const database = await createTestDatabase();
+  const reel = await insertKnownReel(database, 100);
+  const { text } = await exportCsv(database, 'reels');
+  await database.write((transaction) => deleteReelRecord(transaction, reel.id));
+  await importContent(database, text);
+  const [importedReel] = await listAllReels(database);
+  expect(importedReel.id).not.toBe(reel.id);
+});
