@@ -1,0 +1,71 @@
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { useSheet } from '@/components/use-sheet';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import { type ContentCounts, countBackupContents } from './contents';
+import { ContentsSummary } from './ContentsSummary';
+import type { Snapshot } from './snapshot';
+import type { PendingRestore } from './use-backup-actions';
+
+interface RestoreSheetProps {
+  restore: PendingRestore;
+  deviceCounts: ContentCounts;
+  snapshot: Snapshot | null;
+  onConfirm: (restore: PendingRestore) => unknown;
+  onClosed: () => void;
+}
+
+/** Shows what a backup holds and what it will replace, and asks for confirmation. */
+export function RestoreSheet({
+  restore,
+  deviceCounts,
+  snapshot,
+  onConfirm,
+  onClosed,
+}: RestoreSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useLocale();
+  const sheet = useSheet(onClosed);
+  const isConfirmedRef = useRef(false);
+  const { kind, backup } = restore;
+
+  async function confirmRestore(): Promise<void> {
+    // A second restore would overwrite the snapshot that the first one made.
+    if (isConfirmedRef.current) return;
+    isConfirmedRef.current = true;
+    await sheet.close();
+    onConfirm(restore);
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={t(`backup.${kind}.question`)}
+      footer={
+        <Button
+          label={t('common.confirm')}
+          variant="primary"
+          size="large"
+          onPress={confirmRestore}
+        />
+      }
+    >
+      <ContentsSummary
+        title={t(`backup.${kind}.source`, { date: formatDateTime(backup.manifest.createdAt) })}
+        counts={countBackupContents(backup.manifest)}
+      />
+      <ContentsSummary title={t('backup.preview.replaced')} counts={deviceCounts} />
+      <Notice message={t('backup.preview.explanation')} />
+      {kind === 'restore' && snapshot && (
+        <Notice
+          message={t('backup.preview.snapshotLoss', { date: formatDateTime(snapshot.createdAt) })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+// These functions never reject: a file that remains is removed at a later start.
+import type { Database } from '@/utils/database/database';
+import type { FileService, FileStore } from '@/utils/files/file-service';
+
+import { currentSnapshot } from './snapshot';
+
+function logCleanupFailure(error: unknown): void {
+  console.warn('File cleanup failed', error);
+}
+
+export async function removeFiles(store: FileStore, fileNames: Iterable<string>): Promise<void> {
+  for (const fileName of fileNames) await store.remove(fileName).catch(logCleanupFailure);
+}
+
+export async function clearStore(store: FileStore, retainedFileName?: string): Promise<void> {
+  try {
+    const staleNames = (await store.list()).filter((name) => name !== retainedFileName);
+    await removeFiles(store, staleNames);
+  } catch (error) {
+    logCleanupFailure(error);
+  }
+}
+
+/** Removes earlier exports, and the snapshot of an interrupted restore. Call at startup. */
+export async function removeStaleFiles(database: Database, files: FileService): Promise<void> {
+  await clearStore(files.exports);
+  // Holding the session keeps a restore from writing its snapshot in the meantime.
+  await database
+    .read(async (session) => {
+      const snapshot = await currentSnapshot.read(session);
+      await clearStore(files.snapshots, snapshot?.fileName);
+    })
+    .catch(logCleanupFailure);
+}

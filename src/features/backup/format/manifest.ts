@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+
+import { MIGRATIONS } from '@/utils/database/migrations';
+
+import { BackupError } from '../backup-error';
+import { COUNT_SCHEMA, TIMESTAMP_SCHEMA } from './row-schemas';
+
+export const MANIFEST_ENTRY_NAME = 'cabletally-backup.json';
+export const ROWS_PER_BATCH = 1000;
+
+/** `formatVersion` covers the layout of the archive, and `schemaVersion` its tables and columns. */
+export const CURRENT_VERSIONS = { formatVersion: 1, schemaVersion: MIGRATIONS.length };
+
+const VERSION_SCHEMA = v.pipe(COUNT_SCHEMA, v.minValue(1));
+const NEWER_MANIFEST_SCHEMA = v.union([
+  v.object({ formatVersion: v.pipe(v.number(), v.gtValue(CURRENT_VERSIONS.formatVersion)) }),
+  v.object({ schemaVersion: v.pipe(v.number(), v.gtValue(CURRENT_VERSIONS.schemaVersion)) }),
+]);
+const MANIFEST_SCHEMA = v.object({
+  formatVersion: VERSION_SCHEMA,
+  schemaVersion: VERSION_SCHEMA,
+  createdAt: TIMESTAMP_SCHEMA,
+  tables: v.record(v.string(), v.object({ columns: v.array(v.string()), rowCount: COUNT_SCHEMA })),
+  /** The photo at each index belongs to the reel whose id is at that index. */
+  photoReelIds: v.array(v.string()),
+});
+
+export type Manifest = v.InferOutput<typeof MANIFEST_SCHEMA>;
+
+export function parseManifest(value: unknown): Manifest {
+  // A newer release may change every other field, so the versions are checked first.
+  if (v.is(NEWER_MANIFEST_SCHEMA, value)) {
+    throw new BackupError('newer', `Manifest versions exceed ${JSON.stringify(CURRENT_VERSIONS)}`);
+  }
+  const result = v.safeParse(MANIFEST_SCHEMA, value, { abortEarly: true });
+  if (!result.success) throw new BackupError('corrupt', `Manifest: ${v.summarize(result.issues)}`);
+  return result.output;
+}
+
+export function getTableManifest(
+  manifest: Manifest,
+  tableName: string,
+): Manifest['tables'][string] {
+  const tableManifest = manifest.tables[tableName];
+  if (!tableManifest) throw new BackupError('corrupt', `Manifest lacks table "${tableName}"`);
+  return tableManifest;
+}
+
+export function getTotalRowCount({ tables }: Manifest): number {
+  return Object.values(tables).reduce((total, { rowCount }) => total + rowCount, 0);
+}
+
+export function getBatchEntryName(tableName: string, batchIndex: number): string {
+  return `tables/${tableName}/${batchIndex}.json`;
+}
+
+export function getPhotoEntryName(photoIndex: number): string {
+  return `photos/${photoIndex}.jpg`;
+}

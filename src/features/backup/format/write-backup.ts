@@ -1,0 +1,119 @@
+import { isNotNull } from 'drizzle-orm';
+
+import type { SqlValue } from '@/utils/database/connection';
+import type { Session } from '@/utils/database/database';
+import { reels } from '@/utils/database/schema/reels';
+import type { FileStore, ReadableFile } from '@/utils/files/file-service';
+
+import { type AdvanceProgress, type ProgressListener, trackProgress } from '../progress';
+import { assertArchiveSize, sumSizes } from '../zip/limits';
+import { createZipWriter, type ZipWriter } from '../zip/zip-writer';
+import {
+  CURRENT_VERSIONS,
+  getBatchEntryName,
+  getPhotoEntryName,
+  getTotalRowCount,
+  type Manifest,
+  MANIFEST_ENTRY_NAME,
+  ROWS_PER_BATCH,
+} from './manifest';
+import { BACKUP_TABLES, type BackupTable } from './tables';
+
+interface WriteOptions {
+  photoStore: FileStore;
+  outputStore: FileStore;
+  fileName: string;
+  compressesRows: boolean;
+  onProgress: ProgressListener;
+}
+
+interface ReelPhotos {
+  filesByReelId: Map<string, ReadableFile>;
+  /** The number of reels whose photo file does not exist. They are backed up without a photo. */
+  missingCount: number;
+}
+
+async function openReelPhotos(session: Session, photoStore: FileStore): Promise<ReelPhotos> {
+  const storedNames = new Set(await photoStore.list());
+  const references = await session
+    .select({ reelId: reels.id, fileName: reels.photoFileName })
+    .from(reels)
+    .where(isNotNull(reels.photoFileName));
+  const filesByReelId = new Map<string, ReadableFile>();
+  for (const { reelId, fileName } of references) {
+    if (fileName !== null && storedNames.has(fileName)) {
+      filesByReelId.set(reelId, await photoStore.open(fileName));
+    }
+  }
+  return { filesByReelId, missingCount: references.length - filesByReelId.size };
+}
+
+async function buildManifest(session: Session, photoReelIds: string[]): Promise<Manifest> {
+  const tables: Manifest['tables'] = {};
+  for (const { name, definition, fields } of BACKUP_TABLES) {
+    tables[name] = {
+      columns: fields.map(({ column }) => column.name),
+      rowCount: await session.$count(definition),
+    };
+  }
+  return { ...CURRENT_VERSIONS, createdAt: Date.now(), tables, photoReelIds };
+}
+
+function decodeValues({ fields }: BackupTable, values: SqlValue[]): unknown[] {
+  return fields.map(({ column }, index) =>
+    values[index] === null ? null : column.mapFromDriverValue(values[index]),
+  );
+}
+
+async function writeTable(
+  session: Session,
+  table: BackupTable,
+  zip: ZipWriter,
+  advanceProgress: AdvanceProgress,
+): Promise<void> {
+  const columnList = table.fields.map(({ column }) => `"${column.name}"`).join(',');
+  const batchSql = `SELECT ${columnList}, rowid FROM "${table.name}"
+    WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`;
+
+  let rows = await session.execute(batchSql, [Number.MIN_SAFE_INTEGER]);
+  for (let batchIndex = 0; rows.length > 0; batchIndex += 1) {
+    const batch = rows.map((values) => decodeValues(table, values));
+    await zip.addJson(getBatchEntryName(table.name, batchIndex), batch);
+    await advanceProgress({ rowCount: rows.length });
+    const lastRowId = Number(rows.at(-1)?.at(-1));
+    rows = await session.execute(batchSql, [lastRowId]);
+  }
+}
+
+/**
+ * Streams every table and photo into an archive, and returns the photos that it holds.
+ * The session excludes all other database access, so the archive is one consistent state.
+ */
+export async function writeBackup(
+  session: Session,
+  { photoStore, outputStore, fileName, compressesRows, onProgress }: WriteOptions,
+): Promise<ReelPhotos> {
+  const photos = await openReelPhotos(session, photoStore);
+  const photoFiles = [...photos.filesByReelId.values()];
+  const photoByteCount = sumSizes(photoFiles);
+  assertArchiveSize(photoByteCount);
+  const manifest = await buildManifest(session, [...photos.filesByReelId.keys()]);
+  const workload = { rowCount: getTotalRowCount(manifest), photoByteCount };
+  const advanceProgress = trackProgress(workload, onProgress);
+
+  const output = await outputStore.create(fileName);
+  try {
+    const zip = createZipWriter(output, compressesRows);
+    await zip.addJson(MANIFEST_ENTRY_NAME, manifest);
+    for (const table of BACKUP_TABLES) await writeTable(session, table, zip, advanceProgress);
+    for (const [photoIndex, file] of photoFiles.entries()) {
+      await zip.addFile(getPhotoEntryName(photoIndex), file, (chunk) =>
+        advanceProgress({ photoByteCount: chunk.length }),
+      );
+    }
+    await zip.finish();
+  } finally {
+    await output.close();
+  }
+  return photos;
+}

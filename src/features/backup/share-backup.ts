@@ -1,0 +1,50 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { lastBackupTime } from '@/features/settings/last-backup';
+import type { Database } from '@/utils/database/database';
+import type { FileService } from '@/utils/files/file-service';
+
+import { clearStore, removeFiles } from './cleanup';
+import { openBackup } from './format/open-backup';
+import { validateBackup } from './format/validate-backup';
+import { writeBackup } from './format/write-backup';
+import { type ProgressListener, scaleProgress } from './progress';
+
+const ZIP_FILE_TYPE = { mimeType: 'application/zip', uti: 'public.zip-archive' };
+const WRITTEN_FRACTION = 0.7;
+
+/** Writes a backup, validates it as a restore would, and opens the share sheet. */
+export async function shareBackup(
+  database: Database,
+  files: FileService,
+  onProgress: ProgressListener,
+): Promise<{ missingPhotoCount: number }> {
+  const startTime = Date.now();
+  const fileName = `cabletally-backup-${lightFormat(startTime, 'yyyy-MM-dd-HHmm')}.zip`;
+  // An export outlives its share sheet, because the receiving app may read it later.
+  await clearStore(files.exports);
+  try {
+    const photos = await database.read((session) =>
+      writeBackup(session, {
+        photoStore: files.photos,
+        outputStore: files.exports,
+        fileName,
+        compressesRows: true,
+        onProgress: scaleProgress(onProgress, 0, WRITTEN_FRACTION),
+      }),
+    );
+    const backup = await openBackup(await files.exports.open(fileName));
+    await validateBackup(backup, scaleProgress(onProgress, WRITTEN_FRACTION, 1));
+    onProgress(1);
+    await files.shareExport(fileName, ZIP_FILE_TYPE);
+    await database
+      .write((transaction) => lastBackupTime.write(transaction, startTime))
+      .catch((error: unknown) =>
+        console.warn('Backup was shared, but its time was not saved', error),
+      );
+    return { missingPhotoCount: photos.missingCount };
+  } catch (error) {
+    await removeFiles(files.exports, [fileName]);
+    throw error;
+  }
+}
