@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { useLayout } from '@/components/LayoutProvider';
 import { LiveRegion } from '@/components/LiveRegion';
 import { Text } from '@/components/Text';
-import { createThemedStyles } from '@/components/theme';
+import { createThemedStyles, MIN_TARGET_SIZE } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
@@ -21,6 +22,8 @@ import {
 
 /** Seven glove-sized columns do not fit on a phone, so each day names its own weekday. */
 const COLUMN_COUNT = 5;
+/** Every month takes the height of 31 days, so that the month buttons stay in place. */
+const ROW_COUNT = 7;
 const MAX_TEXT_SCALE = 1.4;
 
 interface DayPickerProps {
@@ -34,6 +37,8 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
   const { formatDate, formatMonth, formatWeekday } = useLocale();
   const styles = useStyles();
   const [month, setMonth] = useState(() => createMonthRange(range.from));
+  const { fontScale } = useLayout();
+  const rowHeight = MIN_TARGET_SIZE * Math.min(fontScale, MAX_TEXT_SCALE);
 
   function renderDay(day: number): ReactNode {
     const isInRange = day >= range.from && day < range.to;
@@ -43,7 +48,12 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
         key={day}
         label={`${formatWeekday(day)} ${formatDate(day)}`}
         onPress={() => onSelect(day)}
-        style={[styles.day, isInRange && styles.dayInRange, isBound && styles.boundDay]}
+        style={[
+          styles.day,
+          { height: rowHeight },
+          isInRange && styles.dayInRange,
+          isBound && styles.boundDay,
+        ]}
       >
         <Text variant="caption" color={isBound ? 'background' : 'muted'} maxScale={MAX_TEXT_SCALE}>
           {formatWeekday(day)}
@@ -79,7 +89,9 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
           onPress={() => setMonth(shiftRange(month, 1))}
         />
       </View>
-      <View style={styles.grid}>{listDays(month).map(renderDay)}</View>
+      <View style={[styles.grid, { minHeight: ROW_COUNT * rowHeight }]}>
+        {listDays(month).map(renderDay)}
+      </View>
     </View>
   );
 }

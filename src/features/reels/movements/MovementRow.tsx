@@ -53,7 +53,7 @@ function useDetailLines(movement: Movement): string[] {
 interface MovementRowProps {
   movement: Movement;
   /** For a list that mixes reels. */
-  reelName?: string;
+  showsReelName?: boolean;
   isReelDeleted?: boolean;
   onPress?: () => unknown;
   /** A control under the row, such as Undo. */
@@ -62,7 +62,7 @@ interface MovementRowProps {
 
 export function MovementRow({
   movement,
-  reelName,
+  showsReelName = false,
   isReelDeleted = false,
   onPress,
   action,
@@ -80,10 +80,9 @@ export function MovementRow({
   const result = isUndone
     ? t('movements.row.undone')
     : t('movements.row.left', { length: formatLength(movement.lengthAfterMm) });
-  const reelLabel = isReelDeleted ? `${reelName} (${t('movements.row.deletedReel')})` : reelName;
-  const label = [reelLabel, `${typeName} ${delta}`, result, ...detailLines]
-    .filter(Boolean)
-    .join(', ');
+  const deletedSuffix = isReelDeleted ? ` (${t('movements.row.deletedReel')})` : '';
+  const reelLabel = showsReelName ? movement.reelName + deletedSuffix : null;
+  const label = [typeName, reelLabel, ...detailLines, delta, result].filter(Boolean).join(', ');
 
   const contentStyle = [styles.content, !isLargeText && styles.columns];
   const content = (
@@ -92,7 +91,7 @@ export function MovementRow({
       <View style={!isLargeText && styles.description}>
         <Text variant="strong" color={color}>
           {typeName}
-          {reelLabel !== undefined && <Text color={color} isNested>{` · ${reelLabel}`}</Text>}
+          {reelLabel !== null && <Text color={color} isNested>{` · ${reelLabel}`}</Text>}
         </Text>
         <Text variant="caption" color="muted">
           {detailLines.join('\n')}

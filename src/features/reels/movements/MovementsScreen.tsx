@@ -33,16 +33,15 @@ interface LogRowProps {
 const LogRow = memo(function LogRow({ movement, onFilterByReel }: LogRowProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isReelDeleted = movement.currentReelName === null;
-  const name = movement.currentReelName ?? movement.reelName;
+  const { reelId, reelName, isReelDeleted } = movement;
 
   function reportDeletedReel(): void {
     showToast({
-      message: t('movements.deleted.message', { name }),
+      message: t('movements.deleted.message', { name: reelName }),
       isError: true,
       action: {
         label: t('movements.deleted.action'),
-        onPress: () => onFilterByReel({ value: movement.reelId, label: name }),
+        onPress: () => onFilterByReel({ value: reelId, label: reelName }),
       },
     });
   }
@@ -50,11 +49,9 @@ const LogRow = memo(function LogRow({ movement, onFilterByReel }: LogRowProps): 
   return (
     <MovementRow
       movement={movement}
-      reelName={name}
+      showsReelName
       isReelDeleted={isReelDeleted}
-      onPress={
-        isReelDeleted ? reportDeletedReel : () => router.navigate(`/reels/${movement.reelId}`)
-      }
+      onPress={isReelDeleted ? reportDeletedReel : () => router.navigate(`/reels/${reelId}`)}
     />
   );
 });

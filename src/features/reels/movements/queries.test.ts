@@ -81,7 +81,7 @@ test('an undone movement stays listed', async () => {
 
 test('the movements of a deleted reel keep its name', async () => {
   await database.write((transaction) => deleteReelRecord(transaction, reel.id));
-  expect(await readAllPages({})).toMatchObject([{ reelName: 'Feeder', currentReelName: null }]);
+  expect(await readAllPages({})).toMatchObject([{ reelName: 'Feeder', isReelDeleted: true }]);
 });
 
 test('the reel filter lists archived reels, then deleted ones by their last name', async () => {

@@ -1,4 +1,16 @@
-import { and, desc, eq, getTableColumns, gte, lt, max, min, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  isNull,
+  lt,
+  max,
+  min,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { Session } from '@/utils/database/database';
 import { type Movement, movements, type MovementType } from '@/utils/database/schema/movements';
@@ -17,8 +29,7 @@ export interface MovementFilter {
 }
 
 export interface ListedMovement extends Movement {
-  /** Null when the reel has been deleted. */
-  currentReelName: string | null;
+  isReelDeleted: boolean;
 }
 
 /**
@@ -62,7 +73,7 @@ export async function listMovements(
   if (jobKey !== null && type !== null && type !== 'used') return [];
   const { start, end } = await findSequenceBounds(session, dateRange);
   return session
-    .select({ ...getTableColumns(movements), currentReelName: reels.name })
+    .select({ ...getTableColumns(movements), isReelDeleted: isNull(reels.id).mapWith(Boolean) })
     .from(movements)
     .leftJoin(reels, eq(reels.id, movements.reelId))
     .where(
