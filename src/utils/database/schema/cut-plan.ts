@@ -3,6 +3,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 /** The open plan. Holds at most one row, with `id` 1. */
 export const cutPlans = sqliteTable('cut_plans', {
   id: integer('id').primaryKey(),
+  /** Empty until a cable type is chosen. */
   cableType: text('cable_type').notNull(),
   /** Restricts the plan to the reels at one location. */
   location: text('location'),
@@ -24,6 +25,7 @@ export const cutRuns = sqliteTable('cut_runs', {
 export const plannedReels = sqliteTable('planned_reels', {
   reelId: text('reel_id').primaryKey(),
   reelName: text('reel_name').notNull(),
+  /** The low end of the reel's range at planning, plus the plan's cuts that were done by then. */
   usableLengthMm: real('usable_length_mm').notNull(),
 });
 

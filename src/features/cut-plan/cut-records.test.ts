@@ -1,0 +1,109 @@
+import { insertPlan, insertStockReel, readCuts, tickCut } from '@test/cut-plan';
+import { createTestDatabase } from '@test/database';
+import { expectAtomic } from '@test/expect-atomic';
+import { insertUse, reloadReel } from '@test/reels';
+
+import { undoMovement } from '@/features/reels/ledger/ledger';
+import {
+  deleteReelRecord,
+  setReelArchived,
+  updateReelDetails,
+} from '@/features/reels/reel-records';
+
+import { undoCut } from './cut-records';
+
+const REJECTION = 'is not a pending cut that fits its reel';
+
+let database;
+let reel;
+beforeEach(async () => {
+  database = await createTestDatabase();
+  reel = await insertStockReel(database, 100);
+  await insertPlan(database, [{ label: 'Kitchen', lengthM: 40, quantity: 3 }], {
+    job: 'Mill Lane',
+    slackPercent: 5,
+  });
+});
+
+async function untickCut(cutIndex) {
+  const cuts = await readCuts(database);
+  return database.write((transaction) => undoCut(transaction, cuts[cutIndex]));
+}
+
+async function readDoneFlags() {
+  return (await readCuts(database)).map((cut) => cut.isDone);
+}
+
+describe('recordCut', () => {
+  test('records the length with slack as a use under the job', async () => {
+    expect(await tickCut(database, 0)).toMatchObject({
+      type: 'used',
+      enteredMm: 42_000,
+      lengthAfterMm: 58_000,
+      job: 'Mill Lane',
+      note: 'Kitchen',
+    });
+  });
+
+  test('marks only that cut as done', async () => {
+    await tickCut(database, 1);
+    expect(await readDoneFlags()).toEqual([false, true, false]);
+  });
+
+  test('leaves the cut pending again when its movement is undone', async () => {
+    const movement = await tickCut(database, 0);
+    await database.write((transaction) => undoMovement(transaction, movement));
+    expect(await readDoneFlags()).toEqual([false, false, false]);
+  });
+
+  test('rejects a done cut', async () => {
+    await tickCut(database, 0);
+    await expect(tickCut(database, 0)).rejects.toThrow(REJECTION);
+  });
+
+  test('rejects an unplaced cut', async () => {
+    await expect(tickCut(database, 2)).rejects.toThrow(REJECTION);
+  });
+
+  test('accepts a cut that still fits a shortened reel', async () => {
+    await insertUse(database, reel, 58);
+    expect((await tickCut(database, 0)).lengthAfterMm).toBe(0);
+  });
+
+  test('rejects a cut that no longer fits', async () => {
+    await insertUse(database, reel, 58.01);
+    await expect(tickCut(database, 0)).rejects.toThrow(REJECTION);
+  });
+
+  test.each([
+    ['archived', (transaction) => setReelArchived(transaction, reel.id, true)],
+    ['retyped', (transaction) => updateReelDetails(transaction, reel.id, { cableType: 'Cat6A' })],
+    ['deleted', (transaction) => deleteReelRecord(transaction, reel.id)],
+  ])('rejects a cut whose reel is %s', async (_, mutation) => {
+    await database.write(mutation);
+    await expect(tickCut(database, 0)).rejects.toThrow(REJECTION);
+  });
+
+  test('is atomic', async () => {
+    await expectAtomic(database, () => tickCut(database, 0));
+  });
+});
+
+describe('undoCut', () => {
+  beforeEach(() => tickCut(database, 0));
+
+  test('returns the length to the reel', async () => {
+    await untickCut(0);
+    expect((await reloadReel(database, reel)).currentLengthMm).toBe(100_000);
+  });
+
+  test('changes nothing when the reel has a later movement', async () => {
+    await tickCut(database, 1);
+    expect(await untickCut(0)).toBe(false);
+    expect(await readDoneFlags()).toEqual([true, true, false]);
+  });
+
+  test('is atomic', async () => {
+    await expectAtomic(database, () => untickCut(0));
+  });
+});
