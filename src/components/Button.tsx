@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from './Icon';
+import { useLayout } from './LayoutProvider';
 import { Text } from './Text';
 import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE, SPACING, useColors } from './theme';
 import { Touchable } from './Touchable';
+
+const MAX_SCALE_WITH_ICON = 2;
 
 const SIZES = {
   regular: { minHeight: MIN_TARGET_SIZE, fontSize: 18, iconSize: 22 },
@@ -54,7 +57,8 @@ export function Button({
   const styles = useStyles();
   const { minHeight, fontSize, iconSize } = SIZES[size];
   const color = LABEL_COLORS[variant];
-  const visibleIcon = isLocked ? Lock : icon;
+  const hasRoomForIcon = useLayout().fontScale <= MAX_SCALE_WITH_ICON;
+  const visibleIcon = isLocked ? Lock : hasRoomForIcon && icon;
 
   return (
     <Touchable

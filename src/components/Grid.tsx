@@ -1,5 +1,5 @@
-import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, cloneElement, isValidElement, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useLayout } from './LayoutProvider';
 import { SPACING } from './theme';
@@ -7,21 +7,38 @@ import { SPACING } from './theme';
 interface GridProps {
   /** The narrowest cell at the default text size. */
   minCellWidth?: number;
+  maxColumnCount?: number;
   children: ReactNode;
 }
 
 /** Equal cells that wrap into fewer columns as the text grows or the window narrows. */
-export function Grid({ minCellWidth = 140, children }: GridProps): ReactNode {
+export function Grid({
+  minCellWidth = 150,
+  maxColumnCount = Infinity,
+  children,
+}: GridProps): ReactNode {
   const { fontScale } = useLayout();
-  const cellStyle = [styles.cell, { flexBasis: minCellWidth * fontScale }];
-  return (
-    <View style={styles.grid}>
-      {Children.map(children, (child) => (child ? <View style={cellStyle}>{child}</View> : null))}
-    </View>
-  );
+  const cells = Children.toArray(children)
+    .filter(isValidElement<{ style?: StyleProp<ViewStyle> }>)
+    .map((child) => (
+      <View key={child.key} style={[styles.cell, { flexBasis: minCellWidth * fontScale }]}>
+        {cloneElement(child, { style: [child.props.style, styles.fullHeight] })}
+      </View>
+    ));
+  const rows: ReactNode[] = [];
+  for (let offset = 0; offset < cells.length; offset += maxColumnCount) {
+    rows.push(
+      <View key={offset} style={styles.row}>
+        {cells.slice(offset, offset + maxColumnCount)}
+      </View>,
+    );
+  }
+  return <View style={styles.grid}>{rows}</View>;
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  fullHeight: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from './Button';
 import { ConfirmPanel } from './Confirm';
 import { IconButton } from './IconButton';
 import { FieldScope } from './keypad/FieldScope';
@@ -33,6 +34,8 @@ interface SheetProps {
   pinned?: ReactNode;
   /** Stays under the keypad. */
   footer?: ReactNode;
+  /** Makes the footer a Confirm button. */
+  onConfirm?: () => unknown;
   /** False makes the sheet full height, for children that hold a `List`. */
   isScrollable?: boolean;
   /** Shows the keypad without Next and Hide. */
@@ -48,6 +51,7 @@ export function Sheet({
   title,
   pinned,
   footer,
+  onConfirm,
   isScrollable = true,
   hasSingleField = false,
   hasInput = false,
@@ -82,6 +86,9 @@ export function Sheet({
   const sheetWidth = Math.min(
     width - insets.left - insets.right,
     isShort ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH,
+  );
+  const confirmButton = onConfirm && (
+    <Button label={t('common.confirm')} variant="primary" size="large" onPress={onConfirm} />
   );
   const Area = isScrollable ? ScrollArea : FixedArea;
 
@@ -125,7 +132,7 @@ export function Sheet({
                 <FieldScope>
                   <InputDock
                     keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
-                    footer={footer}
+                    footer={footer ?? confirmButton}
                   >
                     <TitleBar
                       title={title}
@@ -133,7 +140,7 @@ export function Sheet({
                         <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
                       }
                     />
-                    {pinned}
+                    {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
                     <Area>{children}</Area>
                     {toast?.isError && <Toast toast={toast} />}
                   </InputDock>
@@ -157,6 +164,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   body: { flexGrow: 1, flexShrink: 1 },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   hidden: { display: 'none' },
   inert: { pointerEvents: 'none' },
 }));

@@ -84,4 +84,4 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

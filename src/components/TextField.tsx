@@ -20,6 +20,8 @@ export interface TextFieldProps extends Pick<
   error?: string | null;
   /** Offered under the field while it is active. */
   suggestions?: string[];
+  /** Also offers the suggestions while the field is empty, so that no keyboard is needed. */
+  alwaysSuggests?: boolean;
 }
 
 export function TextField({
@@ -27,6 +29,7 @@ export function TextField({
   label,
   error,
   suggestions = [],
+  alwaysSuggests = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
@@ -36,6 +39,7 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const field = useMemo(() => ({ containerRef, inputRef, keyHandlerRef: null }), []);
   const isActive = activeField === field;
+  const showsSuggestions = isActive || (alwaysSuggests && inputProps.value === '');
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
@@ -62,7 +66,7 @@ export function TextField({
         />
       </FieldFrame>
       {error ? <Notice tone="error" message={error} /> : null}
-      {isActive && suggestions.length > 0 && (
+      {showsSuggestions && suggestions.length > 0 && (
         <Row>
           {suggestions.map((suggestion) => (
             <Chip

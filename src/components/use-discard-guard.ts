@@ -5,14 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './Confirm';
 
-/** Asks before leaving a screen with unsaved input. Call the returned function after saving. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const isReleasedRef = useRef(false);
-
-  function confirmDiscard(): Promise<boolean> {
+  return function confirmDiscard(): Promise<boolean> {
     return confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
@@ -20,7 +16,14 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     });
-  }
+  };
+}
+
+/** Asks before leaving a screen with unsaved input. Call the returned function after saving. */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isReleasedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
     if (isReleasedRef.current) {

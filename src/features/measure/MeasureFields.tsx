@@ -17,6 +17,8 @@ interface MeasureFieldsProps {
   autoFocusField?: MeasureField;
   /** False where the method cannot change, so that no error offers to count turns. */
   canChangeMethod?: boolean;
+  /** Shown under the last field, and kept in view with it. */
+  children?: ReactNode;
 }
 
 export function MeasureFields({
@@ -24,6 +26,7 @@ export function MeasureFields({
   fields = form.fields,
   autoFocusField,
   canChangeMethod = true,
+  children,
 }: MeasureFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { lengthUnit, formatLength } = useLengthFormat();
@@ -68,7 +71,7 @@ export function MeasureFields({
         autoFocus={field === autoFocusField}
         actions={actions}
       >
-        {field === 'innerMark' && markSpanChoice}
+        {field === fields.at(-1) ? (children ?? markSpanChoice) : null}
       </MeasureFieldRow>
     );
   });

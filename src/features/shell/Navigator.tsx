@@ -6,6 +6,8 @@ import { type ReactNode, useContext, useEffect } from 'react';
 
 import { COLORS, ColorSchemeContext } from '@/components/theme';
 
+import { useStartupTasks } from './use-startup-tasks';
+
 const NAVIGATION_THEMES = {
   light: {
     ...DefaultTheme,
@@ -18,6 +20,7 @@ const SCREEN_OPTIONS = { headerShown: false };
 /** The navigation stack, and the system bars around it. */
 export function Navigator(): ReactNode {
   const colorScheme = useContext(ColorSchemeContext);
+  useStartupTasks();
   useEffect(() => hideSplashScreen(), []);
   useEffect(() => void setBackgroundColorAsync(COLORS[colorScheme].background), [colorScheme]);
 

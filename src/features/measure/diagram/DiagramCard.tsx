@@ -29,11 +29,12 @@ export function useDiagramCardSize(): (typeof CARD_SIZES)['compact'] {
 
 interface DiagramCardProps {
   form: MeasureForm;
+  maxHeight?: number;
   children?: ReactNode;
 }
 
-export function DiagramCard({ form, children }: DiagramCardProps): ReactNode {
-  const { diagramHeight } = useDiagramCardSize();
+export function DiagramCard({ form, maxHeight = Infinity, children }: DiagramCardProps): ReactNode {
+  const diagramHeight = Math.min(useDiagramCardSize().diagramHeight, maxHeight);
   return (
     <Card style={[styles.card, { paddingVertical: diagramHeight / 18 }]}>
       <MeasureDiagram form={form} height={diagramHeight} />

@@ -1,1 +1,24 @@
-export const reelForm = {} as const;
+export const reelForm = {
+  newTitle: 'New reel',
+  editTitle: 'Edit reel',
+  nameRequired: 'Enter a name',
+  length: 'Length',
+  dimensions: 'Dimensions',
+  sources: {
+    dimensions: 'Measure it',
+    known: 'Known length',
+  },
+  calibrate: 'Calibrate with a known length',
+  calibrateHint: 'For a new drum with its label',
+  keepLength: 'Keep the tracked {{length}}',
+  useEstimate: 'Use the new estimate, {{length}}',
+  lengthStays:
+    'The length stays {{length}}. A new estimate needs every dimension and today’s outer diameter.',
+  photo: {
+    take: 'Take photo',
+    choose: 'Choose photo',
+    remove: 'Remove photo',
+    denied: 'Photo access denied — enable in system settings',
+    failed: 'The photo could not be added. Try again.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { EditReelScreen as default } from '@/features/reels/form/ReelFormScreens';

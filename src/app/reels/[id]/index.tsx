@@ -1,0 +1,1 @@
+export { ReelScreen as default } from '@/features/reels/ReelScreens';

@@ -1,0 +1,1 @@
+export { ReelListScreen as default } from '@/features/reels/ReelScreens';

@@ -1,0 +1,1 @@
+export { NewReelScreen as default } from '@/features/reels/form/ReelFormScreens';

@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { useLayout } from './LayoutProvider';
+
+interface TitleBarButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => unknown;
+}
+
+/** An action beside a screen's title. At large text sizes only its icon fits. */
+export function TitleBarButton(props: TitleBarButtonProps): ReactNode {
+  return useLayout().isLargeText ? (
+    <IconButton {...props} />
+  ) : (
+    <Button variant="plain" {...props} />
+  );
+}

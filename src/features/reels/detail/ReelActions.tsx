@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { Notice } from '@/components/Notice';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import type { Reel } from '@/utils/database/schema/reels';
+
+import { useOpenReelSheet } from '../sheets/ReelSheetHost';
+import { useReelCommands } from '../use-reel-commands';
+
+export function ReelActions({ reel }: { reel: Reel }): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked, runPremium } = usePremiumGate();
+  const { duplicateReel, toggleArchived } = useReelCommands();
+  const openSheet = useOpenReelSheet();
+  const moreButton = (
+    <Button
+      label={t('reels.actions.more')}
+      icon={Ellipsis}
+      onPress={() => openSheet('menu', reel)}
+    />
+  );
+
+  if (reel.archivedAt !== null) {
+    return (
+      <>
+        <Notice message={t('reels.detail.archived')} />
+        <Button
+          label={t('reels.actions.unarchive')}
+          icon={ArchiveRestore}
+          variant="primary"
+          size="large"
+          isLocked={isLocked}
+          onPress={() => runPremium(() => toggleArchived(reel))}
+        />
+        {moreButton}
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('reels.actions.use')}
+        icon={Scissors}
+        variant="primary"
+        size="large"
+        isLocked={isLocked}
+        onPress={() => openSheet('use', reel)}
+      />
+      <Grid maxColumnCount={2}>
+        <Button
+          label={t('reels.actions.correct')}
+          icon={CheckCheck}
+          isLocked={isLocked}
+          onPress={() => openSheet('correct', reel)}
+        />
+        <Button
+          label={t('reels.actions.remeasure')}
+          icon={Ruler}
+          isLocked={isLocked}
+          onPress={() => openSheet('remeasure', reel)}
+        />
+        <Button
+          label={t('reels.actions.duplicate')}
+          icon={Copy}
+          isLocked={isLocked}
+          onPress={() => runPremium(() => duplicateReel(reel))}
+        />
+        <Button
+          label={t('common.edit')}
+          icon={Pencil}
+          isLocked={isLocked}
+          onPress={() => runPremium(() => router.navigate(`/reels/${reel.id}/edit`))}
+        />
+        <Button
+          label={t('reels.actions.lengthNeeded')}
+          icon={MoveHorizontal}
+          onPress={() => openSheet('lengthNeeded', reel)}
+        />
+        {moreButton}
+      </Grid>
+    </>
+  );
+}

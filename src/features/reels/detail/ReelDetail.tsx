@@ -1,0 +1,98 @@
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { List } from '@/components/List';
+import { QueryView } from '@/components/QueryView';
+import { Section } from '@/components/Section';
+import { SPACING } from '@/components/theme';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useDatabase } from '@/utils/database/DatabaseProvider';
+import type { Movement } from '@/utils/database/schema/movements';
+import { useDatabasePages, useDatabaseQuery } from '@/utils/database/use-database-query';
+
+import { findUndoableMovement } from '../ledger/ledger';
+import { MissingReel } from '../MissingReel';
+import { MovementRow } from '../movements/MovementRow';
+import { listMovements } from '../movements/queries';
+import { markReelViewed } from '../reel-records';
+import { useReel } from '../use-reel';
+import { useUndo } from '../use-undo';
+import { ReelActions } from './ReelActions';
+import { ReelSummary } from './ReelSummary';
+
+/** Waits until the reel is on screen, so that the write does not delay the screen's queries. */
+function useMarkViewed(reelId: string, isLoaded: boolean): void {
+  const database = useDatabase();
+  useEffect(() => {
+    if (!isLoaded) return;
+    database
+      .write((transaction) => markReelViewed(transaction, reelId))
+      .catch((error: unknown) => console.warn(`Marking reel ${reelId} as viewed failed`, error));
+  }, [database, isLoaded, reelId]);
+}
+
+/** A reel's length and actions, above its history. */
+export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked } = usePremiumGate();
+  const undoMovements = useUndo();
+  const reelQuery = useReel(reelId);
+  const { data: undoable } = useDatabaseQuery(['undoableMovement', reelId], (session) =>
+    findUndoableMovement(session, reelId),
+  );
+  const history = useDatabasePages<Movement>(['history', reelId], (session, lastRow) =>
+    listMovements(session, { reelId }, lastRow),
+  );
+  useMarkViewed(reelId, history.data !== undefined);
+
+  const reel = reelQuery.data;
+  const header = useMemo(
+    () =>
+      reel && (
+        <View style={styles.header}>
+          <ReelSummary reel={reel} />
+          <ReelActions reel={reel} />
+          <Section title={t('reels.detail.history')} />
+        </View>
+      ),
+    [reel, t],
+  );
+
+  function renderUndoButton(movement: Movement): ReactNode {
+    if (movement.sequence !== undoable?.sequence || reel?.archivedAt !== null) return null;
+    return (
+      <Button
+        label={t('common.undo')}
+        icon={Undo}
+        isLocked={isLocked}
+        onPress={() => undoMovements([movement])}
+      />
+    );
+  }
+
+  return (
+    <QueryView query={reelQuery}>
+      {() =>
+        header ? (
+          <List
+            data={history.data}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <MovementRow movement={item} action={renderUndoButton(item)} />
+            )}
+            onEndReached={history.loadNextPage}
+            ListHeaderComponent={header}
+            ListFooterComponent={<QueryView query={history}>{() => null}</QueryView>}
+          />
+        ) : (
+          <MissingReel />
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.sm, paddingBottom: SPACING.sm } });

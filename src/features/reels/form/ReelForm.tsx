@@ -1,0 +1,137 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { LengthText } from '@/components/LengthText';
+import { LiveRegion } from '@/components/LiveRegion';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { SPACING } from '@/components/theme';
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useSaveOperation } from '@/components/use-save';
+import type { MeasureForm } from '@/features/measure/use-measure-form';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import type { Database } from '@/utils/database/database';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { MAX_TEXT_LENGTHS } from '../reel-details';
+import { SuggestionField } from '../SuggestionField';
+import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
+import { PhotoField } from './PhotoField';
+
+interface ReelFormProps<Result> {
+  title: string;
+  reel?: Reel;
+  suspendedDraft: ReelFormDraft | null;
+  measureForm: MeasureForm;
+  /** The length that the reel will have. */
+  lengthMm: number | null;
+  /** Validates the measurements, and returns the write to run or null. */
+  prepareSave: (details: DetailsDraft) => ((database: Database) => Promise<Result>) | null;
+  onSaved: (result: Result) => void;
+  /** Renders the measurement section. */
+  children: (changeDetails: (changes: Partial<DetailsDraft>) => void) => ReactNode;
+}
+
+/** The screen that creating and editing a reel share: details, photo and Save. */
+export function ReelForm<Result>({
+  title,
+  reel,
+  suspendedDraft,
+  measureForm,
+  lengthMm,
+  prepareSave,
+  onSaved,
+  children,
+}: ReelFormProps<Result>): ReactNode {
+  const { t } = useTranslation();
+  const { formatSpokenLength } = useLengthFormat();
+  const { runPremium } = usePremiumGate();
+  const saveOperation = useSaveOperation();
+  const nameRef = useRef<{ focus: () => void }>(null);
+  const [savedDetails] = useState(() => createDetailsDraft(reel));
+  const [details, setDetails] = useState(suspendedDraft?.details ?? savedDetails);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const releaseGuard = useDiscardGuard(details !== savedDetails || measureForm.isEdited);
+  const isNameMissing = details.name.trim() === '';
+
+  function changeDetails(changes: Partial<DetailsDraft>): void {
+    setDetails((current) => ({ ...current, ...changes }));
+  }
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    const operation = prepareSave(details);
+    if (isNameMissing) nameRef.current?.focus();
+    if (isNameMissing || !operation) return;
+    runPremium(async () => {
+      const result = await saveOperation(operation);
+      if (!result.isSaved) return;
+      releaseGuard();
+      onSaved(result.value);
+    });
+  }
+
+  const detailFields = (
+    <>
+      <TextField
+        ref={nameRef}
+        label={t('reels.fields.name')}
+        value={details.name}
+        onChangeText={(name) => changeDetails({ name })}
+        maxLength={MAX_TEXT_LENGTHS.name}
+        error={isSubmitted && isNameMissing ? t('reelForm.nameRequired') : null}
+      />
+      <TextField
+        label={t('reels.fields.reference')}
+        value={details.reference}
+        onChangeText={(reference) => changeDetails({ reference })}
+        maxLength={MAX_TEXT_LENGTHS.reference}
+        autoCapitalize="characters"
+      />
+      <SuggestionField
+        field="cableType"
+        value={details.cableType}
+        onChangeText={(cableType) => changeDetails({ cableType })}
+      />
+      <SuggestionField
+        field="location"
+        value={details.location}
+        onChangeText={(location) => changeDetails({ location })}
+      />
+      <PhotoField
+        draft={{ reelId: reel?.id ?? null, details, measure: measureForm.draft }}
+        onChange={(photo) => changeDetails({ photo })}
+      />
+    </>
+  );
+  const footer = (
+    <Row style={styles.footer}>
+      {lengthMm !== null && (
+        <LiveRegion message={formatSpokenLength(lengthMm)}>
+          <LengthText lengthMm={lengthMm} size={40} maxScale={1} />
+        </LiveRegion>
+      )}
+      <Button
+        label={t('common.save')}
+        variant="primary"
+        onPress={submitForm}
+        style={styles.saveButton}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen title={title} aside={detailFields} footer={footer}>
+      {children(changeDetails)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { columnGap: SPACING.lg, rowGap: 0 },
+  saveButton: { flexGrow: 1, maxWidth: '100%' },
+});

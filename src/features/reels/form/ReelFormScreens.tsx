@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { PremiumRoute } from '@/features/premium/PremiumRoute';
+
+import { MissingReel } from '../MissingReel';
+import { useReel } from '../use-reel';
+import { EditReelForm } from './EditReelForm';
+import { NewReelForm } from './NewReelForm';
+import { useSuspendedDraft } from './resume-form';
+
+export function NewReelScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { data: suspendedDraft = null, isPending } = useSuspendedDraft(null);
+  return (
+    <PremiumRoute title={t('reelForm.newTitle')}>
+      {!isPending && <NewReelForm suspendedDraft={suspendedDraft} />}
+    </PremiumRoute>
+  );
+}
+
+export function EditReelScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: suspendedDraft = null, isPending } = useSuspendedDraft(id);
+  const reelQuery = useReel(id);
+  const title = t('reelForm.editTitle');
+
+  if (!reelQuery.data) {
+    return (
+      <Screen title={title}>
+        <QueryView query={reelQuery}>{() => <MissingReel />}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <PremiumRoute title={title}>
+      {!isPending && <EditReelForm reel={reelQuery.data} suspendedDraft={suspendedDraft} />}
+    </PremiumRoute>
+  );
+}

@@ -1,0 +1,39 @@
+import type { MeasureDraft } from '@/features/measure/draft';
+import { convertToProperties, type FieldValues } from '@/features/measure/fields';
+import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
+
+import { getReplacedValues } from '../ledger/apply-changes';
+
+/** The columns that the edit form shows. An emptied field clears its column. */
+const CLEARED_DIMENSIONS: Partial<ReelProperties> = {
+  coreDiameterMm: null,
+  outerDiameterMm: null,
+  widthMm: null,
+  cableDiameterMm: null,
+  cableWidthMm: null,
+  cableThicknessMm: null,
+  flangeDiameterMm: null,
+  fillCoefficient: null,
+};
+
+interface DimensionEdit {
+  properties: Partial<ReelProperties>;
+  isChanged: boolean;
+  /** The outer diameter was just typed, or the length has not changed since it was measured. */
+  hasCurrentDiameter: boolean;
+}
+
+export function getDimensionEdit(
+  reel: Reel,
+  draft: MeasureDraft,
+  values: FieldValues,
+): DimensionEdit {
+  const properties = { ...CLEARED_DIMENSIONS, ...convertToProperties(values) };
+  const replacedValues = getReplacedValues(reel, properties);
+  return {
+    properties,
+    isChanged: Object.keys(replacedValues).length > 0,
+    hasCurrentDiameter:
+      reel.isOuterDiameterCurrent || typeof draft.entries.outerDiameter === 'string',
+  };
+}

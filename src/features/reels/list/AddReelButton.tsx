@@ -1,0 +1,49 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/Icon';
+import { BORDER_WIDTH, createThemedStyles, SPACING } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+
+import { useCreateReelAction } from './use-create-reel-action';
+
+const BUTTON_SIZE = 72;
+
+/** The space that a list leaves below its last row, so that the button covers no row. */
+export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
+
+/** The floating "+". */
+export function AddReelButton(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { label, isLocked, onPress } = useCreateReelAction();
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={isLocked ? t('common.locked') : undefined}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon icon={Plus} color="onAccent" size={34} />
+      {isLocked && <Icon icon={Lock} color="onAccent" size={16} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    position: 'absolute',
+    right: 0,
+    bottom: SPACING.lg,
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: BUTTON_SIZE / 2,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+}));

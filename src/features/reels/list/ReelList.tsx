@@ -1,0 +1,131 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
+import { QueryView } from '@/components/QueryView';
+import { SPACING } from '@/components/theme';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useDatabasePages } from '@/utils/database/use-database-query';
+
+import { ADD_BUTTON_CLEARANCE, AddReelButton } from './AddReelButton';
+import { NoReels } from './NoReels';
+import { listReels, type ReelFilter } from './queries';
+import { ReelFilterBar } from './ReelFilterBar';
+import { ReelRow } from './ReelRow';
+
+function isScoped({ cableTypeKey, locationKey }: ReelFilter): boolean {
+  return cableTypeKey !== undefined || locationKey !== undefined;
+}
+
+function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked, runPremium } = usePremiumGate();
+  if (filter.search !== '' || isScoped(filter)) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('common.noMatches')}
+        message={t('reels.list.searchHint')}
+      />
+    );
+  }
+  if (filter.isArchived) {
+    return (
+      <EmptyState
+        icon={Archive}
+        title={t('reels.list.noArchived')}
+        message={t('reels.list.archiveHint')}
+      />
+    );
+  }
+  return (
+    <View style={styles.empty}>
+      <NoReels />
+      <Button
+        label={t('reels.list.import')}
+        icon={FileSpreadsheet}
+        isLocked={isLocked}
+        onPress={() => runPremium(() => router.navigate('/import'))}
+      />
+    </View>
+  );
+}
+
+interface ReelListProps {
+  isArchived: boolean;
+  selectedReelId: string | null;
+  onOpen: (reel: Reel) => void;
+}
+
+export function ReelList({ isArchived, selectedReelId, onOpen }: ReelListProps): ReactNode {
+  const { t } = useTranslation();
+  const { cableTypeKey, locationKey } = useLocalSearchParams<{
+    cableTypeKey?: string;
+    locationKey?: string;
+  }>();
+  const [userFilter, setUserFilter] = useState<ReelFilter>({
+    search: '',
+    sort: 'name',
+    cableTypeKey,
+    locationKey,
+  });
+  const changeFilter = useCallback(
+    (changes: Partial<ReelFilter>) => setUserFilter((current) => ({ ...current, ...changes })),
+    [],
+  );
+  const filter = { ...userFilter, isArchived };
+  const pages = useDatabasePages<Reel>(['reels', filter], (session, lastRow) =>
+    listReels(session, filter, lastRow),
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: Reel }) => (
+      <ReelRow reel={item} onOpen={onOpen} isDetailed isSelected={item.id === selectedReelId} />
+    ),
+    [onOpen, selectedReelId],
+  );
+
+  const firstReel = pages.data?.[0];
+  const scopeNames = [
+    filter.cableTypeKey && firstReel?.cableType,
+    filter.locationKey && firstReel?.location,
+  ];
+  const scopeLabel = scopeNames.filter(Boolean).join(' · ') || t('reels.list.filtered');
+
+  return (
+    <View style={styles.container}>
+      <List
+        data={pages.isError ? [] : pages.data}
+        resetKey={JSON.stringify(filter)}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        onEndReached={pages.loadNextPage}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <ReelFilterBar
+            filter={userFilter}
+            scopeLabel={isScoped(filter) ? scopeLabel : null}
+            onChange={changeFilter}
+          />
+        }
+        ListEmptyComponent={
+          <QueryView query={pages}>{() => <EmptyList filter={filter} />}</QueryView>
+        }
+      />
+      <AddReelButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  empty: { gap: SPACING.sm },
+});

@@ -1,0 +1,123 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { useLayout } from '@/components/LayoutProvider';
+import { LengthText } from '@/components/LengthText';
+import { Text } from '@/components/Text';
+import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { ReelThumbnail } from '../ReelThumbnail';
+import { useOpenReelSheet } from '../sheets/ReelSheetHost';
+
+const THUMBNAIL_SIZE = 48;
+
+interface ReelRowProps {
+  reel: Reel;
+  onOpen: (reel: Reel) => void;
+  /** Adds the location and the menu, for the full list. */
+  isDetailed?: boolean;
+  isSelected?: boolean;
+  isLow?: boolean;
+}
+
+export const ReelRow = memo(function ReelRow({
+  reel,
+  onOpen,
+  isDetailed,
+  isSelected,
+  isLow,
+}: ReelRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const { formatSpokenLength } = useLengthFormat();
+  const { isLocked } = usePremiumGate();
+  const openSheet = useOpenReelSheet();
+  const { name, currentLengthMm } = reel;
+  const subtitle = [reel.cableType, isDetailed && reel.location].filter(Boolean).join(' · ');
+  const label = [name, subtitle, formatSpokenLength(currentLengthMm), isLow && t('reels.low')]
+    .filter(Boolean)
+    .join(', ');
+  const isOneLine = !isDetailed && !isLargeText;
+
+  return (
+    <View style={[styles.card, !isLargeText && styles.columns, isSelected && styles.selected]}>
+      <Touchable
+        label={label}
+        onPress={() => onOpen(reel)}
+        style={[styles.summary, !isLargeText && styles.flexible]}
+      >
+        {!isLargeText && <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />}
+        <View style={[styles.flexible, isOneLine && styles.oneLine]}>
+          <View style={isOneLine && styles.names}>
+            <Text variant="strong">{name}</Text>
+            {subtitle !== '' && (
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <View style={isOneLine && styles.length}>
+            <LengthText lengthMm={currentLengthMm} />
+            {isLow && (
+              <Text variant="captionStrong" color="danger">
+                {t('reels.low')}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <View style={[styles.actions, !isDetailed && styles.insetActions]}>
+        {reel.archivedAt === null && (
+          <IconButton
+            label={t('reels.useFrom', { name })}
+            caption={t('reels.actions.useShort')}
+            icon={Scissors}
+            isLocked={isLocked}
+            onPress={() => openSheet('use', reel)}
+          />
+        )}
+        {isDetailed && (
+          <IconButton
+            label={t('reels.moreFor', { name })}
+            icon={EllipsisVertical}
+            onPress={() => openSheet('menu', reel)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  columns: { flexDirection: 'row' },
+  selected: { borderColor: colors.text },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2, padding: SPACING.sm },
+  flexible: { flex: 1 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  length: { alignItems: 'flex-end' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: SPACING.sm,
+  },
+  insetActions: { paddingRight: SPACING.sm },
+}));

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageStyle } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RADIUS, useColors } from '@/components/theme';
+import { useFileService } from '@/utils/files/file-service-context';
+
+import { getPhotoUri, type Photo } from './photo-files';
+
+interface PhotoImageProps extends Pick<ImageStyle, 'width' | 'height'> {
+  photo: Photo;
+  contentFit?: 'cover' | 'contain';
+}
+
+export function PhotoImage({
+  photo,
+  contentFit = 'cover',
+  width,
+  height,
+}: PhotoImageProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { photos } = useFileService();
+  const { data: uri } = useQuery({
+    queryKey: ['photoUri', photo],
+    queryFn: () => getPhotoUri(photos, photo),
+  });
+  return (
+    <Image
+      source={uri ? { uri } : null}
+      recyclingKey={uri}
+      accessibilityLabel={t('reels.photo')}
+      contentFit={contentFit}
+      // A disk cache would keep a copy of a deleted photo.
+      cachePolicy="memory"
+      style={{ width, height, borderRadius: RADIUS, backgroundColor: colors.sunken }}
+    />
+  );
+}

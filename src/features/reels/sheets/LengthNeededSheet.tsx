@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useSheet } from '@/components/use-sheet';
+import { LengthNeededField } from '@/features/measure/LengthNeededField';
+import { getLengthRange, isEstimate } from '@/features/measure/range';
+import { useRangeFormat } from '@/features/measure/use-range-format';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import type { ReelSheetProps } from './sheet-props';
+
+export function LengthNeededSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const formatRange = useRangeFormat();
+  const sheet = useSheet(onClosed);
+  const range = getLengthRange(reel.currentLengthMm, reel);
+  return (
+    <Sheet controller={sheet} title={t('reels.actions.lengthNeeded')} hasSingleField>
+      <Text color="muted">
+        {t('reels.current', { name: reel.name, length: formatLength(reel.currentLengthMm) })}
+        {isEstimate(reel) && `, ${formatRange(range)}`}
+      </Text>
+      <LengthNeededField range={range} isLarge autoFocus />
+    </Sheet>
+  );
+}

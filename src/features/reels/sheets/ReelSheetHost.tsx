@@ -1,0 +1,62 @@
+import { createContext, type ReactNode, useCallback, useState } from 'react';
+
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useRequiredContext } from '@/utils/required-context';
+
+import { CopiesSheet } from './CopiesSheet';
+import { CorrectSheet } from './CorrectSheet';
+import { LengthNeededSheet } from './LengthNeededSheet';
+import { MenuSheet } from './MenuSheet';
+import { PhotoSheet } from './PhotoSheet';
+import { RemeasureSheet } from './RemeasureSheet';
+import type { OpenReelSheet, ReelSheetName, ReelSheetProps } from './sheet-props';
+import { UseSheet } from './UseSheet';
+
+const SHEETS = {
+  use: { Component: UseSheet, isPremium: true },
+  correct: { Component: CorrectSheet, isPremium: true },
+  remeasure: { Component: RemeasureSheet, isPremium: true },
+  copies: { Component: CopiesSheet, isPremium: true },
+  lengthNeeded: { Component: LengthNeededSheet, isPremium: false },
+  menu: { Component: MenuSheet, isPremium: false },
+  photo: { Component: PhotoSheet, isPremium: false },
+};
+
+const OpenReelSheetContext = createContext<OpenReelSheet | null>(null);
+
+interface ReelSheetHostProps extends Pick<ReelSheetProps, 'onDeleted'> {
+  children: ReactNode;
+}
+
+/** Renders a screen's reel sheet outside its list, whose rows are recycled. */
+export function ReelSheetHost({ onDeleted, children }: ReelSheetHostProps): ReactNode {
+  const { runPremium } = usePremiumGate();
+  const [current, setCurrent] = useState<{ name: ReelSheetName; reel: Reel } | null>(null);
+  const openSheet = useCallback<OpenReelSheet>(
+    (name, reel) => {
+      if (SHEETS[name].isPremium) runPremium(() => setCurrent({ name, reel }));
+      else setCurrent({ name, reel });
+    },
+    [runPremium],
+  );
+  const CurrentSheet = current && SHEETS[current.name].Component;
+
+  return (
+    <OpenReelSheetContext value={openSheet}>
+      {children}
+      {CurrentSheet && (
+        <CurrentSheet
+          reel={current.reel}
+          onClosed={() => setCurrent(null)}
+          openSheet={openSheet}
+          onDeleted={onDeleted}
+        />
+      )}
+    </OpenReelSheetContext>
+  );
+}
+
+export function useOpenReelSheet(): OpenReelSheet {
+  return useRequiredContext(OpenReelSheetContext, 'OpenReelSheetContext');
+}

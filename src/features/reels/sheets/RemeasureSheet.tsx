@@ -1,0 +1,117 @@
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/Confirm';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useSheet } from '@/components/use-sheet';
+import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
+import { calibrateEstimate } from '@/features/measure/calibration';
+import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
+import { MeasureDiagram } from '@/features/measure/diagram/MeasureDiagram';
+import { isWindingMethod, usesCableSize } from '@/features/measure/fields';
+import { MeasureFields } from '@/features/measure/MeasureFields';
+import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
+import { MeasureResult } from '@/features/measure/MeasureResult';
+import { MethodSelector } from '@/features/measure/MethodSelector';
+import { isEstimate } from '@/features/measure/range';
+import { usePropertiesFormat } from '@/features/measure/use-properties-format';
+import { useSettings } from '@/features/settings/SettingsProvider';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { recordLength } from '../ledger/ledger';
+import { NoteField } from './NoteField';
+import { getOpenFields, getRemeasureMethod } from './remeasure-fields';
+import type { ReelSheetProps } from './sheet-props';
+import { useReelMeasureForm } from './use-reel-measure-form';
+import { useSaveMovement } from './use-save-movement';
+
+const DIAGRAM_HEIGHT = 124;
+
+export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const formatProperties = usePropertiesFormat(useSettings().defaultUnit);
+  const sheet = useSheet(onClosed);
+  const confirm = useConfirm();
+  const saveMovement = useSaveMovement(sheet);
+  const form = useReelMeasureForm(reel, getRemeasureMethod(reel), null);
+  const [note, setNote] = useState('');
+  const [isCalibrating, setIsCalibrating] = useState(false);
+  const { method, isFlat } = form.draft;
+
+  const openFields = getOpenFields(form.fields, reel);
+  const lockedValues = usesCableSize(method) ? formatProperties(reel) : '';
+  const hasCableSize = (reel.cableDiameterMm ?? reel.cableWidthMm) !== null;
+  const hasTrueLength =
+    !isEstimate(reel) && reel.currentLengthMm > 0 && reel.currentLengthMm === reel.measuredLengthMm;
+  const canCalibrate = hasTrueLength && isWindingMethod(method);
+  const calibration =
+    canCalibrate && isCalibrating && form.measurement
+      ? calibrateEstimate(form.measurement, reel.currentLengthMm)
+      : null;
+  const result = calibration ? calibration.measurement : form.measurement;
+
+  function saveMeasurement(measurement: Measurement): Promise<void> {
+    return saveMovement((transaction) =>
+      recordLength(transaction, reel.id, { type: 'remeasured', measurement, note }),
+    );
+  }
+
+  async function confirmEmpty(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('reels.remeasure.emptyTitle', { name: reel.name }),
+      message: t('reels.remeasure.emptyMessage', { length: formatLength(reel.currentLengthMm) }),
+      confirmLabel: t('common.confirm'),
+    });
+    if (isConfirmed) await saveMeasurement(createKnownMeasurement(0, 'empty'));
+  }
+
+  async function submitMeasurement(): Promise<void> {
+    if (form.validate() && result) await saveMeasurement(result);
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={t('reels.actions.remeasure')}
+      pinned={
+        calibration ? (
+          <CalibrationNotice calibration={calibration} />
+        ) : (
+          <MeasureResult measurement={result} />
+        )
+      }
+      hasInput={form.isEdited || note !== ''}
+      onConfirm={submitMeasurement}
+    >
+      <MethodSelector method={method} actions={form.actions} />
+      <MeasureFields form={form} fields={openFields} autoFocusField={openFields[0]} />
+      {lockedValues !== '' && (
+        <Text variant="caption" color="muted">
+          {lockedValues}
+        </Text>
+      )}
+      {usesCableSize(method) && !hasCableSize && (
+        <CableShapeSelector isFlat={isFlat} actions={form.actions} />
+      )}
+      {canCalibrate && (
+        <ListRow
+          role="checkbox"
+          title={t('reels.remeasure.calibrate', { length: formatLength(reel.currentLengthMm) })}
+          subtitle={t('reels.remeasure.calibrateHint')}
+          isChecked={isCalibrating}
+          onPress={() => setIsCalibrating(!isCalibrating)}
+        />
+      )}
+      <Button label={t('reels.remeasure.markEmpty')} icon={CircleOff} onPress={confirmEmpty} />
+      <MeasureDiagram form={form} height={DIAGRAM_HEIGHT} />
+      <Notice message={t(`measure.hints.${method}`)} />
+      <NoteField value={note} onChangeText={setNote} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,158 @@
+import Hash from 'lucide-react-native/icons/hash';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/Confirm';
+import { LiveRegion } from '@/components/LiveRegion';
+import { Notice } from '@/components/Notice';
+import { NumberField } from '@/components/NumberField';
+import { RevealButton } from '@/components/RevealButton';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useLengthInput } from '@/components/use-number-input';
+import { useSheet } from '@/components/use-sheet';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { recordUse } from '../ledger/ledger';
+import { getUseOutcome } from '../ledger/remaining-length';
+import { SuggestionField } from '../SuggestionField';
+import { MarkFields } from './MarkFields';
+import { NoteField } from './NoteField';
+import type { ReelSheetProps } from './sheet-props';
+import { useMarkInput } from './use-mark-input';
+import { useSaveMovement } from './use-save-movement';
+
+interface UsePreviewProps {
+  reel: Reel;
+  usedMm: number | null;
+  isByMarks: boolean;
+}
+
+function UsePreview({
+  reel: { name, currentLengthMm },
+  usedMm,
+  isByMarks,
+}: UsePreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { lengthUnit, formatLength } = useLengthFormat();
+  if (usedMm === null)
+    return (
+      <Text color="muted">
+        {t('reels.current', { name, length: formatLength(currentLengthMm) })}
+      </Text>
+    );
+
+  const { remainingMm, exceedsLength } = getUseOutcome(currentLengthMm, usedMm, lengthUnit);
+  const used = formatLength(usedMm);
+  if (exceedsLength)
+    return (
+      <Notice
+        tone="error"
+        message={t('reels.use.exceeds', { used, length: formatLength(currentLengthMm) })}
+      />
+    );
+
+  const message = t(isByMarks ? 'reels.use.usesAndLeaves' : 'reels.use.leaves', {
+    name,
+    used,
+    length: formatLength(remainingMm),
+  });
+  return (
+    <LiveRegion message={message}>
+      <Text variant="strong">{message}</Text>
+    </LiveRegion>
+  );
+}
+
+export function UseSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { lengthUnit, formatLength } = useLengthFormat();
+  const sheet = useSheet(onClosed);
+  const confirm = useConfirm();
+  const saveMovement = useSaveMovement(sheet);
+  const length = useLengthInput();
+  const marks = useMarkInput(reel);
+  const [isByMarks, setIsByMarks] = useState(false);
+  const [hasDetails, setHasDetails] = useState(false);
+  const [job, setJob] = useState('');
+  const [note, setNote] = useState('');
+  const usedMm = isByMarks ? (marks.use?.lengthMm ?? null) : length.value;
+
+  async function submitUse(): Promise<void> {
+    if (usedMm === null) {
+      (isByMarks ? [marks.before, marks.now] : [length]).forEach((input) => input.markRequired());
+      return;
+    }
+    if (getUseOutcome(reel.currentLengthMm, usedMm, lengthUnit).exceedsLength) {
+      const isConfirmed = await confirm({
+        title: t('reels.use.overuseTitle'),
+        message: t('reels.use.overuseMessage', {
+          name: reel.name,
+          used: formatLength(usedMm),
+          length: formatLength(reel.currentLengthMm),
+        }),
+        confirmLabel: t('common.confirm'),
+      });
+      if (!isConfirmed) return;
+    }
+    const use = {
+      lengthMm: usedMm,
+      lengthUnit,
+      jacketMark: isByMarks ? marks.use?.jacketMark : null,
+      job,
+      note,
+    };
+    await saveMovement((transaction) => recordUse(transaction, reel.id, use));
+  }
+
+  const preview = <UsePreview reel={reel} usedMm={usedMm} isByMarks={isByMarks} />;
+  return (
+    <Sheet
+      controller={sheet}
+      title={t('reels.actions.use')}
+      hasSingleField={!isByMarks}
+      hasInput={!length.isEmpty || !marks.now.isEmpty || hasDetails}
+      onConfirm={submitUse}
+    >
+      {isByMarks ? (
+        <MarkFields marks={marks} hasStoredMark={reel.jacketMark !== null}>
+          {preview}
+        </MarkFields>
+      ) : (
+        <NumberField label={t('reels.use.length')} {...length.fieldProps} isLarge autoFocus>
+          {preview}
+        </NumberField>
+      )}
+      {hasDetails && (
+        <>
+          <SuggestionField field="job" value={job} onChangeText={setJob} alwaysSuggests />
+          <NoteField value={note} onChangeText={setNote} />
+        </>
+      )}
+      <Row>
+        {!hasDetails && (
+          <RevealButton
+            label={t('reels.use.addDetails')}
+            icon={Tag}
+            onPress={() => setHasDetails(true)}
+            style={styles.option}
+          />
+        )}
+        <Button
+          label={t(isByMarks ? 'reels.use.byLength' : 'reels.use.byMark')}
+          icon={isByMarks ? Ruler : Hash}
+          onPress={() => setIsByMarks(!isByMarks)}
+          style={styles.option}
+        />
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ option: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/components/Confirm';
+import { useToast } from '@/components/Toast';
+import { useSave, useSaveOperation } from '@/components/use-save';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useFileService } from '@/utils/files/file-service-context';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { buildCopyName } from './copy-names';
+import { copyReel, deleteReel } from './operations';
+import { setReelArchived } from './reel-records';
+
+interface ReelCommands {
+  duplicateReel: (reel: Reel) => Promise<void>;
+  toggleArchived: (reel: Reel) => Promise<void>;
+  /** Resolves to whether the reel was deleted. */
+  confirmDelete: (reel: Reel) => Promise<boolean>;
+}
+
+/** The reel actions that take no input, with their questions and toasts. */
+export function useReelCommands(): ReelCommands {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const { photos } = useFileService();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const save = useSave({ isIdempotent: true });
+  const saveOperation = useSaveOperation();
+
+  return {
+    async duplicateReel(reel) {
+      const name = buildCopyName(reel.name, t('reels.copySuffix'));
+      const result = await saveOperation((database) =>
+        copyReel({ database, photos }, reel, [name]),
+      );
+      const copy = result.isSaved ? result.value[0] : undefined;
+      if (!copy) return;
+      showToast({
+        message: t('reels.duplicated', { name }),
+        action: { label: t('reels.open'), onPress: () => router.push(`/reels/${copy.id}`) },
+      });
+    },
+
+    async toggleArchived({ id, name, archivedAt, currentLengthMm }) {
+      const isArchiving = archivedAt === null;
+      if (isArchiving && currentLengthMm > 0) {
+        const isConfirmed = await confirm({
+          title: t('reels.archive.title', { name }),
+          message: t('reels.archive.message', { length: formatLength(currentLengthMm) }),
+          confirmLabel: t('reels.actions.archive'),
+        });
+        if (!isConfirmed) return;
+      }
+      const { isSaved } = await save((transaction) =>
+        setReelArchived(transaction, id, isArchiving),
+      );
+      if (isSaved)
+        showToast({
+          message: t(isArchiving ? 'reels.archive.done' : 'reels.archive.undone', { name }),
+        });
+    },
+
+    async confirmDelete(reel) {
+      const isConfirmed = await confirm({
+        title: t('reels.delete.title', { name: reel.name }),
+        message: t('reels.delete.message'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      const { isSaved } = await saveOperation((database) => deleteReel({ database, photos }, reel));
+      if (isSaved) showToast({ message: t('reels.delete.done', { name: reel.name }) });
+      return isSaved;
+    },
+  };
+}

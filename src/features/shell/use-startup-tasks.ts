@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { reopenSuspendedForm } from '@/features/reels/form/resume-form';
+import { removeUnreferencedPhotos } from '@/features/reels/photos/photo-files';
+import { useDatabase } from '@/utils/database/DatabaseProvider';
+import { useFileService } from '@/utils/files/file-service-context';
+
+/** Recovers from a process that ended in the middle of something. Needs a mounted navigator. */
+export function useStartupTasks(): void {
+  const database = useDatabase();
+  const { photos } = useFileService();
+  useEffect(() => {
+    Promise.all([reopenSuspendedForm(database), removeUnreferencedPhotos(database, photos)]).catch(
+      (error: unknown) => console.warn('A startup task failed', error),
+    );
+  }, [database, photos]);
+}
