@@ -41,7 +41,7 @@ export function JobSheet({ job, onClosed }: JobSheetProps): ReactNode {
       title={t('reels.fields.job')}
       footer={<Button label={t('common.save')} variant="primary" onPress={saveJob} />}
     >
-      <SuggestionField field="job" value={text} onChangeText={setText} autoFocus />
+      <SuggestionField field="job" value={text} onChangeText={setText} alwaysSuggests />
       <Text variant="caption" color="muted">
         {t('cutPlan.job.hint')}
       </Text>

@@ -31,7 +31,7 @@ interface CutRowProps {
 
 export function CutRow({ run, cut, reelStatus }: CutRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatSpokenLength } = useLengthFormat();
+  const { formatLength } = useLengthFormat();
   const { isLocked } = usePremiumGate();
   const styles = useStyles();
   const title = useRunLabel(run);
@@ -47,7 +47,7 @@ export function CutRow({ run, cut, reelStatus }: CutRowProps): ReactNode {
     .filter(Boolean)
     .join(' · ');
   const source = t('cutPlan.cut.source', {
-    length: formatSpokenLength(lengthMm),
+    length: formatLength(lengthMm),
     name: reelStatus.name,
   });
 

@@ -17,16 +17,17 @@ import { getUsableLengthMm, sumLengthsMm } from '../cut-plan';
 import { LengthRow } from '../LengthRow';
 import type { ReelStatus } from '../plan-status';
 import { CutBar } from './CutBar';
+import { roundForDisplay } from './round-for-display';
 
 const GAUGE_SIZE = 48;
 
 /** The top of a reel's card. The rows of its cuts complete the card. */
 export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
   const { t } = useTranslation();
-  const { formatLength, formatSpokenLength } = useLengthFormat();
+  const { formatLength, lengthUnit } = useLengthFormat();
   const { reelId, name, reel, cuts, usableMm, expectedMm, remnantMm, change } = status;
   const caption = [reel?.reference, reel?.location].filter(Boolean).join(' · ');
-  const spokenLength = reel && formatSpokenLength(reel.currentLengthMm);
+  const lengthLabel = reel && formatLength(reel.currentLengthMm);
   const fraction = reel?.fullLengthMm ? reel.currentLengthMm / reel.fullLengthMm : 0;
   const isEstimated = reel !== null && isEstimate(reel);
   const remnantKey = isEstimated ? 'cutPlan.reel.estimatedRemnant' : 'cutPlan.reel.remnant';
@@ -35,7 +36,7 @@ export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
   return (
     <Card style={styles.card}>
       <Touchable
-        label={[name, caption, spokenLength].filter(Boolean).join(', ')}
+        label={[name, caption, lengthLabel].filter(Boolean).join(', ')}
         disabled={reel === null}
         onPress={() => router.navigate(`/reels/${reelId}`)}
       >
@@ -67,7 +68,9 @@ export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
         </Text>
         <Text variant="captionStrong" color={isShort ? 'danger' : 'text'}>
           {t(isShort ? 'cutPlan.reel.shortfall' : remnantKey, {
-            length: formatLength(Math.abs(remnantMm)),
+            length: formatLength(
+              isShort ? roundForDisplay(-remnantMm, lengthUnit, 'up') : remnantMm,
+            ),
           })}
         </Text>
       </Row>

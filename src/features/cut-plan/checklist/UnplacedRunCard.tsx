@@ -12,6 +12,7 @@ import type { Run } from '../cut-plan';
 import { LengthRow } from '../LengthRow';
 import type { PlanStatus, UnplacedRun } from '../plan-status';
 import { useRunLabel } from '../use-run-label';
+import { roundForDisplay } from './round-for-display';
 
 interface UnplacedRunCardProps {
   run: Run;
@@ -21,16 +22,22 @@ interface UnplacedRunCardProps {
 
 export function UnplacedRunCard({ run, unplacedRun, status }: UnplacedRunCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatLength } = useLengthFormat();
+  const { formatLength, lengthUnit } = useLengthFormat();
   const title = useRunLabel(run);
   const { pieceCount, cutLengthMm, reason, possibleReelName } = unplacedRun;
   return (
     <Card style={styles.card}>
-      <LengthRow title={title} quantity={pieceCount} lengthMm={cutLengthMm} />
+      <LengthRow
+        title={title}
+        quantity={pieceCount}
+        lengthMm={roundForDisplay(cutLengthMm, lengthUnit, 'up')}
+      />
       <Text variant="captionStrong" size={16} color={reason === 'fitsNow' ? 'good' : 'danger'}>
         {t(`cutPlan.unplaced.${reason}`, {
-          longestReel: formatLength(status.longestReelMm),
-          longestRemnant: formatLength(status.longestRemnantMm),
+          longestReel: formatLength(roundForDisplay(status.longestReelMm, lengthUnit, 'down')),
+          longestRemnant: formatLength(
+            roundForDisplay(status.longestRemnantMm, lengthUnit, 'down'),
+          ),
         })}
       </Text>
       {possibleReelName !== null && (

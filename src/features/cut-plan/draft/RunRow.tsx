@@ -17,14 +17,14 @@ interface RunRowProps {
 
 export const RunRow = memo(function RunRow({ run, doneCount, onPress }: RunRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatSpokenLength } = useLengthFormat();
+  const { formatLength } = useLengthFormat();
   const styles = useStyles();
   const title = useRunLabel(run);
   const caption = doneCount > 0 ? t('cutPlan.run.doneCount', { count: doneCount }) : undefined;
-  const spokenLength = `${run.quantity} × ${formatSpokenLength(run.lengthMm)}`;
+  const lengthLabel = `${run.quantity} × ${formatLength(run.lengthMm)}`;
   return (
     <Touchable
-      label={[title, spokenLength, caption].filter(Boolean).join(', ')}
+      label={[title, lengthLabel, caption].filter(Boolean).join(', ')}
       accessibilityHint={t('cutPlan.run.edit')}
       onPress={() => onPress(run)}
       style={styles.row}

@@ -41,7 +41,7 @@ export function SlackSheet({ slack, onClosed }: SlackSheetProps): ReactNode {
   const sheet = useSheet(onClosed);
   const guardedSheet = useGuardedSheet(
     sheet,
-    newSlack.slackPercent !== slack.slackPercent || newSlack.slackMm !== slack.slackMm,
+    !isValid || newSlack.slackPercent !== slack.slackPercent || newSlack.slackMm !== slack.slackMm,
   );
   const exampleMm = convertToMm(EXAMPLE_RUN_LENGTH, lengthUnit);
 

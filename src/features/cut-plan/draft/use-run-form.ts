@@ -76,6 +76,7 @@ export function useRunForm(plan: CutPlan, editedRun: Run | undefined): RunForm {
     label,
     setLabel,
     hasUnsavedInput:
+      Boolean(lengthInput.fieldProps.error) ||
       lengthInput.value !== initialValues.lengthMm ||
       quantityInput.fieldProps.value !== String(initialValues.quantity) ||
       label !== initialValues.label,

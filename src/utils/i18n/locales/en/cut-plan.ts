@@ -11,7 +11,7 @@ export const cutPlan = {
   start: {
     title: 'Which reel for which run?',
     message:
-      'List the runs of a job. Cabletally picks the reels, with no joints and as few reels as it can.',
+      'List the runs of a job. Cabletally fits them on as few reels as it can, with no joints.',
     action: 'Choose a cable type',
   },
   noCableTypes: {
