@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { LiveRegion } from './LiveRegion';
-import { Text } from './Text';
+import { NUMBER_LINE_HEIGHT_RATIO, Text } from './Text';
 
 const MIN_FONT_SIZE = 48;
 const UNIT_SIZE_RATIO = 0.45;
@@ -37,7 +37,10 @@ export function BigLength({
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width || INITIAL_WIDTH)}>
-      <LiveRegion message={lengthMm === null ? t('common.noResult') : formatSpokenLength(lengthMm)}>
+      <LiveRegion
+        style={{ height: Math.ceil(fontSize * NUMBER_LINE_HEIGHT_RATIO) }}
+        message={lengthMm === null ? t('common.noResult') : formatSpokenLength(lengthMm)}
+      >
         <Text variant="number" size={fontSize} maxScale={1} align={align}>
           {valueText}
           {lengthMm !== null && (

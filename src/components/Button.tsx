@@ -82,8 +82,8 @@ const useStyles = createThemedStyles((colors) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm + 2,
+    gap: SPACING.sm - 2,
+    paddingHorizontal: SPACING.sm - 2,
     paddingVertical: SPACING.xs,
     borderWidth: BORDER_WIDTH,
   },

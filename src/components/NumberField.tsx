@@ -43,6 +43,8 @@ export interface NumberFieldProps {
   hasFractions?: boolean;
   isLarge?: boolean;
   autoFocus?: boolean;
+  /** The keypad's Next key passes over this field. */
+  isSkippedByNext?: boolean;
   /** Content under the field that stays in view while typing. */
   children?: ReactNode;
 }
@@ -62,6 +64,7 @@ export function NumberField({
   hasFractions = false,
   isLarge = false,
   autoFocus = false,
+  isSkippedByNext = false,
   children,
 }: NumberFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
@@ -72,7 +75,10 @@ export function NumberField({
   const inputRef = useRef<TextInput>(null);
   const keyHandlerRef = useRef<(key: KeypadKey) => void>(null);
   const isTextSelectedRef = useRef(false);
-  const field = useMemo(() => ({ containerRef, inputRef, keyHandlerRef }), []);
+  const field = useMemo(
+    () => ({ containerRef, inputRef, keyHandlerRef, isSkippedByNext }),
+    [isSkippedByNext],
+  );
   const isActive = activeField === field;
   const isTypingPaused = useIsSettled(error ? value : undefined, ERROR_DELAY_MS);
   const visibleError = !isActive || isTypingPaused || value === '' ? error : null;

@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 import { FieldScope, useFieldScope } from './keypad/FieldScope';
 import { InputDock } from './keypad/InputDock';
 import { useLayout } from './LayoutProvider';
-import { useOverlayState } from './OverlayProvider';
+import { useOverlaySetters, useOverlayState } from './OverlayProvider';
 import { FixedArea, ScrollArea } from './ScrollArea';
 import { createThemedStyles, SPACING } from './theme';
 import { TitleBar } from './TitleBar';
@@ -31,6 +31,8 @@ interface ScreenProps {
   pinned?: ReactNode;
   /** Stays at the bottom, under the keypad. */
   footer?: ReactNode;
+  /** Hides the footer while the keypad is open. */
+  hidesFooterForKeypad?: boolean;
   /** False for children that hold a `List`. */
   isScrollable?: boolean;
   /** For children that lay out their own two panes. */
@@ -41,6 +43,9 @@ interface ScreenProps {
 function ScreenToast(): ReactNode {
   const isFocused = useIsFocused();
   const { toast, isSheetOpen } = useOverlayState();
+  const { setToast } = useOverlaySetters();
+  // An action such as Undo must not change a reel under a form that has just opened.
+  useEffect(() => setToast((current) => (current?.action ? null : current)), [setToast]);
   const isShownBySheet = isSheetOpen && toast?.isError;
   return toast && isFocused && !isShownBySheet ? <Toast toast={toast} /> : null;
 }
@@ -66,6 +71,7 @@ function ScreenLayout({
   aside,
   pinned,
   footer,
+  hidesFooterForKeypad = false,
   isScrollable = true,
   isFullWidth = false,
   children,
@@ -79,6 +85,7 @@ function ScreenLayout({
 
   const hasTwoPanes = isWide && Boolean(aside);
   const maxWidth = hasTwoPanes || isFullWidth ? MAX_TWO_PANE_WIDTH : MAX_ONE_PANE_WIDTH;
+  const visibleFooter = hidesFooterForKeypad && isKeypadVisible ? null : footer;
   const Area = isScrollable ? ScrollArea : FixedArea;
   const backButton = (
     <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigateBack} />
@@ -101,7 +108,10 @@ function ScreenLayout({
             </View>
           )}
           <View style={[styles.pane, isShort && isKeypadVisible && styles.paneWithSideKeypad]}>
-            <InputDock keypadLayout={footer ? 'plainNext' : 'primaryNext'} footer={footer}>
+            <InputDock
+              keypadLayout={visibleFooter ? 'plainNext' : 'primaryNext'}
+              footer={visibleFooter}
+            >
               {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
               <Area>
                 {!hasTwoPanes && aside}

@@ -53,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'stretch',
     maxWidth: '100%',
     borderRadius: RADIUS,
     backgroundColor: colors.sunken,

@@ -18,6 +18,7 @@ import { FixedArea, ScrollArea } from './ScrollArea';
 import { createThemedStyles, SPACING } from './theme';
 import { TitleBar } from './TitleBar';
 import { Toast } from './Toast';
+import { useConfirmDiscard } from './use-discard-guard';
 import { useIsSettled } from './use-is-settled';
 import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
 
@@ -42,6 +43,8 @@ interface SheetProps {
   hasSingleField?: boolean;
   /** Protects typed input: a tap on the scrim no longer closes the sheet. */
   hasInput?: boolean;
+  /** Asks before closing, for input that takes effort to type again. */
+  hasUnsavedText?: boolean;
   children: ReactNode;
 }
 
@@ -55,6 +58,7 @@ export function Sheet({
   isScrollable = true,
   hasSingleField = false,
   hasInput = false,
+  hasUnsavedText = false,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -63,6 +67,7 @@ export function Sheet({
   const { width, height, isShort, isLargeText } = useLayout();
   const { toast, confirmRequest } = useOverlayState();
   const { setIsSheetOpen, setToast } = useOverlaySetters();
+  const confirmDiscard = useConfirmDiscard();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const isScrimEnabled = useIsSettled(true, SCRIM_GUARD_MS) && !hasInput;
   const { isClosing } = controller;
@@ -77,9 +82,13 @@ export function Sheet({
     if (isClosing) bottomSheetRef.current?.forceClose();
   }, [isClosing]);
 
+  async function closeUnlessDeclined(): Promise<void> {
+    if (!hasUnsavedText || (await confirmDiscard())) await controller.close();
+  }
+
   function requestClose(): void {
     if (confirmRequest) confirmRequest.resolve(false);
-    else void controller.close();
+    else void closeUnlessDeclined();
   }
 
   const maxHeight = height - insets.top - SPACING.sm;

@@ -21,7 +21,7 @@ const VARIANTS = {
 
 const MAX_SCALED_FONT_SIZE = 56;
 const LINE_HEIGHT_RATIO = 1.25;
-const NUMBER_LINE_HEIGHT_RATIO = 1.15;
+export const NUMBER_LINE_HEIGHT_RATIO = 1.15;
 
 export interface TextStyleOptions {
   variant?: keyof typeof VARIANTS;

@@ -7,6 +7,7 @@ import { useLayout } from './LayoutProvider';
 
 interface TitleBarButtonProps {
   label: string;
+  spokenLabel?: string;
   icon: LucideIcon;
   onPress: () => unknown;
 }
@@ -14,7 +15,7 @@ interface TitleBarButtonProps {
 /** An action beside a screen's title. At large text sizes only its icon fits. */
 export function TitleBarButton(props: TitleBarButtonProps): ReactNode {
   return useLayout().isLargeText ? (
-    <IconButton {...props} />
+    <IconButton {...props} label={props.spokenLabel ?? props.label} />
   ) : (
     <Button variant="plain" {...props} />
   );

@@ -19,6 +19,7 @@ export interface FieldHandle {
   inputRef: RefObject<TextInput | null>;
   /** Null for a field that uses the system keyboard. */
   keyHandlerRef: RefObject<((key: KeypadKey) => void) | null> | null;
+  isSkippedByNext?: boolean;
 }
 
 interface FieldScopeValue {

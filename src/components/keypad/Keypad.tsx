@@ -30,7 +30,9 @@ function findNextField(
   const getTop = (field: FieldHandle): number =>
     field.containerRef.current?.getBoundingClientRect().top ?? 0;
   const orderedFields = [...fields].sort((first, second) => getTop(first) - getTop(second));
-  return orderedFields[orderedFields.indexOf(activeField) + 1];
+  return orderedFields
+    .slice(orderedFields.indexOf(activeField) + 1)
+    .find((field) => !field.isSkippedByNext);
 }
 
 /** Next is amber only where no other primary action is in view. `singleField` has no Next. */

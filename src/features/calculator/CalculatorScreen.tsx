@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { useFieldScope } from '@/components/keypad/FieldScope';
 import { useLayout } from '@/components/LayoutProvider';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -27,7 +26,6 @@ import { ResultCard } from './ResultCard';
 function SaveAsReelButton({ form }: { form: MeasureForm }): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
-  const { isKeypadVisible } = useFieldScope();
 
   function openReelForm(): void {
     if (!form.validate()) return;
@@ -40,7 +38,7 @@ function SaveAsReelButton({ form }: { form: MeasureForm }): ReactNode {
     <Button
       label={t('calculator.saveAsReel')}
       icon={Save}
-      variant={isKeypadVisible ? 'secondary' : 'primary'}
+      variant="primary"
       isLocked={isLocked}
       onPress={openReelForm}
     />
@@ -62,12 +60,17 @@ export function CalculatorScreen(): ReactNode {
   const isCardPinned = !isWide && !isResultAlone;
   const card = <ResultCard form={form} hasResult={!isResultAlone} />;
   const pinnedResult = isResultAlone && <MeasureResult measurement={measurement} />;
+  // The button stays out of the fields' way until there is a result to save.
+  const saveButton = <SaveAsReelButton form={form} />;
 
   return (
     <Screen
       title={t('calculator.title')}
       pinned={isCardPinned ? card : pinnedResult}
       aside={!isCardPinned && card}
+      trailing={usesCableSize(draft.method) && <ApplyTemplateButton form={form} isInTitleBar />}
+      footer={measurement && saveButton}
+      hidesFooterForKeypad
     >
       <MethodSelector method={draft.method} actions={actions} />
       <MeasureFields form={form} />
@@ -76,13 +79,10 @@ export function CalculatorScreen(): ReactNode {
         onFocus={() => actions.setActiveField(null)}
       />
       {usesCableSize(draft.method) && (
-        <>
-          <CableShapeSelector isFlat={draft.isFlat} actions={actions} />
-          <ApplyTemplateButton form={form} />
-        </>
+        <CableShapeSelector isFlat={draft.isFlat} actions={actions} />
       )}
-      <SaveAsReelButton form={form} />
       <Notice message={t(`measure.hints.${draft.method}`)} />
+      {!measurement && saveButton}
     </Screen>
   );
 }

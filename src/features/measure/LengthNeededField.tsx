@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { LiveRegion } from '@/components/LiveRegion';
@@ -42,10 +43,10 @@ function VerdictMessage({ neededMm, range }: { neededMm: number; range: LengthRa
         <Text variant="title" color={color}>
           {title}
         </Text>
+        <Text variant="caption" size={16} style={styles.detail}>
+          {detail}
+        </Text>
       </Row>
-      <Text variant="caption" size={16}>
-        {detail}
-      </Text>
     </LiveRegion>
   );
 }
@@ -63,8 +64,15 @@ export function LengthNeededField({ range, ...fieldProps }: LengthNeededFieldPro
   const { t } = useTranslation();
   const needed = useLengthInput();
   return (
-    <NumberField label={t('measure.lengthNeeded')} {...needed.fieldProps} {...fieldProps}>
+    <NumberField
+      label={t('measure.lengthNeeded')}
+      isSkippedByNext
+      {...needed.fieldProps}
+      {...fieldProps}
+    >
       {range && needed.value !== null && <VerdictMessage neededMm={needed.value} range={range} />}
     </NumberField>
   );
 }
+
+const styles = StyleSheet.create({ detail: { flexGrow: 1, flexBasis: 160 } });

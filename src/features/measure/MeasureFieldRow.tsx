@@ -69,6 +69,7 @@ export const MeasureFieldRow = memo(function MeasureFieldRow({
       onChangeText={(nextText) => actions.setText(field, nextText)}
       onFocus={() => actions.setActiveField(field)}
       hasFractions={unit === 'in' || unit === 'ft'}
+      isSkippedByNext={field === 'fillCoefficient'}
       accessory={unitSelector}
       errorAction={
         offersTurns && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { PickerSheet } from '@/components/PickerSheet';
 import { QueryView } from '@/components/QueryView';
+import { TitleBarButton } from '@/components/TitleBarButton';
 import { fillDraft } from '@/features/measure/draft';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
@@ -18,11 +19,16 @@ import { useTemplates } from './use-templates';
 
 interface ApplyTemplateButtonProps {
   form: MeasureForm;
+  isInTitleBar?: boolean;
   onApplied?: (template: Template) => void;
 }
 
 /** Opens the template picker, and fills `form` from the selected template. */
-export function ApplyTemplateButton({ form, onApplied }: ApplyTemplateButtonProps): ReactNode {
+export function ApplyTemplateButton({
+  form,
+  isInTitleBar,
+  onApplied,
+}: ApplyTemplateButtonProps): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
   const formatProperties = usePropertiesFormat(useSettings().defaultUnit);
@@ -39,9 +45,18 @@ export function ApplyTemplateButton({ form, onApplied }: ApplyTemplateButtonProp
     runPremium(() => router.navigate('/templates/new'));
   }
 
+  const trigger = { label: t('templates.apply'), icon: Layers, onPress: () => setIsOpen(true) };
   return (
     <>
-      <Button label={t('templates.apply')} icon={Layers} onPress={() => setIsOpen(true)} />
+      {isInTitleBar ? (
+        <TitleBarButton
+          {...trigger}
+          label={t('templates.applyShort')}
+          spokenLabel={trigger.label}
+        />
+      ) : (
+        <Button {...trigger} />
+      )}
       {isOpen && (
         <PickerSheet
           title={t('templates.apply')}

@@ -38,12 +38,12 @@ export const ReelRow = memo(function ReelRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const { formatSpokenLength } = useLengthFormat();
+  const { formatLength } = useLengthFormat();
   const { isLocked } = usePremiumGate();
   const openSheet = useOpenReelSheet();
   const { name, currentLengthMm } = reel;
   const subtitle = [reel.cableType, isDetailed && reel.location].filter(Boolean).join(' · ');
-  const label = [name, subtitle, formatSpokenLength(currentLengthMm), isLow && t('reels.low')]
+  const label = [name, subtitle, formatLength(currentLengthMm), isLow && t('reels.low')]
     .filter(Boolean)
     .join(', ');
   const isOneLine = !isDetailed && !isLargeText;

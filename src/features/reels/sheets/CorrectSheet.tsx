@@ -58,7 +58,8 @@ export function CorrectSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
       title={t('reels.actions.correct')}
       pinned={calibration && <CalibrationNotice calibration={calibration} />}
       hasSingleField={!isCalibrating}
-      hasInput={!length.isEmpty || note !== ''}
+      hasInput={!length.isEmpty}
+      hasUnsavedText={note !== ''}
       onConfirm={submitCorrection}
     >
       <NumberField label={t('reels.correct.length')} {...length.fieldProps} isLarge autoFocus>

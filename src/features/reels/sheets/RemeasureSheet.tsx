@@ -86,7 +86,8 @@ export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
           <MeasureResult measurement={result} />
         )
       }
-      hasInput={form.isEdited || note !== ''}
+      hasInput={form.isEdited}
+      hasUnsavedText={note !== ''}
       onConfirm={submitMeasurement}
     >
       <MethodSelector method={method} actions={form.actions} />

@@ -117,7 +117,8 @@ export function UseSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
       controller={sheet}
       title={t('reels.actions.use')}
       hasSingleField={!isByMarks}
-      hasInput={!length.isEmpty || !marks.now.isEmpty || hasDetails}
+      hasInput={!length.isEmpty || !marks.now.isEmpty}
+      hasUnsavedText={job !== '' || note !== ''}
       onConfirm={submitUse}
     >
       {isByMarks ? (

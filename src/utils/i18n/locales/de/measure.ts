@@ -63,7 +63,7 @@ export const measure: Translation<typeof english> = {
   countTurns: 'Windungen zählen',
   markQuestion: 'Die Markierung kann nach 9999 neu begonnen haben. Welche Länge stimmt?',
   markReading: 'Länge zwischen den Markierungen',
-  incomplete: 'Messwerte eingeben',
+  incomplete: 'Schätzung erscheint hier',
   known: 'Gilt als bekannte Länge',
   estimate: 'Schätzung, {{range}}',
   range: 'vermutlich {{low}} bis {{high}} {{unit}}',

@@ -4,6 +4,7 @@ import type { templates as english } from '../en/templates';
 export const templates: Translation<typeof english> = {
   title: 'Vorlagen',
   apply: 'Vorlage anwenden',
+  applyShort: 'Vorlage',
   create: 'Neue Vorlage',
   edit: 'Vorlage bearbeiten',
   name: 'Name',

@@ -60,7 +60,7 @@ export const measure = {
   countTurns: 'Count turns',
   markQuestion: 'The marks may have rolled over after 9999. Which length is right?',
   markReading: 'Length between the marks',
-  incomplete: 'Enter the measurements',
+  incomplete: 'Estimate appears here',
   known: 'Counts as a known length',
   estimate: 'Estimate, {{range}}',
   range: 'likely {{low}} to {{high}} {{unit}}',

@@ -1,6 +1,7 @@
 export const templates = {
   title: 'Templates',
   apply: 'Apply template',
+  applyShort: 'Template',
   create: 'New template',
   edit: 'Edit template',
   name: 'Name',

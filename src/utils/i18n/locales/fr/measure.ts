@@ -63,7 +63,7 @@ export const measure: Translation<typeof english> = {
   countTurns: 'Compter les spires',
   markQuestion: 'Le marquage a pu repartir à zéro après 9999. Quelle longueur est la bonne ?',
   markReading: 'Longueur entre les repères',
-  incomplete: 'Saisissez les mesures',
+  incomplete: 'L’estimation s’affiche ici',
   known: 'Compte comme longueur connue',
   estimate: 'Estimation, {{range}}',
   range: 'sans doute {{low}} à {{high}} {{unit}}',

@@ -4,6 +4,7 @@ import type { templates as english } from '../en/templates';
 export const templates: Translation<typeof english> = {
   title: 'Modèles',
   apply: 'Appliquer un modèle',
+  applyShort: 'Modèle',
   create: 'Nouveau modèle',
   edit: 'Modifier le modèle',
   name: 'Nom',

@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+
+import { listMarkSpans } from './jacket-marks';
+
+function listLengthsM(value, endValue, { capacityM = null, direction = null, unit = 'm' } = {}) {
+  return listMarkSpans({ value, unit, direction }, endValue, capacityM && capacityM * 1000).map(
+    ({ lengthMm }) => lengthMm / 1000,
+  );
+}
+
+test.each([
+  ['rising marks', 1200, 1450, {}, [250]],
+  ['falling marks', 1450, 1200, {}, [250]],
+  ['marks in feet', 100, 1100, { unit: 'ft' }, [304.8]],
+  ['a rollover on a 500 m reel', 9950, 30, { capacityM: 500 }, [80]],
+  ['a falling rollover on a 500 m reel', 30, 9950, { capacityM: 500 }, [80]],
+  ['a rollover with no known capacity', 9950, 30, {}, [9920, 80]],
+  ['a reel that holds both readings', 1000, 5500, { capacityM: 6000 }, [4500, 5500]],
+  ['a known direction', 1000, 5500, { capacityM: 6000, direction: 'descending' }, [5500]],
+  ['a mark against the known direction', 500, 520, { capacityM: 500, direction: 'descending' }, []],
+  ['five-digit marks, which do not roll over', 10_030, 950, {}, [9080]],
+  ['a span longer than the reel', 100, 700, { capacityM: 500 }, [600]],
+])('%s', (_title, startValue, endValue, options, expectedLengthsM) => {
+  expect(listLengthsM(startValue, endValue, options)).toEqual(expectedLengthsM);
+});
+
+test('on a reel under 5,000 m, the only reading is the true length', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(9999),
+      fc.integer({ min: 1, max: 4999 }),
+      fc.constantFrom(1, -1),
+      (startValue, lengthM, sign) => {
+        const endValue = (startValue + sign * lengthM + 10_000) % 10_000;
+        expect(listLengthsM(startValue, endValue, { capacityM: 4999 })).toEqual([lengthM]);
+      },
+    ),
+  );
+});
