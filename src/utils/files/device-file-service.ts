@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileService, FileStore, ReadableFile } from './file-service';
 
+const PICKED_FILE_NAME = 'picked-file';
+
 function createReadableFile(file: File, name: string): ReadableFile {
   if (!file.exists) throw new Error(`File "${name}" does not exist`);
   const { size } = file;
@@ -72,7 +74,11 @@ export function createDeviceFileService(): FileService {
       // Android providers report inconsistent MIME types for CSV and zip, so none is filtered.
       const result = await getDocumentAsync({ copyToCacheDirectory: true });
       const asset = result.assets?.[0];
-      return asset ? createReadableFile(new File(asset.uri), asset.name) : null;
+      if (!asset) return null;
+      // The picker never deletes its copies. One fixed destination keeps only the latest.
+      const pickedFile = new File(Paths.cache, PICKED_FILE_NAME);
+      await new File(asset.uri).move(pickedFile, { overwrite: true });
+      return createReadableFile(pickedFile, asset.name);
     },
   };
 }

@@ -39,7 +39,7 @@ export interface FileService {
   exports: FileStore;
   /** Opens the system share sheet for a file in `exports`. */
   shareExport: (name: string, fileType: SharedFileType) => Promise<void>;
-  /** Opens the system document picker. Returns null when the user cancels. */
+  /** Opens the system document picker. Null when cancelled. The next pick invalidates the file. */
   pickFile: () => Promise<ReadableFile | null>;
 }
 
