@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ListIcon from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,7 +63,7 @@ function StockDetailContent({
       )}
       {hasReels && cableType !== null && (
         <Button
-          icon={Scissors}
+          icon={ListChecks}
           label={t('stock.actions.planCuts')}
           onPress={() =>
             runAction(() => router.navigate({ pathname: '/cut-plan', params: { cableType } }))

@@ -2,7 +2,6 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
@@ -69,13 +68,7 @@ export function DateRangeSheet({ value, onChange, onClosed }: DateRangeSheetProp
       controller={sheet}
       title={t('movements.dates.custom')}
       hasInput
-      footer={
-        <Button
-          variant="primary"
-          label={t('common.confirm')}
-          onPress={() => applyRange(customRange)}
-        />
-      }
+      onConfirm={() => applyRange(customRange)}
     >
       <SegmentedControl
         label={t('movements.dates.title')}

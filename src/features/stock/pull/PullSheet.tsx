@@ -2,17 +2,16 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/Confirm';
 import { NumberField } from '@/components/NumberField';
 import { QueryView } from '@/components/QueryView';
+import { RevealButton } from '@/components/RevealButton';
 import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
 import { useLengthInput } from '@/components/use-number-input';
 import { useSave } from '@/components/use-save';
 import { useSheet } from '@/components/use-sheet';
 import { getUseOutcome } from '@/features/reels/ledger/remaining-length';
-import { MAX_TEXT_LENGTHS } from '@/features/reels/reel-details';
+import { NoteField } from '@/features/reels/sheets/NoteField';
 import { SuggestionField } from '@/features/reels/SuggestionField';
 import { useUndoToast } from '@/features/reels/use-undo';
 import type { Reel } from '@/utils/database/schema/reels';
@@ -55,8 +54,8 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
     );
     if (shortReels.length === 0) return true;
     return confirm({
-      title: t('stock.pull.overuse.title'),
-      message: t('stock.pull.overuse.message', {
+      title: t('reels.use.overuseTitle'),
+      message: t('stock.pull.overuse', {
         count: shortReels.length,
         reels: shortReels.map(({ name }) => name).join('; '),
         length: formatLength(lengthMm),
@@ -87,9 +86,7 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
       title={t('stock.pull.sheetTitle', { count: reelIds.length })}
       hasSingleField
       hasInput={!length.isEmpty}
-      footer={
-        <Button variant="primary" size="large" label={t('common.confirm')} onPress={submitPull} />
-      }
+      onConfirm={submitPull}
     >
       <NumberField label={t('stock.pull.length')} isLarge autoFocus {...length.fieldProps} />
       <QueryView query={reelsQuery}>
@@ -98,23 +95,13 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
       </QueryView>
       {showsDetails ? (
         <>
-          <SuggestionField
-            field="job"
-            value={job}
-            onChangeText={setJob}
-            autoFocus={draft.job === '' && draft.note === ''}
-          />
-          <TextField
-            label={t('reels.fields.note')}
-            value={note}
-            onChangeText={setNote}
-            maxLength={MAX_TEXT_LENGTHS.note}
-          />
+          <SuggestionField field="job" value={job} onChangeText={setJob} alwaysSuggests />
+          <NoteField value={note} onChangeText={setNote} />
         </>
       ) : (
-        <Button
+        <RevealButton
           icon={Tag}
-          label={t('stock.pull.addDetails')}
+          label={t('reels.use.addDetails')}
           onPress={() => setShowsDetails(true)}
         />
       )}
