@@ -24,6 +24,8 @@ export function normalizeCellText(text: string): string {
 }
 
 export function unescapeCellText(text: string): string {
+  // Excel can save millions of blank cells around a small table.
+  if (text === '') return text;
   return normalizeCellText(
     text.replace(STRING_FORMULA_PATTERN, '$1').replace(ESCAPED_FORMULA_PATTERN, ''),
   );

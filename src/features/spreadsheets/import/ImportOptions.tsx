@@ -46,6 +46,7 @@ export function ImportOptions({ file, draft }: ImportOptionsProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View style={styles.options}>
+      <NumberQuestions draft={draft} />
       <FileCard
         icon={FileSpreadsheet}
         title={file.name}
@@ -60,7 +61,6 @@ export function ImportOptions({ file, draft }: ImportOptionsProps): ReactNode {
           onPress={() => setIsPickerOpen(true)}
         />
       )}
-      <NumberQuestions draft={draft} />
       <ColumnMatches draft={draft} />
       {isPickerOpen && (
         <PickerSheet

@@ -1,5 +1,6 @@
 import { foldText } from '@/utils/text';
 
+import { normalizeCellText } from '../cell-text';
 import type { RowProblem } from '../read/row-problem';
 import type { StockRow } from '../read/stock-rows';
 import type { SavedReel } from './saved-reels';
@@ -55,8 +56,8 @@ function createCandidate<Item extends StockRow | SavedReel>(item: Item): Candida
   return {
     item,
     id: item.id ?? '',
-    name: foldText(item.name ?? ''),
-    reference: foldText(item.reference ?? ''),
+    name: foldText(normalizeCellText(item.name ?? '')),
+    reference: foldText(normalizeCellText(item.reference ?? '')),
   };
 }
 

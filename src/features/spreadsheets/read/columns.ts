@@ -15,7 +15,9 @@ export type Field = (typeof FIELDS)[number];
 /** The 0-based column index of each field that has a column. */
 export type ColumnIndexes = Partial<Record<Field, number>>;
 
+// These bound the cost of searching a file that is not a table, such as one long line of JSON.
 const MAX_HEADER_LENGTH = 80;
+const MAX_HEADER_COUNT = 256;
 
 /** English, French and German headers in the form of `Header.key`, in order of preference. */
 const HEADER_PATTERNS: Record<Field, RegExp[]> = {
@@ -75,7 +77,7 @@ export function parseHeader(cell: Cell): Header {
 }
 
 export function matchColumns(headerCells: Cell[]): ColumnIndexes {
-  const keys = headerCells.map((cell) => parseHeader(cell).key);
+  const keys = headerCells.slice(0, MAX_HEADER_COUNT).map((cell) => parseHeader(cell).key);
   const columnIndexes: ColumnIndexes = {};
   for (const field of FIELDS) {
     const columnIndex = HEADER_PATTERNS[field]

@@ -47,7 +47,7 @@ export function buildStockSheet({ name, rows }: Table): StockSheet {
   const labels = headerRow?.cells.map(String) ?? firstRow?.cells.map(() => '') ?? [];
   const unitRow = firstRow && isUnitRow(firstRow) ? firstRow : null;
   const headers = labels.map((label, index) => {
-    const { unit } = parseHeader(unitRow?.cells[index] ?? '');
+    const unit = unitRow && parseHeader(getCell(unitRow, index)).unit;
     return unit ? `${label} (${unit})` : label;
   });
   const isRepeatedHeader = (row: TableRow): boolean =>

@@ -85,7 +85,7 @@ export const spreadsheets: Translation<typeof english> = {
       added: 'Neu',
       updated: 'Zu ändern',
       unchanged: 'Unverändert',
-      skipped: 'Probleme',
+      skipped: 'Fehlerhaft',
     },
     done: {
       added: 'Angelegt',
@@ -118,8 +118,10 @@ export const spreadsheets: Translation<typeof english> = {
     upToDate: 'Ihre Trommeln stimmen bereits mit dieser Datei überein.',
     noChanges: 'Nichts zu ändern',
     awaitingAnswer: 'Beantworten Sie die Frage, um die Zeilen zu sehen',
-    differences_one: '{{count}} Trommel hat in dieser Datei eine andere Länge.',
-    differences_other: '{{count}} Trommeln haben in dieser Datei eine andere Länge.',
+    differences_one:
+      '{{count}} Trommel hat hier eine andere Länge. Zum Korrigieren in der Liste auswählen.',
+    differences_other:
+      '{{count}} Trommeln haben hier eine andere Länge. Zum Korrigieren in der Liste auswählen.',
     totals_one: '{{count}} Summenzeile wird ausgelassen.',
     totals_other: '{{count}} Summenzeilen werden ausgelassen.',
     sections: {

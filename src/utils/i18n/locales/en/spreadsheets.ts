@@ -81,7 +81,7 @@ export const spreadsheets = {
       added: 'To add',
       updated: 'To update',
       unchanged: 'Unchanged',
-      skipped: 'Problems',
+      skipped: 'To skip',
     },
     done: {
       added: 'Added',
@@ -114,8 +114,10 @@ export const spreadsheets = {
     upToDate: 'Your reels already match this file.',
     noChanges: 'Nothing to change',
     awaitingAnswer: 'Answer the question to see the rows',
-    differences_one: '{{count}} reel has a different length in this file.',
-    differences_other: '{{count}} reels have a different length in this file.',
+    differences_one:
+      '{{count}} reel has a different length here. Tick it in the list to correct it.',
+    differences_other:
+      '{{count}} reels have a different length here. Tick them in the list to correct them.',
     totals_one: '{{count}} total row is left out.',
     totals_other: '{{count}} total rows are left out.',
     sections: {

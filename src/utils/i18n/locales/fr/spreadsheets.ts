@@ -85,7 +85,7 @@ export const spreadsheets: Translation<typeof english> = {
       added: 'À ajouter',
       updated: 'À modifier',
       unchanged: 'Inchangés',
-      skipped: 'Problèmes',
+      skipped: 'À ignorer',
     },
     done: {
       added: 'Ajoutés',
@@ -118,8 +118,10 @@ export const spreadsheets: Translation<typeof english> = {
     upToDate: 'Vos tourets correspondent déjà à ce fichier.',
     noChanges: 'Rien à modifier',
     awaitingAnswer: 'Répondez à la question pour voir les lignes',
-    differences_one: '{{count}} touret a une autre longueur dans ce fichier.',
-    differences_other: '{{count}} tourets ont une autre longueur dans ce fichier.',
+    differences_one:
+      '{{count}} touret a ici une autre longueur. Cochez-le dans la liste pour le corriger.',
+    differences_other:
+      '{{count}} tourets ont ici une autre longueur. Cochez-les dans la liste pour les corriger.',
     totals_one: '{{count}} ligne de total est ignorée.',
     totals_other: '{{count}} lignes de total sont ignorées.',
     sections: {
