@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { pressButton } from './app';
+
+export async function chooseStockFile(
+  page: Page,
+  content: string | Uint8Array,
+  { buttonName = /^Choose (a|another) file$/ as string | RegExp, fileName = 'stock.csv' } = {},
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  const file = {
+    name: fileName,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  };
+  await (await fileChooser).setFiles(file);
+}
+
+export async function downloadCsv(page: Page, buttonName: string) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, buttonName);
+  return readFile(await (await download).path(), 'utf8');
+}
