@@ -21,7 +21,7 @@ export function ContentsSummary({ title, counts }: ContentsSummaryProps): ReactN
   return (
     <View role="group" aria-label={title} style={styles.panel}>
       {title !== undefined && <Text variant="strong">{title}</Text>}
-      <Grid minCellWidth={110}>
+      <Grid minCellWidth={110} maxColumnCount={2}>
         {CONTENT_KINDS.map((kind) => (
           <View key={kind} accessible style={styles.count}>
             <Text variant="number">{formatNumber(counts[kind])}</Text>

@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useSheet } from '@/components/use-sheet';
@@ -43,18 +42,7 @@ export function RestoreSheet({
   }
 
   return (
-    <Sheet
-      controller={sheet}
-      title={t(`backup.${kind}.question`)}
-      footer={
-        <Button
-          label={t('common.confirm')}
-          variant="primary"
-          size="large"
-          onPress={confirmRestore}
-        />
-      }
-    >
+    <Sheet controller={sheet} title={t(`backup.${kind}.question`)} onConfirm={confirmRestore}>
       <ContentsSummary
         title={t(`backup.${kind}.source`, { date: formatDateTime(backup.manifest.createdAt) })}
         counts={countBackupContents(backup.manifest)}

@@ -1,9 +1,10 @@
 import type { Transaction } from '@/utils/database/database';
-import { insertRows } from '@/utils/database/insert-rows';
 import { reels } from '@/utils/database/schema/reels';
 
+import { getTableManifest } from './format/manifest';
 import type { Backup } from './format/open-backup';
-import { BACKUP_TABLES, type Row } from './format/tables';
+import { insertBatch } from './format/row-batches';
+import { BACKUP_TABLES } from './format/tables';
 import type { AdvanceProgress } from './progress';
 
 /** Drops the secondary indexes and returns the statements that create them again. */
@@ -15,30 +16,35 @@ async function dropIndexes(transaction: Transaction): Promise<string[]> {
   return indexes.map(([, sql]) => String(sql));
 }
 
-/** Replaces the rows of every table. The photo file names in the archive are discarded. */
+/** Discards the photo file names that came from the archive, so that none is used as a path. */
+async function replacePhotoNames(
+  transaction: Transaction,
+  photoNamesByReelId: Map<string, string>,
+): Promise<void> {
+  await transaction.update(reels).set({ photoFileName: null });
+  await transaction.execute(
+    `UPDATE reels SET photo_file_name = pair.value ->> 1
+    FROM json_each(?) AS pair WHERE reels.id = pair.value ->> 0`,
+    [JSON.stringify([...photoNamesByReelId])],
+  );
+}
+
 export async function replaceRows(
   transaction: Transaction,
   backup: Backup,
   photoNamesByReelId: Map<string, string>,
   advanceProgress: AdvanceProgress,
 ): Promise<void> {
-  function attachPhoto(reel: Row): Row {
-    return { ...reel, photoFileName: photoNamesByReelId.get(String(reel.id)) ?? null };
-  }
-
   // Building an index once is faster than updating it for each row.
   const indexStatements = await dropIndexes(transaction);
   for (const { definition } of [...BACKUP_TABLES].reverse()) await transaction.delete(definition);
   for (const table of BACKUP_TABLES) {
-    const { definition } = table;
-    await backup.readRows(table, async (rows) => {
-      await insertRows(
-        transaction,
-        definition,
-        definition === reels ? rows.map(attachPhoto) : rows,
-      );
-      await advanceProgress({ rowCount: rows.length });
+    const { columns } = getTableManifest(backup.manifest, table.name);
+    await backup.readBatches(table.name, async (batch) => {
+      await insertBatch(transaction, table, columns, batch);
+      await advanceProgress({ rowCount: batch.rowCount });
     });
   }
+  await replacePhotoNames(transaction, photoNamesByReelId);
   for (const statement of indexStatements) await transaction.execute(statement);
 }

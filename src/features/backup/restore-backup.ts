@@ -1,3 +1,4 @@
+import { createPhotoFileName } from '@/features/reels/photos/photo-files';
 import type { Database } from '@/utils/database/database';
 import type { FileService, FileStore } from '@/utils/files/file-service';
 import { createId } from '@/utils/ids';
@@ -61,7 +62,7 @@ export async function restoreBackup(
         onProgress: scaleProgress(onProgress, 0, SNAPSHOT_FRACTION),
       });
       for (const photo of backup.photos) {
-        const fileName = `${createId()}.jpg`;
+        const fileName = createPhotoFileName();
         stagedNamesByReelId.set(photo.reelId, fileName);
         await stagePhoto(photo, files.photos, fileName, advanceProgress);
       }

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { MIGRATIONS } from '@/utils/database/migrations';
 
 import { BackupError } from '../backup-error';
+import { parseJson } from './parse-json';
 import { COUNT_SCHEMA, TIMESTAMP_SCHEMA } from './row-schemas';
 
 export const MANIFEST_ENTRY_NAME = 'cabletally-backup.json';
-export const ROWS_PER_BATCH = 1000;
 
 /** `formatVersion` covers the layout of the archive, and `schemaVersion` its tables and columns. */
 export const CURRENT_VERSIONS = { formatVersion: 1, schemaVersion: MIGRATIONS.length };
@@ -27,7 +27,8 @@ const MANIFEST_SCHEMA = v.object({
 
 export type Manifest = v.InferOutput<typeof MANIFEST_SCHEMA>;
 
-export function parseManifest(value: unknown): Manifest {
+export function parseManifest(json: string): Manifest {
+  const value = parseJson(json);
   // A newer release may change every other field, so the versions are checked first.
   if (v.is(NEWER_MANIFEST_SCHEMA, value)) {
     throw new BackupError('newer', `Manifest versions exceed ${JSON.stringify(CURRENT_VERSIONS)}`);

@@ -5,7 +5,7 @@ import type { Workload } from '../progress';
 import type { ChunkListener } from '../zip/chunks';
 import { assertArchiveSize, sumSizes } from '../zip/limits';
 import { readZipDirectory, startsWithEntry, type ZipEntry } from '../zip/zip-directory';
-import { readEntry, readJsonEntry } from '../zip/zip-reader';
+import { readEntry, readTextEntry } from '../zip/zip-reader';
 import {
   getBatchEntryName,
   getPhotoEntryName,
@@ -14,9 +14,8 @@ import {
   type Manifest,
   MANIFEST_ENTRY_NAME,
   parseManifest,
-  ROWS_PER_BATCH,
 } from './manifest';
-import type { BackupTable, Row } from './tables';
+import { type BatchListener, ROWS_PER_BATCH } from './row-batches';
 
 export interface BackupPhoto {
   reelId: string;
@@ -29,7 +28,7 @@ export interface Backup {
   manifest: Manifest;
   workload: Workload;
   photos: BackupPhoto[];
-  readRows: (table: BackupTable, onBatch: (rows: Row[]) => Promise<void>) => Promise<void>;
+  readBatches: (tableName: string, onBatch: BatchListener) => Promise<void>;
 }
 
 /** The manifest is the first entry, which identifies a backup even when the rest is unreadable. */
@@ -42,32 +41,6 @@ async function listBackupEntries(file: ReadableFile): Promise<ZipEntry[]> {
   throw entries
     ? new BackupError('corrupt', `Central directory omits ${MANIFEST_ENTRY_NAME}`)
     : new BackupError('truncated', `File "${file.name}" has no end record`);
-}
-
-function isArrayOfLength(value: unknown, length: number): value is unknown[] {
-  return Array.isArray(value) && value.length === length;
-}
-
-/** Returns a function that converts an array of values, ordered as `columnNames`, to a row. */
-function createRowDecoder(table: BackupTable, columnNames: string[]): (values: unknown) => Row {
-  const fields = table.fields.map(({ key, column }) => ({
-    key,
-    valueIndex: columnNames.indexOf(column.name),
-  }));
-  if (columnNames.length !== fields.length || fields.some(({ valueIndex }) => valueIndex < 0)) {
-    throw new BackupError('corrupt', `Columns of table "${table.name}" differ from the schema`);
-  }
-  return (values) => {
-    if (!isArrayOfLength(values, fields.length)) {
-      throw new BackupError(
-        'corrupt',
-        `A row of "${table.name}" must hold ${fields.length} values`,
-      );
-    }
-    const row: Row = {};
-    for (const { key, valueIndex } of fields) row[key] = values[valueIndex];
-    return row;
-  };
 }
 
 /** Reads only the central directory and the manifest. `validateBackup` checks the rest. */
@@ -83,7 +56,7 @@ export async function openBackup(file: ReadableFile): Promise<Backup> {
     return entry;
   }
 
-  const manifest = parseManifest(await readJsonEntry(file, getEntry(MANIFEST_ENTRY_NAME)));
+  const manifest = parseManifest(await readTextEntry(file, getEntry(MANIFEST_ENTRY_NAME)));
   const photos = manifest.photoReelIds.map((reelId, photoIndex): BackupPhoto => {
     const entry = getEntry(getPhotoEntryName(photoIndex));
     return { reelId, size: entry.size, readChunks: (onChunk) => readEntry(file, entry, onChunk) };
@@ -93,17 +66,12 @@ export async function openBackup(file: ReadableFile): Promise<Backup> {
     manifest,
     photos,
     workload: { rowCount: getTotalRowCount(manifest), photoByteCount: sumSizes(photos) },
-    async readRows(table, onBatch) {
-      const { columns, rowCount } = getTableManifest(manifest, table.name);
-      const decodeRow = createRowDecoder(table, columns);
-      for (let rowIndex = 0; rowIndex < rowCount; rowIndex += ROWS_PER_BATCH) {
-        const entry = getEntry(getBatchEntryName(table.name, rowIndex / ROWS_PER_BATCH));
-        const batch = await readJsonEntry(file, entry);
-        const expectedCount = Math.min(ROWS_PER_BATCH, rowCount - rowIndex);
-        if (!isArrayOfLength(batch, expectedCount)) {
-          throw new BackupError('corrupt', `Entry "${entry.name}" must hold ${expectedCount} rows`);
-        }
-        await onBatch(batch.map(decodeRow));
+    async readBatches(tableName, onBatch) {
+      const totalCount = getTableManifest(manifest, tableName).rowCount;
+      for (let batchIndex = 0; batchIndex * ROWS_PER_BATCH < totalCount; batchIndex += 1) {
+        const json = await readTextEntry(file, getEntry(getBatchEntryName(tableName, batchIndex)));
+        const rowCount = Math.min(ROWS_PER_BATCH, totalCount - batchIndex * ROWS_PER_BATCH);
+        await onBatch({ json, rowCount }, batchIndex);
       }
     },
   };

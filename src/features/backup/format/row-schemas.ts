@@ -13,6 +13,7 @@ import { LENGTH_UNITS, MAX_LENGTH_MM, UNITS } from '@/utils/units';
 
 /** `Date` represents no later time, and formatting one throws. */
 const MAX_TIMESTAMP = 8.64e15;
+const MAX_RUN_QUANTITY = 500;
 
 export const COUNT_SCHEMA = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const TIMESTAMP_SCHEMA = v.pipe(COUNT_SCHEMA, v.maxValue(MAX_TIMESTAMP));
@@ -80,7 +81,9 @@ const SCHEMAS_BY_COLUMN = new Map<SQLiteColumn, v.GenericSchema>([
   [settings.lastUnits, v.record(v.string(), v.picklist(UNITS))],
   [stockMinimums.minimumMm, LENGTH_SCHEMA],
   [cutPlans.id, v.literal(1)],
+  [cutPlans.slackPercent, createRangeSchema(0, 100)],
   [cutRuns.lengthMm, LENGTH_SCHEMA],
+  [cutRuns.quantity, v.pipe(COUNT_SCHEMA, v.minValue(1), v.maxValue(MAX_RUN_QUANTITY))],
 ]);
 
 function createValueSchema(column: SQLiteColumn): v.GenericSchema {

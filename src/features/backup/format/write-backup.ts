@@ -1,13 +1,12 @@
 import { isNotNull } from 'drizzle-orm';
 
-import type { SqlValue } from '@/utils/database/connection';
 import type { Session } from '@/utils/database/database';
 import { reels } from '@/utils/database/schema/reels';
 import type { FileStore, ReadableFile } from '@/utils/files/file-service';
 
-import { type AdvanceProgress, type ProgressListener, trackProgress } from '../progress';
+import { type ProgressListener, trackProgress } from '../progress';
 import { assertArchiveSize, sumSizes } from '../zip/limits';
-import { createZipWriter, type ZipWriter } from '../zip/zip-writer';
+import { createZipWriter } from '../zip/zip-writer';
 import {
   CURRENT_VERSIONS,
   getBatchEntryName,
@@ -15,9 +14,9 @@ import {
   getTotalRowCount,
   type Manifest,
   MANIFEST_ENTRY_NAME,
-  ROWS_PER_BATCH,
 } from './manifest';
-import { BACKUP_TABLES, type BackupTable } from './tables';
+import { selectBatches } from './row-batches';
+import { BACKUP_TABLES } from './tables';
 
 interface WriteOptions {
   photoStore: FileStore;
@@ -59,32 +58,6 @@ async function buildManifest(session: Session, photoReelIds: string[]): Promise<
   return { ...CURRENT_VERSIONS, createdAt: Date.now(), tables, photoReelIds };
 }
 
-function decodeValues({ fields }: BackupTable, values: SqlValue[]): unknown[] {
-  return fields.map(({ column }, index) =>
-    values[index] === null ? null : column.mapFromDriverValue(values[index]),
-  );
-}
-
-async function writeTable(
-  session: Session,
-  table: BackupTable,
-  zip: ZipWriter,
-  advanceProgress: AdvanceProgress,
-): Promise<void> {
-  const columnList = table.fields.map(({ column }) => `"${column.name}"`).join(',');
-  const batchSql = `SELECT ${columnList}, rowid FROM "${table.name}"
-    WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`;
-
-  let rows = await session.execute(batchSql, [Number.MIN_SAFE_INTEGER]);
-  for (let batchIndex = 0; rows.length > 0; batchIndex += 1) {
-    const batch = rows.map((values) => decodeValues(table, values));
-    await zip.addJson(getBatchEntryName(table.name, batchIndex), batch);
-    await advanceProgress({ rowCount: rows.length });
-    const lastRowId = Number(rows.at(-1)?.at(-1));
-    rows = await session.execute(batchSql, [lastRowId]);
-  }
-}
-
 /**
  * Streams every table and photo into an archive, and returns the photos that it holds.
  * The session excludes all other database access, so the archive is one consistent state.
@@ -104,8 +77,13 @@ export async function writeBackup(
   const output = await outputStore.create(fileName);
   try {
     const zip = createZipWriter(output, compressesRows);
-    await zip.addJson(MANIFEST_ENTRY_NAME, manifest);
-    for (const table of BACKUP_TABLES) await writeTable(session, table, zip, advanceProgress);
+    await zip.addText(MANIFEST_ENTRY_NAME, JSON.stringify(manifest));
+    for (const table of BACKUP_TABLES) {
+      await selectBatches(session, table, async ({ json, rowCount }, batchIndex) => {
+        await zip.addText(getBatchEntryName(table.name, batchIndex), json);
+        await advanceProgress({ rowCount });
+      });
+    }
     for (const [photoIndex, file] of photoFiles.entries()) {
       await zip.addFile(getPhotoEntryName(photoIndex), file, (chunk) =>
         advanceProgress({ photoByteCount: chunk.length }),

@@ -9,8 +9,8 @@ import { findDataRange, type ZipEntry } from './zip-directory';
 const COMPRESSION_METHODS = { stored: 0, deflate: 8 };
 /** DEFLATE expands about 1000 times at most, so one slice yields about 16 MB at most. */
 const INFLATE_SLICE_BYTES = 16 * 1024;
-/** A JSON entry is parsed in memory. */
-const MAX_JSON_BYTES = 32 * 1024 * 1024;
+/** A text entry is held in memory. */
+const MAX_TEXT_BYTES = 32 * 1024 * 1024;
 
 function createCorruptionError(entry: ZipEntry, problem: string): BackupError {
   return new BackupError('corrupt', `Entry "${entry.name}" ${problem}`);
@@ -68,15 +68,11 @@ export async function readEntry(
   }
 }
 
-export async function readJsonEntry(file: ReadableFile, entry: ZipEntry): Promise<unknown> {
-  if (entry.size > MAX_JSON_BYTES || entry.packedSize > MAX_JSON_BYTES) {
-    throw createCorruptionError(entry, `exceeds the JSON limit of ${MAX_JSON_BYTES} bytes`);
+export async function readTextEntry(file: ReadableFile, entry: ZipEntry): Promise<string> {
+  if (entry.size > MAX_TEXT_BYTES || entry.packedSize > MAX_TEXT_BYTES) {
+    throw createCorruptionError(entry, `exceeds the text limit of ${MAX_TEXT_BYTES} bytes`);
   }
   const chunks: Uint8Array[] = [];
   await readEntry(file, entry, (chunk) => void chunks.push(chunk));
-  try {
-    return JSON.parse(strFromU8(concatenateChunks(chunks)));
-  } catch (error) {
-    throw createCorruptionError(entry, `is not JSON: ${String(error)}`);
-  }
+  return strFromU8(concatenateChunks(chunks));
 }

@@ -13,13 +13,13 @@ const ENTRY_DATE = new Date(2000, 0, 1);
 
 /** Await each call before making the next. */
 export interface ZipWriter {
-  addJson: (name: string, value: unknown) => Promise<void>;
+  addText: (name: string, text: string) => Promise<void>;
   /** Stores the file without compression, and passes each written chunk to `onChunk`. */
   addFile: (name: string, source: ReadableFile, onChunk: ChunkListener) => Promise<void>;
   finish: () => Promise<void>;
 }
 
-export function createZipWriter(output: WritableFile, compressesJson: boolean): ZipWriter {
+export function createZipWriter(output: WritableFile, compressesText: boolean): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -48,9 +48,9 @@ export function createZipWriter(output: WritableFile, compressesJson: boolean): 
   }
 
   return {
-    async addJson(name, value) {
-      const bytes = strToU8(JSON.stringify(value));
-      const entry = compressesJson ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
+    async addText(name, text) {
+      const bytes = strToU8(text);
+      const entry = compressesText ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
       startEntry(entry, bytes.length);
       entry.push(bytes, true);
       await flushChunks();

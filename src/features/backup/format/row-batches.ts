@@ -1,0 +1,74 @@
+// SQLite builds and parses each batch itself. Passing one JSON text through the driver is several
+// times faster than passing each value.
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { Session, Transaction } from '@/utils/database/database';
+
+import type { BackupTable } from './tables';
+
+export const ROWS_PER_BATCH = 1000;
+
+export interface RowBatch {
+  /** A JSON array that holds one array of column values for each row. */
+  json: string;
+  rowCount: number;
+}
+
+export type BatchListener = (batch: RowBatch, batchIndex: number) => Promise<void>;
+
+function buildJsonExpression({ name, columnType }: SQLiteColumn): string {
+  switch (columnType) {
+    case 'SQLiteTextJson':
+      return `json("${name}")`;
+    case 'SQLiteBoolean':
+      return `json(CASE "${name}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
+    case 'SQLiteReal':
+      // json_array() rounds a real to 15 digits. quote() is exact but slow, so integers skip it.
+      return `CASE WHEN "${name}" IS CAST("${name}" AS INTEGER)
+        THEN CAST("${name}" AS INTEGER) ELSE json(quote("${name}")) END`;
+    default:
+      return `"${name}"`;
+  }
+}
+
+/** Passes every row of `table` to `onBatch`, in insertion order. */
+export async function selectBatches(
+  session: Session,
+  table: BackupTable,
+  onBatch: BatchListener,
+): Promise<void> {
+  const expressions = table.fields.map(({ column }) => buildJsonExpression(column));
+  const batchSql = `
+    SELECT json_group_array(json_array(${expressions.join(',')})), count(*), max(row_id)
+    FROM (
+      SELECT rowid AS row_id, * FROM "${table.name}"
+      WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}
+    )`;
+
+  let lastRowId = Number.MIN_SAFE_INTEGER;
+  for (let batchIndex = 0; ; batchIndex += 1) {
+    const [json, rowCount, maxRowId] = (await session.execute(batchSql, [lastRowId])).flat();
+    if (rowCount === 0) return;
+    await onBatch({ json: String(json), rowCount: Number(rowCount) }, batchIndex);
+    lastRowId = Number(maxRowId);
+  }
+}
+
+/** `columnNames` gives the order of the values in each row of `batch`. */
+export async function insertBatch(
+  transaction: Transaction,
+  table: BackupTable,
+  columnNames: string[],
+  batch: RowBatch,
+): Promise<void> {
+  const targets = table.fields.map(({ column }) => `"${column.name}"`);
+  const sources = table.fields.map(
+    ({ column }) => `json_extract(row_values, '$[${columnNames.indexOf(column.name)}]')`,
+  );
+  // MATERIALIZED parses each row once, and not once for each column.
+  await transaction.execute(
+    `WITH batch (row_values) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+    INSERT INTO "${table.name}" (${targets.join(',')}) SELECT ${sources.join(',')} FROM batch`,
+    [batch.json],
+  );
+}

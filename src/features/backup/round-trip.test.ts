@@ -1,0 +1,171 @@
+import {
+  createBackupBytes,
+  createDevice,
+  createPopulatedDevice,
+  insertPhotoReel,
+  readUserData,
+  restoreBytes,
+} from '@test/backup';
+import { insertDraft } from '@test/cut-plan';
+import { REEL_A_MEASUREMENT } from '@test/reels';
+import fc from 'fast-check';
+
+import { MAX_CUT_COUNT } from '@/features/cut-plan/planner/plan-cuts';
+import { createKnownMeasurement } from '@/features/measure/measurement';
+import {
+  createReel,
+  createReels,
+  duplicateReel,
+  findUndoableMovement,
+  recordLength,
+  recordUse,
+  undoMovement,
+} from '@/features/reels/ledger/ledger';
+import { deleteReelRecord, setReelArchived } from '@/features/reels/reel-records';
+import { updateSettings } from '@/features/settings/settings';
+import { saveTemplate } from '@/features/templates/templates';
+import { writeFile } from '@/utils/files/file-service';
+import { MAX_LENGTH_MM, UNITS } from '@/utils/units';
+
+import { ROWS_PER_BATCH } from './format/row-batches';
+
+const text = fc.string({ unit: fc.constantFrom(...'aZ9 é×"\'\\\n\t,[{电🔌'), maxLength: 12 });
+const name = text.map((suffix) => `R${suffix}`);
+const lengthMm = fc.integer({ min: 1, max: MAX_LENGTH_MM * 100 }).map((value) => value / 100);
+const dimensionMm = fc.double({ min: 0.001, max: 5000, noNaN: true });
+const fillCoefficient = fc.double({ min: 0.5, max: 1, noNaN: true });
+const jacketMark = fc.option(
+  fc.record(
+    {
+      value: fc.nat(9999),
+      unit: fc.constantFrom('m', 'ft'),
+      direction: fc.constantFrom('ascending', 'descending', null),
+    },
+    { noNullPrototype: true },
+  ),
+);
+const properties = fc.record({
+  coreDiameterMm: dimensionMm,
+  outerDiameterMm: dimensionMm,
+  widthMm: dimensionMm,
+  cableDiameterMm: fc.option(dimensionMm),
+  fillCoefficient,
+  isCalibrated: fc.boolean(),
+});
+const measurement = fc
+  .record({ lengthMm, properties, jacketMark })
+  .map((fields) => ({ ...REEL_A_MEASUREMENT, ...fields }));
+const operation = fc.record({
+  type: fc.constantFrom('used', 'corrected', 'remeasured', 'duplicated', 'undone', 'archived'),
+  measurement,
+  note: text,
+});
+const deviceContents = fc.record({
+  reels: fc.array(
+    fc.record({
+      details: fc.record({ name, reference: text, cableType: text, location: text }),
+      measurement,
+      photoBytes: fc.option(fc.uint8Array()),
+      operations: fc.array(operation),
+      isDeleted: fc.boolean(),
+    }),
+    { maxLength: 6 },
+  ),
+  templates: fc.array(fc.record({ name, properties })),
+  settings: fc.record({
+    defaultFillCoefficient: fillCoefficient,
+    language: fc.constantFrom('system', 'fr'),
+    lastUnits: fc.record({ width: fc.constantFrom(...UNITS) }),
+  }),
+});
+
+async function applyOperation(transaction, reelId, { type, measurement, note }) {
+  switch (type) {
+    case 'used':
+      return recordUse(transaction, reelId, { ...measurement, lengthUnit: 'm', job: note, note });
+    case 'duplicated':
+      return duplicateReel(transaction, reelId, [{ name: 'Copy', photoFileName: null }]);
+    case 'archived':
+      return setReelArchived(transaction, reelId, true);
+    case 'undone': {
+      const movement = await findUndoableMovement(transaction, reelId);
+      return movement && undoMovement(transaction, movement);
+    }
+    default:
+      return recordLength(transaction, reelId, { type, measurement, note });
+  }
+}
+
+async function createDeviceWith(contents) {
+  const { database, files } = await createDevice();
+  await database.write(async (transaction) => {
+    for (const [index, reel] of contents.reels.entries()) {
+      const photoFileName = reel.photoBytes && `${index}.jpg`;
+      if (photoFileName) await writeFile(files.photos, photoFileName, reel.photoBytes);
+      const details = { ...reel.details, photoFileName };
+      const { id } = await createReel(transaction, { details, measurement: reel.measurement });
+      for (const item of reel.operations) await applyOperation(transaction, id, item);
+      if (reel.isDeleted) await deleteReelRecord(transaction, id);
+    }
+    for (const template of contents.templates) await saveTemplate(transaction, template);
+    await updateSettings(transaction, contents.settings);
+  });
+  return { database, files };
+}
+
+async function expectRoundTrip(source) {
+  const target = await createPopulatedDevice('Replaced reel');
+  await restoreBytes(target, await createBackupBytes(source));
+  expect(await readUserData(target)).toEqual(await readUserData(source));
+}
+
+test('any reels, history, templates, settings and photos survive a round trip', async () => {
+  await fc.assert(
+    fc.asyncProperty(deviceContents, async (contents) =>
+      expectRoundTrip(await createDeviceWith(contents)),
+    ),
+    { numRuns: 60 },
+  );
+});
+
+test('a row of every table survives a round trip', async () => {
+  const source = await createPopulatedDevice();
+
+  expect(Object.values(await readUserData(source))).not.toContainEqual([]);
+  await expectRoundTrip(source);
+});
+
+test('an empty install survives a round trip', async () => {
+  await expectRoundTrip(await createDevice());
+});
+
+test.each([ROWS_PER_BATCH, ROWS_PER_BATCH + 1])('%i reels survive a round trip', async (length) => {
+  const source = await createDevice();
+  const newReels = Array.from({ length }, (_, index) => ({
+    details: { name: `Reel ${index}` },
+    measurement: createKnownMeasurement(index),
+  }));
+  await source.database.write((transaction) => createReels(transaction, newReels));
+
+  await expectRoundTrip(source);
+});
+
+test('a run of the greatest quantity survives a round trip', async () => {
+  const source = await createDevice();
+  await insertDraft(source.database, [{ lengthM: 1, quantity: MAX_CUT_COUNT }]);
+
+  await expectRoundTrip(source);
+});
+
+test('a photo of several chunks survives a round trip', async () => {
+  const photoBytes = Uint8Array.from({ length: 700_000 }, (_, index) => index % 251);
+
+  await expectRoundTrip(await createPopulatedDevice('Reel A', photoBytes));
+});
+
+test('a photo that contains every zip signature survives a round trip', async () => {
+  const source = await createPopulatedDevice();
+  await insertPhotoReel(source, 'Reel B', await createBackupBytes(source));
+
+  await expectRoundTrip(source);
+});
