@@ -21,7 +21,7 @@ export const RunRow = memo(function RunRow({ run, doneCount, onPress }: RunRowPr
   const styles = useStyles();
   const title = useRunLabel(run);
   const caption = doneCount > 0 ? t('cutPlan.run.doneCount', { count: doneCount }) : undefined;
-  const lengthLabel = `${run.quantity} × ${formatLength(run.lengthMm)}`;
+  const lengthLabel = (run.quantity > 1 ? `${run.quantity} × ` : '') + formatLength(run.lengthMm);
   return (
     <Touchable
       label={[title, lengthLabel, caption].filter(Boolean).join(', ')}

@@ -21,7 +21,7 @@ export function RunsHeading({ plan, children }: RunsHeadingProps): ReactNode {
   const pieces = listPendingPieces(plan);
   return (
     <Row isSpread style={styles.row}>
-      <View style={styles.texts}>
+      <View style={styles.cell}>
         <Text variant="heading" role="heading" aria-level={2}>
           {t('cutPlan.run.heading')}
         </Text>
@@ -34,12 +34,12 @@ export function RunsHeading({ plan, children }: RunsHeadingProps): ReactNode {
           </Text>
         )}
       </View>
-      {children}
+      <View style={styles.cell}>{children}</View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  texts: { maxWidth: '100%' },
+  cell: { maxWidth: '100%' },
 });
