@@ -6,6 +6,7 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -74,7 +75,8 @@ export function NumberField({
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const keyHandlerRef = useRef<(key: KeypadKey) => void>(null);
-  const isTextSelectedRef = useRef(false);
+  // Controlled, because Android keeps all text selected after the value is replaced.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
   const field = useMemo(
     () => ({ containerRef, inputRef, keyHandlerRef, isSkippedByNext }),
     [isSkippedByNext],
@@ -84,12 +86,19 @@ export function NumberField({
   const visibleError = !isActive || isTypingPaused || value === '' ? error : null;
 
   function changeText(text: string): void {
-    isTextSelectedRef.current = false;
+    setSelection(undefined);
+    onChangeText(text);
+  }
+
+  function handleKey(key: KeypadKey): void {
+    const isTextSelected = selection !== undefined && selection.end > selection.start;
+    const text = applyKey(isTextSelected ? '' : value, key);
+    setSelection({ start: text.length, end: text.length });
     onChangeText(text);
   }
 
   function handleFocus(): void {
-    isTextSelectedRef.current = true;
+    setSelection({ start: 0, end: value.length });
     setActiveField(field);
     onFocus?.();
     // Android leaves the system keyboard open when the focus comes from a text field.
@@ -97,10 +106,7 @@ export function NumberField({
   }
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
-  useImperativeHandle(
-    keyHandlerRef,
-    () => (key: KeypadKey) => changeText(applyKey(isTextSelectedRef.current ? '' : value, key)),
-  );
+  useImperativeHandle(keyHandlerRef, () => handleKey);
 
   useEffect(() => {
     numberFields.add(field);
@@ -139,9 +145,7 @@ export function NumberField({
               value={value}
               onChangeText={changeText}
               onFocus={handleFocus}
-              onSelectionChange={({ nativeEvent: { selection } }) => {
-                isTextSelectedRef.current = selection.end - selection.start === value.length;
-              }}
+              selection={isActive ? selection : undefined}
               selectTextOnFocus={value !== ''}
               inputMode="none"
               showSoftInputOnFocus={false}
