@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { playKeyHaptic } from '../haptics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { BORDER_WIDTH, createThemedStyles } from '../theme';
+import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE } from '../theme';
 import { Touchable } from '../Touchable';
 
 export const KEY_GAP = 6;
@@ -62,7 +62,8 @@ export function Key({
       style={[
         styles.key,
         variant === 'primary' && styles.primary,
-        { flexGrow: span, flexBasis: (span - 1) * KEY_GAP },
+        // Yoga raises a flex basis to the minimum size before it distributes the free space.
+        { flexGrow: span, flexBasis: span * MIN_TARGET_SIZE + (span - 1) * KEY_GAP },
       ]}
     >
       {renderFace()}
