@@ -21,7 +21,9 @@ export function createGroupKey(text: string | null): string {
 
 /** Folds text for substring search, where a partly typed `3x1,` must match `3x1.5`. */
 export function createSearchKey(text: string): string {
-  return createGroupKey(text).replace(/,/g, '.');
+  return foldText(text)
+    .replace(/(\d) ?[x*] ?/g, '$1x')
+    .replace(/,/g, '.');
 }
 
 /** Returns a key whose binary order is the natural order: `Reel 2` precedes `Reel 10`. */

@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+
+import { createGroupKey, createSearchKey, createSortKey, trimToNull, truncateText } from './text';
+
+describe('createGroupKey', () => {
+  test.each([
+    ['NYM-J 3x1.5', 'nym-j 3×1,5'],
+    ['NYM-J 3x1.5', ' NYM–J  3 x 1.5 '],
+    ['NYM-J 3x1.5', 'NYM-J 3*1,5'],
+    ['2x2x0.8 mm²', '2 x 2 x 0,8 mm2'],
+    ['Straße', 'STRASSE'],
+    ['Dépôt', 'depot'],
+    [null, ' '],
+  ])('groups %j with %j', (first, second) => {
+    expect(createGroupKey(first)).toBe(createGroupKey(second));
+  });
+
+  test.each([
+    ['NYM-J 3x1.5', 'NYM-J 3x15'],
+    ['NYM-J 3x1.5', 'NYM-O 3x1.5'],
+    ['ВВГ 3x1.5', 'ПВС 3x1.5'],
+  ])('separates %j from %j', (first, second) => {
+    expect(createGroupKey(first)).not.toBe(createGroupKey(second));
+  });
+});
+
+test.each([
+  ['cable', 'Câble'],
+  ['3x1.5', 'NYM 3×1,5'],
+  ['3x1,', 'NYM 3x1.5'],
+  ['3 x', 'NYM 3 x 1.5'],
+  ['3*', 'NYM 3*1.5'],
+])('the search key of %j is a substring of that of %j', (query, text) => {
+  expect(createSearchKey(text)).toContain(createSearchKey(query));
+});
+
+describe('createSortKey', () => {
+  test.each([
+    ['apple', 'Banana'],
+    ['Éclairage', 'Feeder'],
+    ['3x1.25', '3x1.5'],
+    ['3x2.5', '3x10'],
+  ])('orders %j before %j', (first, second) => {
+    expect(createSortKey(first) < createSortKey(second)).toBe(true);
+  });
+
+  test('orders numbered names by their numbers', () => {
+    fc.assert(
+      fc.property(fc.nat(99_999_999), fc.nat(999), (first, second) => {
+        const isBefore = createSortKey(`Reel ${first}`) < createSortKey(`Reel ${second}`);
+        expect(isBefore).toBe(first < second);
+      }),
+    );
+  });
+});
+
+test('truncateText returns a well-formed prefix within maxLength', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), fc.nat(12), (text, maxLength) => {
+      const prefix = text.slice(0, maxLength);
+      const expected = prefix.isWellFormed() ? prefix : prefix.slice(0, -1);
+      expect(truncateText(text, maxLength)).toBe(expected);
+    }),
+  );
+});
+
+test.each([
+  [' Van 2 ', 'Van 2'],
+  ['  ', null],
+  [undefined, null],
+])('trimToNull(%j) is %j', (text, expected) => {
+  expect(trimToNull(text)).toBe(expected);
+});
