@@ -23,6 +23,8 @@ export interface AppLocale {
 }
 
 const NO_BREAK_SPACE = '\u00a0';
+/** `Intl` throws on any other region. Xiaomi phones report theirs from a free-form property. */
+const REGION_PATTERN = /^([A-Z]{2}|\d{3})$/i;
 
 const SEPARATORS: Record<Language, Pick<AppLocale, 'decimalMark' | 'groupSeparator'>> = {
   en: { decimalMark: '.', groupSeparator: ',' },
@@ -45,7 +47,8 @@ export function resolveLocale(
   const [{ regionCode, decimalSeparator, digitGroupingSeparator }] = deviceLocales;
   const deviceLanguage = findDeviceLanguage(deviceLocales);
   const language = preference === 'system' ? deviceLanguage : preference;
-  const languageTag = regionCode ? `${language}-${regionCode}` : language;
+  const hasValidRegion = regionCode !== null && REGION_PATTERN.test(regionCode);
+  const languageTag = hasValidRegion ? `${language}-${regionCode}` : language;
   if (language !== deviceLanguage) return { language, languageTag, ...SEPARATORS[language] };
 
   return {
