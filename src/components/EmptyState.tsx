@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <View style={styles.badge}>
         <Icon icon={icon} size={30} />
       </View>
-      <Text variant="heading" align="center">
+      <Text variant="heading" role="heading" aria-level={2} align="center">
         {title}
       </Text>
       {message !== undefined && (
