@@ -62,6 +62,7 @@ for (const [changes, message] of [
     page,
   }) => {
     await fillFields(page, REEL_A_FIELDS);
+    await pressButton(page, 'Next');
     const [[name, keys]] = Object.entries(changes);
     await getField(page, name).click();
     await pressKeys(page, keys);
@@ -114,7 +115,7 @@ test('tapping a dimension in the diagram focuses its field', async ({ page }) =>
 test('the result and the active field stay in view at 360 x 640', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await getField(page, 'Core diameter').click();
-  for (const name of [...Object.keys(REEL_A_FIELDS), 'Fill coefficient']) {
+  for (const name of Object.keys(REEL_A_FIELDS)) {
     await expect(getField(page, name)).toBeInViewport({ ratio: 1 });
     await expect(page.getByRole('status')).toBeInViewport({ ratio: 1 });
     await pressButton(page, 'Next');

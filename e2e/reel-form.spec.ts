@@ -33,10 +33,11 @@ test('a calculation saved with a double tap gives one reel with one created entr
 }) => {
   await openApp(page, '/calculator?plan=premium');
   await fillFields(page, REEL_A_FIELDS);
+  await pressButton(page, 'Next');
   await pressButton(page, 'Save as reel');
   await getField(page, 'Name').fill('Reel A');
   await getButton(page, 'Save').dblclick();
-  await expect(getHistoryRows(page)).toHaveAccessibleName(/^Created \+471\.0/);
+  await expect(getHistoryRows(page)).toHaveAccessibleName(/^Created, .*\+471\.0/);
   await openApp(page, '/reels');
   await expect(getButton(page, 'Reel A, 471.0 m')).toHaveCount(1);
 });
@@ -44,6 +45,7 @@ test('a calculation saved with a double tap gives one reel with one created entr
 test('Save as reel goes on with its input after a purchase', async ({ page }) => {
   await openApp(page, '/calculator');
   await fillFields(page, REEL_A_FIELDS);
+  await pressButton(page, 'Next');
   await pressButton(page, 'Save as reel');
   await completePurchase(page);
   await expect(page.getByRole('heading', { name: 'New reel' })).toBeVisible();
@@ -111,7 +113,7 @@ test.describe('editing a reel after a use of 71 m', () => {
     await getField(page, 'Width').fill('600');
     await expect(page.getByRole('radio', { name: /new estimate/ })).toHaveCount(0);
     await saveReelForm(page);
-    await expect(getHistoryRows(page, /^Re-measured 0\.0/)).toBeVisible();
+    await expect(getHistoryRows(page, /^Re-measured, .*, 0\.0/)).toBeVisible();
     await expectLength(page, '400.0 metres');
   });
 

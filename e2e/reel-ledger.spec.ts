@@ -16,7 +16,7 @@ test.beforeEach(({ page }) => createReelA(page));
 test('a use of 71 m leaves 400.0 m and appears in both histories', async ({ page }) => {
   await recordUse(page, '71');
   await expectLength(page, '400.0 metres');
-  await expect(getHistoryRows(page, /^Used −71\.0/)).toBeVisible();
+  await expect(getHistoryRows(page, /^Used, .*−71\.0/)).toBeVisible();
   await openApp(page, '/movements');
   await expect(getButton(page, /^Reel A, Used −71\.0/)).toBeVisible();
 });
@@ -38,7 +38,7 @@ test('using more than is left asks, then empties the reel', async ({ page }) => 
   await expect(getText(page, 'Use more than is left?')).toBeVisible();
   await confirmSheet(page);
   await expectLength(page, '0.0 metres');
-  await expect(getHistoryRows(page, /^Used −400\.0.*500\.0\sm entered/)).toBeVisible();
+  await expect(getHistoryRows(page, /^Used, .*500\.0\sm entered.*−400\.0/)).toBeVisible();
 });
 
 test('a double tap on Confirm records one use', async ({ page }) => {
@@ -63,7 +63,7 @@ test('a correction makes the length known and keeps its note', async ({ page }) 
   await submitSheet(page, 'Correct length', { 'Real length': '500', Note: 'From the label' });
   await expectLength(page, '500.0 metres');
   await expect(getText(page, /^Known length since/)).toBeVisible();
-  await expect(getHistoryRows(page, /^Corrected \+29\.0.*From the label/)).toBeVisible();
+  await expect(getHistoryRows(page, /^Corrected, .*From the label.*\+29\.0/)).toBeVisible();
 });
 
 test('Undo in the toast takes back the last use', async ({ page }) => {
@@ -78,7 +78,7 @@ test('Undo in the history keeps the entry, marked undone', async ({ page }) => {
   await page.reload();
   await pressButton(page, 'Undo');
   await expectLength(page, '471.0 metres');
-  await expect(getHistoryRows(page, /^Used .*Undone/)).toBeVisible();
+  await expect(getHistoryRows(page, /^Used, .*Undone/)).toBeVisible();
   await expect(getButton(page, 'Undo')).toHaveCount(0);
 });
 
@@ -88,7 +88,7 @@ test('a double tap on Duplicate makes one copy with its own history', async ({ p
   await expect(getHistoryRows(page, /^Duplicated/)).toHaveCount(1);
   await openApp(page, '/reels');
   await pressButton(page, 'Reel A (copy), 400.0 m');
-  await expect(getHistoryRows(page)).toHaveAccessibleName(/^Created \+400\.0/);
+  await expect(getHistoryRows(page)).toHaveAccessibleName(/^Created, .*\+400\.0/);
 });
 
 test('the doubt of an estimate does not shrink with use', async ({ page }) => {
@@ -107,7 +107,7 @@ test('closing the page during a write loses no confirmed movement', async ({ pag
     location.reload();
   });
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(getHistoryRows(page, /^Used −71\.0/)).toBeVisible();
+  await expect(getHistoryRows(page, /^Used, .*−71\.0/)).toBeVisible();
   const isLastUseStored = (await getHistoryRows(page).count()) === 3;
   await expectLength(page, isLastUseStored ? '300.0 metres' : '400.0 metres');
 });

@@ -29,7 +29,7 @@ test.describe('with the demo reels', () => {
 
   test('sorting by length brings a long reel from the end into view', async ({ page }) => {
     await selectRadio(page, 'Sort by', 'Length');
-    await expect(getButton(page, /^(Yard|Van) sockets,/).first()).toBeInViewport();
+    await expect(getButton(page, /^Yard sockets,/)).toBeInViewport();
   });
 
   test('Duplicate in a row’s menu adds the copy to the list', async ({ page }) => {

@@ -30,7 +30,7 @@ export async function expectAlert(page: Page, text: string | RegExp) {
 /** Locates the rows of a reel's history, newest first. */
 export function getHistoryRows(
   page: Page,
-  name = /^(Created|Used|Corrected|Re-measured|Duplicated) /,
+  name = /^(Created|Used|Corrected|Re-measured|Duplicated), /,
 ) {
   return page.getByRole('group', { name });
 }

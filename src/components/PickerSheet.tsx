@@ -44,13 +44,18 @@ export function PickerSheet<Value>({
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   const [search, setSearch] = useState('');
-  const matchingOptions = useMemo(() => {
-    const searchKey = createSearchKey(search);
-    if (searchKey === '') return options;
-    return options.filter(({ label, description }) =>
-      createSearchKey(`${label} ${description ?? ''}`).includes(searchKey),
-    );
-  }, [options, search]);
+  const searchKey = createSearchKey(search);
+  const isSearching = searchKey !== '';
+  const optionKeys = useMemo(
+    () =>
+      isSearching
+        ? options.map(({ label, description }) => createSearchKey(`${label} ${description ?? ''}`))
+        : null,
+    [isSearching, options],
+  );
+  const matchingOptions = optionKeys
+    ? options.filter((_, index) => optionKeys[index]?.includes(searchKey))
+    : options;
 
   function renderOption(option: PickerOption<Value>, index: number): ReactElement {
     return (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { useFieldScope } from '@/components/keypad/FieldScope';
 import { useLayout } from '@/components/LayoutProvider';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -23,9 +24,18 @@ import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
 
 import { ResultCard } from './ResultCard';
 
-function SaveAsReelButton({ form }: { form: MeasureForm }): ReactNode {
+interface SaveAsReelButtonProps {
+  form: MeasureForm;
+  position: 'footer' | 'content';
+}
+
+/** Follows the fields while they are being filled in, and then moves to the footer. */
+function SaveAsReelButton({ form, position }: SaveAsReelButtonProps): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
+  const { isKeypadVisible } = useFieldScope();
+  const currentPosition = form.measurement && !isKeypadVisible ? 'footer' : 'content';
+  if (position !== currentPosition) return null;
 
   function openReelForm(): void {
     if (!form.validate()) return;
@@ -38,7 +48,7 @@ function SaveAsReelButton({ form }: { form: MeasureForm }): ReactNode {
     <Button
       label={t('calculator.saveAsReel')}
       icon={Save}
-      variant="primary"
+      variant={isKeypadVisible ? 'secondary' : 'primary'}
       isLocked={isLocked}
       onPress={openReelForm}
     />
@@ -60,8 +70,6 @@ export function CalculatorScreen(): ReactNode {
   const isCardPinned = !isWide && !isResultAlone;
   const card = <ResultCard form={form} hasResult={!isResultAlone} />;
   const pinnedResult = isResultAlone && <MeasureResult measurement={measurement} />;
-  // The button stays out of the fields' way until there is a result to save.
-  const saveButton = <SaveAsReelButton form={form} />;
 
   return (
     <Screen
@@ -69,7 +77,7 @@ export function CalculatorScreen(): ReactNode {
       pinned={isCardPinned ? card : pinnedResult}
       aside={!isCardPinned && card}
       trailing={usesCableSize(draft.method) && <ApplyTemplateButton form={form} isInTitleBar />}
-      footer={measurement && saveButton}
+      footer={measurement && <SaveAsReelButton form={form} position="footer" />}
       hidesFooterForKeypad
     >
       <MethodSelector method={draft.method} actions={actions} />
@@ -82,7 +90,7 @@ export function CalculatorScreen(): ReactNode {
         <CableShapeSelector isFlat={draft.isFlat} actions={actions} />
       )}
       <Notice message={t(`measure.hints.${draft.method}`)} />
-      {!measurement && saveButton}
+      <SaveAsReelButton form={form} position="content" />
     </Screen>
   );
 }

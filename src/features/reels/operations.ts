@@ -2,11 +2,11 @@
 import type { Measurement } from '@/features/measure/measurement';
 import type { Database } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
-import type { FileStore } from '@/utils/files/file-service';
+import { type FileStore, removeFiles } from '@/utils/files/file-service';
 
 import { createReel, duplicateReel, recordLength, recordProperties } from './ledger/ledger';
 import type { NewReel } from './ledger/transitions';
-import { type Photo, removePhotos, writeWithPhotoCopies } from './photos/photo-files';
+import { type Photo, writeWithPhotoCopies } from './photos/photo-files';
 import type { ReelDetails } from './reel-details';
 import { deleteReelRecord, updateReelDetails } from './reel-records';
 
@@ -56,7 +56,7 @@ export async function editReel(
       }
     }),
   );
-  if (!keepsPhoto) await removePhotos(photos, [reel.photoFileName]);
+  if (!keepsPhoto) await removeFiles(photos, [reel.photoFileName]);
 }
 
 export function copyReel(
@@ -73,5 +73,5 @@ export function copyReel(
 
 export async function deleteReel({ database, photos }: ReelStorage, reel: Reel): Promise<void> {
   await database.write((transaction) => deleteReelRecord(transaction, reel.id));
-  await removePhotos(photos, [reel.photoFileName]);
+  await removeFiles(photos, [reel.photoFileName]);
 }

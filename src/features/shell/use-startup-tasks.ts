@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { removeStaleFiles } from '@/features/backup/cleanup';
 import { reopenSuspendedForm } from '@/features/reels/form/resume-form';
 import { removeUnreferencedPhotos } from '@/features/reels/photos/photo-files';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
@@ -8,10 +9,12 @@ import { useFileService } from '@/utils/files/file-service-context';
 /** Recovers from a process that ended in the middle of something. Needs a mounted navigator. */
 export function useStartupTasks(): void {
   const database = useDatabase();
-  const { photos } = useFileService();
+  const files = useFileService();
   useEffect(() => {
-    Promise.all([reopenSuspendedForm(database), removeUnreferencedPhotos(database, photos)]).catch(
-      (error: unknown) => console.warn('A startup task failed', error),
-    );
-  }, [database, photos]);
+    Promise.all([
+      reopenSuspendedForm(database),
+      removeUnreferencedPhotos(database, files.photos),
+      removeStaleFiles(database, files),
+    ]).catch((error: unknown) => console.warn('A startup task failed', error));
+  }, [database, files]);
 }

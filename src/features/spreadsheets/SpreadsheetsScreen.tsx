@@ -14,7 +14,7 @@ import { DateRangeControl } from '@/features/reels/movements/DateRangeControl';
 
 import { ExportCard } from './export/ExportCard';
 import { useExport } from './export/use-export';
-import { FileCard } from './FileCard';
+import { FileCard } from '@/components/FileCard';
 
 function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
   const { t } = useTranslation();

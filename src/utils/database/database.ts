@@ -18,6 +18,17 @@ export interface Database {
   subscribeToCommits: (listener: () => void) => () => void;
 }
 
+const PRAGMAS = [
+  // Large pages and a cache of up to 64 MiB keep a restore from rewriting index pages many times.
+  // The page size must be set before the journal mode.
+  'page_size = 32768',
+  'cache_size = -65536',
+  'temp_store = MEMORY',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+];
+
 function createSession(connection: SqlConnection): Session {
   const queryBuilder = drizzle(async (sql, parameters: SqlValue[], method) => {
     const rows = await connection.execute(sql, parameters);
@@ -66,9 +77,7 @@ function createDatabase(connection: SqlConnection): Database {
 /** Configures and migrates the database. A database from a newer release is left untouched. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const schemaVersion = await readSchemaVersion(connection);
-  await connection.execute('PRAGMA journal_mode = WAL');
-  await connection.execute('PRAGMA synchronous = FULL');
-  await connection.execute('PRAGMA foreign_keys = ON');
+  for (const pragma of PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
   const database = createDatabase(connection);
   await database.write((transaction) => applyMigrations(transaction, schemaVersion));
   return database;

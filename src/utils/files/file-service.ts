@@ -51,3 +51,13 @@ export async function writeFile(store: FileStore, name: string, bytes: Uint8Arra
     await file.close();
   }
 }
+
+/** Never rejects: the startup cleanup removes a file that remains. Null names are skipped. */
+export async function removeFiles(store: FileStore, names: Iterable<string | null>): Promise<void> {
+  for (const name of names) {
+    if (name === null) continue;
+    await store
+      .remove(name)
+      .catch((error: unknown) => console.warn(`Removing file ${name} failed`, error));
+  }
+}

@@ -2,7 +2,7 @@ import { isNotNull } from 'drizzle-orm';
 
 import type { Database } from '@/utils/database/database';
 import { reels } from '@/utils/database/schema/reels';
-import type { FileStore } from '@/utils/files/file-service';
+import { type FileStore, removeFiles } from '@/utils/files/file-service';
 import { createId } from '@/utils/ids';
 
 /** A photo in the photo store, or one that was picked and is still in the cache directory. */
@@ -14,16 +14,6 @@ export function createPhotoFileName(): string {
 
 export async function getPhotoUri(photos: FileStore, photo: Photo): Promise<string> {
   return 'uri' in photo ? photo.uri : photos.getUri(photo.fileName);
-}
-
-/** Never rejects: a file that remains is removed by `removeUnreferencedPhotos`. */
-export async function removePhotos(photos: FileStore, fileNames: (string | null)[]): Promise<void> {
-  for (const fileName of fileNames) {
-    if (fileName === null) continue;
-    await photos
-      .remove(fileName)
-      .catch((error: unknown) => console.warn(`Removing photo ${fileName} failed`, error));
-  }
 }
 
 /** Stores `copyCount` copies of `source` for `write` to reference, and removes them on failure. */
@@ -40,7 +30,7 @@ export async function writeWithPhotoCopies<Result>(
     for (const fileName of fileNames) await photos.copyFrom(sourceUri, fileName);
     return await write(fileNames);
   } catch (error) {
-    await removePhotos(photos, fileNames);
+    await removeFiles(photos, fileNames);
     throw error;
   }
 }
@@ -59,7 +49,7 @@ export async function removeUnreferencedPhotos(
       .where(isNotNull(reels.photoFileName)),
   );
   const referencedNames = new Set(rows.map(({ fileName }) => fileName));
-  await removePhotos(
+  await removeFiles(
     photos,
     fileNames.filter((fileName) => !referencedNames.has(fileName)),
   );

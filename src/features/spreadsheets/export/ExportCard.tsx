@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 
-import { FileCard } from '../FileCard';
+import { FileCard } from '@/components/FileCard';
 import type { ExportKind } from './export-tables';
 import type { Exporter } from './use-export';
 

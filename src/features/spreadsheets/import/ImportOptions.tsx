@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { PickerSheet } from '@/components/PickerSheet';
 import { SPACING } from '@/components/theme';
 
-import { FileCard } from '../FileCard';
+import { FileCard } from '@/components/FileCard';
 import type { StockFile } from '../read/read-stock-file';
 import { ColumnMatches } from './ColumnMatches';
 import { countRows, ImportCounts } from './ImportCounts';

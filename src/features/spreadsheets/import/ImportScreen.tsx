@@ -16,7 +16,7 @@ import { Text } from '@/components/Text';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
-import { FileCard } from '../FileCard';
+import { FileCard } from '@/components/FileCard';
 import type { StockFile } from '../read/read-stock-file';
 import { ImportCounts, type RowCounts } from './ImportCounts';
 import { ImportPreview } from './ImportPreview';

@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { useLayout } from '@/components/LayoutProvider';
-import { Text } from '@/components/Text';
-import { createThemedStyles, SPACING } from '@/components/theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { useLayout } from './LayoutProvider';
+import { Text } from './Text';
+import { createThemedStyles, SPACING } from './theme';
 
 interface FileCardProps {
   icon: LucideIcon;
