@@ -76,6 +76,13 @@ test.describe('import', () => {
     expect((await exportReels(page)).trim().split('\r\n')).toHaveLength(3);
   });
 
+  test('imported reels appear in the reel list', async ({ page }) => {
+    await chooseStockFile(page, STOCK_CSV);
+    await confirmImport(page);
+    await pressButton(page, 'See all reels');
+    await expect(getText(page, 'Riser')).toBeVisible();
+  });
+
   test('only a ticked length changes', async ({ page }) => {
     await chooseStockFile(page, STOCK_CSV);
     await confirmImport(page);

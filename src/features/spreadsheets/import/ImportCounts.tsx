@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/components/LayoutProvider';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
@@ -9,6 +10,8 @@ import { useLocale } from '@/utils/i18n/LocaleProvider';
 import type { ImportDraft } from './use-import-draft';
 
 const OUTCOMES = ['added', 'updated', 'unchanged', 'skipped'] as const;
+/** The narrowest window, at the default text size, that fits the four counts in one row. */
+const SINGLE_ROW_MIN_WIDTH = 380;
 
 export type RowCounts = Record<(typeof OUTCOMES)[number], number>;
 
@@ -28,12 +31,14 @@ interface ImportCountsProps {
 export function ImportCounts({ counts, stage }: ImportCountsProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
+  const { width, isLargeText } = useLayout();
+  const hasTwoRows = width < SINGLE_ROW_MIN_WIDTH || isLargeText;
   return (
     <Row isSpread>
       {OUTCOMES.map((outcome) => {
         const isWarning = outcome === 'skipped' && counts.skipped > 0;
         return (
-          <View key={outcome} accessible style={{ maxWidth: '100%' }}>
+          <View key={outcome} accessible style={[styles.count, hasTwoRows && styles.halfRow]}>
             <Text variant="number" size={34} color={isWarning ? 'danger' : 'text'}>
               {formatNumber(counts[outcome])}
             </Text>
@@ -46,3 +51,5 @@ export function ImportCounts({ counts, stage }: ImportCountsProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ count: { maxWidth: '100%' }, halfRow: { minWidth: '45%' } });

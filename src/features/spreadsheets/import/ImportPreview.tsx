@@ -71,7 +71,7 @@ export function ImportPreview({
 
   return (
     <Screen
-      title={t('spreadsheets.import.title')}
+      title={t('spreadsheets.preview.title')}
       isScrollable={false}
       trailing={
         progress === null && (

@@ -91,10 +91,11 @@ export function LengthDifferenceRow({
 }: LengthDifferenceRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
+  const archivedLabel = reel.archivedAt !== null && t('spreadsheets.fields.archived');
   return (
     <ListRow
       role="checkbox"
-      title={reel.reference === null ? reel.name : `${reel.name} · ${reel.reference}`}
+      title={[reel.name, reel.reference, archivedLabel].filter(Boolean).join(' · ')}
       subtitle={t('spreadsheets.preview.lengthDifference', {
         saved: formatLength(reel.currentLengthMm),
         imported: formatLength(measurement.lengthMm),

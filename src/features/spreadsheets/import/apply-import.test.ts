@@ -4,6 +4,7 @@ import { insertKnownReel, insertUse, reloadReel } from '@test/reels';
 import { importContent, listAllReels, planContent } from '@test/spreadsheets';
 
 import { findUndoableMovement } from '@/features/reels/ledger/ledger';
+import { setReelArchived } from '@/features/reels/reel-records';
 
 const HEADER = 'Name,Reference,Location,Length (m)\n';
 
@@ -45,6 +46,12 @@ test('an old sheet does not bring used cable back', async () => {
     location: 'Store',
     currentLengthMm: 70_000,
   });
+});
+
+test('an old sheet does not bring an archived reel back', async () => {
+  await database.write((transaction) => setReelArchived(transaction, reel.id, true));
+  await importContent(database, `${HEADER}Riser,R-1,Store,100`);
+  expect(await listAllReels(database)).toMatchObject([{ archivedAt: expect.any(Number) }]);
 });
 
 test('a selected length is an undoable correction', async () => {

@@ -19,7 +19,7 @@ export interface Table {
   rows: TableRow[];
 }
 
-export type FileErrorCode =
+type FileErrorCode =
   'tooLarge' | 'tooManyRows' | 'notUtf8' | 'invalidQuotes' | 'invalidWorkbook' | 'empty';
 
 /** The whole file is rejected. */

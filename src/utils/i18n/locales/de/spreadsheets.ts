@@ -113,6 +113,7 @@ export const spreadsheets: Translation<typeof english> = {
     ft: 'Fuß',
   },
   preview: {
+    title: 'Vorschau',
     notSaved: 'Gespeichert wird erst beim Bestätigen',
     worksheet: 'Tabellenblatt',
     upToDate: 'Ihre Trommeln stimmen bereits mit dieser Datei überein.',

@@ -109,6 +109,7 @@ export const spreadsheets = {
     ft: 'Feet',
   },
   preview: {
+    title: 'Preview',
     notSaved: 'Nothing is saved until you confirm',
     worksheet: 'Worksheet',
     upToDate: 'Your reels already match this file.',

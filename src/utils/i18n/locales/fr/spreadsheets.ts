@@ -113,6 +113,7 @@ export const spreadsheets: Translation<typeof english> = {
     ft: 'Pieds',
   },
   preview: {
+    title: 'Aperçu',
     notSaved: 'Rien n’est enregistré avant de valider',
     worksheet: 'Feuille',
     upToDate: 'Vos tourets correspondent déjà à ce fichier.',
