@@ -28,7 +28,7 @@ export function useStockDescription(stock: CableTypeStock): StockDescription {
   const countText = t('stock.reelCount', { count: reelCount });
   const longestText = t('stock.longest', { length: formatLength(longestMm) });
   return {
-    name: cableType ?? t('stock.noCableType'),
+    name: cableType ?? t('reels.detail.noCableType'),
     reelsText: reelCount === 0 ? t('stock.noReels') : `${countText} · ${longestText}`,
     estimateText:
       lowEndMm < totalMm ? t('stock.includesEstimates', { length: formatLength(lowEndMm) }) : null,

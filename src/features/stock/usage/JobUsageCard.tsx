@@ -25,7 +25,7 @@ const CableTypeLines = memo(function CableTypeLines({
   // An index as the key lets a recycled card reuse its lines.
   return cableTypes.map(({ cableType, usedMm }, index) => (
     <View key={index} accessible style={styles.line}>
-      <Text>{cableType ?? t('stock.noCableType')}</Text>
+      <Text>{cableType ?? t('reels.detail.noCableType')}</Text>
       <Text variant="number" size={20} style={styles.length}>
         {formatLength(usedMm)}
       </Text>

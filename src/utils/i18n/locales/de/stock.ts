@@ -9,7 +9,6 @@ export const stock: Translation<typeof english> = {
   reelCount_other: '{{count}} Trommeln',
   noReels: 'Keine Trommeln',
   byLocation: 'Nach Lagerort',
-  noCableType: 'Ohne Kabeltyp',
   longest: 'längste {{length}}',
   includesEstimates: 'Enthält Schätzungen: wohl {{length}} oder mehr',
   legend: {
@@ -51,7 +50,7 @@ export const stock: Translation<typeof english> = {
     },
   },
   pull: {
-    title: 'Kabelzug von mehreren Trommeln',
+    title: 'Mehrfachzug',
     hint: 'Wählen Sie die gemeinsam gezogenen Trommeln.',
     selectedCount_one: '{{count}} Trommel gewählt',
     selectedCount_other: '{{count}} Trommeln gewählt',

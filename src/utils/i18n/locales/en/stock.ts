@@ -6,7 +6,6 @@ export const stock = {
   reelCount_other: '{{count}} reels',
   noReels: 'No reels',
   byLocation: 'By location',
-  noCableType: 'No cable type',
   longest: 'longest {{length}}',
   includesEstimates: 'Includes estimates: likely {{length}} or more',
   legend: {
@@ -48,7 +47,7 @@ export const stock = {
     },
   },
   pull: {
-    title: 'Pull from several reels',
+    title: 'Multi-reel pull',
     hint: 'Tick the reels that were pulled together.',
     selectedCount_one: '{{count}} reel ticked',
     selectedCount_other: '{{count}} reels ticked',

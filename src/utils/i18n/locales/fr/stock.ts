@@ -9,7 +9,6 @@ export const stock: Translation<typeof english> = {
   reelCount_other: '{{count}} tourets',
   noReels: 'Aucun touret',
   byLocation: 'Par emplacement',
-  noCableType: 'Sans type de câble',
   longest: 'le plus long {{length}}',
   includesEstimates: 'Comprend des estimations : probablement {{length}} ou plus',
   legend: {
@@ -51,7 +50,7 @@ export const stock: Translation<typeof english> = {
     },
   },
   pull: {
-    title: 'Tirage sur plusieurs tourets',
+    title: 'Tirage groupé',
     hint: 'Cochez les tourets tirés ensemble.',
     selectedCount_one: '{{count}} touret coché',
     selectedCount_other: '{{count}} tourets cochés',

@@ -1,0 +1,56 @@
+import { confirmSheet, expect, getField, pressButton } from './support/app';
+import { defineAudit } from './support/audit';
+import { openFilter, pickOption, pressRow } from './support/filters';
+
+defineAudit('Movements and Usage', async ({ page, openPath, auditScreen, t }) => {
+  await openPath('/movements');
+  await auditScreen('movements-empty');
+  await openPath('/movements?seed=demo');
+  await auditScreen('movements');
+  await openFilter(page, t('movements.filters.reel'));
+  await auditScreen('movements-reel-picker');
+  await pickOption(page, 'Backbone');
+  await openFilter(page, t('movements.filters.type'));
+  await auditScreen('movements-type-picker');
+  await pickOption(page, t('movements.types.duplicated'));
+  await auditScreen('movements-no-matches');
+
+  await openPath('/usage');
+  await openFilter(page, t('movements.dates.title'));
+  await auditScreen('date-presets');
+  await pickOption(page, t('movements.dates.presets.lastSevenDays'));
+  await auditScreen('usage');
+  await openFilter(page, t('movements.dates.title'));
+  await pressButton(page, t('movements.dates.custom'));
+  await auditScreen('day-picker');
+  await confirmSheet(page, t('common.confirm'));
+  await pressButton(page, t('movements.dates.later'));
+  await auditScreen('usage-empty');
+});
+
+defineAudit('Stock and the pull', async ({ page, openPath, auditScreen, t }) => {
+  await openPath('/stock');
+  await auditScreen('stock-empty');
+  await openPath('/stock?seed=demo&plan=premium');
+  await auditScreen('stock');
+  await pressRow(page, 'Cat6A');
+  await auditScreen('stock-detail');
+  await pressButton(page, new RegExp(`^${t('stock.minimum.label')} 400`));
+  await expect(getField(page, t('stock.minimum.label'))).toBeVisible();
+  await auditScreen('stock-minimum');
+
+  await openPath('/pull');
+  await auditScreen('pull');
+  await getField(page, t('common.search')).fill('Cat6A');
+  await expect(page.getByRole('checkbox').first()).toContainText('Data pull box');
+  await page.getByRole('checkbox', { name: 'Data pull box' }).click();
+  await page.getByRole('checkbox', { name: 'Data, floor 2' }).click();
+  await auditScreen('pull-selection');
+  await pressButton(page, t('stock.pull.next', { count: 2 }));
+  await getField(page, t('stock.pull.length')).fill('100');
+  await auditScreen('pull-length');
+  await pressButton(page, t('stock.pull.addDetails'));
+  await auditScreen('pull-job');
+  await pressButton(page, t('common.confirm'));
+  await auditScreen('pull-overuse');
+});
