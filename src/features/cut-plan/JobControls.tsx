@@ -10,7 +10,6 @@ import { useSheet } from '@/components/use-sheet';
 import { SuggestionField } from '@/features/reels/SuggestionField';
 import { trimToNull } from '@/utils/text';
 
-import { useGuardedSheet } from './use-guarded-sheet';
 import { useUpdatePlan } from './use-update-plan';
 
 export function JobChip({ job, onPress }: { job: string | null; onPress: () => void }): ReactNode {
@@ -29,7 +28,6 @@ export function JobSheet({ job, onClosed }: JobSheetProps): ReactNode {
   const updatePlan = useUpdatePlan();
   const [text, setText] = useState(job ?? '');
   const sheet = useSheet(onClosed);
-  const guardedSheet = useGuardedSheet(sheet, trimToNull(text) !== job);
 
   async function saveJob(): Promise<void> {
     if (await updatePlan({ job: trimToNull(text) })) await sheet.close();
@@ -37,7 +35,8 @@ export function JobSheet({ job, onClosed }: JobSheetProps): ReactNode {
 
   return (
     <Sheet
-      controller={guardedSheet}
+      controller={sheet}
+      hasUnsavedText={trimToNull(text) !== job}
       title={t('reels.fields.job')}
       footer={<Button label={t('common.save')} variant="primary" onPress={saveJob} />}
     >

@@ -18,7 +18,6 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { type CutPlan, listDoneCuts, MAX_RUN_LABEL_LENGTH, type Run } from '../cut-plan';
 import { deleteRun } from '../draft-records';
-import { useGuardedSheet } from '../use-guarded-sheet';
 import { useRunForm } from './use-run-form';
 
 const MIN_FOOTER_BUTTON_WIDTH = 120;
@@ -38,7 +37,6 @@ export function RunSheet({ plan, run, onClosed }: RunSheetProps): ReactNode {
   const save = useSave();
   const form = useRunForm(plan, run);
   const sheet = useSheet(onClosed);
-  const guardedSheet = useGuardedSheet(sheet, form.hasUnsavedInput);
   const lengthFieldRef = useRef<{ focus: () => void }>(null);
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const hasDoneCuts = run !== undefined && listDoneCuts(plan.cuts, run.id).length > 0;
@@ -89,7 +87,8 @@ export function RunSheet({ plan, run, onClosed }: RunSheetProps): ReactNode {
 
   return (
     <Sheet
-      controller={guardedSheet}
+      controller={sheet}
+      hasUnsavedText={form.hasUnsavedInput}
       title={run ? t('cutPlan.run.edit') : t('cutPlan.run.addRuns')}
       hasInput
       footer={

@@ -11,7 +11,6 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { convertToMm } from '@/utils/units';
 
 import { getCutLengthMm, MAX_SLACK_PERCENT, type Slack } from '../cut-plan';
-import { useGuardedSheet } from '../use-guarded-sheet';
 import { useUpdatePlan } from '../use-update-plan';
 
 /** In the user's length unit. */
@@ -39,10 +38,8 @@ export function SlackSheet({ slack, onClosed }: SlackSheetProps): ReactNode {
   );
   const newSlack = { slackPercent: percentInput.value ?? 0, slackMm: lengthInput.value ?? 0 };
   const sheet = useSheet(onClosed);
-  const guardedSheet = useGuardedSheet(
-    sheet,
-    !isValid || newSlack.slackPercent !== slack.slackPercent || newSlack.slackMm !== slack.slackMm,
-  );
+  const isChanged =
+    !isValid || newSlack.slackPercent !== slack.slackPercent || newSlack.slackMm !== slack.slackMm;
   const exampleMm = convertToMm(EXAMPLE_RUN_LENGTH, lengthUnit);
 
   async function saveSlack(): Promise<void> {
@@ -51,7 +48,8 @@ export function SlackSheet({ slack, onClosed }: SlackSheetProps): ReactNode {
 
   return (
     <Sheet
-      controller={guardedSheet}
+      controller={sheet}
+      hasUnsavedText={isChanged}
       title={t('cutPlan.slack.title')}
       footer={<Button label={t('common.save')} variant="primary" onPress={saveSlack} />}
     >
