@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Cable from 'lucide-react-native/icons/cable';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import History from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
