@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Grid } from '@/components/Grid';
+import { useLayout } from '@/components/LayoutProvider';
 import { Text } from '@/components/Text';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
@@ -17,18 +18,19 @@ interface ContentsSummaryProps {
 export function ContentsSummary({ title, counts }: ContentsSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
+  const { isLargeText } = useLayout();
   const styles = useStyles();
   return (
-    <View role="group" aria-label={title} style={styles.panel}>
+    <View role="group" aria-label={title} style={[styles.summary, !isLargeText && styles.panel]}>
       {title !== undefined && <Text variant="strong">{title}</Text>}
-      <Grid minCellWidth={110} maxColumnCount={2}>
+      <Grid minCellWidth={125} maxColumnCount={2}>
         {CONTENT_KINDS.map((kind) => (
-          <View key={kind} accessible style={styles.count}>
-            <Text variant="number">{formatNumber(counts[kind])}</Text>
-            <Text variant="caption" color="muted">
+          <Text key={kind} variant="number">
+            {formatNumber(counts[kind])}{' '}
+            <Text isNested variant="caption" color="muted">
               {t(`backup.contents.${kind}`, { count: counts[kind] })}
             </Text>
-          </View>
+          </Text>
         ))}
       </Grid>
     </View>
@@ -36,11 +38,6 @@ export function ContentsSummary({ title, counts }: ContentsSummaryProps): ReactN
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADIUS,
-    backgroundColor: colors.background,
-  },
-  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  summary: { gap: SPACING.sm },
+  panel: { padding: SPACING.md, borderRadius: RADIUS, backgroundColor: colors.background },
 }));

@@ -6,14 +6,9 @@ import Shield from 'lucide-react-native/icons/shield';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { useLayout } from '@/components/LayoutProvider';
-import { Text } from '@/components/Text';
-import { createThemedStyles, SPACING } from '@/components/theme';
+import { FileCard } from '@/components/FileCard';
 
 import { OperationStatus } from './OperationStatus';
 import type { OperationKind, OperationState } from './use-operation';
@@ -43,22 +38,9 @@ export function OperationCard({
   children,
 }: OperationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
-  const styles = useStyles();
   const { badge, button } = APPEARANCES[kind];
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        {!isLargeText && (
-          <View style={styles.badge}>
-            <Icon icon={badge} />
-          </View>
-        )}
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      </View>
-      <Text color="muted">{description}</Text>
+    <FileCard icon={badge} title={title} description={description}>
       {children}
       {state?.kind === kind && <OperationStatus state={state} />}
       <Button
@@ -67,12 +49,6 @@ export function OperationCard({
         isDisabled={state?.status === 'running'}
         onPress={onStart}
       />
-    </Card>
+    </FileCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  badge: { padding: SPACING.sm + 2, borderRadius: 999, backgroundColor: colors.sunken },
-}));

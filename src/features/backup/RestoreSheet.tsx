@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Grid } from '@/components/Grid';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useSheet } from '@/components/use-sheet';
@@ -43,11 +44,13 @@ export function RestoreSheet({
 
   return (
     <Sheet controller={sheet} title={t(`backup.${kind}.question`)} onConfirm={confirmRestore}>
-      <ContentsSummary
-        title={t(`backup.${kind}.source`, { date: formatDateTime(backup.manifest.createdAt) })}
-        counts={countBackupContents(backup.manifest)}
-      />
-      <ContentsSummary title={t('backup.preview.replaced')} counts={deviceCounts} />
+      <Grid minCellWidth={300}>
+        <ContentsSummary
+          title={t(`backup.${kind}.source`, { date: formatDateTime(backup.manifest.createdAt) })}
+          counts={countBackupContents(backup.manifest)}
+        />
+        <ContentsSummary title={t('backup.preview.replaced')} counts={deviceCounts} />
+      </Grid>
       <Notice message={t('backup.preview.explanation')} />
       {kind === 'restore' && snapshot && (
         <Notice

@@ -1,15 +1,11 @@
 // These functions never reject: a file that remains is removed at a later start.
 import type { Database } from '@/utils/database/database';
-import type { FileService, FileStore } from '@/utils/files/file-service';
+import { type FileService, type FileStore, removeFiles } from '@/utils/files/file-service';
 
 import { currentSnapshot } from './snapshot';
 
 function logCleanupFailure(error: unknown): void {
   console.warn('File cleanup failed', error);
-}
-
-export async function removeFiles(store: FileStore, fileNames: Iterable<string>): Promise<void> {
-  for (const fileName of fileNames) await store.remove(fileName).catch(logCleanupFailure);
 }
 
 export async function clearStore(store: FileStore, retainedFileName?: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { createPhotoFileName } from '@/features/reels/photos/photo-files';
 import type { Database } from '@/utils/database/database';
-import type { FileService, FileStore } from '@/utils/files/file-service';
+import { type FileService, type FileStore, removeFiles } from '@/utils/files/file-service';
 import { createId } from '@/utils/ids';
 
-import { clearStore, removeFiles } from './cleanup';
+import { clearStore } from './cleanup';
 import type { Backup, BackupPhoto } from './format/open-backup';
 import { writeBackup } from './format/write-backup';
 import {

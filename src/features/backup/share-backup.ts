@@ -2,9 +2,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { lastBackupTime } from '@/features/settings/last-backup';
 import type { Database } from '@/utils/database/database';
-import type { FileService } from '@/utils/files/file-service';
+import { type FileService, removeFiles } from '@/utils/files/file-service';
 
-import { clearStore, removeFiles } from './cleanup';
+import { clearStore } from './cleanup';
 import { openBackup } from './format/open-backup';
 import { validateBackup } from './format/validate-backup';
 import { writeBackup } from './format/write-backup';

@@ -1,6 +1,8 @@
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
 import { cutRuns, plannedCuts } from '@/utils/database/schema/cut-plan';
-import { type Movement, movements } from '@/utils/database/schema/movements';
-import { type Reel, reels } from '@/utils/database/schema/reels';
+import { movements } from '@/utils/database/schema/movements';
+import { reels } from '@/utils/database/schema/reels';
 
 import { BackupError } from '../backup-error';
 import type { BackupTable, Row } from './tables';
@@ -12,9 +14,9 @@ interface ConsistencyCheck {
   assertConsistent: () => void;
 }
 
-/** Lengths are stored to 0.01 mm, so sums of these integers are exact. */
-function convertToHundredths(lengthMm: number): number {
-  return Math.round(lengthMm * 100);
+/** Lengths are stored to 0.01 mm, so sums of hundredths are exact. */
+function getHundredths(row: Row, lengthColumn: SQLiteColumn): number {
+  return Math.round(Number(row.getValue(lengthColumn)) * 100);
 }
 
 /** Checks the rules that relate rows to each other, without retaining the movements. */
@@ -24,17 +26,19 @@ export function createConsistencyCheck(photoReelIds: string[]): ConsistencyCheck
   const runIds = new Set<number>();
   const referencedRunIds = new Set<number>();
 
-  function addReel({ id, currentLengthMm }: Reel): void {
-    lengthsByReelId.set(id, convertToHundredths(currentLengthMm));
+  function addReel(row: Row): void {
+    lengthsByReelId.set(String(row.getValue(reels.id)), getHundredths(row, reels.currentLengthMm));
   }
 
-  function addMovement(movement: Movement): void {
-    const { sequence, reelId, lengthBeforeMm, lengthAfterMm, undoneAt } = movement;
-    const delta = convertToHundredths(movement.deltaMm);
-    if (convertToHundredths(lengthBeforeMm) + delta !== convertToHundredths(lengthAfterMm)) {
-      throw new BackupError('invalidData', `Delta of movement ${sequence} contradicts its lengths`);
+  function addMovement(row: Row): void {
+    const reelId = String(row.getValue(movements.reelId));
+    const delta = getHundredths(row, movements.deltaMm);
+    const lengthBefore = getHundredths(row, movements.lengthBeforeMm);
+    if (lengthBefore + delta !== getHundredths(row, movements.lengthAfterMm)) {
+      throw new BackupError('invalidData', `A delta of reel ${reelId} contradicts its lengths`);
     }
-    if (undoneAt === null) totalsByReelId.set(reelId, (totalsByReelId.get(reelId) ?? 0) + delta);
+    const isStanding = row.getValue(movements.undoneAt) === null;
+    if (isStanding) totalsByReelId.set(reelId, (totalsByReelId.get(reelId) ?? 0) + delta);
   }
 
   function assertLengthsMatchMovements(): void {
@@ -57,10 +61,10 @@ export function createConsistencyCheck(photoReelIds: string[]): ConsistencyCheck
 
   return {
     addRow({ definition }, row) {
-      if (definition === reels) addReel(row as Reel);
-      if (definition === movements) addMovement(row as Movement);
-      if (definition === cutRuns) runIds.add(Number(row.id));
-      if (definition === plannedCuts) referencedRunIds.add(Number(row.runId));
+      if (definition === reels) addReel(row);
+      if (definition === movements) addMovement(row);
+      if (definition === cutRuns) runIds.add(Number(row.getValue(cutRuns.id)));
+      if (definition === plannedCuts) referencedRunIds.add(Number(row.getValue(plannedCuts.runId)));
     },
     assertConsistent() {
       assertLengthsMatchMovements();

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { MIGRATIONS } from '@/utils/database/migrations';
 
 import { BackupError } from '../backup-error';
+import { COUNT_SCHEMA, TIMESTAMP_SCHEMA } from './column-schemas';
 import { parseJson } from './parse-json';
-import { COUNT_SCHEMA, TIMESTAMP_SCHEMA } from './row-schemas';
 
 export const MANIFEST_ENTRY_NAME = 'cabletally-backup.json';
 

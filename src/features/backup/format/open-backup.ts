@@ -15,7 +15,7 @@ import {
   MANIFEST_ENTRY_NAME,
   parseManifest,
 } from './manifest';
-import { type BatchListener, ROWS_PER_BATCH } from './row-batches';
+import { type BatchListener, type RowBatch, ROWS_PER_BATCH } from './row-batches';
 
 export interface BackupPhoto {
   reelId: string;
@@ -62,16 +62,28 @@ export async function openBackup(file: ReadableFile): Promise<Backup> {
     return { reelId, size: entry.size, readChunks: (onChunk) => readEntry(file, entry, onChunk) };
   });
 
+  async function readBatch(tableName: string, batchIndex: number): Promise<RowBatch | null> {
+    const remainingCount =
+      getTableManifest(manifest, tableName).rowCount - batchIndex * ROWS_PER_BATCH;
+    if (remainingCount <= 0) return null;
+    const json = await readTextEntry(file, getEntry(getBatchEntryName(tableName, batchIndex)));
+    return { json, rowCount: Math.min(ROWS_PER_BATCH, remainingCount) };
+  }
+
   return {
     manifest,
     photos,
     workload: { rowCount: getTotalRowCount(manifest), photoByteCount: sumSizes(photos) },
     async readBatches(tableName, onBatch) {
-      const totalCount = getTableManifest(manifest, tableName).rowCount;
-      for (let batchIndex = 0; batchIndex * ROWS_PER_BATCH < totalCount; batchIndex += 1) {
-        const json = await readTextEntry(file, getEntry(getBatchEntryName(tableName, batchIndex)));
-        const rowCount = Math.min(ROWS_PER_BATCH, totalCount - batchIndex * ROWS_PER_BATCH);
-        await onBatch({ json, rowCount }, batchIndex);
+      let batch = await readBatch(tableName, 0);
+      for (let batchIndex = 0; batch !== null; batchIndex += 1) {
+        // The next batch is inflated while SQLite, on its own thread, inserts this one.
+        const processing = onBatch(batch, batchIndex);
+        const nextBatch = readBatch(tableName, batchIndex + 1);
+        // Both must settle before a rejection, or a rollback could overtake the insert.
+        await Promise.allSettled([processing, nextBatch]);
+        await processing;
+        batch = await nextBatch;
       }
     },
   };

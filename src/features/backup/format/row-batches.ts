@@ -37,7 +37,7 @@ export async function selectBatches(
   table: BackupTable,
   onBatch: BatchListener,
 ): Promise<void> {
-  const expressions = table.fields.map(({ column }) => buildJsonExpression(column));
+  const expressions = table.columns.map((column) => buildJsonExpression(column));
   const batchSql = `
     SELECT json_group_array(json_array(${expressions.join(',')})), count(*), max(row_id)
     FROM (
@@ -61,9 +61,9 @@ export async function insertBatch(
   columnNames: string[],
   batch: RowBatch,
 ): Promise<void> {
-  const targets = table.fields.map(({ column }) => `"${column.name}"`);
-  const sources = table.fields.map(
-    ({ column }) => `json_extract(row_values, '$[${columnNames.indexOf(column.name)}]')`,
+  const targets = table.columns.map((column) => `"${column.name}"`);
+  const sources = table.columns.map(
+    (column) => `json_extract(row_values, '$[${columnNames.indexOf(column.name)}]')`,
   );
   // MATERIALIZED parses each row once, and not once for each column.
   await transaction.execute(

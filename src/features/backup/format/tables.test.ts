@@ -9,8 +9,8 @@ test('the backup covers every column of every table but device_state', async () 
     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
     WHERE tables.type = 'table' AND tables.name <> 'device_state'`);
 
-  const backupColumns = BACKUP_TABLES.flatMap(({ name, fields }) =>
-    fields.map(({ column }) => `${name}.${column.name}`),
+  const backupColumns = BACKUP_TABLES.flatMap(({ name, columns }) =>
+    columns.map((column) => `${name}.${column.name}`),
   );
 
   expect(backupColumns.sort()).toEqual(schemaColumns.flat().sort());

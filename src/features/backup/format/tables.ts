@@ -1,5 +1,4 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { cutPlans, cutRuns, plannedCuts, plannedReels } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
@@ -8,22 +7,20 @@ import { settings } from '@/utils/database/schema/settings';
 import { stockMinimums } from '@/utils/database/schema/stock-minimums';
 import { templates } from '@/utils/database/schema/templates';
 
-/** A row in Drizzle's form: keyed by property name, with booleans and JSON decoded. */
-export type Row = Record<string, unknown>;
+/** A row of an archive, with booleans and JSON values decoded. */
+export interface Row {
+  getValue: (column: SQLiteColumn) => unknown;
+}
 
 export interface BackupTable {
   name: string;
   definition: SQLiteTable;
-  /** Each column with its property name. */
-  fields: { key: string; column: SQLiteColumn }[];
+  columns: SQLiteColumn[];
 }
 
 function describeTable(definition: SQLiteTable): BackupTable {
-  return {
-    name: getTableName(definition),
-    definition,
-    fields: Object.entries(getTableColumns(definition)).map(([key, column]) => ({ key, column })),
-  };
+  const { name, columns } = getTableConfig(definition);
+  return { name, definition, columns: columns as SQLiteColumn[] };
 }
 
 /** Every table but `device_state`. A table precedes those that hold a foreign key to it. */

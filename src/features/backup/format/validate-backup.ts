@@ -1,14 +1,13 @@
-import { getTableColumns } from 'drizzle-orm';
 import * as v from 'valibot';
 
 import { BackupError } from '../backup-error';
 import { type ProgressListener, trackProgress } from '../progress';
+import { createColumnSchema } from './column-schemas';
 import { createConsistencyCheck } from './consistency-check';
 import { getTableManifest } from './manifest';
 import type { Backup } from './open-backup';
 import { parseJson } from './parse-json';
 import type { RowBatch } from './row-batches';
-import { createRowSchema } from './row-schemas';
 import { BACKUP_TABLES, type BackupTable, type Row } from './tables';
 
 function requireArray(value: unknown, expectedLength: number): unknown[] {
@@ -17,37 +16,42 @@ function requireArray(value: unknown, expectedLength: number): unknown[] {
 }
 
 /** `columnNames` gives the order of the values in each row of `batch`. */
-function decodeBatch(table: BackupTable, columnNames: string[], batch: RowBatch): Row[] {
-  const fields = table.fields.map(({ key, column }) => ({
-    key,
-    valueIndex: columnNames.indexOf(column.name),
-  }));
-  if (columnNames.length !== fields.length || fields.some(({ valueIndex }) => valueIndex < 0)) {
+function parseBatch(table: BackupTable, columnNames: string[], batch: RowBatch): Row[] {
+  const indexesByColumn = new Map(
+    table.columns.map((column) => [column, columnNames.indexOf(column.name)]),
+  );
+  if (columnNames.length !== indexesByColumn.size || [...indexesByColumn.values()].includes(-1)) {
     throw new BackupError('corrupt', `Columns of table "${table.name}" differ from the schema`);
   }
   return requireArray(parseJson(batch.json), batch.rowCount).map((item) => {
-    const values = requireArray(item, fields.length);
-    const row: Row = {};
-    for (const { key, valueIndex } of fields) row[key] = values[valueIndex];
-    return row;
+    const values = requireArray(item, columnNames.length);
+    return { getValue: (column) => values[indexesByColumn.get(column) as number] };
   });
 }
 
-/** Returns a function that checks a row's values, and that its primary key is unique. */
-function createRowValidator({ name, definition, fields }: BackupTable): (row: Row) => void {
-  const parseRow = v.safeParser(createRowSchema(getTableColumns(definition)));
-  const primaryField = fields.find(({ column }) => column.primary);
-  if (!primaryField) throw new Error(`Table "${name}" has no primary key column`);
-  const primaryKeys = new Set<unknown>();
-
-  return (row) => {
-    const { issues } = parseRow(row);
-    if (issues) throw new BackupError('invalidData', `Table "${name}": ${v.summarize(issues)}`);
-    const primaryKey = row[primaryField.key];
-    if (primaryKeys.has(primaryKey)) {
-      throw new BackupError('invalidData', `Table "${name}" repeats key ${String(primaryKey)}`);
+/** Most columns repeat a few values, so each distinct value is validated once. */
+function validateValues(table: BackupTable, rows: Row[]): void {
+  for (const column of table.columns) {
+    const distinctValues = [...new Set(rows.map((row) => row.getValue(column)))];
+    const schema = v.array(createColumnSchema(column));
+    const { issues } = v.safeParse(schema, distinctValues, { abortEarly: true });
+    if (issues) {
+      throw new BackupError('invalidData', `${table.name}.${column.name}: ${issues[0].message}`);
     }
-    primaryKeys.add(primaryKey);
+  }
+}
+
+/** Returns a function that throws when a row repeats the primary key of an earlier row. */
+function createUniquenessCheck(table: BackupTable): (row: Row) => void {
+  const primaryColumn = table.columns.find((column) => column.primary);
+  if (!primaryColumn) throw new Error(`Table "${table.name}" has no primary key column`);
+  const keys = new Set<unknown>();
+  return (row) => {
+    const key = row.getValue(primaryColumn);
+    if (keys.has(key)) {
+      throw new BackupError('invalidData', `Table "${table.name}" repeats key ${String(key)}`);
+    }
+    keys.add(key);
   };
 }
 
@@ -56,11 +60,13 @@ export async function validateBackup(backup: Backup, onProgress: ProgressListene
   const advanceProgress = trackProgress(backup.workload, onProgress);
   const consistencyCheck = createConsistencyCheck(backup.manifest.photoReelIds);
   for (const table of BACKUP_TABLES) {
-    const validateRow = createRowValidator(table);
-    const { columns } = getTableManifest(backup.manifest, table.name);
+    const assertUniqueKey = createUniquenessCheck(table);
+    const columnNames = getTableManifest(backup.manifest, table.name).columns;
     await backup.readBatches(table.name, (batch) => {
-      for (const row of decodeBatch(table, columns, batch)) {
-        validateRow(row);
+      const rows = parseBatch(table, columnNames, batch);
+      validateValues(table, rows);
+      for (const row of rows) {
+        assertUniqueKey(row);
         consistencyCheck.addRow(table, row);
       }
       return advanceProgress({ rowCount: batch.rowCount });

@@ -49,9 +49,9 @@ async function openReelPhotos(session: Session, photoStore: FileStore): Promise<
 
 async function buildManifest(session: Session, photoReelIds: string[]): Promise<Manifest> {
   const tables: Manifest['tables'] = {};
-  for (const { name, definition, fields } of BACKUP_TABLES) {
+  for (const { name, definition, columns } of BACKUP_TABLES) {
     tables[name] = {
-      columns: fields.map(({ column }) => column.name),
+      columns: columns.map((column) => column.name),
       rowCount: await session.$count(definition),
     };
   }

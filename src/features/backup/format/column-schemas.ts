@@ -86,10 +86,18 @@ const SCHEMAS_BY_COLUMN = new Map<SQLiteColumn, v.GenericSchema>([
   [cutRuns.quantity, v.pipe(COUNT_SCHEMA, v.minValue(1), v.maxValue(MAX_RUN_QUANTITY))],
 ]);
 
+function createPreviousStateSchema(): v.GenericSchema {
+  const entries: v.ObjectEntries = {};
+  for (const [key, column] of Object.entries(LEDGER_COLUMNS)) {
+    entries[key] = v.optional(createColumnSchema(column));
+  }
+  return v.strictObject(entries);
+}
+
 function createValueSchema(column: SQLiteColumn): v.GenericSchema {
   const specificSchema = SCHEMAS_BY_COLUMN.get(column);
   if (specificSchema) return specificSchema;
-  if (column === movements.previousState) return v.partial(createRowSchema(LEDGER_COLUMNS));
+  if (column === movements.previousState) return createPreviousStateSchema();
   if (column.enumValues) return v.picklist(column.enumValues);
   if (column.name.endsWith('_at')) return TIMESTAMP_SCHEMA;
   if (column.name.endsWith('fill_coefficient')) return FILL_COEFFICIENT_SCHEMA;
@@ -108,13 +116,7 @@ function createValueSchema(column: SQLiteColumn): v.GenericSchema {
   }
 }
 
-export function createRowSchema(
-  columnsByKey: Record<string, SQLiteColumn>,
-): v.StrictObjectSchema<v.ObjectEntries, undefined> {
-  const entries: v.ObjectEntries = {};
-  for (const [key, column] of Object.entries(columnsByKey)) {
-    const valueSchema = createValueSchema(column);
-    entries[key] = column.notNull ? valueSchema : v.nullable(valueSchema);
-  }
-  return v.strictObject(entries);
+export function createColumnSchema(column: SQLiteColumn): v.GenericSchema {
+  const valueSchema = createValueSchema(column);
+  return column.notNull ? valueSchema : v.nullable(valueSchema);
 }
