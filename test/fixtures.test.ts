@@ -1,0 +1,107 @@
+// The fixtures stand for data on users' devices. Never regenerate one of a released version.
+import { readFileSync } from 'node:fs';
+
+import { entitlementCache } from '@/features/premium/entitlement';
+import { undoMovement } from '@/features/reels/ledger/ledger';
+import { readSettings } from '@/features/settings/settings';
+
+import { createDevice, restoreBytes } from './backup';
+import { readCuts } from './cut-plan';
+import { createTestDatabase } from './database';
+import expectedRows from './fixtures/expected-rows-v1.json';
+import { reloadReel } from './reels';
+
+const FEEDER_REEL = { id: '00000000-0000-4000-8000-000000000002' };
+
+function readFixture(fileName) {
+  return new Uint8Array(readFileSync(`test/fixtures/${fileName}`));
+}
+
+function openDatabaseFixture() {
+  return createTestDatabase(readFixture('database-v1.sqlite'));
+}
+
+async function restoreBackupFixture() {
+  const device = await createDevice();
+  await restoreBytes(device, readFixture('backup-v1.zip'));
+  return device;
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['backup', async () => (await restoreBackupFixture()).database],
+])('the version 1 %s', (_, openFixture) => {
+  let database;
+
+  beforeEach(async () => {
+    database = await openFixture();
+  });
+
+  test.each(Object.entries(expectedRows))('holds every row of %s', async (tableName, rows) => {
+    // A restore renames photos.
+    const columnNames = Object.keys(rows[0]).filter((name) => name !== 'photo_file_name');
+
+    const actualRows = await database.connection.execute(
+      `SELECT ${columnNames.join()} FROM ${tableName} ORDER BY 1`,
+    );
+
+    expect(actualRows).toEqual(rows.map((row) => columnNames.map((name) => row[name])));
+  });
+
+  test('has readable settings', async () => {
+    expect(await database.read(readSettings)).toEqual({
+      defaultFillCoefficient: 0.8,
+      defaultUnit: 'in',
+      lengthUnit: 'ft',
+      theme: 'dark',
+      language: 'fr',
+      lastUnits: { width: 'cm' },
+    });
+  });
+
+  test('has a cut plan with a done, a pending and an unplaced cut', async () => {
+    expect(await readCuts(database)).toMatchObject([
+      { lengthMm: 110_500, reelId: FEEDER_REEL.id, isDone: true },
+      { lengthMm: 110_500, reelId: FEEDER_REEL.id, isDone: false },
+      { lengthMm: 110_500, reelId: null, isDone: false },
+    ]);
+  });
+
+  test('can undo its last use', async () => {
+    await database.write((transaction) =>
+      undoMovement(transaction, { reelId: FEEDER_REEL.id, sequence: 9 }),
+    );
+
+    expect(await reloadReel(database, FEEDER_REEL)).toMatchObject({
+      name: 'Câble feeder',
+      currentLengthMm: 400_000,
+      jacketMark: { value: 1071, unit: 'm', direction: 'ascending' },
+    });
+  });
+});
+
+test('the version 1 database names the photo file', async () => {
+  const reel = await reloadReel(await openDatabaseFixture(), FEEDER_REEL);
+
+  expect(reel.photoFileName).toBe('feeder.jpg');
+});
+
+test('the version 1 database holds the cached entitlement', async () => {
+  const database = await openDatabaseFixture();
+
+  expect(await database.read(entitlementCache.read)).toEqual({
+    isPremium: true,
+    productId: 'annual',
+    expiresAt: 1_830_000_000_000,
+    inTrial: false,
+    checkedAt: 1_799_401_500_000,
+  });
+});
+
+test('the version 1 backup restores the photo', async () => {
+  const { database, files } = await restoreBackupFixture();
+
+  const photo = await files.photos.open((await reloadReel(database, FEEDER_REEL)).photoFileName);
+
+  expect(await photo.read(0, photo.size)).toEqual(readFixture('photo.jpg'));
+});
