@@ -19,7 +19,7 @@ export type Slack = Pick<PlanSettings, 'slackPercent' | 'slackMm'>;
 export type Run = typeof cutRuns.$inferSelect;
 /** One piece of a run. */
 export type Cut = typeof plannedCuts.$inferSelect & { isDone: boolean };
-export type PendingPiece = Pick<Cut, 'runId' | 'pieceNumber' | 'lengthMm'>;
+type PendingPiece = Pick<Cut, 'runId' | 'pieceNumber' | 'lengthMm'>;
 
 export type StockReel = Pick<
   Reel,
