@@ -2,7 +2,7 @@ import { formatISO9075 } from 'date-fns/formatISO9075';
 
 import type { Database } from '@/utils/database/database';
 import { yieldToEventLoop } from '@/utils/delay';
-import type { FileService, FileStore, WritableFile } from '@/utils/files/file-service';
+import { type FileService, removeFiles, type WritableFile } from '@/utils/files/file-service';
 
 import { type CsvDialect, formatCsvRows } from './csv-format';
 import { EXPORT_TABLES, type ExportKind, type ExportOptions } from './export-tables';
@@ -22,12 +22,6 @@ function formatFileDates({ kind, dateRange }: ExportRequest): string {
   const timestamps =
     kind === 'usage' && dateRange ? [dateRange.from, dateRange.to - 1] : [Date.now()];
   return timestamps.map((time) => formatISO9075(time, { representation: 'date' })).join('_');
-}
-
-async function removeFilesWithPrefix(store: FileStore, prefix: string): Promise<void> {
-  for (const name of await store.list()) {
-    if (name.startsWith(prefix)) await store.remove(name);
-  }
 }
 
 /** Returns the number of data rows. */
@@ -62,7 +56,8 @@ export async function shareCsv(
   const prefix = `cabletally-${request.t(`spreadsheets.exports.${request.kind}.fileName`)}-`;
   const fileName = `${prefix}${formatFileDates(request)}.csv`;
   // The receiving app may read a file after the share sheet closes, so it stays until now.
-  await removeFilesWithPrefix(files.exports, prefix);
+  const earlierNames = (await files.exports.list()).filter((name) => name.startsWith(prefix));
+  await removeFiles(files.exports, earlierNames);
 
   const file = await files.exports.create(fileName);
   const rowCount = await writeCsv(database, file, request).finally(() => file.close());
