@@ -4,7 +4,7 @@ import { waitForTimeout } from '@/utils/delay';
 export const PLANS = ['free', 'trial', 'premium', 'expired'] as const;
 export const STORE_BEHAVIORS = ['ok', 'slow', 'unreachable', 'refused'] as const;
 
-export type Plan = (typeof PLANS)[number];
+type Plan = (typeof PLANS)[number];
 type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -22,7 +22,7 @@ interface StandInOptions {
   onPlanChange?: (plan: Plan) => void;
 }
 
-export interface StandInBilling extends BillingService {
+interface StandInBilling extends BillingService {
   setPlan: (plan: Plan) => void;
   setBehavior: (behavior: StoreBehavior) => void;
 }
