@@ -21,7 +21,13 @@ export function ContentsSummary({ title, counts }: ContentsSummaryProps): ReactN
   const { isLargeText } = useLayout();
   const styles = useStyles();
   return (
-    <View role="group" aria-label={title} style={[styles.summary, !isLargeText && styles.panel]}>
+    <View
+      role="group"
+      aria-label={title}
+      // A keyboard can scroll only to content that takes the focus.
+      tabIndex={0}
+      style={[styles.summary, !isLargeText && styles.panel]}
+    >
       {title !== undefined && <Text variant="strong">{title}</Text>}
       <Grid minCellWidth={125} maxColumnCount={2}>
         {CONTENT_KINDS.map((kind) => (
