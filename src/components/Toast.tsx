@@ -79,9 +79,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS + SPACING.xs,
     backgroundColor: colors.text,
   },
+  // No `flexShrink`: with it, Yoga ignores the flex basis of a row's only flexible child.
   message: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
