@@ -1,4 +1,4 @@
-// Renders the icons and splash images in `assets/`. Usage: npx tsx dev/render-icons.ts
+// Renders the icons and splash images in `assets/`. Usage: npm run build:icons
 import { chromium } from '@playwright/test';
 
 import { findChromiumPath } from '../e2e/support/chromium';

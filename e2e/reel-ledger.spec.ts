@@ -59,7 +59,7 @@ test('re-measuring at 600 mm gives 196.3 m and keeps the other dimensions', asyn
 });
 
 test('a correction makes the length known and keeps its note', async ({ page }) => {
-  await expect(getText(page, /^Estimated on .*likely 400 to 500 m/)).toBeVisible();
+  await expect(getText(page, /^Estimated on .*likely 400 to 500\sm/)).toBeVisible();
   await submitSheet(page, 'Correct length', { 'Real length': '500', Note: 'From the label' });
   await expectLength(page, '500.0 metres');
   await expect(getText(page, /^Known length since/)).toBeVisible();

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm - 2,
-    paddingHorizontal: SPACING.sm - 2,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderWidth: BORDER_WIDTH,
   },

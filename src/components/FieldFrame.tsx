@@ -6,6 +6,8 @@ import { BORDER_WIDTH, createThemedStyles, RADIUS, SPACING } from './theme';
 
 /** The input extends this far up behind its label, so that the whole frame is its target. */
 const LABEL_OVERLAP = 24;
+/** A larger label would push the value under the keypad on a small phone. */
+const MAX_LABEL_SCALE = 2.2;
 
 interface FieldFrameProps {
   label: string;
@@ -26,7 +28,13 @@ export function FieldFrame({
   const styles = useFieldStyles();
   return (
     <View style={[styles.frame, isActive && styles.active, hasError && styles.invalid]}>
-      <Text aria-hidden variant="caption" color="muted" style={styles.label}>
+      <Text
+        aria-hidden
+        variant="caption"
+        color="muted"
+        maxScale={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={styles.inputRow}>

@@ -22,7 +22,7 @@ export function Grid({
     .filter(isValidElement<{ style?: StyleProp<ViewStyle> }>)
     .map((child) => (
       <View key={child.key} style={[styles.cell, { flexBasis: minCellWidth * fontScale }]}>
-        {cloneElement(child, { style: [child.props.style, styles.fullHeight] })}
+        {cloneElement(child, { style: [child.props.style, styles.control] })}
       </View>
     ));
   const rows: ReactNode[] = [];
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
   grid: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
-  fullHeight: { flexGrow: 1 },
+  // The cell sets the control's size, so the control needs little padding of its own.
+  control: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -27,6 +27,8 @@ interface ScreenProps {
   trailing?: ReactNode;
   /** The left pane from 768 pt wide. In a narrower window it precedes `children`. */
   aside?: ReactNode;
+  /** Gives the left pane's space to the keypad on a phone in landscape. */
+  hidesAsideForKeypad?: boolean;
   /** Stays above the scrolling content. */
   pinned?: ReactNode;
   /** Stays at the bottom, under the keypad. */
@@ -69,6 +71,7 @@ function ScreenLayout({
   leading,
   trailing,
   aside,
+  hidesAsideForKeypad = false,
   pinned,
   footer,
   hidesFooterForKeypad = false,
@@ -83,6 +86,7 @@ function ScreenLayout({
   const { isKeypadVisible } = useFieldScope();
   useHideKeypadOnBack();
 
+  const hasSideKeypad = isShort && isKeypadVisible;
   const hasTwoPanes = isWide && Boolean(aside);
   const maxWidth = hasTwoPanes || isFullWidth ? MAX_TWO_PANE_WIDTH : MAX_ONE_PANE_WIDTH;
   const visibleFooter = hidesFooterForKeypad && isKeypadVisible ? null : footer;
@@ -103,11 +107,11 @@ function ScreenLayout({
         <TitleBar title={title} leading={leading ?? backButton} trailing={trailing} />
         <View style={styles.panes}>
           {hasTwoPanes && (
-            <View style={styles.pane}>
+            <View style={[styles.pane, hasSideKeypad && hidesAsideForKeypad && styles.hidden]}>
               <ScrollArea>{aside}</ScrollArea>
             </View>
           )}
-          <View style={[styles.pane, isShort && isKeypadVisible && styles.paneWithSideKeypad]}>
+          <View style={[styles.pane, hasSideKeypad && styles.paneWithSideKeypad]}>
             <InputDock
               keypadLayout={visibleFooter ? 'plainNext' : 'primaryNext'}
               footer={visibleFooter}
@@ -141,5 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   paneWithSideKeypad: { flex: 2.2 },
+  hidden: { display: 'none' },
   pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 }));

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { useFieldScope } from '@/components/keypad/FieldScope';
-import { useLayout } from '@/components/LayoutProvider';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
@@ -13,7 +12,6 @@ import { createDraft } from '@/features/measure/draft';
 import { usesCableSize } from '@/features/measure/fields';
 import { LengthNeededField } from '@/features/measure/LengthNeededField';
 import { MeasureFields } from '@/features/measure/MeasureFields';
-import { MeasureResult } from '@/features/measure/MeasureResult';
 import { MethodSelector } from '@/features/measure/MethodSelector';
 import { getLengthRange } from '@/features/measure/range';
 import { type MeasureForm, useMeasureForm } from '@/features/measure/use-measure-form';
@@ -22,7 +20,7 @@ import { useSettings } from '@/features/settings/SettingsProvider';
 import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
 
-import { ResultCard } from './ResultCard';
+import { PinnedResult, UnpinnedResult } from './ResultCard';
 
 interface SaveAsReelButtonProps {
   form: MeasureForm;
@@ -58,24 +56,18 @@ function SaveAsReelButton({ form, position }: SaveAsReelButtonProps): ReactNode 
 export function CalculatorScreen(): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
-  const { isWide, isShort, isLargeText } = useLayout();
   const form = useMeasureForm({
     createInitialDraft: () => createDraft(settings),
     onUnitChange: useRememberUnit(),
   });
   const { draft, actions, measurement } = form;
 
-  // Where the whole card would leave no room for the active field, only the result is pinned.
-  const isResultAlone = !isWide && (isShort || isLargeText);
-  const isCardPinned = !isWide && !isResultAlone;
-  const card = <ResultCard form={form} hasResult={!isResultAlone} />;
-  const pinnedResult = isResultAlone && <MeasureResult measurement={measurement} />;
-
   return (
     <Screen
       title={t('calculator.title')}
-      pinned={isCardPinned ? card : pinnedResult}
-      aside={!isCardPinned && card}
+      pinned={<PinnedResult form={form} />}
+      aside={<UnpinnedResult form={form} />}
+      hidesAsideForKeypad
       trailing={usesCableSize(draft.method) && <ApplyTemplateButton form={form} isInTitleBar />}
       footer={measurement && <SaveAsReelButton form={form} position="footer" />}
       hidesFooterForKeypad

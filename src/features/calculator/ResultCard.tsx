@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFieldScope } from '@/components/keypad/FieldScope';
+import { useLayout } from '@/components/LayoutProvider';
 import { Text } from '@/components/Text';
 import { DiagramCard, useDiagramCardSize } from '@/features/measure/diagram/DiagramCard';
 import { usesCableSize } from '@/features/measure/fields';
@@ -13,7 +15,7 @@ interface ResultCardProps {
   hasResult: boolean;
 }
 
-export function ResultCard({ form, hasResult }: ResultCardProps): ReactNode {
+function ResultCard({ form, hasResult }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const { resultFontSize, hasNotes } = useDiagramCardSize();
   return (
@@ -30,4 +32,23 @@ export function ResultCard({ form, hasResult }: ResultCardProps): ReactNode {
       )}
     </DiagramCard>
   );
+}
+
+/** Where the whole card would leave no room for the active field, only the result is pinned. */
+function usePinnedPart(): 'card' | 'result' | null {
+  const { isWide, isShort, isLargeText } = useLayout();
+  const { isKeypadVisible } = useFieldScope();
+  if (isWide) return isShort && isKeypadVisible ? 'result' : null;
+  return isShort || isLargeText ? 'result' : 'card';
+}
+
+export function PinnedResult({ form }: { form: MeasureForm }): ReactNode {
+  const pinnedPart = usePinnedPart();
+  if (pinnedPart === 'card') return <ResultCard form={form} hasResult />;
+  return pinnedPart === 'result' && <MeasureResult measurement={form.measurement} />;
+}
+
+export function UnpinnedResult({ form }: { form: MeasureForm }): ReactNode {
+  const pinnedPart = usePinnedPart();
+  return pinnedPart !== 'card' && <ResultCard form={form} hasResult={pinnedPart === null} />;
 }

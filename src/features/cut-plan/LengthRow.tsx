@@ -50,6 +50,6 @@ export function LengthRow({
 
 const styles = StyleSheet.create({
   row: { columnGap: SPACING.md, rowGap: 0 },
-  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  texts: { flexGrow: 1, maxWidth: '100%' },
   length: { maxWidth: '100%', rowGap: 0 },
 });

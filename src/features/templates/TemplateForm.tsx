@@ -59,6 +59,7 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
     <Screen
       title={title}
       aside={<DiagramCard form={form} />}
+      hidesAsideForKeypad
       footer={<Button label={t('common.save')} variant="primary" onPress={submitForm} />}
     >
       <TextField

@@ -125,7 +125,7 @@ export function ReelForm<Result>({
   );
 
   return (
-    <Screen title={title} aside={detailFields} footer={footer}>
+    <Screen title={title} aside={detailFields} hidesAsideForKeypad footer={footer}>
       {children(changeDetails)}
     </Screen>
   );

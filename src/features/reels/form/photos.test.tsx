@@ -73,6 +73,13 @@ test('the library opens without a permission request', async () => {
   expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('denied storage access on Android 9 counts as denied', async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }),
+  );
+  expect(await takePhoto()).toEqual({ status: 'denied' });
+});
+
 test('denied camera access shows the message, and the reel saves without a photo', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   const { database } = await renderApp({ url: '/reels/new' });

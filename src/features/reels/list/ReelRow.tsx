@@ -18,6 +18,7 @@ import { ReelThumbnail } from '../ReelThumbnail';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 
 const THUMBNAIL_SIZE = 48;
+const NARROW_WINDOW_WIDTH = 340;
 
 interface ReelRowProps {
   reel: Reel;
@@ -37,7 +38,7 @@ export const ReelRow = memo(function ReelRow({
 }: ReelRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { width, isLargeText } = useLayout();
   const { formatLength } = useLengthFormat();
   const { isLocked } = usePremiumGate();
   const openSheet = useOpenReelSheet();
@@ -46,7 +47,9 @@ export const ReelRow = memo(function ReelRow({
   const label = [name, subtitle, formatLength(currentLengthMm), isLow && t('reels.low')]
     .filter(Boolean)
     .join(', ');
-  const isOneLine = !isDetailed && !isLargeText;
+  const isNarrow = width <= NARROW_WINDOW_WIDTH;
+  const isOneLine = !isDetailed && !isLargeText && !isNarrow;
+  const hasThumbnail = !isLargeText && !(isDetailed && isNarrow);
 
   return (
     <View style={[styles.card, !isLargeText && styles.columns, isSelected && styles.selected]}>
@@ -55,7 +58,7 @@ export const ReelRow = memo(function ReelRow({
         onPress={() => onOpen(reel)}
         style={[styles.summary, !isLargeText && styles.flexible]}
       >
-        {!isLargeText && <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />}
+        {hasThumbnail && <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />}
         <View style={[styles.flexible, isOneLine && styles.oneLine]}>
           <View style={isOneLine && styles.names}>
             <Text variant="strong">{name}</Text>
@@ -109,7 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2, padding: SPACING.sm },
   flexible: { flex: 1 },
   oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  names: { flexGrow: 1, flexBasis: 88 },
   length: { alignItems: 'flex-end' },
   actions: {
     flexDirection: 'row',

@@ -33,7 +33,14 @@ async function convertPickerResult({ assets }: ImagePickerResult): Promise<PickR
 export async function takePhoto(): Promise<PickResult> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return { status: 'denied' };
-  return convertPickerResult(await launchCameraAsync({ mediaTypes: 'images' }));
+  try {
+    return await convertPickerResult(await launchCameraAsync({ mediaTypes: 'images' }));
+  } catch (error) {
+    // On Android 9 and older the camera also requests storage access, and rejects without it.
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+      return { status: 'denied' };
+    throw error;
+  }
 }
 
 /** The system photo picker needs no permission. */

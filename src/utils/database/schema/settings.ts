@@ -4,7 +4,6 @@ import { LANGUAGE_PREFERENCES } from '@/utils/i18n/locale';
 import { LENGTH_UNITS, type Unit, UNITS } from '@/utils/units';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 /** Holds at most one row, with `id` 1. */
 export const settings = sqliteTable('settings', {

@@ -66,7 +66,7 @@ export const measure: Translation<typeof english> = {
   incomplete: 'Schätzung erscheint hier',
   known: 'Gilt als bekannte Länge',
   estimate: 'Schätzung, {{range}}',
-  range: 'vermutlich {{low}} bis {{high}} {{unit}}',
+  range: 'vermutlich {{low}} bis {{high}}\u00a0{{unit}}',
   lengthNeeded: 'Benötigte Länge',
   verdicts: {
     enough: 'Reicht',

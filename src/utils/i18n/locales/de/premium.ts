@@ -7,7 +7,7 @@ export const premium: Translation<typeof english> = {
   benefits: {
     reels: 'Trommeln mit Foto speichern',
     ledger: 'Entnehmen, korrigieren, nachmessen',
-    stock: 'Schnitte planen, Bestand prüfen',
+    stock: 'Geplante Schnitte abhaken',
     templates: 'Vorlagen, Kopien und Import',
   },
   alwaysFree: 'Immer kostenlos: Rechner, Ansicht Ihrer Trommeln mit Verlauf, Export und Sicherung.',

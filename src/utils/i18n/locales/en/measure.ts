@@ -63,7 +63,7 @@ export const measure = {
   incomplete: 'Estimate appears here',
   known: 'Counts as a known length',
   estimate: 'Estimate, {{range}}',
-  range: 'likely {{low}} to {{high}} {{unit}}',
+  range: 'likely {{low}} to {{high}}\u00a0{{unit}}',
   lengthNeeded: 'Length needed',
   verdicts: {
     enough: 'Enough',

@@ -4,7 +4,7 @@ export const premium = {
   benefits: {
     reels: 'Save reels, with a photo',
     ledger: 'Log uses, correct, re-measure',
-    stock: 'Plan cuts and watch your stock',
+    stock: 'Tick off planned cuts',
     templates: 'Templates, copies and import',
   },
   alwaysFree: 'Always free: the calculator, viewing your reels and history, export and backup.',

@@ -66,7 +66,7 @@ export const measure: Translation<typeof english> = {
   incomplete: 'L’estimation s’affiche ici',
   known: 'Compte comme longueur connue',
   estimate: 'Estimation, {{range}}',
-  range: 'sans doute {{low}} à {{high}} {{unit}}',
+  range: 'sans doute {{low}} à {{high}}\u00a0{{unit}}',
   lengthNeeded: 'Longueur nécessaire',
   verdicts: {
     enough: 'Suffisant',

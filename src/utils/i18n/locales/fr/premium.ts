@@ -7,7 +7,7 @@ export const premium: Translation<typeof english> = {
   benefits: {
     reels: 'Tourets enregistrés, avec photo',
     ledger: 'Prélever, corriger, remesurer',
-    stock: 'Plans de coupe et suivi du stock',
+    stock: 'Pointer les coupes d’un plan',
     templates: 'Modèles, copies et import',
   },
   alwaysFree:
