@@ -137,8 +137,12 @@ describe('a failure', () => {
 
   test('that ends the process before the commit is cleaned up at startup', async () => {
     const initialState = await readTargetState();
-    target.database.connection.failAfter(45);
-    await expect(restoreBytes(disableCleanup(), bytes)).rejects.toThrow();
+    const readBatches = () => Promise.reject(new Error('Interrupted'));
+    const backup = { ...(await validateBytes(bytes)), readBatches };
+    const { database, files } = disableCleanup();
+    await expect(restoreBackup(database, files, backup, ignoreProgress)).rejects.toThrow(
+      'Interrupted',
+    );
     expect(await target.files.photos.list()).toHaveLength(3);
 
     await runStartupCleanup();
