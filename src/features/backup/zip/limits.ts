@@ -1,7 +1,7 @@
 import { BackupError } from '../backup-error';
 
 /** Applies to the archive itself and to the sum of its unpacked entries. */
-export const MAX_ARCHIVE_BYTES = 2_000_000_000;
+const MAX_ARCHIVE_BYTES = 2_000_000_000;
 
 export function assertArchiveSize(byteCount: number): void {
   if (byteCount > MAX_ARCHIVE_BYTES) {
