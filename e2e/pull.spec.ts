@@ -67,14 +67,14 @@ test.describe('a subscriber', () => {
     await confirmSheet(page, 'Close');
     await page.getByRole('checkbox', { name: 'Box 2' }).click();
     await pressButton(page, 'Next: 3 reels');
-    await expect(getField(page, 'Length from each reel')).toHaveValue('25');
+    await expect(getField(page, 'Length per reel')).toHaveValue('25');
   });
 
   test('starts the next pull with the same reels and job, and no length', async ({ page }) => {
     await recordPull(page, ['Box 1', 'Box 2'], '30', 'Mill Lane');
     await pressButton(page, 'Next: 2 reels');
     await expect(getField(page, 'Job')).toHaveValue('Mill Lane');
-    await expect(getField(page, 'Length from each reel')).toHaveValue('');
+    await expect(getField(page, 'Length per reel')).toHaveValue('');
   });
 
   test('finds a selected reel at the top after clearing the search', async ({ page }) => {

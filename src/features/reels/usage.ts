@@ -24,7 +24,7 @@ export interface JobUsage {
   cableTypes: CableTypeUsage[];
 }
 
-export interface UsageFilter {
+interface UsageFilter {
   dateRange: DateRange | null;
   /** Null matches every job. */
   jobKey: string | null;

@@ -8,7 +8,7 @@ import { roundLengthMm } from '@/utils/units';
 
 import { listMinimums, type MinimumStatus } from './minimums';
 
-export interface StockTotals {
+interface StockTotals {
   totalMm: number;
   /** The total with each estimate at the low end of its range. */
   lowEndMm: number;

@@ -45,6 +45,12 @@ export function DateRangeSheet({ value, onChange, onClosed }: DateRangeSheetProp
   if (!customRange) {
     return (
       <Sheet controller={sheet} title={t('movements.dates.title')}>
+        {/* First, because the day picker inherits the scroll offset of this list. */}
+        <ListRow
+          icon={Calendar}
+          title={t('movements.dates.custom')}
+          onPress={() => setCustomRange(value ?? createDayRange(Date.now()))}
+        />
         {DATE_PRESETS.map((preset) => (
           <ListRow
             key={preset}
@@ -54,11 +60,6 @@ export function DateRangeSheet({ value, onChange, onClosed }: DateRangeSheetProp
             onPress={() => applyRange(getPresetRange(preset))}
           />
         ))}
-        <ListRow
-          icon={Calendar}
-          title={t('movements.dates.custom')}
-          onPress={() => setCustomRange(value ?? createDayRange(Date.now()))}
-        />
       </Sheet>
     );
   }
@@ -70,22 +71,23 @@ export function DateRangeSheet({ value, onChange, onClosed }: DateRangeSheetProp
       hasInput
       onConfirm={() => applyRange(customRange)}
     >
-      <SegmentedControl
-        label={t('movements.dates.title')}
-        options={[
-          {
-            value: 'from',
-            label: t('movements.dates.first', { date: formatDate(customRange.from) }),
-          },
-          {
-            value: 'to',
-            label: t('movements.dates.last', { date: formatDate(customRange.to - 1) }),
-          },
-        ]}
-        value={activeBound}
-        onChange={setActiveBound}
-      />
-      <DayPicker range={customRange} onSelect={(day) => selectDay(customRange, day)} />
+      <DayPicker range={customRange} onSelect={(day) => selectDay(customRange, day)}>
+        <SegmentedControl
+          label={t('movements.dates.title')}
+          options={[
+            {
+              value: 'from',
+              label: t('movements.dates.first', { date: formatDate(customRange.from) }),
+            },
+            {
+              value: 'to',
+              label: t('movements.dates.last', { date: formatDate(customRange.to - 1) }),
+            },
+          ]}
+          value={activeBound}
+          onChange={setActiveBound}
+        />
+      </DayPicker>
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { useLayout } from '@/components/LayoutProvider';
 import { LiveRegion } from '@/components/LiveRegion';
 import { Text } from '@/components/Text';
-import { createThemedStyles, MIN_TARGET_SIZE } from '@/components/theme';
+import { createThemedStyles, MIN_TARGET_SIZE, SPACING } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
@@ -22,22 +22,28 @@ import {
 
 /** Seven glove-sized columns do not fit on a phone, so each day names its own weekday. */
 const COLUMN_COUNT = 5;
+const LANDSCAPE_COLUMN_COUNT = 11;
 /** Every month takes the height of 31 days, so that the month buttons stay in place. */
-const ROW_COUNT = 7;
+const MAX_DAY_COUNT = 31;
 const MAX_TEXT_SCALE = 1.4;
 
 interface DayPickerProps {
   /** The highlighted days. The picker opens on the month of the first one. */
   range: DateRange;
   onSelect: (day: number) => void;
+  /** Shown above the month's name, or beside it on a phone in landscape. */
+  children: ReactNode;
 }
 
-export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
+export function DayPicker({ range, onSelect, children }: DayPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMonth, formatWeekday } = useLocale();
   const styles = useStyles();
   const [month, setMonth] = useState(() => createMonthRange(range.from));
-  const { fontScale } = useLayout();
+  const { fontScale, isShort, isWide } = useLayout();
+  const isLandscape = isShort && isWide;
+  const columnCount = isLandscape ? LANDSCAPE_COLUMN_COUNT : COLUMN_COUNT;
+  const rowCount = Math.ceil(MAX_DAY_COUNT / columnCount);
   const rowHeight = MIN_TARGET_SIZE * Math.min(fontScale, MAX_TEXT_SCALE);
 
   function renderDay(day: number): ReactNode {
@@ -50,7 +56,7 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
         onPress={() => onSelect(day)}
         style={[
           styles.day,
-          { height: rowHeight },
+          { width: `${Math.floor(100 / columnCount)}%`, height: rowHeight },
           isInRange && styles.dayInRange,
           isBound && styles.boundDay,
         ]}
@@ -72,24 +78,27 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
 
   return (
     <View>
-      <View style={styles.header}>
-        <IconButton
-          label={t('movements.dates.previousMonth')}
-          icon={ChevronLeft}
-          onPress={() => setMonth(shiftRange(month, -1))}
-        />
-        <LiveRegion message={formatMonth(month.from)} style={styles.monthName}>
-          <Text variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
-            {formatMonth(month.from)}
-          </Text>
-        </LiveRegion>
-        <IconButton
-          label={t('movements.dates.nextMonth')}
-          icon={ChevronRight}
-          onPress={() => setMonth(shiftRange(month, 1))}
-        />
+      <View style={isLandscape ? styles.row : styles.column}>
+        <View style={isLandscape && styles.flexible}>{children}</View>
+        <View style={[styles.row, isLandscape && styles.flexible]}>
+          <IconButton
+            label={t('movements.dates.previousMonth')}
+            icon={ChevronLeft}
+            onPress={() => setMonth(shiftRange(month, -1))}
+          />
+          <LiveRegion message={formatMonth(month.from)} style={styles.flexible}>
+            <Text variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
+              {formatMonth(month.from)}
+            </Text>
+          </LiveRegion>
+          <IconButton
+            label={t('movements.dates.nextMonth')}
+            icon={ChevronRight}
+            onPress={() => setMonth(shiftRange(month, 1))}
+          />
+        </View>
       </View>
-      <View style={[styles.grid, { minHeight: ROW_COUNT * rowHeight }]}>
+      <View style={[styles.grid, { minHeight: rowCount * rowHeight }]}>
         {listDays(month).map(renderDay)}
       </View>
     </View>
@@ -97,11 +106,11 @@ export function DayPicker({ range, onSelect }: DayPickerProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center' },
-  monthName: { flex: 1 },
+  column: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  flexible: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   day: {
-    width: `${100 / COLUMN_COUNT}%`,
     alignItems: 'center',
     borderWidth: 2,
     borderColor: colors.card,

@@ -20,7 +20,7 @@ import { PAGE_SIZE } from '@/utils/database/use-database-query';
 import type { DateRange } from './date-range';
 
 /** An absent or null property matches every movement. */
-export interface MovementFilter {
+interface MovementFilter {
   reelId?: string | null;
   type?: MovementType | null;
   /** Matches only uses. The empty key matches the uses without a job. */

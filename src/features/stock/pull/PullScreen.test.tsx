@@ -14,7 +14,7 @@ test('a failed pull keeps its input, and a second try records it once', async ()
   for (const name of [/Box 1/, /Box 2/])
     fireEvent.press(await screen.findByRole('checkbox', { name }));
   await pressButton('Next: 2 reels');
-  await fillFields({ 'Length from each reel': '30' });
+  await fillFields({ 'Length per reel': '30' });
   await screen.findByText(/leaves 70\.0/);
 
   // BEGIN and the three statements of the first reel succeed.

@@ -55,7 +55,7 @@ export const stock = {
     next_other: 'Next: {{count}} reels',
     sheetTitle_one: 'Pull from {{count}} reel',
     sheetTitle_other: 'Pull from {{count}} reels',
-    length: 'Length from each reel',
+    length: 'Length per reel',
     leaves: 'leaves {{length}}',
     hasOnly: 'has only {{length}}',
     overuse_one: '{{reels}} has less than {{length}} and will be empty.',
