@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/features/backup/BackupScreen';
+import { createLazyFileScreen } from '@/features/shell/lazy-file-screen';
+
+export default createLazyFileScreen('BackupScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/spreadsheets/import/ImportScreen';
+import { createLazyFileScreen } from '@/features/shell/lazy-file-screen';
+
+export default createLazyFileScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { SpreadsheetsScreen as default } from '@/features/spreadsheets/SpreadsheetsScreen';
+import { createLazyFileScreen } from '@/features/shell/lazy-file-screen';
+
+export default createLazyFileScreen('SpreadsheetsScreen');
