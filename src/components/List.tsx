@@ -6,6 +6,7 @@ import { SPACING } from './theme';
 
 // New rows are inserted at the top, and must come into view.
 const POSITION_OPTIONS = { disabled: true };
+const DRAW_DISTANCE = 200;
 
 function Separator(): ReactNode {
   return <View style={styles.separator} />;
@@ -26,6 +27,7 @@ export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
       ref={listRef}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}

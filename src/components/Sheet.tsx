@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -96,6 +96,10 @@ export function Sheet({
     width - insets.left - insets.right,
     isShort ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH,
   );
+  const marginStyle = useMemo(
+    () => ({ marginHorizontal: (width - sheetWidth) / 2 }),
+    [width, sheetWidth],
+  );
   const confirmButton = onConfirm && (
     <Button label={t('common.confirm')} variant="primary" size="large" onPress={onConfirm} />
   );
@@ -121,7 +125,7 @@ export function Sheet({
           // A gloved thumb slides while it presses a key, which must not drag the sheet.
           enableContentPanningGesture={false}
           overDragResistanceFactor={0}
-          style={{ marginHorizontal: (width - sheetWidth) / 2 }}
+          style={marginStyle}
         >
           <BottomSheetView>
             <View

@@ -1,9 +1,12 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 
 import { useRequiredContext } from '@/utils/required-context';
 
 import type { Database } from './database';
+
+// The default scheduler is a timeout, which delays each result by up to a frame.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 const DatabaseContext = createContext<Database | null>(null);
 

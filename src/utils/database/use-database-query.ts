@@ -4,12 +4,24 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useMemo } from 'react';
 
-import type { Session } from './database';
-import { useDatabase } from './DatabaseProvider';
+import { yieldToEventLoop } from '@/utils/delay';
 
-export const PAGE_SIZE = 50;
+import type { Database, Session } from './database';
+import { useDatabase } from './DatabaseProvider';
+import { PAGE_SIZE } from './paging';
+
+/** After a commit, the queries of the screen in view enter the queue before those beneath it. */
+function usePrioritizedRead(): Database['read'] {
+  const database = useDatabase();
+  const navigation = useNavigation();
+  return async (query) => {
+    if (!navigation.isFocused()) await yieldToEventLoop();
+    return database.read(query);
+  };
+}
 
 interface DatabaseQueryOptions {
   enabled?: boolean;
@@ -23,10 +35,10 @@ export function useDatabaseQuery<Result>(
   query: (session: Session) => Promise<Result>,
   { enabled, keepsPreviousData }: DatabaseQueryOptions = {},
 ): UseQueryResult<Result> {
-  const database = useDatabase();
+  const readDatabase = usePrioritizedRead();
   return useQuery<Result>({
     queryKey: ['database', ...key],
-    queryFn: () => database.read(query),
+    queryFn: () => readDatabase(query),
     enabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -46,11 +58,11 @@ export function useDatabasePages<Row>(
   queryPage: (session: Session, lastRow: Row | null) => Promise<Row[]>,
   pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
-  const database = useDatabase();
+  const readDatabase = usePrioritizedRead();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['database', ...key],
     queryFn: ({ pageParam }) =>
-      database.read((session) => queryPage(session, pageParam as Row | null)),
+      readDatabase((session) => queryPage(session, pageParam as Row | null)),
     initialPageParam: null as Row | null,
     getNextPageParam: (lastPage: Row[]) => (lastPage.length < pageSize ? null : lastPage.at(-1)),
     placeholderData: keepPreviousData,

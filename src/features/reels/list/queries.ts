@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Session } from '@/utils/database/database';
-import { PAGE_SIZE } from '@/utils/database/use-database-query';
+import { PAGE_SIZE } from '@/utils/database/paging';
 import { type Reel, reels } from '@/utils/database/schema/reels';
 import { createSearchKey } from '@/utils/text';
 

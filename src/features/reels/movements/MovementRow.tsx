@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -60,7 +60,7 @@ interface MovementRowProps {
   action?: ReactNode;
 }
 
-export function MovementRow({
+export const MovementRow = memo(function MovementRow({
   movement,
   showsReelName = false,
   isReelDeleted = false,
@@ -122,7 +122,7 @@ export function MovementRow({
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: RADIUS, backgroundColor: colors.card },

@@ -3,7 +3,7 @@ import { insertKnownReel, insertUse } from '@test/reels';
 import fc from 'fast-check';
 
 import { movements } from '@/utils/database/schema/movements';
-import { PAGE_SIZE } from '@/utils/database/use-database-query';
+import { PAGE_SIZE } from '@/utils/database/paging';
 
 import { undoMovement } from '../ledger/ledger';
 import { deleteReelRecord, setReelArchived, updateReelDetails } from '../reel-records';

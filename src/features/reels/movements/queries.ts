@@ -15,7 +15,7 @@ import {
 import type { Session } from '@/utils/database/database';
 import { type Movement, movements, type MovementType } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
-import { PAGE_SIZE } from '@/utils/database/use-database-query';
+import { PAGE_SIZE } from '@/utils/database/paging';
 
 import type { DateRange } from './date-range';
 
