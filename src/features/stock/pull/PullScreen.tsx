@@ -11,7 +11,7 @@ import { useDiscardGuard } from '@/components/use-discard-guard';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
-import { usePulledReels } from './pull';
+import { usePulledReels } from './use-pulled-reels';
 import { PullPreview } from './PullPreview';
 import { type PullDraft, PullSheet } from './PullSheet';
 import { ReelChecklist } from './ReelChecklist';

@@ -17,7 +17,8 @@ import { useUndoToast } from '@/features/reels/use-undo';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { recordPull, usePulledReels } from './pull';
+import { recordPull } from './pull';
+import { usePulledReels } from './use-pulled-reels';
 import { PullPreview } from './PullPreview';
 
 /** The input that outlives the sheet, so that the user can close it to change the reels. */

@@ -18,7 +18,7 @@ import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabasePages } from '@/utils/database/use-database-query';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { usePulledReels } from './pull';
+import { usePulledReels } from './use-pulled-reels';
 
 interface ReelChecklistProps {
   selectedIds: string[];
