@@ -12,8 +12,10 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useLengthInput } from '@/components/use-number-input';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { roundLengthMm } from '@/utils/units';
 
 import { getVerdict, type LengthRange } from './range';
+import { roundForDisplay } from './round-for-display';
 
 const VERDICT_STYLES = {
   enough: { icon: CircleCheck, color: 'good' },
@@ -23,13 +25,19 @@ const VERDICT_STYLES = {
 
 function VerdictMessage({ neededMm, range }: { neededMm: number; range: LengthRange }): ReactNode {
   const { t } = useTranslation();
-  const { formatLength } = useLengthFormat();
+  const { formatLength, lengthUnit } = useLengthFormat();
   const verdict = getVerdict(neededMm, range);
   const { icon, color } = VERDICT_STYLES[verdict];
-  const differenceMm =
-    verdict === 'short' ? neededMm - range.highMm : Math.abs(range.lowMm - neededMm);
+  const differenceMm = roundLengthMm(
+    verdict === 'short' ? neededMm - range.highMm : Math.abs(range.lowMm - neededMm),
+  );
   const title = t(`measure.verdicts.${verdict}`);
-  const options = { length: formatLength(differenceMm) };
+  const displayedMm = roundForDisplay(
+    differenceMm,
+    lengthUnit,
+    verdict === 'enough' ? 'down' : 'up',
+  );
+  const options = { length: formatLength(displayedMm) };
   const isKnown = range.lowMm === range.highMm;
   const detail =
     isKnown && verdict !== 'tight'

@@ -11,13 +11,13 @@ import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { isEstimate } from '@/features/measure/range';
+import { roundForDisplay } from '@/features/measure/round-for-display';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { getUsableLengthMm, sumLengthsMm } from '../cut-plan';
 import { LengthRow } from '../LengthRow';
 import type { ReelStatus } from '../plan-status';
 import { CutBar } from './CutBar';
-import { roundForDisplay } from './round-for-display';
 
 const GAUGE_SIZE = 48;
 

@@ -6,13 +6,13 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme';
+import { roundForDisplay } from '@/features/measure/round-for-display';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import type { Run } from '../cut-plan';
 import { LengthRow } from '../LengthRow';
 import type { PlanStatus, UnplacedRun } from '../plan-status';
 import { useRunLabel } from '../use-run-label';
-import { roundForDisplay } from './round-for-display';
 
 interface UnplacedRunCardProps {
   run: Run;
