@@ -41,5 +41,5 @@ export async function readPlanStatus(database) {
 
 export async function tickCut(database, cutIndex) {
   const cuts = await readCuts(database);
-  return database.write((transaction) => recordCut(transaction, cuts[cutIndex].id, 'm'));
+  return database.write((transaction) => recordCut(transaction, cuts[cutIndex], 'm'));
 }

@@ -53,6 +53,14 @@ export function getCutLengthMm(runLengthMm: number, { slackPercent, slackMm }: S
   return roundLengthMm(runLengthMm * (1 + slackPercent / 100) + slackMm);
 }
 
+/** A done cut keeps its recorded length. Once it is undone, it follows its run and the slack. */
+export function refreshCutLengths(cuts: readonly Cut[], runs: readonly Run[], slack: Slack): Cut[] {
+  const lengthsByRunId = new Map(runs.map((run) => [run.id, getCutLengthMm(run.lengthMm, slack)]));
+  return cuts.map((cut) =>
+    cut.isDone ? cut : { ...cut, lengthMm: lengthsByRunId.get(cut.runId) ?? cut.lengthMm },
+  );
+}
+
 export function sumLengthsMm(pieces: readonly { lengthMm: number }[]): number {
   return roundLengthMm(pieces.reduce((sum, piece) => sum + piece.lengthMm, 0));
 }

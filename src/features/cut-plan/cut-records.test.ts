@@ -1,4 +1,11 @@
-import { insertPlan, insertStockReel, readCuts, tickCut } from '@test/cut-plan';
+import {
+  insertPlan,
+  insertStockReel,
+  readCuts,
+  readPlanStatus,
+  runPlanner,
+  tickCut,
+} from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 import { insertUse, reloadReel } from '@test/reels';
@@ -10,7 +17,7 @@ import {
   updateReelDetails,
 } from '@/features/reels/reel-records';
 
-import { undoCut } from './cut-records';
+import { recordCut, undoCut } from './cut-records';
 
 const REJECTION = 'is not a pending cut that fits its reel';
 
@@ -84,6 +91,15 @@ describe('recordCut', () => {
     await expect(tickCut(database, 0)).rejects.toThrow(REJECTION);
   });
 
+  test('rejects a cut that was read before planning moved it to another reel', async () => {
+    const [staleCut] = await readCuts(database);
+    await insertStockReel(database, 500);
+    await runPlanner(database);
+    await expect(
+      database.write((transaction) => recordCut(transaction, staleCut, 'm')),
+    ).rejects.toThrow(REJECTION);
+  });
+
   test('is atomic', async () => {
     await expectAtomic(database, () => tickCut(database, 0));
   });
@@ -105,5 +121,32 @@ describe('undoCut', () => {
 
   test('is atomic', async () => {
     await expectAtomic(database, () => untickCut(0));
+  });
+});
+
+describe('a cut that is undone after its run was edited', () => {
+  async function untickAfterEdit(lengthM, settings = {}) {
+    await tickCut(database, 0);
+    await insertPlan(database, [{ lengthM }], settings);
+    await untickCut(0);
+  }
+
+  test.each([
+    ['length', 60, {}, 63_000],
+    ['slack', 40, { slackPercent: 20 }, 48_000],
+  ])('is recorded with the new %s', async (_, lengthM, settings, expectedMm) => {
+    await untickAfterEdit(lengthM, settings);
+    expect((await tickCut(database, 0)).enteredMm).toBe(expectedMm);
+  });
+
+  test('keeps the new length once it is done', async () => {
+    await untickAfterEdit(60);
+    await tickCut(database, 0);
+    expect(await readCuts(database)).toMatchObject([{ isDone: true, lengthMm: 63_000 }]);
+  });
+
+  test('outdates the plan when the new length exceeds its reel', async () => {
+    await untickAfterEdit(120);
+    expect((await readPlanStatus(database)).isOutdated).toBe(true);
   });
 });

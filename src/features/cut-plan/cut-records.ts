@@ -14,24 +14,28 @@ import { canRecordCut, getPlanStatus } from './plan-status';
 /** Records a pending cut as a use under the plan's job. Throws unless it fits its reel now. */
 export async function recordCut(
   transaction: Transaction,
-  cutId: number,
+  { id: cutId, reelId, lengthMm }: Cut,
   lengthUnit: LengthUnit,
 ): Promise<Movement> {
   const plan = await readCutPlan(transaction);
-  const cut = plan.cuts.find(({ id }) => id === cutId);
-  const reelStatus = getPlanStatus(plan).reels.find(({ reelId }) => reelId === cut?.reelId);
+  // Planning again reuses cut ids, so the reel and the length must match too.
+  const cut = plan.cuts.find(
+    (candidate) =>
+      candidate.id === cutId && candidate.reelId === reelId && candidate.lengthMm === lengthMm,
+  );
+  const reelStatus = getPlanStatus(plan).reels.find((status) => status.reelId === reelId);
   if (!plan.isPlanned || !cut || !reelStatus || !canRecordCut(cut, reelStatus)) {
     throw new Error(`Cut ${cutId} is not a pending cut that fits its reel`);
   }
   const movement = await recordUse(transaction, reelStatus.reelId, {
-    lengthMm: cut.lengthMm,
+    lengthMm,
     lengthUnit,
     job: plan.settings.job,
     note: plan.runs.find(({ id }) => id === cut.runId)?.label,
   });
   await transaction
     .update(plannedCuts)
-    .set({ movementSequence: movement.sequence })
+    .set({ movementSequence: movement.sequence, lengthMm })
     .where(eq(plannedCuts.id, cutId));
   return movement;
 }

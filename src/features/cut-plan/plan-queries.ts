@@ -7,7 +7,14 @@ import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { createGroupKey } from '@/utils/text';
 
-import type { Cut, CutPlan, PlannedReel, PlanSettings, StockReel } from './cut-plan';
+import {
+  type Cut,
+  type CutPlan,
+  type PlannedReel,
+  type PlanSettings,
+  refreshCutLengths,
+  type StockReel,
+} from './cut-plan';
 
 export const EMPTY_PLAN_ROW: typeof cutPlans.$inferSelect = {
   id: 1,
@@ -60,11 +67,12 @@ async function listStock(
 export async function readCutPlan(session: Session): Promise<CutPlan> {
   const [planRow = EMPTY_PLAN_ROW] = await session.select().from(cutPlans);
   const { id, plannedAt, ...settings } = planRow;
+  const runs = await session.select().from(cutRuns).orderBy(cutRuns.id);
   return {
     settings,
     isPlanned: plannedAt !== null,
-    runs: await session.select().from(cutRuns).orderBy(cutRuns.id),
-    cuts: await listCuts(session),
+    runs,
+    cuts: refreshCutLengths(await listCuts(session), runs, settings),
     plannedReels: await listPlannedReels(session),
     stock: await listStock(session, settings),
   };

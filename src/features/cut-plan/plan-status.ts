@@ -49,7 +49,7 @@ export interface PlanStatus {
   longestReelMm: number;
   /** The longest piece in stock after the pending cuts. */
   longestRemnantMm: number;
-  /** The stock has changed in a way that affects a pending cut. */
+  /** A pending cut is affected by a change of stock, or no longer fits its reel. */
   isOutdated: boolean;
 }
 
@@ -144,7 +144,7 @@ export function getPlanStatus({ settings, cuts, plannedReels, stock }: CutPlan):
     };
   });
   const isOutdated =
-    reels.some(({ change }) => change !== null) ||
+    reels.some(({ change, remnantMm }) => change !== null || remnantMm < 0) ||
     unplacedRuns.some(({ reason }) => reason === 'fitsNow');
   return { reels, unplacedRuns, longestReelMm, longestRemnantMm, isOutdated };
 }

@@ -20,7 +20,7 @@ export function useToggleCut(cut: Cut, reelName: string): () => void {
   const saveUndo = useSave();
 
   async function tickCut(): Promise<void> {
-    await saveCut((transaction) => recordCut(transaction, cut.id, lengthUnit));
+    await saveCut((transaction) => recordCut(transaction, cut, lengthUnit));
   }
 
   async function untickCut(): Promise<void> {
