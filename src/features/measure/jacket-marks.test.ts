@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listMarkSpans } from './jacket-marks';
+import { getCapacityMm, listMarkSpans } from './jacket-marks';
 
 function listLengthsM(value, endValue, { capacityM = null, direction = null, unit = 'm' } = {}) {
   return listMarkSpans({ value, unit, direction }, endValue, capacityM && capacityM * 1000).map(
@@ -37,3 +37,15 @@ test('on a reel under 5,000 m, the only reading is the true length', () => {
     ),
   );
 });
+
+test.each([
+  [6000, 1000, 7050, [6050, 3950]],
+  [5000, 8000, 3020, [4980, 5020]],
+  [500, 9950, 30, [80]],
+])(
+  'on a reel saved as %d m, the marks %d and %d read as %j',
+  (savedM, startValue, endValue, expectedLengthsM) => {
+    const capacityM = getCapacityMm({ fullLengthMm: savedM * 1000, marginAboveMm: 0 }) / 1000;
+    expect(listLengthsM(startValue, endValue, { capacityM })).toEqual(expectedLengthsM);
+  },
+);

@@ -7,6 +7,8 @@ export const MAX_MARK = 9_999_999;
 const ROLLOVER_MODULUS = 10_000;
 /** When the reel's capacity decides nothing, a longer rollover reading is not considered. */
 const MAX_PLAUSIBLE_ROLLOVER = 6000;
+/** A reel can hold more than its label or its estimate says. */
+const CAPACITY_TOLERANCE_FACTOR = 1.25;
 
 export type MarkDirection = NonNullable<JacketMark['direction']>;
 
@@ -56,7 +58,7 @@ export function selectMarkSpan(
   return spans.find(({ direction }) => spans.length === 1 || direction === chosenDirection) ?? null;
 }
 
-/** Returns the most cable that the reel can hold, as far as its history shows. */
+/** Returns an upper bound of the reel's length, from the greatest length in its history. */
 export function getCapacityMm({ fullLengthMm, marginAboveMm }: Reel): number {
-  return fullLengthMm + marginAboveMm;
+  return (fullLengthMm + marginAboveMm) * CAPACITY_TOLERANCE_FACTOR;
 }
