@@ -38,7 +38,7 @@ async function printStock(): Promise<void> {
     read: async (offset, length) => (await readFile(path)).subarray(offset, offset + length),
   });
   const stock = parseStockRows(sheet, { columns: sheet.matchedColumns, assumedUnit, decimalMark });
-  const { additions, problems } = planImport(stock, [], assumedUnit);
+  const { additions, problems } = planImport(stock, { reels: [], deletedReelIds: [] }, assumedUnit);
 
   if (problems.length > 0) {
     const messages = problems.map(

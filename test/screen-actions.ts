@@ -1,7 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Also flushes the state updates that follow the handler's first `await`. */
+export async function pressAsyncButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function fillFields(valuesByLabel: Record<string, string>) {

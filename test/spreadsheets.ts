@@ -2,7 +2,7 @@ import { getCsvDialect } from '@/features/spreadsheets/export/csv-format';
 import { shareCsv } from '@/features/spreadsheets/export/share-csv';
 import { applyImport, selectChanges } from '@/features/spreadsheets/import/apply-import';
 import { planImport } from '@/features/spreadsheets/import/plan-import';
-import { listSavedReels } from '@/features/spreadsheets/import/saved-reels';
+import { readSavedStock } from '@/features/spreadsheets/import/saved-reels';
 import { readStockFile } from '@/features/spreadsheets/read/read-stock-file';
 import { parseStockRows } from '@/features/spreadsheets/read/stock-rows';
 import { reels } from '@/utils/database/schema/reels';
@@ -26,7 +26,7 @@ export async function parseContent(content, options = {}) {
 }
 
 export async function planContent(database, content, lengthUnit = 'm') {
-  return planImport(await parseContent(content), await database.read(listSavedReels), lengthUnit);
+  return planImport(await parseContent(content), await database.read(readSavedStock), lengthUnit);
 }
 
 export async function importContent(database, content, selectedReelIds = []) {

@@ -77,10 +77,7 @@ describe.each(FORMATS)('an export in $language and $lengthUnit', (format) => {
       fc.asyncProperty(createReelSpecs(anyText), async (reelSpecs) => {
         const database = await createDatabaseWithReels(reelSpecs);
         const { text } = await exportCsv(database, 'reels', format);
-        expect(await planContent(database, text)).toEqual({
-          ...NO_CHANGES,
-          unchangedCount: reelSpecs.length,
-        });
+        expect(await planContent(database, text)).toEqual(NO_CHANGES);
       }),
       { numRuns: 25 },
     ));
@@ -114,12 +111,27 @@ test('a reference that lost its zeros in a spreadsheet program changes nothing',
   expect(await planContent(database, editedText)).toMatchObject(NO_CHANGES);
 });
 
-test("a deleted reel comes back under a new id, without the old one's history", async () => {
-  const database = await createTestDatabase();
-  const reel = await insertKnownReel(database, 100);
-  const { text } = await exportCsv(database, 'reels');
-  await database.write((transaction) => deleteReelRecord(transaction, reel.id));
-  await importContent(database, text);
-  const [importedReel] = await listAllReels(database);
-  expect(importedReel.id).not.toBe(reel.id);
+describe('an export that lists a reel which was deleted since', () => {
+  let database;
+  let text;
+  beforeEach(async () => {
+    database = await createTestDatabase();
+    const reel = await insertKnownReel(database, 100, { reference: 'R-1' });
+    ({ text } = await exportCsv(database, 'reels'));
+    await insertUse(database, reel, 100);
+    await database.write((transaction) => deleteReelRecord(transaction, reel.id));
+  });
+
+  test('does not bring its used cable back', async () => {
+    await importContent(database, text);
+    expect(await listAllReels(database)).toEqual([]);
+  });
+
+  test('does not match its row to another reel with the same reference', async () => {
+    await insertKnownReel(database, 40, { name: 'Copy', reference: 'R-1' });
+    expect(await planContent(database, text)).toMatchObject({
+      ...NO_CHANGES,
+      problems: [{ line: 2, code: 'deletedReel' }],
+    });
+  });
 });

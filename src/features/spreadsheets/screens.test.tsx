@@ -1,13 +1,8 @@
 import { createMemoryFile } from '@test/memory-file-service';
 import { renderApp } from '@test/render-app';
+import { pressAsyncButton } from '@test/screen-actions';
 import { listAllReels } from '@test/spreadsheets';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-
-/** Also flushes the state updates that follow the handler's first `await`. */
-async function pressAsyncButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import { screen } from 'expo-router/testing-library';
 
 async function openPreview() {
   const app = await renderApp({ url: '/import' });

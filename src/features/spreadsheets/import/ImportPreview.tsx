@@ -18,19 +18,19 @@ import { applyImport } from './apply-import';
 import { countRows, type RowCounts } from './ImportCounts';
 import { ImportOptions } from './ImportOptions';
 import { PreviewList } from './PreviewList';
-import type { SavedReel } from './saved-reels';
+import type { SavedStock } from './saved-reels';
 import { useImportDraft } from './use-import-draft';
 
 interface ImportPreviewProps {
   file: StockFile;
-  savedReels: SavedReel[];
+  savedStock: SavedStock;
   onChooseFile: () => unknown;
   onImported: (counts: RowCounts) => void;
 }
 
 export function ImportPreview({
   file,
-  savedReels,
+  savedStock,
   onChooseFile,
   onImported,
 }: ImportPreviewProps): ReactNode {
@@ -38,7 +38,7 @@ export function ImportPreview({
   const { isWide } = useLayout();
   const { isLocked, runPremium } = usePremiumGate();
   const save = useSave();
-  const draft = useImportDraft(file, savedReels);
+  const draft = useImportDraft(file, savedStock);
   const [progress, setProgress] = useState<number | null>(null);
   const counts = countRows(draft);
   useDiscardGuard(draft.selectedReelIds.size > 0 && progress === null);

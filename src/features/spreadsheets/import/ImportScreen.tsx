@@ -20,7 +20,7 @@ import { FileCard } from '@/components/FileCard';
 import type { StockFile } from '../read/read-stock-file';
 import { ImportCounts, type RowCounts } from './ImportCounts';
 import { ImportPreview } from './ImportPreview';
-import { listSavedReels } from './saved-reels';
+import { readSavedStock } from './saved-reels';
 import { type StockFileState, useStockFile } from './use-stock-file';
 
 const GUIDE_TOPICS = ['columns', 'savedReels'] as const;
@@ -101,7 +101,7 @@ function ResultStep({
 function FileImport({ file, onChooseFile }: StepProps & { file: StockFile }): ReactNode {
   const { t } = useTranslation();
   const [counts, setCounts] = useState<RowCounts | null>(null);
-  const query = useDatabaseQuery(['import', 'savedReels'], listSavedReels, { enabled: !counts });
+  const query = useDatabaseQuery(['import', 'savedStock'], readSavedStock, { enabled: !counts });
 
   if (counts)
     return <ResultStep fileName={file.name} counts={counts} onChooseFile={onChooseFile} />;
@@ -115,7 +115,7 @@ function FileImport({ file, onChooseFile }: StepProps & { file: StockFile }): Re
   return (
     <ImportPreview
       file={file}
-      savedReels={query.data}
+      savedStock={query.data}
       onChooseFile={onChooseFile}
       onImported={setCounts}
     />

@@ -1,5 +1,3 @@
-import { validate as isUuid } from 'uuid';
-
 import { createReels, type ReelUpdate, updateReels } from '@/features/reels/ledger/ledger';
 import type { Transaction } from '@/utils/database/database';
 
@@ -33,27 +31,6 @@ export function selectChanges(
   return { additions: plan.additions, updates: [...updates.values()] };
 }
 
-/** A deleted reel's id is still used by its movements, and must not pass to a new reel. */
-async function listUnusedIds(transaction: Transaction, ids: string[]): Promise<Set<unknown>> {
-  const rows = await transaction.execute(
-    'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM movements WHERE reel_id = value)',
-    [JSON.stringify(ids)],
-  );
-  return new Set(rows.flat());
-}
-
-async function addReels(transaction: Transaction, additions: Addition[]): Promise<void> {
-  const exportedIds = additions.flatMap(({ exportedId }) => exportedId ?? []).filter(isUuid);
-  const unusedIds = await listUnusedIds(transaction, exportedIds);
-  await createReels(
-    transaction,
-    additions.map(({ exportedId, ...newReel }) => ({
-      ...newReel,
-      id: exportedId !== null && unusedIds.has(exportedId) ? exportedId : undefined,
-    })),
-  );
-}
-
 /** `onProgress` receives a fraction from 0 to 1 before each batch. */
 export async function applyImport(
   transaction: Transaction,
@@ -63,7 +40,7 @@ export async function applyImport(
   const totalCount = additions.length + updates.length;
   for (let offset = 0; offset < additions.length; offset += BATCH_SIZE) {
     onProgress?.(offset / totalCount);
-    await addReels(transaction, additions.slice(offset, offset + BATCH_SIZE));
+    await createReels(transaction, additions.slice(offset, offset + BATCH_SIZE));
   }
   for (let offset = 0; offset < updates.length; offset += BATCH_SIZE) {
     onProgress?.((additions.length + offset) / totalCount);

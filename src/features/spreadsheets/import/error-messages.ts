@@ -62,6 +62,7 @@ export function formatRowProblem(
       return t('spreadsheets.rowProblems.referenceConflict', problem);
     case 'extraCells':
     case 'possibleTotal':
+    case 'deletedReel':
       return t(`spreadsheets.rowProblems.${problem.code}`);
   }
 }

@@ -1,3 +1,5 @@
+import { validate as isUuid } from 'uuid';
+
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
 import type { ReelDetails } from '@/features/reels/reel-details';
 import { getDisplayedLengthMm, type LengthUnit } from '@/utils/units';
@@ -7,10 +9,11 @@ import { DETAIL_FIELDS, type DetailField } from '../read/columns';
 import type { RowProblem } from '../read/row-problem';
 import type { ParsedStock, StockRow } from '../read/stock-rows';
 import { matchRows } from './match-rows';
-import type { SavedReel } from './saved-reels';
+import type { SavedReel, SavedStock } from './saved-reels';
 
 export interface Addition {
-  exportedId: string | null;
+  /** The exported id, so that a later import matches the reel. */
+  id: string | undefined;
   details: Required<Pick<ReelDetails, DetailField>>;
   measurement: Measurement;
   isArchived: boolean;
@@ -31,7 +34,6 @@ export interface ImportPlan {
   additions: Addition[];
   detailUpdates: DetailUpdate[];
   lengthDifferences: LengthDifference[];
-  unchangedCount: number;
   problems: RowProblem[];
 }
 
@@ -67,16 +69,23 @@ function findLengthDifference(
 /** Works out what an import would change. It writes nothing. */
 export function planImport(
   stock: ParsedStock,
-  savedReels: SavedReel[],
+  savedStock: SavedStock,
   lengthUnit: LengthUnit,
 ): ImportPlan {
-  const { pairs, unmatchedRows, problems } = matchRows(stock.rows, savedReels);
+  const deletedReelIds = new Set(savedStock.deletedReelIds);
+  const isDeleted = ({ id }: StockRow): boolean => id !== null && deletedReelIds.has(id);
+  const deletionProblems = stock.rows
+    .filter(isDeleted)
+    .map(({ line }): RowProblem => ({ line, code: 'deletedReel' }));
+  const { pairs, unmatchedRows, problems } = matchRows(
+    stock.rows.filter((row) => !isDeleted(row)),
+    savedStock.reels,
+  );
   const plan: ImportPlan = {
     additions: [],
     detailUpdates: [],
     lengthDifferences: [],
-    unchangedCount: 0,
-    problems: [...stock.problems, ...problems],
+    problems: [...stock.problems, ...deletionProblems, ...problems],
   };
 
   for (const row of unmatchedRows) {
@@ -86,7 +95,7 @@ export function planImport(
       continue;
     }
     plan.additions.push({
-      exportedId: row.id,
+      id: row.id !== null && isUuid(row.id) ? row.id : undefined,
       details: { name, reference, cableType, location },
       measurement: createMeasurement(lengthMm, row),
       isArchived: row.isArchived,
@@ -98,7 +107,6 @@ export function planImport(
     const lengthDifference = findLengthDifference(row, reel, lengthUnit);
     if (detailUpdate) plan.detailUpdates.push(detailUpdate);
     if (lengthDifference) plan.lengthDifferences.push(lengthDifference);
-    if (!detailUpdate && !lengthDifference) plan.unchangedCount += 1;
   }
 
   plan.problems.sort((first, second) => first.line - second.line);

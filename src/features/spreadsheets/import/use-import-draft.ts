@@ -8,7 +8,7 @@ import { type ParsedStock, parseStockRows, type ReadOptions } from '../read/stoc
 import type { StockSheet } from '../read/stock-sheet';
 import { type ImportChanges, selectChanges } from './apply-import';
 import { type ImportPlan, planImport } from './plan-import';
-import type { SavedReel } from './saved-reels';
+import type { SavedStock } from './saved-reels';
 
 interface Choices {
   sheet: StockSheet;
@@ -35,14 +35,14 @@ function createChoices(sheet: StockSheet, assumedUnit: LengthUnit): Choices {
 }
 
 /** Holds the user's choices in the preview, and derives what Confirm would write. */
-export function useImportDraft(file: StockFile, savedReels: SavedReel[]): ImportDraft {
+export function useImportDraft(file: StockFile, savedStock: SavedStock): ImportDraft {
   const { lengthUnit } = useLengthFormat();
   const [choices, setChoices] = useState(() => createChoices(file.defaultSheet, lengthUnit));
   const { sheet, options, selectedReelIds } = choices;
   const stock = useMemo(() => parseStockRows(sheet, options), [sheet, options]);
   const plan = useMemo(
-    () => planImport(stock, savedReels, lengthUnit),
-    [stock, savedReels, lengthUnit],
+    () => planImport(stock, savedStock, lengthUnit),
+    [stock, savedStock, lengthUnit],
   );
   const changes = useMemo(() => selectChanges(plan, selectedReelIds), [plan, selectedReelIds]);
 

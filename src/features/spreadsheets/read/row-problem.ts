@@ -6,7 +6,7 @@ export type RowProblem = { line: number } & (
   | { code: LengthErrorCode; field: Field; text: string }
   | { code: 'tooLong'; field: Field; limit: number }
   | { code: 'missingValue'; field: Field }
-  | { code: 'extraCells' | 'possibleTotal' }
+  | { code: 'extraCells' | 'possibleTotal' | 'deletedReel' }
   | { code: 'severalReels'; reelCount: number }
   | { code: 'sameReel'; otherLine: number }
   | { code: 'referenceConflict'; savedReference: string }

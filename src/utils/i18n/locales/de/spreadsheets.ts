@@ -155,6 +155,8 @@ export const spreadsheets: Translation<typeof english> = {
     severalReels:
       'Diese Zeile passt zu {{reelCount}} gespeicherten Trommeln. Geben Sie jeder eine eigene Referenz.',
     sameReel: 'Zeile {{otherLine}} betrifft dieselbe Trommel.',
+    deletedReel:
+      'Diese Trommel wurde in der App gelöscht. Entfernen Sie ihre ID, um sie erneut hinzuzufügen.',
     referenceConflict:
       'Diese ID gehört zur Trommel mit der Referenz {{savedReference}}. Löschen Sie die ID für eine neue Trommel oder ändern Sie die Referenz in der App.',
   },

@@ -149,6 +149,7 @@ export const spreadsheets = {
     possibleTotal: 'This looks like a total. If it is a reel, add its reference and cable type.',
     severalReels: 'This could be any of {{reelCount}} saved reels. Give each its own reference.',
     sameReel: 'Line {{otherLine}} is about the same reel.',
+    deletedReel: 'This reel was deleted in the app. Clear its ID to add it again.',
     referenceConflict:
       'This ID belongs to the reel with reference {{savedReference}}. Clear the ID to add a new reel, or change the reference in the app.',
   },

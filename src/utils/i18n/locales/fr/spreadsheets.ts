@@ -155,6 +155,8 @@ export const spreadsheets: Translation<typeof english> = {
     severalReels:
       'Cette ligne peut désigner {{reelCount}} tourets enregistrés. Donnez à chacun sa propre référence.',
     sameReel: 'La ligne {{otherLine}} concerne le même touret.',
+    deletedReel:
+      'Ce touret a été supprimé dans l’application. Effacez son identifiant pour l’ajouter de nouveau.',
     referenceConflict:
       'Cet identifiant est celui du touret de référence {{savedReference}}. Effacez-le pour ajouter un touret, ou modifiez la référence dans l’application.',
   },
