@@ -1,9 +1,13 @@
 import { createContext, type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useToast } from '@/components/Toast';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useDatabase } from '@/utils/database/DatabaseProvider';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useRequiredContext } from '@/utils/required-context';
 
+import { getReel } from '../reel-records';
 import { CopiesSheet } from './CopiesSheet';
 import { CorrectSheet } from './CorrectSheet';
 import { LengthNeededSheet } from './LengthNeededSheet';
@@ -31,14 +35,27 @@ interface ReelSheetHostProps extends Pick<ReelSheetProps, 'onDeleted'> {
 
 /** Renders a screen's reel sheet outside its list, whose rows are recycled. */
 export function ReelSheetHost({ onDeleted, children }: ReelSheetHostProps): ReactNode {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const showToast = useToast();
   const { runPremium } = usePremiumGate();
   const [current, setCurrent] = useState<{ name: ReelSheetName; reel: Reel } | null>(null);
   const openSheet = useCallback<OpenReelSheet>(
-    (name, reel) => {
-      if (SHEETS[name].isPremium) runPremium(() => setCurrent({ name, reel }));
-      else setCurrent({ name, reel });
+    (name, { id }) => {
+      // The caller's row is stale until the refetch after a write has finished.
+      async function showSheet(): Promise<void> {
+        try {
+          setCurrent({ name, reel: await database.read((session) => getReel(session, id)) });
+        } catch (error) {
+          console.warn(`Reading reel ${id} failed`, error);
+          showToast({ message: t('common.loadFailed'), isError: true });
+        }
+      }
+
+      if (SHEETS[name].isPremium) runPremium(showSheet);
+      else void showSheet();
     },
-    [runPremium],
+    [database, runPremium, showToast, t],
   );
   const CurrentSheet = current && SHEETS[current.name].Component;
 

@@ -1,0 +1,48 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createTestDatabase } from '@test/database';
+import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
+import { renderApp } from '@test/render-app';
+import { fillFields, pressButton } from '@test/screen-actions';
+
+import { recordUse } from '../ledger/ledger';
+
+let database;
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+const renderReel = ({ id }) => renderApp({ database, url: `/reels/${id}` });
+const createMark = (value) => ({ value, unit: 'm', direction: 'ascending' });
+
+test('a sheet starts from the stored jacket mark while the screen shows an older one', async () => {
+  const reel = await insertKnownReel(database, 500);
+  await insertUse(database, reel, 10, { jacketMark: createMark(110) });
+  await renderReel(reel);
+  await screen.findByText(/Jacket mark at the end: 110/);
+  // `read` notifies no commit listener, which leaves the screen as it is during a slow refetch.
+  await database.read((session) =>
+    recordUse(session, reel.id, { lengthMm: 40_000, lengthUnit: 'm', jacketMark: createMark(150) }),
+  );
+  await pressButton('I used cable');
+  await pressButton('By mark');
+  expect(await screen.findByLabelText('Mark before')).toHaveDisplayValue('150');
+});
+
+test('a shortfall under the displayed precision is not shown as zero', async () => {
+  await renderReel(await insertKnownReel(database, 196.26));
+  await pressButton('Is it enough?');
+  await fillFields({ 'Length needed': '196.3' });
+  expect(await screen.findByText(/missing/)).toHaveTextContent('0.1 m missing');
+});
+
+test.each([
+  [['I used cable', 'Add job or note'], { 'Length used': '71' }],
+  [['Re-measure'], { 'Outer diameter': '600' }],
+])('a note typed after %j appears in the history', async (buttonNames, fields) => {
+  await renderReel(await insertReelA(database));
+  for (const name of buttonNames) await pressButton(name);
+  await fillFields({ ...fields, Note: 'Second floor' });
+  await pressButton('Confirm');
+  expect(await screen.findByText(/Second floor/)).toBeOnTheScreen();
+});
