@@ -13,6 +13,7 @@ import { createDraft, fillDraft } from '@/features/measure/draft';
 import { convertToProperties, getRequiredFields } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { useMeasureForm } from '@/features/measure/use-measure-form';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import type { Template } from '@/utils/database/schema/templates';
@@ -28,6 +29,7 @@ interface TemplateFormProps {
 export function TemplateForm({ title, template }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
+  const { runPremium } = usePremiumGate();
   const save = useSave();
   const nameRef = useRef<{ focus: () => void }>(null);
   const initialName = template?.name ?? '';
@@ -60,7 +62,9 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
       title={title}
       aside={<DiagramCard form={form} />}
       hidesAsideForKeypad
-      footer={<Button label={t('common.save')} variant="primary" onPress={submitForm} />}
+      footer={
+        <Button label={t('common.save')} variant="primary" onPress={() => runPremium(submitForm)} />
+      }
     >
       <TextField
         ref={nameRef}

@@ -54,6 +54,7 @@ function TemplateRow({ template }: { template: Template }): ReactNode {
         label={t('templates.deleteNamed', { name })}
         icon={Trash}
         color="danger"
+        isLocked={isLocked}
         onPress={() => runPremium(confirmDelete)}
       />
     </View>
