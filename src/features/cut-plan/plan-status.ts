@@ -1,6 +1,7 @@
 // Compares a stored plan with the reels as they are now.
 import { getLengthRange } from '@/features/measure/range';
 import type { Reel } from '@/utils/database/schema/reels';
+import { groupByKey } from '@/utils/group-by-key';
 import { createGroupKey } from '@/utils/text';
 import { roundLengthMm } from '@/utils/units';
 
@@ -53,19 +54,6 @@ export interface PlanStatus {
   isOutdated: boolean;
 }
 
-function groupCuts<Key>(
-  cuts: readonly Cut[],
-  getKey: (cut: Cut) => Key,
-): Map<Key, [Cut, ...Cut[]]> {
-  const groups = new Map<Key, [Cut, ...Cut[]]>();
-  for (const cut of cuts) {
-    const group = groups.get(getKey(cut));
-    if (group) group.push(cut);
-    else groups.set(getKey(cut), [cut]);
-  }
-  return groups;
-}
-
 function findRemoval(reel: Reel | null, { cableType }: PlanSettings): Removal | null {
   if (reel === null) return 'deleted';
   if (reel.archivedAt !== null) return 'archived';
@@ -104,7 +92,7 @@ function getReelStatus(
 }
 
 export function getPlanStatus({ settings, cuts, plannedReels, stock }: CutPlan): PlanStatus {
-  const cutsByReelId = groupCuts(cuts, (cut) => cut.reelId);
+  const cutsByReelId = groupByKey(cuts, (cut) => cut.reelId);
   const reels = plannedReels.map((plannedReel) =>
     getReelStatus(plannedReel, cutsByReelId.get(plannedReel.snapshot.reelId) ?? [], settings),
   );
@@ -129,7 +117,7 @@ export function getPlanStatus({ settings, cuts, plannedReels, stock }: CutPlan):
     return cutLengthMm > longestRemnantMm ? 'noRoom' : 'fitsNow';
   }
 
-  const unplacedGroups = groupCuts(cutsByReelId.get(null) ?? [], (cut) => cut.runId);
+  const unplacedGroups = groupByKey(cutsByReelId.get(null) ?? [], (cut) => cut.runId);
   const unplacedRuns = [...unplacedGroups.values()].map((pieces) => {
     const [{ runId, lengthMm }] = pieces;
     const reason = getReason(lengthMm);

@@ -12,6 +12,7 @@ import { SPACING } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { isEstimate } from '@/features/measure/range';
 import { roundForDisplay } from '@/features/measure/round-for-display';
+import { getRemainingFraction } from '@/features/reels/ledger/remaining-length';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { getUsableLengthMm, sumLengthsMm } from '../cut-plan';
@@ -28,7 +29,7 @@ export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
   const { reelId, name, reel, cuts, usableMm, expectedMm, remnantMm, change } = status;
   const caption = [reel?.reference, reel?.location].filter(Boolean).join(' · ');
   const lengthLabel = reel && formatLength(reel.currentLengthMm);
-  const fraction = reel?.fullLengthMm ? reel.currentLengthMm / reel.fullLengthMm : 0;
+  const fraction = reel ? getRemainingFraction(reel) : 0;
   const isEstimated = reel !== null && isEstimate(reel);
   const remnantKey = isEstimated ? 'cutPlan.reel.estimatedRemnant' : 'cutPlan.reel.remnant';
   const isShort = remnantMm < 0;

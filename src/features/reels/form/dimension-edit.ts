@@ -3,18 +3,7 @@ import { convertToProperties, type FieldValues } from '@/features/measure/fields
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
 
 import { getReplacedValues } from '../ledger/apply-changes';
-
-/** The columns that the edit form shows. An emptied field clears its column. */
-const CLEARED_DIMENSIONS: Partial<ReelProperties> = {
-  coreDiameterMm: null,
-  outerDiameterMm: null,
-  widthMm: null,
-  cableDiameterMm: null,
-  cableWidthMm: null,
-  cableThicknessMm: null,
-  flangeDiameterMm: null,
-  fillCoefficient: null,
-};
+import { EMPTY_DIMENSIONS } from '../ledger/transitions';
 
 interface DimensionEdit {
   properties: Partial<ReelProperties>;
@@ -28,7 +17,8 @@ export function getDimensionEdit(
   draft: MeasureDraft,
   values: FieldValues,
 ): DimensionEdit {
-  const properties = { ...CLEARED_DIMENSIONS, ...convertToProperties(values) };
+  // An emptied field clears its column.
+  const properties = { ...EMPTY_DIMENSIONS, ...convertToProperties(values) };
   const replacedValues = getReplacedValues(reel, properties);
   return {
     properties,

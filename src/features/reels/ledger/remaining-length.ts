@@ -1,3 +1,4 @@
+import type { Reel } from '@/utils/database/schema/reels';
 import { getDisplayedLengthMm, type LengthUnit, roundLengthMm } from '@/utils/units';
 
 interface UseOutcome {
@@ -17,4 +18,9 @@ export function getUseOutcome(
     remainingMm: usedMm === displayedMm ? 0 : Math.max(0, roundLengthMm(currentLengthMm - usedMm)),
     exceedsLength: usedMm > Math.max(currentLengthMm, displayedMm),
   };
+}
+
+/** Returns the share of the reel's greatest length that remains, from 0 to 1. */
+export function getRemainingFraction({ currentLengthMm, fullLengthMm }: Reel): number {
+  return fullLengthMm > 0 ? currentLengthMm / fullLengthMm : 0;
 }

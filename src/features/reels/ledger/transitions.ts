@@ -38,7 +38,7 @@ export interface LengthChange {
   note?: string | null;
 }
 
-const EMPTY_STATE: LedgerState = {
+export const EMPTY_DIMENSIONS = {
   coreDiameterMm: null,
   outerDiameterMm: null,
   widthMm: null,
@@ -47,6 +47,10 @@ const EMPTY_STATE: LedgerState = {
   cableThicknessMm: null,
   flangeDiameterMm: null,
   fillCoefficient: null,
+};
+
+const EMPTY_STATE: LedgerState = {
+  ...EMPTY_DIMENSIONS,
   isCalibrated: false,
   emptyWeightKg: null,
   cableWeightKgPerKm: null,

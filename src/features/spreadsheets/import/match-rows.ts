@@ -1,3 +1,4 @@
+import { groupByKey } from '@/utils/group-by-key';
 import { foldText } from '@/utils/text';
 
 import { normalizeCellText } from '../cell-text';
@@ -61,17 +62,12 @@ function createCandidate<Item extends StockRow | SavedReel>(item: Item): Candida
   };
 }
 
-function groupByKey<Item>(
+function groupByNonEmptyKey<Item>(
   items: Iterable<Item>,
   getKey: (item: Item) => string,
 ): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else if (key !== '') groups.set(key, [item]);
-  }
+  const groups = groupByKey(items, getKey);
+  groups.delete('');
   return groups;
 }
 
@@ -102,17 +98,17 @@ export function matchRows(stockRows: StockRow[], savedReels: SavedReel[]): Match
     }
   }
 
-  for (const [firstRow, ...laterRows] of groupByKey(pendingRows, ({ id }) => id).values()) {
+  for (const [firstRow, ...laterRows] of groupByNonEmptyKey(pendingRows, ({ id }) => id).values()) {
     for (const row of laterRows) rejectRepeatedRow(row, firstRow);
   }
-  for (const rows of groupByKey(pendingRows, getFullKey).values()) {
+  for (const rows of groupByNonEmptyKey(pendingRows, getFullKey).values()) {
     const keptRow = rows.find(({ id }) => id !== '') ?? rows[0];
     for (const row of rows) if (row !== keptRow && row.id === '') rejectRepeatedRow(row, keptRow);
   }
 
   for (const { getRowKey, getReelKey } of MATCH_RULES) {
-    const reelGroups = groupByKey(pendingReels, getReelKey);
-    for (const [key, rows] of groupByKey(pendingRows, getRowKey)) {
+    const reelGroups = groupByNonEmptyKey(pendingReels, getReelKey);
+    for (const [key, rows] of groupByNonEmptyKey(pendingRows, getRowKey)) {
       const reels = reelGroups.get(key);
       if (!reels) continue;
       const [firstRow, secondRow] = rows;
