@@ -36,7 +36,7 @@ function SaveAsReelButton({ form, position }: SaveAsReelButtonProps): ReactNode 
   if (position !== currentPosition) return null;
 
   function openReelForm(): void {
-    if (!form.validate()) return;
+    if (!form.validateFields()) return;
     runPremium(() =>
       router.navigate({ pathname: '/reels/new', params: { measure: JSON.stringify(form.draft) } }),
     );

@@ -22,7 +22,7 @@ interface PlanLayoutProps<Item> extends FlashListProps<Item> {
   footer?: ReactNode;
 }
 
-/** The frame that the draft and the checklist share. */
+/** The layout that the draft and the checklist share. */
 export function PlanLayout<Item>({
   plan,
   summary,

@@ -17,7 +17,7 @@ interface MeasureResultProps {
   maxFontSize?: number;
 }
 
-/** The length, and how far it can be trusted. */
+/** The length of `measurement`, with its range when it is an estimate. */
 export function MeasureResult({ measurement, maxFontSize }: MeasureResultProps): ReactNode {
   const { t } = useTranslation();
   const formatRange = useRangeFormat();

@@ -58,7 +58,7 @@ export interface MeasureForm {
   /** Null while the input is incomplete or has any error. */
   measurement: Measurement | null;
   /** Flags empty `requiredFields`, focuses the first problem, and returns true when there is none. */
-  validate: (requiredFields?: MeasureField[]) => boolean;
+  validateFields: (requiredFields?: MeasureField[]) => boolean;
 }
 
 function getOptionalFields({ method, entries }: MeasureDraft): MeasureField[] {
@@ -135,7 +135,7 @@ export function useMeasureForm({
   const result = conflict || invalidFields.length > 0 ? null : calculateMeasurement(input);
   const isTooLong = result !== null && result.lengthMm > MAX_LENGTH_MM;
 
-  function validate(requiredFields = methodFields): boolean {
+  function validateFields(requiredFields = methodFields): boolean {
     setFlaggedFields(requiredFields);
     const missingFields = requiredFields.filter((field) => values[field] === undefined);
     const problemFields = [...missingFields, ...invalidFields, ...(conflict?.fields ?? [])];
@@ -156,6 +156,6 @@ export function useMeasureForm({
     markSpans: listRemainingSpans(input),
     isTooLong,
     measurement: isTooLong ? null : result,
-    validate,
+    validateFields,
   };
 }

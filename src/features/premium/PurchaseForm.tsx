@@ -47,7 +47,7 @@ export function PurchaseForm({ billing, products, defaultProduct }: PurchaseForm
         size="large"
         label={t(hasTrial ? 'premium.purchase.startTrial' : 'premium.purchase.subscribe')}
         isBusy={purchase.isPending}
-        onPress={purchase.send}
+        onPress={purchase.sendRequest}
       />
       <Text variant="caption" color="muted" align="center" style={styles.terms}>
         {hasTrial

@@ -29,7 +29,7 @@ export function RestorePurchasesButton(): ReactNode {
       label={t('premium.restore.action')}
       icon={RotateCcw}
       isBusy={restore.isPending}
-      onPress={restore.send}
+      onPress={restore.sendRequest}
     />
   );
 }

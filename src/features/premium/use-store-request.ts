@@ -4,7 +4,7 @@ const MUTATION_KEY = ['store'];
 
 interface StoreRequest<Result> {
   /** Does nothing while a purchase or a restore is running, so a double tap sends one request. */
-  send: () => void;
+  sendRequest: () => void;
   isPending: boolean;
   isError: boolean;
   result: Result | undefined;
@@ -18,9 +18,9 @@ export function useStoreRequest<Result>(request: () => Promise<Result>): StoreRe
     mutationFn: request,
   });
 
-  function send(): void {
+  function sendRequest(): void {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate();
   }
 
-  return { send, isPending, isError, result: data };
+  return { sendRequest, isPending, isError, result: data };
 }

@@ -49,13 +49,13 @@ function ReelBrowser({ initialReelId }: { initialReelId: string | null }): React
 
   const isSingleReel = !isWide && initialReelId !== null && selectedReelId !== null;
 
-  function leaveDeletedReel({ id }: Reel): void {
+  function closeDeletedReel({ id }: Reel): void {
     if (isSingleReel) navigateBack();
     else if (id === selectedReelId) setSelectedReelId(null);
   }
 
   return (
-    <ReelSheetHost onDeleted={leaveDeletedReel}>
+    <ReelSheetHost onDeleted={closeDeletedReel}>
       {isSingleReel ? (
         <SingleReel reelId={selectedReelId} />
       ) : (

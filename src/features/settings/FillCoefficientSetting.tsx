@@ -26,7 +26,7 @@ export function FillCoefficientSetting(): ReactNode {
   const { defaultFillCoefficient } = useSettings();
   const updateSettings = useUpdateSettings();
   const readNumber = useNumberReader();
-  const validate = useFillCoefficientValidator();
+  const validateCoefficient = useFillCoefficientValidator();
   const isFocused = useIsFocused();
   const [draft, setDraft] = useState<Draft | null>(null);
   // A restore on the Backup screen can replace the stored value.
@@ -34,12 +34,12 @@ export function FillCoefficientSetting(): ReactNode {
 
   const text = draft?.text ?? formatInput(defaultFillCoefficient);
   const initialValue = draft?.initialValue ?? defaultFillCoefficient;
-  const { error, choices } = readNumber(text, validate, false);
+  const { error, choices } = readNumber(text, validateCoefficient, false);
   const standardValue = formatInput(DEFAULT_FILL_COEFFICIENT);
 
   function changeText(nextText: string): void {
     setDraft({ text: nextText, initialValue });
-    const { value } = readNumber(nextText, validate, false);
+    const { value } = readNumber(nextText, validateCoefficient, false);
     void updateSettings({ defaultFillCoefficient: value ?? initialValue });
   }
 

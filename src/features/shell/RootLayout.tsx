@@ -35,7 +35,7 @@ function App({ startupData }: { startupData: StartupData }): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const { state, retry } = useStartup();
+  const { state, retryStartup } = useStartup();
   switch (state.status) {
     case 'loading':
       return null;
@@ -43,7 +43,7 @@ export function RootLayout(): ReactNode {
       return (
         <FailureScreen
           cause={state.error instanceof NewerDatabaseError ? 'newerDatabase' : 'database'}
-          onRetry={retry}
+          onRetry={retryStartup}
         />
       );
     case 'ready':

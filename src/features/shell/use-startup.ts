@@ -48,7 +48,7 @@ async function loadData({ openDatabase }: Services): Promise<StartupState> {
 }
 
 /** Loads the fonts and opens the database, in parallel. */
-export function useStartup(): { state: StartupState; retry: () => void } {
+export function useStartup(): { state: StartupState; retryStartup: () => void } {
   const services = useServices();
   const [state, setState] = useState<StartupState>({ status: 'loading' });
   const isLoading = state.status === 'loading';
@@ -58,5 +58,5 @@ export function useStartup(): { state: StartupState; retry: () => void } {
       void Promise.all([loadData(services), loadFonts()]).then(([result]) => setState(result));
   }, [isLoading, services]);
 
-  return { state, retry: () => setState({ status: 'loading' }) };
+  return { state, retryStartup: () => setState({ status: 'loading' }) };
 }

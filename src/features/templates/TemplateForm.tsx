@@ -47,7 +47,7 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
 
   async function submitForm(): Promise<void> {
     setIsSubmitted(true);
-    const areFieldsValid = form.validate(requiredFields);
+    const areFieldsValid = form.validateFields(requiredFields);
     if (isNameMissing) nameRef.current?.focus();
     if (isNameMissing || !areFieldsValid) return;
     const input = { id: template?.id, name, properties: convertToProperties(form.values) };

@@ -80,7 +80,7 @@ export async function openBackup(file: ReadableFile): Promise<Backup> {
         // The next batch is inflated while SQLite, on its own thread, inserts this one.
         const processing = onBatch(batch, batchIndex);
         const nextBatch = readBatch(tableName, batchIndex + 1);
-        // Both must settle before a rejection, or a rollback could overtake the insert.
+        // Both must settle before a rejection, or the rollback could run before the insert.
         await Promise.allSettled([processing, nextBatch]);
         await processing;
         batch = await nextBatch;

@@ -89,7 +89,7 @@ export async function writeBackup(
         advanceProgress({ photoByteCount: chunk.length }),
       );
     }
-    await zip.finish();
+    await zip.finalizeArchive();
   } finally {
     await output.close();
   }

@@ -126,7 +126,7 @@ export async function findDataRange(
   return { start, end };
 }
 
-/** Tells whether the file, as far as it goes, matches an archive whose first entry is `name`. */
+/** True when the available bytes of `file` match a local header for the entry `name`. */
 export async function startsWithEntry(file: ReadableFile, name: string): Promise<boolean> {
   const header = await readView(file, 0, LOCAL_HEADER.size + name.length);
   return (

@@ -16,7 +16,7 @@ export interface ZipWriter {
   addText: (name: string, text: string) => Promise<void>;
   /** Stores the file without compression, and passes each written chunk to `onChunk`. */
   addFile: (name: string, source: ReadableFile, onChunk: ChunkListener) => Promise<void>;
-  finish: () => Promise<void>;
+  finalizeArchive: () => Promise<void>;
 }
 
 export function createZipWriter(output: WritableFile, compressesText: boolean): ZipWriter {
@@ -65,7 +65,7 @@ export function createZipWriter(output: WritableFile, compressesText: boolean): 
       });
       entry.push(new Uint8Array(), true);
     },
-    async finish() {
+    async finalizeArchive() {
       zip.end();
       await flushChunks();
     },

@@ -55,8 +55,12 @@ export function* packExactly(bins: readonly Bin[], items: readonly number[]): St
   let bestMask = 0;
   for (const [mask, { usedBinCount, longestRemnant }] of packingsByMask) {
     const loadGain = (loads[mask] as number) - (loads[bestMask] as number);
-    const winsTie = isImprovement(usedBinCount, longestRemnant, packingsByMask.get(bestMask));
-    if (loadGain > 0 || (loadGain === 0 && winsTie)) bestMask = mask;
+    const isBetterAtEqualLoad = isImprovement(
+      usedBinCount,
+      longestRemnant,
+      packingsByMask.get(bestMask),
+    );
+    if (loadGain > 0 || (loadGain === 0 && isBetterAtEqualLoad)) bestMask = mask;
   }
   const { binMasks } = packingsByMask.get(bestMask) as PartialPacking;
   return {

@@ -100,7 +100,7 @@ function* maximizeUnusedBin(start: Packing, context: SearchContext): Steps<Packi
   return best;
 }
 
-/** Fills all used bins but one, which collects the free length in that one. */
+/** Fills all used bins but one, which maximizes the remnant of that bin. */
 function* maximizeUsedRemnant(start: Packing, context: SearchContext): Steps<Packing> {
   let best = start;
   for (const { rank } of getUsedBins(start.bins).slice(0, MAX_REMNANT_BIN_COUNT)) {

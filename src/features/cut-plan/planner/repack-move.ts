@@ -37,7 +37,7 @@ export function repackBins(
   let forcedItem = forcesItem ? freeItems.pop() : undefined;
   const openBins = bins.map((bin) => ({ bin, keptItems: [...bin.items] }));
   for (const { keptItems } of openBins) freeItems.push(...takeSample(keptItems, getRandom));
-  // Long items win ties, which leaves the short ones, the easiest to place, unplaced.
+  // A tie selects the longer items, so the unplaced items are short and fit more bins.
   freeItems = sortDescending(freeItems);
 
   let work = MOVE_OVERHEAD_WORK;

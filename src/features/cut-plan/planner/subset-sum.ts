@@ -8,7 +8,7 @@ interface SubsetResult {
 
 /**
  * Searches depth first for the subset of at most 31 `items` whose sum is closest to `capacity`
- * without exceeding it. Earlier items win ties. The search ends after `MAX_NODE_COUNT` nodes.
+ * without exceeding it. A tie selects earlier items. The search ends after `MAX_NODE_COUNT` nodes.
  */
 export function findFullestSubset(items: readonly number[], capacity: number): SubsetResult {
   let bestSum = 0;

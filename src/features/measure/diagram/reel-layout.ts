@@ -32,7 +32,7 @@ function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
-/** Follows the entered proportions. Typical ratios stand in for missing values. */
+/** Follows the entered proportions. A missing value defaults to a typical ratio. */
 export function calculateReelLayout(values: FieldValues, isFlat: boolean, size: Size): ReelLayout {
   const winding = getWinding(values);
   const enteredOuterMm = Math.max(winding.outerDiameterMm, 0);

@@ -20,7 +20,7 @@ const GAUGE_SIZE = 68;
 const PHOTO_SIZE = 96;
 const MAX_LENGTH_FONT_SIZE = 104;
 
-/** Returns the lines that say where the length comes from and how far it can be trusted. */
+/** Returns the caption lines of `reel`: measurement date and range, jacket mark and calibration. */
 function useSourceLines(reel: Reel): string[] {
   const { t } = useTranslation();
   const { formatDate, formatInput } = useLocale();

@@ -55,7 +55,7 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
     photo,
     ...details
   }: DetailsDraft): ((database: Database) => Promise<void>) | null {
-    if (!form.validate([])) return null;
+    if (!form.validateFields([])) return null;
     return (database) =>
       editReel({ database, photos }, reel, { details, photo, properties, estimate });
   }

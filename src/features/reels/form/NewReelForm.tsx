@@ -64,7 +64,7 @@ export function NewReelForm({
     photo,
     ...details
   }: DetailsDraft): ((database: Database) => Promise<Reel>) | null {
-    if (!form.validate()) return null;
+    if (!form.validateFields()) return null;
     if (measurement)
       return (database) => addReel({ database, photos }, { details, measurement }, photo);
     // What remains open is a failed calibration or the choice between two mark readings.

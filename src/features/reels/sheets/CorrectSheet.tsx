@@ -42,7 +42,7 @@ export function CorrectSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
 
   async function submitCorrection(): Promise<void> {
     length.markRequired();
-    if (length.value === null || (isCalibrating && !form.validate())) return;
+    if (length.value === null || (isCalibrating && !form.validateFields())) return;
     const measurement = isCalibrating
       ? calibration?.measurement
       : createKnownMeasurement(length.value);

@@ -20,7 +20,7 @@ export function MarkFields({ marks, hasStoredMark, children }: MarkFieldsProps):
     <>
       <NumberField
         label={t('reels.marks.before')}
-        {...marks.before.fieldProps}
+        {...marks.startMark.fieldProps}
         autoFocus={!hasStoredMark}
         accessory={
           <UnitSelector
@@ -33,8 +33,8 @@ export function MarkFields({ marks, hasStoredMark, children }: MarkFieldsProps):
       />
       <NumberField
         label={t('reels.marks.now')}
-        {...marks.now.fieldProps}
-        error={marks.now.fieldProps.error ?? marks.error}
+        {...marks.endMark.fieldProps}
+        error={marks.endMark.fieldProps.error ?? marks.error}
         suffix={marks.unit}
         autoFocus={hasStoredMark}
       >

@@ -72,7 +72,7 @@ export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
   }
 
   async function submitMeasurement(): Promise<void> {
-    if (form.validate() && result) await saveMeasurement(result);
+    if (form.validateFields() && result) await saveMeasurement(result);
   }
 
   return (

@@ -86,7 +86,9 @@ export function UseSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
 
   async function submitUse(): Promise<void> {
     if (usedMm === null) {
-      (isByMarks ? [marks.before, marks.now] : [length]).forEach((input) => input.markRequired());
+      (isByMarks ? [marks.startMark, marks.endMark] : [length]).forEach((input) =>
+        input.markRequired(),
+      );
       return;
     }
     if (getUseOutcome(reel.currentLengthMm, usedMm, lengthUnit).exceedsLength) {
@@ -117,7 +119,7 @@ export function UseSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
       controller={sheet}
       title={t('reels.actions.use')}
       hasSingleField={!isByMarks}
-      hasInput={!length.isEmpty || !marks.now.isEmpty}
+      hasInput={!length.isEmpty || !marks.endMark.isEmpty}
       hasUnsavedText={job !== '' || note !== ''}
       onConfirm={submitUse}
     >

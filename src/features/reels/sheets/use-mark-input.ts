@@ -17,8 +17,8 @@ import { type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
 import type { Use } from '../ledger/transitions';
 
 export interface MarkInput {
-  before: NumberInput;
-  now: NumberInput;
+  startMark: NumberInput;
+  endMark: NumberInput;
   unit: LengthUnit;
   setUnit: (unit: LengthUnit) => void;
   spans: MarkSpan[];
@@ -35,20 +35,20 @@ export function useMarkInput(reel: Reel): MarkInput {
   const { lengthUnit, formatLength } = useLengthFormat();
   const validateMark = useFieldValidators()('outerMark');
   const storedMark = reel.jacketMark;
-  const before = useNumberInput(validateMark, storedMark?.value);
-  const now = useNumberInput(validateMark);
+  const startMark = useNumberInput(validateMark, storedMark?.value);
+  const endMark = useNumberInput(validateMark);
   const [unit, setUnit] = useState(storedMark?.unit ?? lengthUnit);
   // A choice between two readings holds only for the marks that it was made for.
-  const marksKey = `${before.value} ${now.value}`;
+  const marksKey = `${startMark.value} ${endMark.value}`;
   const [choices, setChoices] = useState<Record<string, MarkDirection>>({});
   const chosenDirection = choices[marksKey] ?? null;
 
   function readMarks(): Pick<MarkInput, 'spans' | 'error' | 'use'> {
     const noResult = { spans: [], error: null, use: null };
-    if (before.value === null || now.value === null) return noResult;
-    const isStoredMark = storedMark?.value === before.value && storedMark.unit === unit;
-    const start = isStoredMark ? storedMark : { value: before.value, unit, direction: null };
-    const spans = listMarkSpans(start, now.value, getCapacityMm(reel));
+    if (startMark.value === null || endMark.value === null) return noResult;
+    const isStoredMark = storedMark?.value === startMark.value && storedMark.unit === unit;
+    const start = isStoredMark ? storedMark : { value: startMark.value, unit, direction: null };
+    const spans = listMarkSpans(start, endMark.value, getCapacityMm(reel));
     if (spans.length === 0 && start.direction)
       return { ...noResult, error: t(`reels.marks.${start.direction}`) };
 
@@ -60,13 +60,13 @@ export function useMarkInput(reel: Reel): MarkInput {
         ...noResult,
         error: t('measure.errors.tooLong', { maximum: formatLength(MAX_LENGTH_MM) }),
       };
-    const jacketMark = { value: now.value, unit, direction: span.direction };
+    const jacketMark = { value: endMark.value, unit, direction: span.direction };
     return { spans, error: null, use: { lengthMm: span.lengthMm, jacketMark } };
   }
 
   return {
-    before,
-    now,
+    startMark,
+    endMark,
     unit,
     setUnit,
     chosenDirection,

@@ -41,7 +41,7 @@ const HEADER_PATTERNS: Record<Field, RegExp[]> = {
     /^((storage )?location|emplacement|lagerort|standort)$/,
     /^(where|site|van|store|warehouse|lieu|depot|localisation|ort|lager|lagerplatz)$/,
   ],
-  // A sheet often has the delivered length beside the remaining length, which must win.
+  // A remaining length column takes precedence over a delivered length column.
   length: [
     /^(?=.*\b(length|longueur|metrage|lange|UNIT)\b).*\b(remaining|left|current|available|restante?s?|actuelle|disponible|verbleibende?|aktuelle)\b/,
     /^(remaining|left|balance|reste|restant|rest(lange|menge|bestand|meter)?)( UNIT)?$/,

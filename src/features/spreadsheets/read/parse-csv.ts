@@ -22,8 +22,8 @@ function decodeUtf8(bytes: Uint8Array): string {
 }
 
 /**
- * Returns the delimiter that yields a known header, or undefined to let Papa Parse guess.
- * Its guess counts fields, so title rows and decimal commas mislead it.
+ * Returns the delimiter that yields a known header, or undefined to let Papa Parse detect one.
+ * Its detection counts fields, so it fails on title rows and decimal commas.
  */
 function findHeaderDelimiter(text: string): string | undefined {
   const matchCounts = DELIMITERS.map((delimiter) => {
