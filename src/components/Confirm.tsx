@@ -12,6 +12,7 @@ import {
   useOverlaySetters,
   useOverlayState,
 } from './OverlayProvider';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { createThemedStyles, SPACING } from './theme';
 
@@ -63,6 +64,7 @@ export function ConfirmDialog(): ReactNode {
         <View style={styles.dialog}>
           <ConfirmPanel request={confirmRequest} />
         </View>
+        <TapGuard />
       </View>
     </ModalWindow>
   );

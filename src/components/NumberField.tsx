@@ -35,6 +35,8 @@ export interface NumberFieldProps {
   /** A unit shown inside the frame. */
   suffix?: string;
   error?: string | null;
+  /** Shows `error` without waiting for a pause in typing. */
+  isSubmitted?: boolean;
   /** Replacement texts for an ambiguous number. */
   choices?: string[];
   /** A way out of the error, shown with it. */
@@ -59,6 +61,7 @@ export function NumberField({
   onFocus,
   suffix,
   error,
+  isSubmitted = false,
   choices,
   errorAction,
   accessory,
@@ -71,7 +74,14 @@ export function NumberField({
   const fieldStyles = useFieldStyles();
   const textStyle = useTextStyle({ variant: 'number', size: isLarge ? 48 : undefined });
   const { fontScale } = useLayout();
-  const { activeField, setActiveField, setHasFractionKey, numberFields } = useFieldScope();
+  const {
+    activeField,
+    setActiveField,
+    setHasFractionKey,
+    numberFields,
+    focusNextField,
+    submitFields,
+  } = useFieldScope();
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const keyHandlerRef = useRef<(key: KeypadKey) => void>(null);
@@ -83,7 +93,7 @@ export function NumberField({
   );
   const isActive = activeField === field;
   const isTypingPaused = useIsSettled(error ? value : undefined, ERROR_DELAY_MS);
-  const visibleError = !isActive || isTypingPaused || value === '' ? error : null;
+  const visibleError = !isActive || isTypingPaused || isSubmitted ? error : null;
 
   function changeText(text: string): void {
     setSelection(undefined);
@@ -103,6 +113,10 @@ export function NumberField({
     onFocus?.();
     // Android leaves the system keyboard open when the focus comes from a text field.
     if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
+  }
+
+  function handleEnter(): void {
+    if (!focusNextField()) submitFields();
   }
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -145,6 +159,7 @@ export function NumberField({
               value={value}
               onChangeText={changeText}
               onFocus={handleFocus}
+              onSubmitEditing={handleEnter}
               selection={isActive ? selection : undefined}
               selectTextOnFocus={value !== ''}
               inputMode="none"

@@ -13,6 +13,7 @@ import { InputDock } from './keypad/InputDock';
 import { useLayout } from './LayoutProvider';
 import { useOverlaySetters, useOverlayState } from './OverlayProvider';
 import { FixedArea, ScrollArea } from './ScrollArea';
+import { TapGuard } from './TapGuard';
 import { createThemedStyles, SPACING } from './theme';
 import { TitleBar } from './TitleBar';
 import { Toast } from './Toast';
@@ -45,11 +46,20 @@ interface ScreenProps {
 function ScreenToast(): ReactNode {
   const isFocused = useIsFocused();
   const { toast, isSheetOpen } = useOverlayState();
+  const { isKeypadVisible } = useFieldScope();
   const { setToast } = useOverlaySetters();
   // An action such as Undo must not change a reel under a form that has just opened.
   useEffect(() => setToast((current) => (current?.action ? null : current)), [setToast]);
-  const isShownBySheet = isSheetOpen && toast?.isError;
-  return toast && isFocused && !isShownBySheet ? <Toast toast={toast} /> : null;
+  if (!toast || !isFocused) return null;
+  // An open sheet shows errors itself, and only an error may take space from the active field.
+  const isHidden = toast.isError ? isSheetOpen : isKeypadVisible;
+  return isHidden ? null : <Toast toast={toast} />;
+}
+
+function ScreenTapGuard(): ReactNode {
+  const isFocused = useIsFocused();
+  const { isSheetOpen, confirmRequest } = useOverlayState();
+  return isFocused && !isSheetOpen && !confirmRequest && <TapGuard />;
 }
 
 /** Android's Back button hides the keypad first, as it does the system keyboard. */
@@ -126,6 +136,7 @@ function ScreenLayout({
           </View>
         </View>
       </View>
+      <ScreenTapGuard />
     </View>
   );
 }

@@ -15,18 +15,16 @@ import { useLayout } from './LayoutProvider';
 import { ModalWindow } from './ModalWindow';
 import { useOverlaySetters, useOverlayState } from './OverlayProvider';
 import { FixedArea, ScrollArea } from './ScrollArea';
+import { TapGuard } from './TapGuard';
 import { createThemedStyles, SPACING } from './theme';
 import { TitleBar } from './TitleBar';
 import { Toast } from './Toast';
 import { useConfirmDiscard } from './use-discard-guard';
-import { useIsSettled } from './use-is-settled';
 import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const MAX_WIDTH = 560;
 const MAX_LANDSCAPE_WIDTH = 760;
-/** The second tap of a double tap must not dismiss the sheet that the first one opened. */
-const SCRIM_GUARD_MS = 500;
 
 interface SheetProps {
   controller: SheetController;
@@ -69,7 +67,6 @@ export function Sheet({
   const { setIsSheetOpen, setToast } = useOverlaySetters();
   const confirmDiscard = useConfirmDiscard();
   const bottomSheetRef = useRef<BottomSheet>(null);
-  const isScrimEnabled = useIsSettled(true, SCRIM_GUARD_MS) && !hasInput;
   const { isClosing } = controller;
 
   useEffect(() => {
@@ -110,7 +107,7 @@ export function Sheet({
       <GestureHandlerRootView style={styles.root}>
         <View
           style={styles.scrim}
-          onStartShouldSetResponder={() => isScrimEnabled}
+          onStartShouldSetResponder={() => !hasInput}
           onResponderRelease={requestClose}
         />
         <BottomSheet
@@ -142,7 +139,7 @@ export function Sheet({
                 </View>
               )}
               <View style={[styles.body, confirmRequest && styles.hidden]}>
-                <FieldScope>
+                <FieldScope onSubmit={onConfirm}>
                   <InputDock
                     keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
                     footer={footer ?? confirmButton}
@@ -162,6 +159,7 @@ export function Sheet({
             </View>
           </BottomSheetView>
         </BottomSheet>
+        <TapGuard key={confirmRequest ? 'question' : 'content'} />
       </GestureHandlerRootView>
     </ModalWindow>
   );

@@ -6,6 +6,8 @@ import { MIN_TARGET_SIZE, SPACING } from './theme';
 
 /** The bar does not scroll, so its text grows less than the content's. */
 const MAX_TEXT_SCALE = 1.25;
+const LONG_TITLE_LENGTH = 30;
+const LONG_TITLE_SIZE = 19;
 
 interface TitleBarProps {
   title: string;
@@ -19,6 +21,7 @@ export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactNode
       {leading}
       <Text
         variant="title"
+        size={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SIZE : undefined}
         role="heading"
         maxScale={MAX_TEXT_SCALE}
         style={[styles.title, !leading && styles.indented]}
@@ -38,6 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: SPACING.sm },
   indented: { paddingLeft: SPACING.md },
 });

@@ -10,12 +10,15 @@ import { IconButton } from './IconButton';
 import { useLayout } from './LayoutProvider';
 import { LiveRegion } from './LiveRegion';
 import { type ToastMessage, useOverlaySetters } from './OverlayProvider';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { BORDER_WIDTH, createThemedStyles, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
+/** Undo appears where Confirm was, so even a slow second tap must not reach it. */
+const TAP_GUARD_MS = 1000;
 const MAX_TEXT_SCALE = 1.5;
 
 /** Returns a function that shows a toast, replacing the current one. */
@@ -63,6 +66,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
       ) : (
         <IconButton label={t('common.dismiss')} icon={X} color="background" onPress={runAction} />
       )}
+      <TapGuard key={message} durationMs={TAP_GUARD_MS} />
     </View>
   );
 }

@@ -60,7 +60,10 @@ export interface NumberInput {
   isEmpty: boolean;
   /** Shows an error while the field is empty. Call it when a required field is submitted. */
   markRequired: () => void;
-  fieldProps: Pick<NumberFieldProps, 'value' | 'onChangeText' | 'error' | 'choices' | 'suffix'>;
+  fieldProps: Pick<
+    NumberFieldProps,
+    'value' | 'onChangeText' | 'error' | 'isSubmitted' | 'choices' | 'suffix'
+  >;
 }
 
 /** The state of one `NumberField`. */
@@ -77,7 +80,7 @@ export function useNumberInput(
     value,
     isEmpty: text.trim() === '',
     markRequired: () => setIsRequired(true),
-    fieldProps: { value: text, onChangeText: setText, error, choices },
+    fieldProps: { value: text, onChangeText: setText, error, isSubmitted: isRequired, choices },
   };
 }
 

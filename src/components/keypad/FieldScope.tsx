@@ -4,7 +4,9 @@ import {
   type ReactNode,
   type RefObject,
   type SetStateAction,
+  useLayoutEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import type { TextInput, View } from 'react-native';
@@ -28,6 +30,9 @@ interface FieldScopeValue {
   setActiveField: Dispatch<SetStateAction<FieldHandle | null>>;
   /** Blurs the active field, which hides the keypad or the system keyboard. */
   finishEditing: () => void;
+  /** Returns false when the active field is the last one. */
+  focusNextField: () => boolean;
+  submitFields: () => void;
   isKeypadVisible: boolean;
   hasFractionKey: boolean;
   setHasFractionKey: (hasFractionKey: boolean) => void;
@@ -37,11 +42,35 @@ interface FieldScopeValue {
 
 const FieldScopeContext = createContext<FieldScopeValue | null>(null);
 
+/** Fields mount in any order, so the reading order comes from their positions. */
+function findNextField(
+  fields: Set<FieldHandle>,
+  activeField: FieldHandle,
+): FieldHandle | undefined {
+  const getTop = (field: FieldHandle): number =>
+    field.containerRef.current?.getBoundingClientRect().top ?? 0;
+  const orderedFields = [...fields].sort((first, second) => getTop(first) - getTop(second));
+  return orderedFields
+    .slice(orderedFields.indexOf(activeField) + 1)
+    .find((field) => !field.isSkippedByNext);
+}
+
+interface FieldScopeProps {
+  /** Called for a hardware keyboard's Enter in the last number field. */
+  onSubmit?: () => unknown;
+  children: ReactNode;
+}
+
 /** Connects the fields of one screen or sheet to its keypad and its scroll view. */
-export function FieldScope({ children }: { children: ReactNode }): ReactNode {
+export function FieldScope({ onSubmit, children }: FieldScopeProps): ReactNode {
   const [activeField, setActiveField] = useState<FieldHandle | null>(null);
   const [hasFractionKey, setHasFractionKey] = useState(false);
   const [numberFields] = useState(() => new Set<FieldHandle>());
+  const submitRef = useRef(onSubmit);
+  useLayoutEffect(() => {
+    submitRef.current = onSubmit;
+  });
+
   const value = useMemo(
     () => ({
       activeField,
@@ -50,6 +79,12 @@ export function FieldScope({ children }: { children: ReactNode }): ReactNode {
         activeField?.inputRef.current?.blur();
         setActiveField(null);
       },
+      focusNextField() {
+        const nextField = activeField && findNextField(numberFields, activeField);
+        nextField?.inputRef.current?.focus();
+        return Boolean(nextField);
+      },
+      submitFields: () => void submitRef.current?.(),
       isKeypadVisible: activeField !== null && activeField.keyHandlerRef !== null,
       hasFractionKey,
       setHasFractionKey,

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import type { KeypadKey } from './apply-key';
-import { type FieldHandle, useFieldScope } from './FieldScope';
+import { useFieldScope } from './FieldScope';
 import { Key, KEY_GAP } from './Key';
 
 const DIGIT_ROWS = [
@@ -20,20 +20,6 @@ const FRACTION_ROWS = [
   ['5/16', '3/8', '7/16', '1/2'],
   ['9/16', '5/8', '11/16', '3/4'],
 ];
-const LAST_FRACTION_ROW = ['13/16', '7/8', '15/16'];
-
-/** Fields mount in any order, so the reading order comes from their positions. */
-function findNextField(
-  fields: Set<FieldHandle>,
-  activeField: FieldHandle,
-): FieldHandle | undefined {
-  const getTop = (field: FieldHandle): number =>
-    field.containerRef.current?.getBoundingClientRect().top ?? 0;
-  const orderedFields = [...fields].sort((first, second) => getTop(first) - getTop(second));
-  return orderedFields
-    .slice(orderedFields.indexOf(activeField) + 1)
-    .find((field) => !field.isSkippedByNext);
-}
 
 /** Next is amber only where no other primary action is in view. `singleField` has no Next. */
 export type KeypadLayout = 'primaryNext' | 'plainNext' | 'singleField';
@@ -42,7 +28,7 @@ export type KeypadLayout = 'primaryNext' | 'plainNext' | 'singleField';
 export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout }): ReactNode {
   const { t } = useTranslation();
   const { decimalMark } = useLocale();
-  const { activeField, finishEditing, hasFractionKey, numberFields } = useFieldScope();
+  const { activeField, finishEditing, hasFractionKey, focusNextField } = useFieldScope();
   const [isFractionMode, setIsFractionMode] = useState(false);
 
   function pressKey(key: KeypadKey): void {
@@ -50,10 +36,8 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
     if (key.type === 'fraction') setIsFractionMode(false);
   }
 
-  function focusNextField(): void {
-    const nextField = activeField && findNextField(numberFields, activeField);
-    if (nextField) nextField.inputRef.current?.focus();
-    else finishEditing();
+  function pressNext(): void {
+    if (!focusNextField()) finishEditing();
   }
 
   function renderKeys(
@@ -90,12 +74,14 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
         <View style={styles.mainKeys}>
           {renderRows('fraction', FRACTION_ROWS)}
           <View style={styles.row}>
-            {renderKeys('fraction', LAST_FRACTION_ROW)}
+            {renderKeys('fraction', ['13/16', '7/8'])}
+            {/* In the position of the Fraction key, so that a double tap types nothing. */}
             <Key
               label={t('common.keypad.digits')}
               face="123"
               onPress={() => setIsFractionMode(false)}
             />
+            {renderKeys('fraction', ['15/16'])}
           </View>
         </View>
       ) : (
@@ -123,7 +109,7 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
             label={t('common.keypad.next')}
             variant={layout === 'primaryNext' ? 'primary' : 'word'}
             span={2}
-            onPress={focusNextField}
+            onPress={pressNext}
           />
         </View>
       )}
