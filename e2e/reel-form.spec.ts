@@ -58,6 +58,7 @@ test('a subscriber creates a reel offline, on the cached entitlement', async ({
 }) => {
   await createReelA(page);
   await openApp(page, '/reels?store=unreachable');
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await pressButton(page, 'Create a reel');
   await fillFields(page, { Name: 'Offline reel', ...REEL_A_FIELDS });
@@ -111,7 +112,7 @@ test.describe('editing a reel after a use of 71 m', () => {
     page,
   }) => {
     await getField(page, 'Width').fill('600');
-    await expect(page.getByRole('radio', { name: /new estimate/ })).toHaveCount(0);
+    await expect(page.getByRole('radio', { name: /^New estimate/ })).toHaveCount(0);
     await saveReelForm(page);
     await expect(getHistoryRows(page, /^Re-measured, .*, 0\.0/)).toBeVisible();
     await expectLength(page, '400.0 metres');
@@ -119,7 +120,7 @@ test.describe('editing a reel after a use of 71 m', () => {
 
   test('a new outer diameter offers the new estimate', async ({ page }) => {
     await getField(page, 'Outer diameter').fill('600');
-    await page.getByRole('radio', { name: /new estimate/ }).click();
+    await page.getByRole('radio', { name: /^New estimate/ }).click();
     await saveReelForm(page);
     await expectLength(page, '196.3 metres');
   });

@@ -18,7 +18,7 @@ test('a use of 71 m leaves 400.0 m and appears in both histories', async ({ page
   await expectLength(page, '400.0 metres');
   await expect(getHistoryRows(page, /^Used, .*−71\.0/)).toBeVisible();
   await openApp(page, '/movements');
-  await expect(getButton(page, /^Reel A, Used −71\.0/)).toBeVisible();
+  await expect(getButton(page, /^Used, Reel A, .*−71\.0/)).toBeVisible();
 });
 
 test('from Home a use takes two taps plus the digits', async ({ page }) => {
@@ -124,4 +124,18 @@ test('an open sheet hides the screen from screen readers and from Tab', async ({
   await expect(getButton(page, 'Re-measure')).toHaveCount(0);
   await getButton(page, 'Confirm').press('Tab');
   await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+});
+
+test('Enter on a hardware keyboard confirms a use', async ({ page }) => {
+  await pressButton(page, 'I used cable');
+  await getField(page, 'Length used').fill('71');
+  await page.keyboard.press('Enter');
+  await expectLength(page, '400.0 metres');
+});
+
+test('a re-measure far above what the reel has held is questioned', async ({ page }) => {
+  await pressButton(page, 'Re-measure');
+  await pressKeys(page, '1800');
+  await pressButton(page, 'Confirm');
+  await expect(getText(page, 'More than this reel has ever held?')).toBeVisible();
 });

@@ -8,6 +8,7 @@ describe('createGroupKey', () => {
     ['NYM-J 3x1.5', ' NYM–J  3 x 1.5 '],
     ['NYM-J 3x1.5', 'NYM-J 3*1,5'],
     ['2x2x0.8 mm²', '2 x 2 x 0,8 mm2'],
+    ['NYM-J 3x1.5', 'NYM-J 3x1,5 mm²'],
     ['Straße', 'STRASSE'],
     ['Dépôt', 'depot'],
     [null, ' '],

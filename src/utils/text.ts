@@ -16,7 +16,9 @@ export function foldText(text: string): string {
 
 /** Returns the key under which spellings of one cable type, location or job are grouped. */
 export function createGroupKey(text: string | null): string {
-  return foldText(text ?? '').replace(/(\d) ?[x*] ?(?=\d)/g, '$1x');
+  return foldText(text ?? '')
+    .replace(/(\d) ?[x*] ?(?=\d)/g, '$1x')
+    .replace(/(\d) ?mm2\b/g, '$1');
 }
 
 /** Folds text for substring search, where a partly typed `3x1,` must match `3x1.5`. */

@@ -73,7 +73,10 @@ export function CalculatorScreen(): ReactNode {
       hidesFooterForKeypad
     >
       <MethodSelector method={draft.method} actions={actions} />
-      <MeasureFields form={form} />
+      <MeasureFields
+        form={form}
+        autoFocusField={'cableWidth' in draft.entries ? undefined : 'cableWidth'}
+      />
       <LengthNeededField
         range={measurement && getLengthRange(measurement.lengthMm, measurement)}
         onFocus={() => actions.setActiveField(null)}

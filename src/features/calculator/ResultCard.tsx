@@ -20,7 +20,7 @@ function ResultCard({ form, hasResult }: ResultCardProps): ReactNode {
   const { resultFontSize, hasNotes } = useDiagramCardSize();
   return (
     <DiagramCard form={form}>
-      {hasResult && <MeasureResult measurement={form.measurement} maxFontSize={resultFontSize} />}
+      {hasResult && <MeasureResult form={form} maxFontSize={resultFontSize} />}
       {hasNotes && (
         <Text variant="caption" color="muted" align="center">
           {t(
@@ -45,7 +45,7 @@ function usePinnedPart(): 'card' | 'result' | null {
 export function PinnedResult({ form }: { form: MeasureForm }): ReactNode {
   const pinnedPart = usePinnedPart();
   if (pinnedPart === 'card') return <ResultCard form={form} hasResult />;
-  return pinnedPart === 'result' && <MeasureResult measurement={form.measurement} />;
+  return pinnedPart === 'result' && <MeasureResult form={form} />;
 }
 
 export function UnpinnedResult({ form }: { form: MeasureForm }): ReactNode {

@@ -19,6 +19,7 @@ interface MeasureFieldRowProps {
   markUnit: LengthUnit;
   suffix?: string;
   error: string | null;
+  isSubmitted: boolean;
   choices?: string[];
   offersTurns: boolean;
   autoFocus: boolean;

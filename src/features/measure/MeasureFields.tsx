@@ -66,6 +66,7 @@ export function MeasureFields({
         markUnit={draft.markUnit}
         suffix={isDimensionField(field) ? undefined : getFieldUnit(draft, field, lengthUnit).symbol}
         error={error ?? (hasSharedError ? getSharedError() : null)}
+        isSubmitted={form.isSubmitted}
         choices={choices}
         offersTurns={canChangeMethod && hasSharedError && conflict?.code === 'lastLayer'}
         autoFocus={field === autoFocusField}

@@ -5,24 +5,27 @@ import { View } from 'react-native';
 import { BigLength } from '@/components/BigLength';
 import { Text } from '@/components/Text';
 
-import type { Measurement } from './measurement';
 import { getLengthRange, isEstimate } from './range';
+import type { MeasureForm } from './use-measure-form';
 import { useRangeFormat } from './use-range-format';
 
 /** The result stays pinned above the keypad, so its caption cannot grow without limit. */
 const MAX_CAPTION_SCALE = 1.4;
 
 interface MeasureResultProps {
-  measurement: Measurement | null;
+  form: MeasureForm;
   maxFontSize?: number;
 }
 
 /** The length of `measurement`, with its range when it is an estimate. */
-export function MeasureResult({ measurement, maxFontSize }: MeasureResultProps): ReactNode {
+export function MeasureResult({ form, maxFontSize }: MeasureResultProps): ReactNode {
   const { t } = useTranslation();
   const formatRange = useRangeFormat();
+  const { measurement, errorField, isTooLong } = form;
 
   function getCaption(): string {
+    if (errorField) return t('measure.checkField', { field: t(`measure.fields.${errorField}`) });
+    if (isTooLong) return t('measure.checkUnits');
     if (!measurement) return t('measure.incomplete');
     if (!isEstimate(measurement)) return t('measure.known');
     return t('measure.estimate', {
@@ -36,7 +39,7 @@ export function MeasureResult({ measurement, maxFontSize }: MeasureResultProps):
       <Text
         variant="captionStrong"
         size={16}
-        color={measurement ? 'text' : 'muted'}
+        color={errorField || isTooLong ? 'danger' : 'text'}
         align="center"
         maxScale={MAX_CAPTION_SCALE}
       >

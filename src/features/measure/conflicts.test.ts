@@ -23,3 +23,7 @@ test.each([
 ])('%j has no conflict', (values) => {
   expect(findConflict(values)).toBeNull();
 });
+
+test('100 turns of 20 mm cable do not fit a reel that is 500 mm wide', () => {
+  expect(findConflict({ turnCount: 100, cableDiameter: 20 }, 500).code).toBe('tooManyTurns');
+});

@@ -3,6 +3,9 @@ import { removeFloatNoise } from '@/utils/rounding';
 import type { FieldValues, MeasureField } from './fields';
 import { calculateOuterDiameterMm, type Winding } from './formulas';
 
+/** A partly wound second layer can still be counted. */
+const MAX_COUNTED_LAYERS = 2;
+
 /** Values that are valid one by one and impossible together. */
 export interface Conflict {
   code:
@@ -12,6 +15,7 @@ export interface Conflict {
     | 'outerAboveFlange'
     | 'cableWiderThanReel'
     | 'lastLayer'
+    | 'tooManyTurns'
     | 'emptyAboveGross';
   /** The fields involved, the most likely cause first. */
   fields: MeasureField[];
@@ -37,10 +41,10 @@ export function getWinding(values: FieldValues): Winding {
 }
 
 /** Checks each rule as soon as the values that it involves are present. */
-export function findConflict(values: FieldValues): Conflict | null {
+export function findConflict(values: FieldValues, storedWidthMm = NaN): Conflict | null {
   const { coreDiameterMm, outerDiameterMm, widthMm, cableWidthMm, cableThicknessMm } =
     getWinding(values);
-  const { flangeDiameter = NaN, grossWeight = NaN, emptyWeight = NaN } = values;
+  const { flangeDiameter = NaN, turnCount = NaN, grossWeight = NaN, emptyWeight = NaN } = values;
 
   if (outerDiameterMm <= coreDiameterMm && values.rimGap === undefined) {
     return { code: 'outerNotAboveCore', fields: ['outerDiameter', 'coreDiameter'] };
@@ -62,6 +66,9 @@ export function findConflict(values: FieldValues): Conflict | null {
       code: 'lastLayer',
       fields: ['cableDiameter', 'cableThickness', 'outerDiameter', 'rimGap', 'coreDiameter'],
     };
+  }
+  if (turnCount * cableWidthMm > MAX_COUNTED_LAYERS * storedWidthMm) {
+    return { code: 'tooManyTurns', fields: ['turnCount'] };
   }
   if (emptyWeight > grossWeight) {
     return { code: 'emptyAboveGross', fields: ['emptyWeight', 'grossWeight'] };

@@ -52,6 +52,9 @@ export interface MeasureForm {
   readField: (field: MeasureField) => NumberReading & { text: string };
   values: FieldValues;
   conflict: Conflict | null;
+  /** The first field with a wrong value. */
+  errorField: MeasureField | undefined;
+  isSubmitted: boolean;
   markSpans: MarkSpan[];
   /** The result exceeds the longest storable length. */
   isTooLong: boolean;
@@ -131,7 +134,7 @@ export function useMeasureForm({
   }
 
   const input = { ...draft, values, lengthUnit, reel };
-  const conflict = findConflict(values);
+  const conflict = findConflict(values, reel?.widthMm ?? undefined);
   const result = conflict || invalidFields.length > 0 ? null : calculateMeasurement(input);
   const isTooLong = result !== null && result.lengthMm > MAX_LENGTH_MM;
 
@@ -153,6 +156,10 @@ export function useMeasureForm({
     readField,
     values,
     conflict,
+    errorField: [...invalidFields, ...(conflict?.fields ?? [])].find((field) =>
+      fields.includes(field),
+    ),
+    isSubmitted: flaggedFields.length > 0,
     markSpans: listRemainingSpans(input),
     isTooLong,
     measurement: isTooLong ? null : result,

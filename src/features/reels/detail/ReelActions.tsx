@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -48,12 +49,22 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
       </>
     );
   }
+  const isEmpty = reel.currentLengthMm === 0;
   return (
     <>
+      {isEmpty && (
+        <Button
+          label={t('reels.actions.archiveEmpty')}
+          icon={Archive}
+          variant="primary"
+          isLocked={isLocked}
+          onPress={() => runPremium(() => toggleArchived(reel))}
+        />
+      )}
       <Button
         label={t('reels.actions.use')}
         icon={Scissors}
-        variant="primary"
+        variant={isEmpty ? 'secondary' : 'primary'}
         size="large"
         isLocked={isLocked}
         onPress={() => openSheet('use', reel)}

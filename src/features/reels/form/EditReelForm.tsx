@@ -2,11 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
+import { useLayout } from '@/components/LayoutProvider';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { SPACING } from '@/components/theme';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
+import { keepsCalibration } from '@/features/measure/calibration';
 import { DiagramCard } from '@/features/measure/diagram/DiagramCard';
 import { createDraft, fillDraft } from '@/features/measure/draft';
 import { getRequiredFields } from '@/features/measure/fields';
@@ -34,6 +36,7 @@ interface EditReelFormProps {
 export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
+  const { isLargeText } = useLayout();
   const settings = useSettings();
   const { photos } = useFileService();
   const form = useMeasureForm({
@@ -60,6 +63,29 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
       editReel({ database, photos }, reel, { details, photo, properties, estimate });
   }
 
+  // Pinned, so that Save is never in view without it. Large text leaves no room for that.
+  const consequences = (
+    <View style={styles.consequences}>
+      {reel.isCalibrated && !keepsCalibration(reel, properties) && (
+        <Notice tone="error" message={t('reelForm.endsCalibration')} />
+      )}
+      {offeredEstimate && (
+        <SegmentedControl
+          label={t('reelForm.length')}
+          options={[
+            { value: 'tracked', label: t('reelForm.keepLength', { length: trackedLength }) },
+            {
+              value: 'estimate',
+              label: t('reelForm.useEstimate', { length: formatLength(offeredEstimate.lengthMm) }),
+            },
+          ]}
+          value={prefersEstimate ? 'estimate' : 'tracked'}
+          onChange={(choice) => setPrefersEstimate(choice === 'estimate')}
+        />
+      )}
+    </View>
+  );
+
   return (
     <ReelForm
       title={t('reelForm.editTitle')}
@@ -67,6 +93,7 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
       suspendedDraft={suspendedDraft}
       measureForm={form}
       lengthMm={estimate?.lengthMm ?? reel.currentLengthMm}
+      pinned={isChanged && !isLargeText && consequences}
       prepareSave={prepareSave}
       onSaved={navigateBack}
     >
@@ -79,24 +106,8 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
             fields={[...getRequiredFields('dimensions', form.draft.isFlat), 'flangeDiameter']}
             canChangeMethod={false}
           />
-          {offeredEstimate ? (
-            <View role="radiogroup" aria-label={t('reelForm.length')} style={styles.choices}>
-              <ListRow
-                role="radio"
-                title={t('reelForm.keepLength', { length: trackedLength })}
-                isChecked={!prefersEstimate}
-                onPress={() => setPrefersEstimate(false)}
-              />
-              <ListRow
-                role="radio"
-                title={t('reelForm.useEstimate', {
-                  length: formatLength(offeredEstimate.lengthMm),
-                })}
-                isChecked={prefersEstimate}
-                onPress={() => setPrefersEstimate(true)}
-              />
-            </View>
-          ) : (
+          {isChanged && isLargeText && consequences}
+          {!offeredEstimate && (
             <Notice message={t('reelForm.lengthStays', { length: trackedLength })} />
           )}
           <CableShapeSelector isFlat={form.draft.isFlat} actions={form.actions} />
@@ -110,4 +121,4 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
   );
 }
 
-const styles = StyleSheet.create({ choices: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ consequences: { gap: SPACING.sm } });

@@ -29,6 +29,7 @@ interface ReelFormProps<Result> {
   measureForm: MeasureForm;
   /** The length that the reel will have. */
   lengthMm: number | null;
+  pinned?: ReactNode;
   /** Validates the measurements, and returns the write to run or null. */
   prepareSave: (details: DetailsDraft) => ((database: Database) => Promise<Result>) | null;
   onSaved: (result: Result) => void;
@@ -43,6 +44,7 @@ export function ReelForm<Result>({
   suspendedDraft,
   measureForm,
   lengthMm,
+  pinned,
   prepareSave,
   onSaved,
   children,
@@ -125,7 +127,7 @@ export function ReelForm<Result>({
   );
 
   return (
-    <Screen title={title} aside={detailFields} hidesAsideForKeypad footer={footer}>
+    <Screen title={title} pinned={pinned} aside={detailFields} hidesAsideForKeypad footer={footer}>
       {children(changeDetails)}
     </Screen>
   );

@@ -1,17 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { QueryView } from '@/components/QueryView';
-import { SPACING } from '@/components/theme';
-import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabasePages } from '@/utils/database/use-database-query';
 
@@ -27,7 +23,6 @@ function isScoped({ cableTypeKey, locationKey }: ReelFilter): boolean {
 
 function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
   const { t } = useTranslation();
-  const { isLocked, runPremium } = usePremiumGate();
   if (filter.search !== '' || isScoped(filter)) {
     return (
       <EmptyState
@@ -46,17 +41,7 @@ function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
       />
     );
   }
-  return (
-    <View style={styles.empty}>
-      <NoReels />
-      <Button
-        label={t('reels.list.import')}
-        icon={FileSpreadsheet}
-        isLocked={isLocked}
-        onPress={() => runPremium(() => router.navigate('/import'))}
-      />
-    </View>
-  );
+  return <NoReels />;
 }
 
 interface ReelListProps {
@@ -127,5 +112,4 @@ export function ReelList({ isArchived, selectedReelId, onOpen }: ReelListProps):
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
-  empty: { gap: SPACING.sm },
 });

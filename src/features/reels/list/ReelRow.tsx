@@ -18,6 +18,7 @@ import { ReelThumbnail } from '../ReelThumbnail';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 
 const THUMBNAIL_SIZE = 48;
+const MAX_ONE_LINE_NAME_LENGTH = 22;
 const NARROW_WINDOW_WIDTH = 340;
 
 interface ReelRowProps {
@@ -48,7 +49,8 @@ export const ReelRow = memo(function ReelRow({
     .filter(Boolean)
     .join(', ');
   const isNarrow = width <= NARROW_WINDOW_WIDTH;
-  const isOneLine = !isDetailed && !isLargeText && !isNarrow;
+  const isOneLine =
+    !isDetailed && !isLargeText && !isNarrow && name.length <= MAX_ONE_LINE_NAME_LENGTH;
   const hasThumbnail = !isLargeText && !(isDetailed && isNarrow);
 
   return (

@@ -14,11 +14,12 @@ import { calibrateEstimate } from '@/features/measure/calibration';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { MeasureDiagram } from '@/features/measure/diagram/MeasureDiagram';
 import { isWindingMethod, usesCableSize } from '@/features/measure/fields';
+import { getCapacityMm } from '@/features/measure/jacket-marks';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
 import { MeasureResult } from '@/features/measure/MeasureResult';
 import { MethodSelector } from '@/features/measure/MethodSelector';
-import { isEstimate } from '@/features/measure/range';
+import { getLengthRange, isEstimate } from '@/features/measure/range';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -71,8 +72,21 @@ export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
     if (isConfirmed) await saveMeasurement(createKnownMeasurement(0, 'empty'));
   }
 
+  function confirmIncrease({ lengthMm }: Measurement): Promise<boolean> {
+    return confirm({
+      title: t('reels.remeasure.increaseTitle'),
+      message: t('reels.remeasure.increaseMessage', {
+        before: formatLength(reel.currentLengthMm),
+        after: formatLength(lengthMm),
+      }),
+      confirmLabel: t('common.confirm'),
+    });
+  }
+
   async function submitMeasurement(): Promise<void> {
-    if (form.validateFields() && result) await saveMeasurement(result);
+    if (!form.validateFields() || !result) return;
+    const exceedsCapacity = getLengthRange(result.lengthMm, result).lowMm > getCapacityMm(reel);
+    if (!exceedsCapacity || (await confirmIncrease(result))) await saveMeasurement(result);
   }
 
   return (
@@ -83,7 +97,7 @@ export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
         calibration ? (
           <CalibrationNotice calibration={calibration} />
         ) : (
-          <MeasureResult measurement={result} />
+          <MeasureResult form={form} />
         )
       }
       hasInput={form.isEdited}

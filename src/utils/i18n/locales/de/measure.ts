@@ -63,6 +63,8 @@ export const measure: Translation<typeof english> = {
   countTurns: 'Windungen zählen',
   markQuestion: 'Die Markierung kann nach 9999 neu begonnen haben. Welche Länge stimmt?',
   markReading: 'Länge zwischen den Markierungen',
+  checkField: 'Prüfen: {{field}}',
+  checkUnits: 'Einheiten prüfen',
   incomplete: 'Schätzung erscheint hier',
   known: 'Gilt als bekannte Länge',
   estimate: 'Schätzung, {{range}}',
@@ -91,6 +93,7 @@ export const measure: Translation<typeof english> = {
     outerAboveFlange: 'Der Außendurchmesser kann nicht größer als der Flansch sein',
     cableWiderThanReel: 'Das Kabel muss schmaler als die Wickelbreite sein',
     lastLayer: 'Das ist höchstens eine Lage. Kabelmaß prüfen oder Windungen zählen.',
+    tooManyTurns: 'So viele Windungen sind mehr als zwei Lagen. Bitte nachzählen oder messen.',
     emptyAboveGross: 'Das Leergewicht kann nicht über dem Bruttogewicht liegen',
     tooLong: 'Das ergibt mehr als {{maximum}}. Bitte Einheiten prüfen.',
     calibration:

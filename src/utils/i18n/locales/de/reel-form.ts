@@ -13,8 +13,9 @@ export const reelForm: Translation<typeof english> = {
   },
   calibrate: 'Mit bekannter Länge kalibrieren',
   calibrateHint: 'Für eine neue Trommel mit Etikett',
-  keepLength: 'Gebuchte {{length}} behalten',
-  useEstimate: 'Neue Schätzung übernehmen, {{length}}',
+  endsCalibration: 'Diese Änderung beendet die Kalibrierung.',
+  keepLength: '{{length}} behalten',
+  useEstimate: 'Schätzung {{length}}',
   lengthStays:
     'Die Länge bleibt {{length}}. Eine neue Schätzung braucht alle Maße und den heutigen Außendurchmesser.',
   photo: {

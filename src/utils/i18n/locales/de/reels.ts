@@ -31,6 +31,7 @@ export const reels: Translation<typeof english> = {
     lengthNeeded: 'Reicht es?',
     more: 'Mehr',
     archive: 'Archivieren',
+    archiveEmpty: 'Leere Trommel archivieren',
     unarchive: 'Zurückholen',
   },
   empty: {
@@ -77,7 +78,8 @@ export const reels: Translation<typeof english> = {
     usesAndLeaves: '{{used}} entnommen, {{length}} bleiben',
     exceeds: '{{used}} ist mehr als der Rest von {{length}}',
     overuseTitle: 'Mehr entnehmen als vorhanden?',
-    overuseMessage: '{{name}} hat {{length}}. Nach {{used}} ist die Trommel leer.',
+    overuseMessage:
+      '{{name}} hat {{length}}. Nach {{used}} ist die Trommel leer, und alles zählt als Verbrauch.',
     addDetails: 'Auftrag, Notiz',
     byMark: 'Marken',
     byLength: 'Länge',
@@ -99,6 +101,9 @@ export const reels: Translation<typeof english> = {
   remeasure: {
     calibrate: '{{length}} behalten und kalibrieren',
     calibrateHint: 'Nur wenn diese Länge noch stimmt',
+    increaseTitle: 'Mehr als je auf dieser Trommel war?',
+    increaseMessage:
+      'Die Länge steigt von {{before}} auf {{after}}. Bitte Messwerte und Einheiten prüfen.',
     markEmpty: 'Als leer markieren',
     emptyTitle: '{{name}} als leer markieren?',
     emptyMessage: 'Die Länge sinkt von {{length}} auf null.',

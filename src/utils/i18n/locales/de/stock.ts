@@ -61,8 +61,10 @@ export const stock: Translation<typeof english> = {
     length: 'Länge je Trommel',
     leaves: 'Rest {{length}}',
     hasOnly: 'hat nur {{length}}',
-    overuse_one: '{{reels}} hat weniger als {{length}} und ist danach leer.',
-    overuse_other: 'Diese Trommeln haben weniger als {{length}} und sind danach leer: {{reels}}.',
+    overuse_one:
+      '{{reels}} hat weniger als {{length}} und ist danach leer. Die volle Länge zählt als Verbrauch.',
+    overuse_other:
+      'Diese Trommeln haben weniger als {{length}} und sind danach leer: {{reels}}. Die volle Länge zählt als Verbrauch.',
     saved_one: '{{length}} von {{count}} Trommel entnommen',
     saved_other: 'Je {{length}} von {{count}} Trommeln entnommen',
     empty: 'Keine Trommeln vorhanden',

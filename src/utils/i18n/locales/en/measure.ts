@@ -60,6 +60,8 @@ export const measure = {
   countTurns: 'Count turns',
   markQuestion: 'The marks may have rolled over after 9999. Which length is right?',
   markReading: 'Length between the marks',
+  checkField: 'Check: {{field}}',
+  checkUnits: 'Check the units',
   incomplete: 'Estimate appears here',
   known: 'Counts as a known length',
   estimate: 'Estimate, {{range}}',
@@ -88,6 +90,7 @@ export const measure = {
     outerAboveFlange: 'Outer diameter cannot exceed flange diameter',
     cableWiderThanReel: 'The cable must be narrower than the width',
     lastLayer: 'That is one layer of cable or less. Check the cable size, or count the turns.',
+    tooManyTurns: 'That many turns fill more than two layers. Check the count, or use the tape.',
     emptyAboveGross: 'Empty weight cannot exceed gross weight',
     tooLong: 'That comes to more than {{maximum}}. Check the units.',
     calibration:

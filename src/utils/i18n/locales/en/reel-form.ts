@@ -10,8 +10,9 @@ export const reelForm = {
   },
   calibrate: 'Calibrate with a known length',
   calibrateHint: 'For a new drum with its label',
-  keepLength: 'Keep the tracked {{length}}',
-  useEstimate: 'Use the new estimate, {{length}}',
+  endsCalibration: 'This change ends the reel’s calibration.',
+  keepLength: 'Keep {{length}}',
+  useEstimate: 'New estimate {{length}}',
   lengthStays:
     'The length stays {{length}}. A new estimate needs every dimension and today’s outer diameter.',
   photo: {

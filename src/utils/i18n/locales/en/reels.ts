@@ -28,6 +28,7 @@ export const reels = {
     lengthNeeded: 'Is it enough?',
     more: 'More',
     archive: 'Archive',
+    archiveEmpty: 'Archive this empty reel',
     unarchive: 'Bring back',
   },
   empty: {
@@ -74,7 +75,8 @@ export const reels = {
     usesAndLeaves: 'Uses {{used}} and leaves {{length}}',
     exceeds: '{{used}} is more than the {{length}} left',
     overuseTitle: 'Use more than is left?',
-    overuseMessage: '{{name}} has {{length}}. Using {{used}} leaves it empty.',
+    overuseMessage:
+      '{{name}} has {{length}}. Using {{used}} leaves it empty, and all of it counts as usage.',
     addDetails: 'Add job or note',
     byMark: 'By mark',
     byLength: 'By length',
@@ -96,6 +98,9 @@ export const reels = {
   remeasure: {
     calibrate: 'Keep {{length}} and calibrate',
     calibrateHint: 'Only if that length is still right',
+    increaseTitle: 'More than this reel has ever held?',
+    increaseMessage:
+      'Its length goes from {{before}} to {{after}}. Check the measurements and their units.',
     markEmpty: 'Mark as empty',
     emptyTitle: 'Mark {{name}} as empty?',
     emptyMessage: 'Its length goes from {{length}} to zero.',

@@ -58,8 +58,10 @@ export const stock = {
     length: 'Length per reel',
     leaves: 'leaves {{length}}',
     hasOnly: 'has only {{length}}',
-    overuse_one: '{{reels}} has less than {{length}} and will be empty.',
-    overuse_other: 'These reels have less than {{length}} and will be empty: {{reels}}.',
+    overuse_one:
+      '{{reels}} has less than {{length}} and will be empty. The full length counts as usage.',
+    overuse_other:
+      'These reels have less than {{length}} and will be empty: {{reels}}. The full length counts as usage.',
     saved_one: 'Used {{length}} from {{count}} reel',
     saved_other: 'Used {{length}} from each of {{count}} reels',
     empty: 'No reels to pull from',

@@ -63,6 +63,8 @@ export const measure: Translation<typeof english> = {
   countTurns: 'Compter les spires',
   markQuestion: 'Le marquage a pu repartir à zéro après 9999. Quelle longueur est la bonne ?',
   markReading: 'Longueur entre les repères',
+  checkField: 'À vérifier : {{field}}',
+  checkUnits: 'Vérifiez les unités',
   incomplete: 'L’estimation s’affiche ici',
   known: 'Compte comme longueur connue',
   estimate: 'Estimation, {{range}}',
@@ -91,6 +93,7 @@ export const measure: Translation<typeof english> = {
     outerAboveFlange: 'Le diamètre extérieur ne peut pas dépasser celui de la joue',
     cableWiderThanReel: 'Le câble doit être plus étroit que la largeur',
     lastLayer: 'Il reste une couche ou moins. Vérifiez la taille du câble ou comptez les spires.',
+    tooManyTurns: 'Autant de spires font plus de deux couches. Recomptez ou mesurez au mètre.',
     emptyAboveGross: 'Le poids à vide ne peut pas dépasser le poids brut',
     tooLong: 'Le résultat dépasse {{maximum}}. Vérifiez les unités.',
     calibration:

@@ -13,8 +13,9 @@ export const reelForm: Translation<typeof english> = {
   },
   calibrate: 'Étalonner avec une longueur connue',
   calibrateHint: 'Pour un touret neuf avec son étiquette',
-  keepLength: 'Garder les {{length}} suivis',
-  useEstimate: 'Prendre la nouvelle estimation, {{length}}',
+  endsCalibration: 'Cette modification annule l’étalonnage.',
+  keepLength: 'Garder {{length}}',
+  useEstimate: 'Estimer à {{length}}',
   lengthStays:
     'La longueur reste de {{length}}. Une nouvelle estimation demande toutes les dimensions et le diamètre extérieur actuel.',
   photo: {

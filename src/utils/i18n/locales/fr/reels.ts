@@ -31,6 +31,7 @@ export const reels: Translation<typeof english> = {
     lengthNeeded: 'Est-ce assez ?',
     more: 'Plus',
     archive: 'Archiver',
+    archiveEmpty: 'Archiver ce touret vide',
     unarchive: 'Désarchiver',
   },
   empty: {
@@ -77,7 +78,8 @@ export const reels: Translation<typeof english> = {
     usesAndLeaves: 'Prélève {{used}}, il restera {{length}}',
     exceeds: '{{used}} dépasse les {{length}} restants',
     overuseTitle: 'Prélever plus qu’il ne reste ?',
-    overuseMessage: '{{name}} compte {{length}}. Après {{used}}, il sera vide.',
+    overuseMessage:
+      '{{name}} compte {{length}}. Après {{used}}, il sera vide, et le tout comptera dans la consommation.',
     addDetails: 'Chantier, note',
     byMark: 'Repères',
     byLength: 'Longueur',
@@ -99,6 +101,9 @@ export const reels: Translation<typeof english> = {
   remeasure: {
     calibrate: 'Garder {{length}} et étalonner',
     calibrateHint: 'Seulement si cette longueur est encore juste',
+    increaseTitle: 'Plus que ce touret n’a jamais contenu ?',
+    increaseMessage:
+      'Sa longueur passe de {{before}} à {{after}}. Vérifiez les mesures et leurs unités.',
     markEmpty: 'Marquer comme vide',
     emptyTitle: 'Marquer {{name}} comme vide ?',
     emptyMessage: 'Sa longueur passe de {{length}} à zéro.',

@@ -61,8 +61,10 @@ export const stock: Translation<typeof english> = {
     length: 'Longueur par touret',
     leaves: 'reste {{length}}',
     hasOnly: 'n’a que {{length}}',
-    overuse_one: '{{reels}} a moins de {{length}} et sera vide.',
-    overuse_other: 'Ces tourets ont moins de {{length}} et seront vides : {{reels}}.',
+    overuse_one:
+      '{{reels}} a moins de {{length}} et sera vide. Toute la longueur compte dans la consommation.',
+    overuse_other:
+      'Ces tourets ont moins de {{length}} et seront vides : {{reels}}. Toute la longueur compte dans la consommation.',
     saved_one: '{{length}} prélevés sur {{count}} touret',
     saved_other: '{{length}} prélevés sur chacun des {{count}} tourets',
     empty: 'Aucun touret disponible',
