@@ -1,5 +1,6 @@
 import { createWorkbook } from '../test/workbook';
 import { expect, getButton, getText, openApp, pressButton, selectRadio, test } from './support/app';
+import { setFilter } from './support/filters';
 import { completePurchase } from './support/premium';
 import { chooseStockFile, downloadCsv } from './support/spreadsheets';
 
@@ -35,6 +36,15 @@ test('the usage export takes its dates from the link', async ({ page }) => {
   await expect(getButton(page, 'Dates: January 2020')).toBeVisible();
   await pressButton(page, 'Export usage');
   await expect(getText(page, 'No cable was used on these dates')).toBeVisible();
+});
+
+test('exporting from Usage keeps its job filter', async ({ page }) => {
+  await openApp(page, '/usage?seed=demo');
+  await setFilter(page, 'Dates', 'All time');
+  await setFilter(page, 'Job', 'Pump house');
+  await pressButton(page, 'Export');
+  const [, ...lines] = (await downloadCsv(page, 'Export usage')).trim().split('\r\n');
+  expect(new Set(lines.map((line) => line.split(',')[0]))).toEqual(new Set(['Pump house']));
 });
 
 test('the import opens after a purchase', async ({ page }) => {

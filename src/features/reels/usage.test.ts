@@ -18,7 +18,7 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 function readUsage(dateRange = null) {
-  return database.read((session) => listUsage(session, dateRange));
+  return database.read((session) => listUsage(session, { dateRange, jobKey: null }));
 }
 
 function readPage(jobKey, lastRow) {

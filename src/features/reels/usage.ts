@@ -24,7 +24,7 @@ export interface JobUsage {
   cableTypes: CableTypeUsage[];
 }
 
-interface UsageFilter {
+export interface UsageFilter {
   dateRange: DateRange | null;
   /** Null matches every job. */
   jobKey: string | null;
@@ -65,10 +65,12 @@ const SUM_CABLE_TYPES_SQL = `
   JOIN movements AS latest ON latest.sequence = latest_sequence
   ORDER BY used_mm DESC, totals.cable_type_key`;
 
-async function listJobs(session: Session, dateRange: DateRange | null): Promise<Job[]> {
-  const { from, to } = dateRange ?? ALL_TIME;
+async function listJobs(session: Session, filter: UsageFilter): Promise<Job[]> {
+  const { from, to } = filter.dateRange ?? ALL_TIME;
   const rows = await session.execute(LIST_JOBS_SQL, [from, to]);
-  return rows.map(([jobKey, job]) => ({ jobKey: String(jobKey), job: job as string | null }));
+  return rows
+    .map(([jobKey, job]) => ({ jobKey: String(jobKey), job: job as string | null }))
+    .filter(({ jobKey }) => filter.jobKey === null || jobKey === filter.jobKey);
 }
 
 async function sumJobUsage(
@@ -96,23 +98,19 @@ async function sumJobUsage(
  * Sums the entered lengths of the uses that are not undone, by job and cable type.
  * The job with the latest use is first, and the uses without a job are last.
  */
-export async function listUsage(
-  session: Session,
-  dateRange: DateRange | null,
-): Promise<JobUsage[]> {
-  const jobs = await listJobs(session, dateRange);
-  return Promise.all(jobs.map((job) => sumJobUsage(session, job, dateRange)));
+export async function listUsage(session: Session, filter: UsageFilter): Promise<JobUsage[]> {
+  const jobs = await listJobs(session, filter);
+  return Promise.all(jobs.map((job) => sumJobUsage(session, job, filter.dateRange)));
 }
 
 /** Returns up to `USAGE_PAGE_SIZE` entries of `listUsage` that follow `lastRow`. */
 export async function listUsagePage(
   session: Session,
-  { dateRange, jobKey }: UsageFilter,
+  filter: UsageFilter,
   lastRow: Job | null,
 ): Promise<JobUsage[]> {
-  const allJobs = await listJobs(session, dateRange);
-  const jobs = allJobs.filter((job) => jobKey === null || job.jobKey === jobKey);
+  const jobs = await listJobs(session, filter);
   const startIndex = lastRow ? jobs.findIndex((job) => job.jobKey === lastRow.jobKey) + 1 : 0;
   const pageJobs = jobs.slice(startIndex, startIndex + USAGE_PAGE_SIZE);
-  return Promise.all(pageJobs.map((job) => sumJobUsage(session, job, dateRange)));
+  return Promise.all(pageJobs.map((job) => sumJobUsage(session, job, filter.dateRange)));
 }

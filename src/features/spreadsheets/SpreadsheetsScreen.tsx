@@ -11,6 +11,8 @@ import { Section } from '@/components/Section';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { type DateRangeParams, parseDateRange } from '@/features/reels/movements/date-range';
 import { DateRangeControl } from '@/features/reels/movements/DateRangeControl';
+import { JobFilter } from '@/features/reels/movements/filters';
+import { useJobSelection } from '@/features/reels/movements/use-job-selection';
 
 import { ExportCard } from './export/ExportCard';
 import { useExport } from './export/use-export';
@@ -40,15 +42,16 @@ function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
 
 export function SpreadsheetsScreen(): ReactNode {
   const { t } = useTranslation();
-  const linkedRange = parseDateRange(useLocalSearchParams<DateRangeParams>());
-  const [dateRange, setDateRange] = useState(linkedRange);
-  const exporter = useExport(dateRange);
-  // A link with dates comes from the Usage screen, so the usage export is first.
-  const isUsageFirst = linkedRange !== null;
+  const params = useLocalSearchParams<DateRangeParams & { first?: 'usage' }>();
+  const [dateRange, setDateRange] = useState(() => parseDateRange(params));
+  const job = useJobSelection();
+  const exporter = useExport({ dateRange, jobKey: job.selection?.value ?? null });
+  const isUsageFirst = params.first === 'usage';
 
   const usageCard = (
     <ExportCard kind="usage" exporter={exporter} isPrimary={isUsageFirst}>
       <DateRangeControl value={dateRange} onChange={setDateRange} />
+      <JobFilter {...job} />
     </ExportCard>
   );
   const exportSection = (

@@ -16,13 +16,13 @@ import { SPACING } from '@/components/theme';
 import { useToast } from '@/components/Toast';
 import type { MovementType } from '@/utils/database/schema/movements';
 import { useDatabasePages } from '@/utils/database/use-database-query';
-import { createGroupKey } from '@/utils/text';
 
 import { type DateRangeParams, parseDateRange } from './date-range';
 import { DateRangeControl } from './DateRangeControl';
 import { JobFilter, ReelFilter, TypeFilter } from './filters';
 import { MovementRow } from './MovementRow';
 import { type ListedMovement, listMovements } from './queries';
+import { useJobSelection } from './use-job-selection';
 
 interface LogRowProps {
   movement: ListedMovement;
@@ -56,21 +56,14 @@ const LogRow = memo(function LogRow({ movement, onFilterByReel }: LogRowProps): 
   );
 });
 
-/** The route parameters `job`, `from` and `to` set the initial filters. An empty `job` means none. */
+/** The route parameters `job`, `from` and `to` set the initial filters. */
 export function MovementsScreen(): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const params = useLocalSearchParams<DateRangeParams & { job?: string }>();
+  const params = useLocalSearchParams<DateRangeParams>();
   const [type, setType] = useState<PickerOption<MovementType> | null>(null);
   const [reel, setReel] = useState<PickerOption<string> | null>(null);
-  const [job, setJob] = useState<PickerOption<string> | null>(() =>
-    typeof params.job === 'string'
-      ? {
-          value: createGroupKey(params.job),
-          label: params.job.trim() || t('movements.filters.noJob'),
-        }
-      : null,
-  );
+  const { selection: job, onChange: setJob } = useJobSelection();
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
 
   const filter = { type: type?.value, reelId: reel?.value, jobKey: job?.value, dateRange };

@@ -18,6 +18,8 @@ export interface ExportOptions {
   lengthUnit: LengthUnit;
   /** Applies to the usage export only. Null means all time. */
   dateRange: DateRange | null;
+  /** Limits the usage export to one job. */
+  jobKey?: string | null;
 }
 
 interface ExportTable {
@@ -132,8 +134,8 @@ const usageTable: ExportTable = {
     t('spreadsheets.headers.from'),
     t('spreadsheets.headers.to'),
   ],
-  async readPage(session, { t, lengthUnit, dateRange }) {
-    const jobs = await listUsage(session, dateRange);
+  async readPage(session, { t, lengthUnit, dateRange, jobKey = null }) {
+    const jobs = await listUsage(session, { dateRange, jobKey });
     return jobs.flatMap(({ job, cableTypes }) =>
       cableTypes.map(({ cableType, usedMm, useCount }) => [
         job ?? t('movements.filters.noJob'),

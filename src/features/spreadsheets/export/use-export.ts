@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/Toast';
-import type { DateRange } from '@/features/reels/movements/date-range';
+import type { UsageFilter } from '@/features/reels/usage';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -19,7 +19,7 @@ export interface Exporter {
 }
 
 /** Runs one export at a time. */
-export function useExport(dateRange: DateRange | null): Exporter {
+export function useExport(usageFilter: UsageFilter): Exporter {
   const { t } = useTranslation();
   const database = useDatabase();
   const files = useFileService();
@@ -35,7 +35,7 @@ export function useExport(dateRange: DateRange | null): Exporter {
     const onProgress = (fraction: number): void => setProgress({ kind, fraction });
     onProgress(0);
     try {
-      const request = { kind, t, lengthUnit, dateRange, dialect, onProgress };
+      const request = { kind, t, lengthUnit, ...usageFilter, dialect, onProgress };
       const isShared = await shareCsv(database, files, request);
       if (!isShared) showToast({ message: t(`spreadsheets.exports.${kind}.empty`), isError: true });
     } catch (error) {

@@ -35,16 +35,18 @@ export function UsageScreen(): ReactNode {
     USAGE_PAGE_SIZE,
   );
 
+  function openExport(): void {
+    const jobParams = job && { job: job.value === '' ? '' : job.label };
+    router.navigate({
+      pathname: '/spreadsheets',
+      params: { first: 'usage', ...jobParams, ...serializeDateRange(dateRange) },
+    });
+  }
+
   const buttons = (
     <>
       <JobFilter selection={job} onChange={setJob} />
-      <Button
-        icon={Share}
-        label={t('stock.usage.export')}
-        onPress={() =>
-          router.navigate({ pathname: '/spreadsheets', params: serializeDateRange(dateRange) })
-        }
-      />
+      <Button icon={Share} label={t('stock.usage.export')} onPress={openExport} />
     </>
   );
   const controls = (
