@@ -195,3 +195,11 @@ test('cuts in feet use a reel up exactly', async ({ page }) => {
   await expect(getText(page, 'Every run fits.')).toBeVisible();
   await expect(getText(page, 'Leaves 0.0 ft')).toBeVisible();
 });
+
+test('the cable type is fixed once a cut is made', async ({ page }) => {
+  await createStock(page, { 'Box 1': '305' });
+  await planRun(page, { Length: '40', Quantity: '2' });
+  await tickCut(page, /1 of 2/);
+  await pressButton(page, 'Edit runs');
+  await expect(getButton(page, /^Cat6A, /)).toBeDisabled();
+});

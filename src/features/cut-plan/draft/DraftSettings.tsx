@@ -24,7 +24,7 @@ interface DraftSettingsProps {
 }
 
 export function DraftSettings({
-  plan: { settings, stock },
+  plan: { settings, stock, cuts },
   onEdit,
 }: DraftSettingsProps): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +39,8 @@ export function DraftSettings({
         icon={Cable}
         title={settings.cableType}
         subtitle={t('cutPlan.stock.summary', { count: stock.length, length: usableLength })}
+        // Cuts made from one cable type must not count as done for another.
+        isDisabled={cuts.some(({ isDone }) => isDone)}
         onPress={() => onEdit('cableType')}
       />
       {estimateCount > 0 && (
