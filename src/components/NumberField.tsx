@@ -39,14 +39,14 @@ export interface NumberFieldProps {
   isSubmitted?: boolean;
   /** Replacement texts for an ambiguous number. */
   choices?: string[];
-  /** A way out of the error, shown with it. */
+  /** An action that resolves the error, shown with it. */
   errorAction?: ReactNode;
   /** A control beside the frame, such as a unit selector. */
   accessory?: ReactNode;
   hasFractions?: boolean;
   isLarge?: boolean;
   autoFocus?: boolean;
-  /** The keypad's Next key passes over this field. */
+  /** The keypad's Next key skips this field. */
   isSkippedByNext?: boolean;
   /** Content under the field that stays in view while typing. */
   children?: ReactNode;

@@ -23,7 +23,7 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
     const currentOffset = viewport.top - content.top;
     const minOffset = field.bottom - content.top + SPACING.sm - viewport.height;
     const maxOffset = field.top - content.top - SPACING.xs;
-    // The top of the field wins when the field is taller than the viewport.
+    // The top of the field takes precedence when the field is taller than the viewport.
     const offset = Math.min(maxOffset, Math.max(minOffset, currentOffset));
     if (offset !== currentOffset) scrollRef.current?.scrollTo({ y: offset, animated: false });
   }

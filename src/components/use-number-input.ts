@@ -21,15 +21,18 @@ export interface NumberReading {
 /** Returns a function that parses and validates typed text, with translated errors. */
 export function useNumberReader(): (
   text: string,
-  validate: NumberValidator,
+  validateValue: NumberValidator,
   isRequired: boolean,
 ) => NumberReading {
   const { t } = useTranslation();
   const { decimalMark, formatInput } = useLocale();
 
   return useCallback(
-    (text, validate, isRequired) => {
-      const parsed = parseNumber(text, { decimalMark, isInRange: (value) => !validate(value) });
+    (text, validateValue, isRequired) => {
+      const parsed = parseNumber(text, {
+        decimalMark,
+        isInRange: (value) => !validateValue(value),
+      });
       switch (parsed.status) {
         case 'empty':
           return { value: null, error: isRequired ? t('common.number.required') : null };
@@ -45,7 +48,7 @@ export function useNumberReader(): (
           };
         }
         case 'valid': {
-          const error = validate(parsed.value);
+          const error = validateValue(parsed.value);
           return { value: error ? null : parsed.value, error };
         }
       }
@@ -68,14 +71,14 @@ export interface NumberInput {
 
 /** The state of one `NumberField`. */
 export function useNumberInput(
-  validate: NumberValidator,
+  validateValue: NumberValidator,
   initialValue: number | null = null,
 ): NumberInput {
   const { formatInput } = useLocale();
   const readNumber = useNumberReader();
   const [text, setText] = useState(initialValue === null ? '' : formatInput(initialValue));
   const [isRequired, setIsRequired] = useState(false);
-  const { value, error, choices } = readNumber(text, validate, isRequired);
+  const { value, error, choices } = readNumber(text, validateValue, isRequired);
   return {
     value,
     isEmpty: text.trim() === '',

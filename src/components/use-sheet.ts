@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { waitForTimeout } from '@/utils/delay';
 
@@ -13,9 +13,9 @@ export interface SheetController {
 /** A sheet is open while it is mounted, so `onClosed` must unmount it. */
 export function useSheet(onClosed: () => void): SheetController {
   const [isClosing, setIsClosing] = useState(false);
+  const closingRef = useRef<Promise<void>>(null);
 
-  async function close(): Promise<void> {
-    if (isClosing) return;
+  async function slideOut(): Promise<void> {
     setIsClosing(true);
     await waitForTimeout(SHEET_ANIMATION_MS);
     onClosed();
@@ -23,5 +23,5 @@ export function useSheet(onClosed: () => void): SheetController {
     await new Promise((resolve) => requestAnimationFrame(resolve));
   }
 
-  return { isClosing, close };
+  return { isClosing, close: () => (closingRef.current ??= slideOut()) };
 }

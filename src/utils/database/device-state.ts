@@ -14,7 +14,7 @@ interface DeviceStateEntry<Value> {
   clear: (transaction: Transaction) => Promise<void>;
 }
 
-/** Defines a JSON value that belongs to this device. Backup and restore leave it alone. */
+/** Defines a JSON value that belongs to this device. Backup and restore exclude it. */
 export function defineDeviceState<Value>(key: string): DeviceStateEntry<Value> {
   return {
     async read(session) {

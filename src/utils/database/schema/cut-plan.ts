@@ -21,7 +21,7 @@ export const cutRuns = sqliteTable('cut_runs', {
   quantity: integer('quantity').notNull(),
 });
 
-/** Each reel as the planner saw it, to detect later changes. */
+/** Each reel at planning time, to detect later changes. */
 export const plannedReels = sqliteTable('planned_reels', {
   reelId: text('reel_id').primaryKey(),
   reelName: text('reel_name').notNull(),
