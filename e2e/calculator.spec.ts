@@ -107,6 +107,7 @@ test('a field remembers its unit after a reload', async ({ page }) => {
 });
 
 test('tapping a dimension in the diagram focuses its field', async ({ page }) => {
+  await page.getByRole('img').click({ trial: true });
   const label = await page.getByRole('img').getByText('Cable').boundingBox();
   await page.mouse.click(label.x + 5, label.y + 5);
   await expect(getField(page, 'Cable diameter')).toBeFocused();

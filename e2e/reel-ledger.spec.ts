@@ -139,3 +139,12 @@ test('a re-measure far above what the reel has held is questioned', async ({ pag
   await pressButton(page, 'Confirm');
   await expect(getText(page, 'More than this reel has ever held?')).toBeVisible();
 });
+
+test('a job added to a past use is billed', async ({ page }) => {
+  await recordUse(page, '71');
+  await getHistoryRows(page, /^Used, /).click();
+  await getField(page, 'Job').fill('Dock road');
+  await confirmSheet(page);
+  await openApp(page, '/usage');
+  await expect(getButton(page, 'Dock road, 1 use, 71.0 m')).toBeVisible();
+});

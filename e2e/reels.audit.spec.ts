@@ -1,4 +1,11 @@
-import { confirmSheet, getField, pressButton, pressKeys, selectRadio } from './support/app';
+import {
+  confirmSheet,
+  getButton,
+  getField,
+  pressButton,
+  pressKeys,
+  selectRadio,
+} from './support/app';
 import { defineAudit } from './support/audit';
 
 defineAudit('Home, the reel list and the reel form', async ({ page, openPath, auditScreen, t }) => {
@@ -54,6 +61,12 @@ defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) 
   await auditScreen('sheet-use-marks');
   await confirmSheet(page, t('common.confirm'));
   await auditScreen('reel-toast');
+
+  await getButton(page, new RegExp(`^${t('movements.types.used')}, `))
+    .first()
+    .click();
+  await auditScreen('sheet-use-details');
+  await confirmSheet(page, t('common.close'));
 
   await pressButton(page, t('common.edit'));
   await getField(page, t('measure.fields.outerDiameter')).fill('600');

@@ -32,7 +32,7 @@ export function getHistoryRows(
   page: Page,
   name = /^(Created|Used|Corrected|Re-measured|Duplicated), /,
 ) {
-  return page.getByRole('group', { name });
+  return page.getByRole('group', { name }).or(page.getByRole('button', { name }));
 }
 
 export async function saveReelForm(page: Page) {

@@ -4,7 +4,7 @@ import { expectAtomic } from '@test/expect-atomic';
 import { createMemoryFileService } from '@test/memory-file-service';
 import { insertUse, REEL_A_MEASUREMENT, reloadReel } from '@test/reels';
 
-import { recordLength, undoMovement } from './ledger/ledger';
+import { recordLength, undoMovement, updateUseDetails } from './ledger/ledger';
 import { addReel, copyReel, deleteReel, editReel } from './operations';
 import { removeUnreferencedPhotos } from './photos/photo-files';
 import { setReelArchived } from './reel-records';
@@ -76,6 +76,13 @@ describe('with a failure at each statement', () => {
     ['use', () => insertUse(database, reel, 5)],
     ['correct', () => changeLength('corrected', createKnownMeasurement(1000))],
     ['re-measure', () => changeLength('remeasured', REEL_A_MEASUREMENT)],
+    [
+      'job edit',
+      (use) =>
+        database.write((transaction) =>
+          updateUseDetails(transaction, use.sequence, { job: 'Dock' }),
+        ),
+    ],
     ['undo', (use) => database.write((transaction) => undoMovement(transaction, use))],
     ['archive', () => database.write((transaction) => setReelArchived(transaction, reel.id, true))],
   ])('%s stores all or nothing, files included', async (_name, runOperation) => {

@@ -1,5 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { List } from '@/components/List';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
@@ -22,6 +23,11 @@ import { useReel } from '../use-reel';
 import { useUndo } from '../use-undo';
 import { ReelActions } from './ReelActions';
 import { ReelSummary } from './ReelSummary';
+import { UseDetailsSheet } from './UseDetailsSheet';
+
+function isStandingUse({ type, undoneAt }: Movement): boolean {
+  return type === 'used' && undoneAt === null;
+}
 
 /** Waits until the reel is on screen, so that the write does not delay the screen's queries. */
 function useMarkViewed(reelId: string, isLoaded: boolean): void {
@@ -37,7 +43,12 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
 /** A reel's length and actions, above its history. */
 export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
   const { t } = useTranslation();
-  const { isLocked } = usePremiumGate();
+  const { isLocked, runPremium } = usePremiumGate();
+  const [editedUse, setEditedUse] = useState<Movement | null>(null);
+  const editUse = useCallback(
+    (movement: Movement) => runPremium(() => setEditedUse(movement)),
+    [runPremium],
+  );
   const undoMovements = useUndo();
   const reelQuery = useReel(reelId);
   const { data: undoable } = useDatabaseQuery(['undoableMovement', reelId], (session) =>
@@ -49,16 +60,23 @@ export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
   useMarkViewed(reelId, history.data !== undefined);
 
   const reel = reelQuery.data;
+  const hasUses = history.data?.some(isStandingUse);
   const header = useMemo(
     () =>
       reel && (
         <View style={styles.header}>
           <ReelSummary reel={reel} />
           <ReelActions reel={reel} />
-          <Section title={t('reels.detail.history')} />
+          <Section title={t('reels.detail.history')}>
+            {hasUses && (
+              <Text variant="caption" color="muted">
+                {t('reels.detail.historyHint')}
+              </Text>
+            )}
+          </Section>
         </View>
       ),
-    [reel, t],
+    [hasUses, reel, t],
   );
 
   function renderUndoButton(movement: Movement): ReactNode {
@@ -74,24 +92,31 @@ export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
   }
 
   return (
-    <QueryView query={reelQuery}>
-      {() =>
-        header ? (
-          <List
-            data={history.data}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <MovementRow movement={item} action={renderUndoButton(item)} />
-            )}
-            onEndReached={history.loadNextPage}
-            ListHeaderComponent={header}
-            ListFooterComponent={<QueryView query={history}>{() => null}</QueryView>}
-          />
-        ) : (
-          <MissingReel />
-        )
-      }
-    </QueryView>
+    <>
+      <QueryView query={reelQuery}>
+        {() =>
+          header ? (
+            <List
+              data={history.data}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <MovementRow
+                  movement={item}
+                  action={renderUndoButton(item)}
+                  onPress={isStandingUse(item) ? editUse : undefined}
+                />
+              )}
+              onEndReached={history.loadNextPage}
+              ListHeaderComponent={header}
+              ListFooterComponent={<QueryView query={history}>{() => null}</QueryView>}
+            />
+          ) : (
+            <MissingReel />
+          )
+        }
+      </QueryView>
+      {editedUse && <UseDetailsSheet movement={editedUse} onClosed={() => setEditedUse(null)} />}
+    </>
   );
 }
 

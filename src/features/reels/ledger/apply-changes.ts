@@ -30,6 +30,13 @@ export function getReplacedValues(reel: Reel, changes: Partial<LedgerState>): Pa
   return Object.fromEntries(changedKeys.map((key) => [key, reel[key]]));
 }
 
+export function buildTextColumns(
+  fields: Pick<MovementFields, 'job' | 'note'>,
+): Pick<Movement, 'job' | 'jobKey' | 'note'> {
+  const job = normalizeText('job', fields.job);
+  return { job, jobKey: createGroupKey(job), note: normalizeText('note', fields.note) };
+}
+
 /** Applies changes to a reel and builds the movement, with the values that undo restores. */
 export function applyChanges(
   reel: Reel,
@@ -42,7 +49,6 @@ export function applyChanges(
   const changes = { ...otherChanges, fullLengthMm: Math.max(reel.fullLengthMm, lengthAfterMm) };
   const previousState = getReplacedValues(reel, changes);
   const isStateRestorable = fields.type !== 'created' && Object.keys(previousState).length > 0;
-  const job = normalizeText('job', fields.job);
   return {
     reel: { ...reel, ...changes, currentLengthMm: lengthAfterMm, updatedAt: now },
     movement: {
@@ -58,9 +64,7 @@ export function applyChanges(
       lengthBeforeMm: reel.currentLengthMm,
       lengthAfterMm,
       outerDiameterMm: fields.outerDiameterMm ?? null,
-      job,
-      jobKey: createGroupKey(job),
-      note: normalizeText('note', fields.note),
+      ...buildTextColumns(fields),
       previousState: isStateRestorable ? previousState : null,
       undoneAt: null,
       createdAt: now,

@@ -8,7 +8,7 @@ import { type Reel, type ReelProperties, reels } from '@/utils/database/schema/r
 
 import { buildDetailColumns, type ReelDetails } from '../reel-details';
 import { getReel } from '../reel-records';
-import { getReplacedValues, type Transition } from './apply-changes';
+import { buildTextColumns, getReplacedValues, type Transition } from './apply-changes';
 import {
   applyCopy,
   applyCreation,
@@ -133,6 +133,18 @@ export async function recordProperties(
   const reel = await getReel(transaction, reelId);
   if (Object.keys(getReplacedValues(reel, properties)).length === 0) return;
   await saveTransition(transaction, applyProperties(reel, properties, Date.now()));
+}
+
+/** Changes a use's job and note. Its length changes only through undo. */
+export async function updateUseDetails(
+  transaction: Transaction,
+  sequence: number,
+  details: Pick<Use, 'job' | 'note'>,
+): Promise<void> {
+  await transaction
+    .update(movements)
+    .set(buildTextColumns(details))
+    .where(eq(movements.sequence, sequence));
 }
 
 /** Returns the reel's latest standing movement, skipping `duplicated` and stopping at `created`. */

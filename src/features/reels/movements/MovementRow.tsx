@@ -55,7 +55,7 @@ interface MovementRowProps {
   /** For a list that mixes reels. */
   showsReelName?: boolean;
   isReelDeleted?: boolean;
-  onPress?: () => unknown;
+  onPress?: (movement: Movement) => unknown;
   /** A control under the row, such as Undo. */
   action?: ReactNode;
 }
@@ -111,7 +111,7 @@ export const MovementRow = memo(function MovementRow({
   return (
     <View style={styles.card}>
       {onPress ? (
-        <Touchable label={label} onPress={onPress} style={contentStyle}>
+        <Touchable label={label} onPress={() => onPress(movement)} style={contentStyle}>
           {content}
         </Touchable>
       ) : (

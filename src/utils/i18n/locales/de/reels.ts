@@ -64,6 +64,8 @@ export const reels: Translation<typeof english> = {
     title: 'Trommel',
     history: 'Verlauf',
     reference: 'Ref. {{reference}}',
+    historyHint: 'Eine Entnahme antippen, um Auftrag oder Notiz zu ändern.',
+    useDetails: 'Auftrag und Notiz',
     noCableType: 'Kein Kabeltyp',
     estimated: 'Geschätzt am {{date}}',
     known: 'Länge bekannt seit {{date}}',

@@ -61,6 +61,8 @@ export const reels = {
     title: 'Reel',
     history: 'History',
     reference: 'Ref. {{reference}}',
+    historyHint: 'Tap a use to change its job or note.',
+    useDetails: 'Job and note',
     noCableType: 'No cable type',
     estimated: 'Estimated on {{date}}',
     known: 'Known length since {{date}}',

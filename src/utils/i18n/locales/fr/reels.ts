@@ -64,6 +64,8 @@ export const reels: Translation<typeof english> = {
     title: 'Touret',
     history: 'Historique',
     reference: 'Réf. {{reference}}',
+    historyHint: 'Touchez un prélèvement pour modifier son chantier ou sa note.',
+    useDetails: 'Chantier et note',
     noCableType: 'Sans type de câble',
     estimated: 'Estimé le {{date}}',
     known: 'Longueur connue depuis le {{date}}',
