@@ -91,6 +91,11 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'React Native renders strings only inside a Text component.',
+        },
         { selector: 'Property[key.name="signDisplay"]', message: HERMES_MESSAGE },
         {
           selector: 'NewExpression[callee.name="TextDecoder"] > Literal[value!="utf-8"]',

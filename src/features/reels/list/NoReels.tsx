@@ -17,7 +17,6 @@ export function NoReels(): ReactNode {
   const { isLocked, runPremium } = usePremiumGate();
   return (
     <View style={styles.container}>
-      {' '}
       <EmptyState
         icon={Disc}
         title={t('reels.empty.title')}
