@@ -7,6 +7,7 @@ import { SPACING } from './theme';
 // New rows are inserted at the top, and must come into view.
 const POSITION_OPTIONS = { disabled: true };
 const DRAW_DISTANCE = 200;
+const MAX_POOLED_ROW_COUNT = 12;
 
 function Separator(): ReactNode {
   return <View style={styles.separator} />;
@@ -31,6 +32,7 @@ export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       onEndReachedThreshold={2}
       {...props}
     />

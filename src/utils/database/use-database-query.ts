@@ -4,7 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
+import { useNavigation, useRoute } from 'expo-router';
 import { useMemo } from 'react';
 
 import { yieldToEventLoop } from '@/utils/delay';
@@ -13,13 +13,24 @@ import type { Database, Session } from './database';
 import { useDatabase } from './DatabaseProvider';
 import { PAGE_SIZE } from './paging';
 
-/** After a commit, the queries of the screen in view enter the queue before those beneath it. */
-function usePrioritizedRead(): Database['read'] {
+interface ScreenScope {
+  keyPrefix: string[];
+  readDatabase: Database['read'];
+}
+
+/**
+ * After a commit, the queries of the screen in view enter the queue before those beneath it.
+ * Screens therefore share no query.
+ */
+function useScreenScope(): ScreenScope {
   const database = useDatabase();
   const navigation = useNavigation();
-  return async (query) => {
-    if (!navigation.isFocused()) await yieldToEventLoop();
-    return database.read(query);
+  return {
+    keyPrefix: ['database', useRoute().key],
+    async readDatabase(query) {
+      if (!navigation.isFocused()) await yieldToEventLoop();
+      return database.read(query);
+    },
   };
 }
 
@@ -35,9 +46,9 @@ export function useDatabaseQuery<Result>(
   query: (session: Session) => Promise<Result>,
   { enabled, keepsPreviousData }: DatabaseQueryOptions = {},
 ): UseQueryResult<Result> {
-  const readDatabase = usePrioritizedRead();
+  const { keyPrefix, readDatabase } = useScreenScope();
   return useQuery<Result>({
-    queryKey: ['database', ...key],
+    queryKey: [...keyPrefix, ...key],
     queryFn: () => readDatabase(query),
     enabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
@@ -58,9 +69,9 @@ export function useDatabasePages<Row>(
   queryPage: (session: Session, lastRow: Row | null) => Promise<Row[]>,
   pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
-  const readDatabase = usePrioritizedRead();
+  const { keyPrefix, readDatabase } = useScreenScope();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['database', ...key],
+    queryKey: [...keyPrefix, ...key],
     queryFn: ({ pageParam }) =>
       readDatabase((session) => queryPage(session, pageParam as Row | null)),
     initialPageParam: null as Row | null,
