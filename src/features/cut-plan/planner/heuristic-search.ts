@@ -19,7 +19,7 @@ import {
 import { maximizeLoad, type SearchContext } from './pair-search';
 
 /** Bounds the search by counted work, so that every device finds the same plan. */
-export const MAX_SEARCH_WORK = 1_500_000;
+export const MAX_SEARCH_WORK = 1_000_000;
 const RANDOM_SEED = 1;
 const WORK_SHARES = { load: 0.85, binCount: 0.7, remnant: 0.3 };
 /** The number of used bins that are tried as the holder of the longest remnant. */
