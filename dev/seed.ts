@@ -1,13 +1,13 @@
-import { calculateWoundLengthMm, DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
-import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
-import { calculateMargins } from '@/features/measure/range';
-import type { Transition } from '@/features/reels/ledger/apply-changes';
+import type { Transition } from '@/features/ledger/apply-changes';
 import {
   applyCreation,
   applyMeasurement,
   applyUse,
   type NewReel,
-} from '@/features/reels/ledger/transitions';
+} from '@/features/ledger/transitions';
+import { calculateWoundLengthMm, DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
+import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
+import { calculateMargins } from '@/features/measure/range';
 import type { Database } from '@/utils/database/database';
 import { insertRows } from '@/utils/database/insert-rows';
 import { movements } from '@/utils/database/schema/movements';
@@ -46,7 +46,9 @@ function buildMeasurement({ length }: DemoReel): Measurement {
     lengthMm,
     ...calculateMargins(lengthMm, 'm'),
     properties: { ...length, fillCoefficient: DEFAULT_FILL_COEFFICIENT },
+    readings: {},
     jacketMark: null,
+    innerMark: null,
   };
 }
 

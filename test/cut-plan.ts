@@ -1,8 +1,8 @@
-import { recordCut } from '@/features/cut-plan/cut-records';
-import { saveRun, updatePlan } from '@/features/cut-plan/draft-records';
-import { planPendingCuts } from '@/features/cut-plan/plan-pending-cuts';
-import { readCutPlan } from '@/features/cut-plan/plan-queries';
-import { getPlanStatus } from '@/features/cut-plan/plan-status';
+import { recordCut } from '@/features/jobs/cut-plan/cut-records';
+import { saveRun, updatePlan } from '@/features/jobs/cut-plan/draft-records';
+import { planPendingCuts } from '@/features/jobs/cut-plan/plan-pending-cuts';
+import { readCutPlan } from '@/features/jobs/cut-plan/plan-queries';
+import { getPlanStatus } from '@/features/jobs/cut-plan/plan-status';
 
 import { insertKnownReel } from './reels';
 

@@ -1,8 +1,8 @@
 // The fixtures stand for data on users' devices. Never regenerate one of a released version.
 import { readFileSync } from 'node:fs';
 
+import { undoMovement } from '@/features/ledger/ledger';
 import { entitlementCache } from '@/features/premium/entitlement';
-import { undoMovement } from '@/features/reels/ledger/ledger';
 import { readSettings } from '@/features/settings/settings';
 
 import { createDevice, restoreBytes } from './backup';

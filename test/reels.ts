@@ -1,6 +1,6 @@
+import { createReel, recordUse } from '@/features/ledger/ledger';
+import { getReel } from '@/features/ledger/reel-records';
 import { createKnownMeasurement } from '@/features/measure/measurement';
-import { createReel, recordUse } from '@/features/reels/ledger/ledger';
-import { getReel } from '@/features/reels/reel-records';
 
 /** D = 800, d = 400, W = 500 and c = 20 mm, with k = 0.785: 471 m, likely 400 to 500 m. */
 export const REEL_A_MEASUREMENT = {
@@ -15,7 +15,9 @@ export const REEL_A_MEASUREMENT = {
     cableDiameterMm: 20,
     fillCoefficient: 0.785,
   },
+  readings: {},
   jacketMark: null,
+  innerMark: null,
 };
 
 export function insertReelA(database, details = {}) {

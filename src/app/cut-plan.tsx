@@ -1,1 +1,1 @@
-export { CutPlanScreen as default } from '@/features/cut-plan/CutPlanScreen';
+export { CutPlanScreen as default } from '@/features/jobs/cut-plan/CutPlanScreen';

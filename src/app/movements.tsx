@@ -1,1 +1,1 @@
-export { MovementsScreen as default } from '@/features/reels/movements/MovementsScreen';
+export { MovementsScreen as default } from '@/features/movements/MovementsScreen';

@@ -1,1 +1,1 @@
-export { UsageScreen as default } from '@/features/stock/usage/UsageScreen';
+export { UsageScreen as default } from '@/features/jobs/usage/UsageScreen';

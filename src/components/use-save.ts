@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Database, Transaction } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 
-import { playSavedHaptic } from './haptics';
-import { useOverlaySetters } from './OverlayProvider';
+import { playSavedHaptic } from './controls/haptics';
+import { useOverlaySetters } from './overlays/OverlayProvider';
 
 /** A write commits faster than a double tap, so the guard outlasts the write by this long. */
 const DOUBLE_TAP_GUARD_MS = 500;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
 import { lastBackupTime } from '@/features/settings/last-backup';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLocale } from '@/utils/i18n/LocaleProvider';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Grid } from '@/components/Grid';
-import { useLayout } from '@/components/LayoutProvider';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/display/Text';
+import { Grid } from '@/components/layout/Grid';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 

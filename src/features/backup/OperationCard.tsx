@@ -7,8 +7,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { FileCard } from '@/components/FileCard';
+import { Button } from '@/components/controls/Button';
+import { FileCard } from '@/components/layout/FileCard';
 
 import { OperationStatus } from './OperationStatus';
 import type { OperationKind, OperationState } from './use-operation';

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LiveRegion } from '@/components/LiveRegion';
-import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
+import { LiveRegion } from '@/components/display/LiveRegion';
+import { Notice } from '@/components/display/Notice';
+import { ProgressBar } from '@/components/display/ProgressBar';
 
 import type { OperationKind, OperationState, Outcome } from './use-operation';
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Grid } from '@/components/Grid';
-import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
-import { useSheet } from '@/components/use-sheet';
+import { Notice } from '@/components/display/Notice';
+import { Grid } from '@/components/layout/Grid';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import { type ContentCounts, countBackupContents } from './contents';

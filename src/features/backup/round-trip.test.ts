@@ -1,3 +1,21 @@
+import fc from 'fast-check';
+
+import { MAX_CUT_COUNT } from '@/features/jobs/cut-plan/planner/plan-cuts';
+import {
+  createReel,
+  createReels,
+  duplicateReel,
+  findUndoableMovement,
+  recordLength,
+  recordUse,
+  undoMovement,
+} from '@/features/ledger/ledger';
+import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
+import { createKnownMeasurement } from '@/features/measure/measurement';
+import { updateSettings } from '@/features/settings/settings';
+import { saveTemplate } from '@/features/templates/templates';
+import { writeFile } from '@/utils/files/file-service';
+import { MAX_LENGTH_MM, UNITS } from '@/utils/units';
 import {
   createBackupBytes,
   createDevice,
@@ -8,24 +26,6 @@ import {
 } from '@test/backup';
 import { insertDraft } from '@test/cut-plan';
 import { REEL_A_MEASUREMENT } from '@test/reels';
-import fc from 'fast-check';
-
-import { MAX_CUT_COUNT } from '@/features/cut-plan/planner/plan-cuts';
-import { createKnownMeasurement } from '@/features/measure/measurement';
-import {
-  createReel,
-  createReels,
-  duplicateReel,
-  findUndoableMovement,
-  recordLength,
-  recordUse,
-  undoMovement,
-} from '@/features/reels/ledger/ledger';
-import { deleteReelRecord, setReelArchived } from '@/features/reels/reel-records';
-import { updateSettings } from '@/features/settings/settings';
-import { saveTemplate } from '@/features/templates/templates';
-import { writeFile } from '@/utils/files/file-service';
-import { MAX_LENGTH_MM, UNITS } from '@/utils/units';
 
 import { ROWS_PER_BATCH } from './format/row-batches';
 

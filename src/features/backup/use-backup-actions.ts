@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { playSavedHaptic } from '@/components/haptics';
+import { playSavedHaptic } from '@/components/controls/haptics';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useFileService } from '@/utils/files/file-service-context';
 

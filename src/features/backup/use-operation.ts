@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/components/overlays/Toast';
 
 import { BackupError, type BackupErrorReason } from './backup-error';
 import type { ProgressListener } from './progress';

@@ -3,10 +3,10 @@ import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { useFieldScope } from '@/components/keypad/FieldScope';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { Screen } from '@/components/layout/Screen';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
 import { createDraft } from '@/features/measure/draft';
 import { usesCableSize } from '@/features/measure/fields';

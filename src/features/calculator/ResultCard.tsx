@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFieldScope } from '@/components/keypad/FieldScope';
-import { useLayout } from '@/components/LayoutProvider';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/display/Text';
+import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { DiagramCard, useDiagramCardSize } from '@/features/measure/diagram/DiagramCard';
 import { usesCableSize } from '@/features/measure/fields';
 import { MeasureResult } from '@/features/measure/MeasureResult';

@@ -12,12 +12,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
-import { useLayout } from '@/components/LayoutProvider';
-import { ReelGauge } from '@/components/ReelGauge';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { ReelGauge } from '@/components/display/ReelGauge';
+import { Grid } from '@/components/layout/Grid';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
 import { LowStockNotice } from '@/features/stock/LowStockNotice';

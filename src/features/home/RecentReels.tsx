@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/QueryView';
-import { Section } from '@/components/Section';
+import { QueryView } from '@/components/layout/QueryView';
+import { Section } from '@/components/layout/Section';
 import { NoReels } from '@/features/reels/list/NoReels';
 import { listRecentReels } from '@/features/reels/list/queries';
 import { ReelRow } from '@/features/reels/list/ReelRow';

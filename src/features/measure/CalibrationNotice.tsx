@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/display/Notice';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import type { Calibration } from './calibration';

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { LiveRegion } from '@/components/LiveRegion';
-import { NumberField, type NumberFieldProps } from '@/components/NumberField';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { useLengthInput } from '@/components/use-number-input';
+import { Icon } from '@/components/display/Icon';
+import { LiveRegion } from '@/components/display/LiveRegion';
+import { Text } from '@/components/display/Text';
+import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
+import { useLengthInput } from '@/components/fields/use-number-input';
+import { Row } from '@/components/layout/Row';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { roundLengthMm } from '@/utils/units';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Notice } from '@/components/display/Notice';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import type { MarkDirection, MarkSpan } from './jacket-marks';

@@ -2,8 +2,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { NumberField } from '@/components/NumberField';
+import { Button } from '@/components/controls/Button';
+import { NumberField } from '@/components/fields/NumberField';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { DIMENSION_UNITS, LENGTH_UNITS, type LengthUnit, type Unit } from '@/utils/units';
 

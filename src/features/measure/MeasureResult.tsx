@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BigLength } from '@/components/BigLength';
-import { Text } from '@/components/Text';
+import { BigLength } from '@/components/display/BigLength';
+import { Text } from '@/components/display/Text';
 
 import { getLengthRange, isEstimate } from './range';
 import type { MeasureForm } from './use-measure-form';

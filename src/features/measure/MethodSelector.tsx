@@ -6,7 +6,7 @@ import Weight from 'lucide-react-native/icons/weight';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 
 import type { InputMethod } from './fields';
 import type { MeasureActions } from './use-measure-form';

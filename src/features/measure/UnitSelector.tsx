@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLayout } from '@/components/LayoutProvider';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { MIN_TARGET_SIZE } from '@/components/theme';
 import type { Unit } from '@/utils/units';
 

@@ -1,4 +1,4 @@
-import type { Reel } from '@/utils/database/schema/reels';
+import type { LedgerState } from '@/utils/database/schema/reels';
 import type { LengthUnit } from '@/utils/units';
 
 import { keepsCalibration } from './calibration';
@@ -21,7 +21,7 @@ export interface MeasureInput extends Pick<
   values: FieldValues;
   lengthUnit: LengthUnit;
   /** The saved reel that is being measured. */
-  reel?: Reel;
+  reel?: LedgerState;
 }
 
 /** Lists the possible readings of the cable between the outer and the inner mark. */
@@ -53,7 +53,13 @@ export function calculateMeasurement(input: MeasureInput): Measurement | null {
       lengthMm,
       ...calculateMargins(lengthMm, lengthUnit, typedFillCoefficient),
       properties,
+      readings: {
+        rimGapMm: values.rimGap,
+        turnCount: values.turnCount,
+        grossWeightKg: values.grossWeight,
+      },
       jacketMark: null,
+      innerMark: null,
     };
   }
 
@@ -84,6 +90,7 @@ export function calculateMeasurement(input: MeasureInput): Measurement | null {
       return {
         ...createKnownMeasurement(span.lengthMm, method),
         jacketMark: { value: values.outerMark, unit: input.markUnit, direction },
+        innerMark: { value: values.innerMark, unit: input.markUnit },
       };
     }
   }

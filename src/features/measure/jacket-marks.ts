@@ -1,4 +1,4 @@
-import type { JacketMark, Reel } from '@/utils/database/schema/reels';
+import type { JacketMark, LedgerState } from '@/utils/database/schema/reels';
 import { convertToMm, roundLengthMm } from '@/utils/units';
 
 export const MAX_MARK = 9_999_999;
@@ -59,6 +59,6 @@ export function selectMarkSpan(
 }
 
 /** Returns an upper bound of the reel's length, from the greatest length in its history. */
-export function getCapacityMm({ fullLengthMm, marginAboveMm }: Reel): number {
+export function getCapacityMm({ fullLengthMm, marginAboveMm }: LedgerState): number {
   return (fullLengthMm + marginAboveMm) * CAPACITY_TOLERANCE_FACTOR;
 }

@@ -1,4 +1,10 @@
-import type { JacketMark, MeasureMethod, ReelProperties } from '@/utils/database/schema/reels';
+import type {
+  InnerMark,
+  JacketMark,
+  MeasureMethod,
+  Readings,
+  ReelProperties,
+} from '@/utils/database/schema/reels';
 
 import { type Margins, NO_MARGINS } from './range';
 
@@ -8,12 +14,23 @@ export interface Measurement extends Margins {
   lengthMm: number;
   /** The properties that the method measured. The reel keeps its other properties. */
   properties: Partial<ReelProperties>;
+  readings: Readings;
   jacketMark: JacketMark | null;
+  /** Null keeps the reel's inner mark. */
+  innerMark: InnerMark | null;
 }
 
 export function createKnownMeasurement(
   lengthMm: number,
   method: MeasureMethod = 'known',
 ): Measurement {
-  return { method, lengthMm, ...NO_MARGINS, properties: {}, jacketMark: null };
+  return {
+    method,
+    lengthMm,
+    ...NO_MARGINS,
+    properties: {},
+    readings: {},
+    jacketMark: null,
+    innerMark: null,
+  };
 }

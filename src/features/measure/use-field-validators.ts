@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { type NumberValidator, useLengthValidator } from '@/components/use-number-input';
+import { type NumberValidator, useLengthValidator } from '@/components/fields/use-number-input';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { removeFloatNoise } from '@/utils/rounding';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { type NumberReading, useNumberReader } from '@/components/use-number-input';
+import { type NumberReading, useNumberReader } from '@/components/fields/use-number-input';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';

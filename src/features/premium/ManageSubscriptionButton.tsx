@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { useToast } from '@/components/Toast';
+import { Button } from '@/components/controls/Button';
+import { useToast } from '@/components/overlays/Toast';
 
 import { usePremium } from './PremiumProvider';
 

@@ -1,11 +1,11 @@
-import { createTestDatabase } from '@test/database';
-import { createMemoryFileService } from '@test/memory-file-service';
-import { renderApp } from '@test/render-app';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
+import { createTestDatabase } from '@test/database';
+import { createMemoryFileService } from '@test/memory-file-service';
+import { renderApp } from '@test/render-app';
 
 import { createStandInBilling } from '../../../dev/stand-in-billing';
 import { usePremiumGate } from './use-premium-gate';

@@ -3,10 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { Grid } from '@/components/layout/Grid';
+import { Screen } from '@/components/layout/Screen';
 import { navigateBack } from '@/utils/navigation';
 
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { EmptyState } from '@/components/layout/EmptyState';
 import { useColors } from '@/components/theme';
 
 import { usePremium } from './PremiumProvider';

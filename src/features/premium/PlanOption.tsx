@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { useLayout } from '@/components/LayoutProvider';
-import { Text } from '@/components/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/display/Icon';
+import { Text } from '@/components/display/Text';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, SPACING } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 
 import type { Product } from './billing-service';
 

@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { useLayout } from '@/components/LayoutProvider';
-import { ReelGauge } from '@/components/ReelGauge';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/display/Icon';
+import { ReelGauge } from '@/components/display/ReelGauge';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
 
 const BENEFITS = [

@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { Screen } from '@/components/layout/Screen';
 
 import { usePremiumGate } from './use-premium-gate';
 

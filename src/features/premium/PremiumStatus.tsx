@@ -3,10 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/display/Icon';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import { getSubscriptionStatus } from './entitlement';

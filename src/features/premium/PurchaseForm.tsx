@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { Text } from '@/components/display/Text';
 import { SPACING } from '@/components/theme';
 
 import type { BillingService, Product } from './billing-service';

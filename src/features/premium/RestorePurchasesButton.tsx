@@ -2,8 +2,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { useToast } from '@/components/Toast';
+import { Button } from '@/components/controls/Button';
+import { useToast } from '@/components/overlays/Toast';
 
 import { usePremium } from './PremiumProvider';
 import { useStoreRequest } from './use-store-request';

@@ -3,7 +3,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/layout/EmptyState';
 
 export function MissingReel(): ReactNode {
   const { t } = useTranslation();

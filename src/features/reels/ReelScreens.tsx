@@ -6,11 +6,11 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { useLayout } from '@/components/LayoutProvider';
-import { Screen } from '@/components/Screen';
+import { TitleBarButton } from '@/components/controls/TitleBarButton';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
-import { TitleBarButton } from '@/components/TitleBarButton';
 import type { Reel } from '@/utils/database/schema/reels';
 import { navigateBack } from '@/utils/navigation';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ReelGauge } from '@/components/ReelGauge';
+import { ReelGauge } from '@/components/display/ReelGauge';
+import { getRemainingFraction } from '@/features/ledger/remaining-length';
 import type { Reel } from '@/utils/database/schema/reels';
 
-import { getRemainingFraction } from './ledger/remaining-length';
 import { PhotoImage } from './photos/PhotoImage';
 
 /** The reel's photo, or else its gauge. */

@@ -3,8 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Session } from '@/utils/database/database';
 import { reels } from '@/utils/database/schema/reels';
 import { truncateText } from '@/utils/text';
-
-import { MAX_TEXT_LENGTHS } from './reel-details';
+import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 const NUMBER_SUFFIX_PATTERN = / #(\d{1,5})$/;
 const MAX_NUMBER_SUFFIX_LENGTH = ' #100000'.length;

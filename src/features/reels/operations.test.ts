@@ -1,13 +1,13 @@
+import { recordLength, undoMovement, updateUseDetails } from '@/features/ledger/ledger';
+import { setReelArchived } from '@/features/ledger/reel-records';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createTestDatabase, dumpDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 import { createMemoryFileService } from '@test/memory-file-service';
 import { insertUse, REEL_A_MEASUREMENT, reloadReel } from '@test/reels';
 
-import { recordLength, undoMovement, updateUseDetails } from './ledger/ledger';
 import { addReel, copyReel, deleteReel, editReel } from './operations';
 import { removeUnreferencedPhotos } from './photos/photo-files';
-import { setReelArchived } from './reel-records';
 
 const PICKED_PHOTO = { uri: 'memory://cache/picked.jpg' };
 const NEW_REEL = { details: { name: 'Reel A' }, measurement: REEL_A_MEASUREMENT };

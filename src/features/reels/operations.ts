@@ -1,14 +1,19 @@
 // The changes to a reel that span the database and the photo files.
+import {
+  createReel,
+  duplicateReel,
+  recordLength,
+  recordProperties,
+} from '@/features/ledger/ledger';
+import type { ReelDetails } from '@/features/ledger/reel-details';
+import { deleteReelRecord, updateReelDetails } from '@/features/ledger/reel-records';
+import type { NewReel } from '@/features/ledger/transitions';
 import type { Measurement } from '@/features/measure/measurement';
 import type { Database } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
 import { type FileStore, removeFiles } from '@/utils/files/file-service';
 
-import { createReel, duplicateReel, recordLength, recordProperties } from './ledger/ledger';
-import type { NewReel } from './ledger/transitions';
 import { type Photo, writeWithPhotoCopies } from './photos/photo-files';
-import type { ReelDetails } from './reel-details';
-import { deleteReelRecord, updateReelDetails } from './reel-records';
 
 interface ReelStorage {
   database: Database;

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/components/Confirm';
-import { useToast } from '@/components/Toast';
+import { useConfirm } from '@/components/overlays/Confirm';
+import { useToast } from '@/components/overlays/Toast';
 import { useSave, useSaveOperation } from '@/components/use-save';
+import { setReelArchived } from '@/features/ledger/reel-records';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { buildCopyName } from './copy-names';
 import { copyReel, deleteReel } from './operations';
-import { setReelArchived } from './reel-records';
 
 interface ReelCommands {
   duplicateReel: (reel: Reel) => Promise<void>;

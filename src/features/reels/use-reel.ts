@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { findReel } from '@/features/ledger/reel-records';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
-
-import { findReel } from './reel-records';
 
 /** The data is null when the reel does not exist. */
 export function useReel(reelId: string): UseQueryResult<Reel | null> {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Text } from '@/components/Text';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Text } from '@/components/display/Text';
 import { SPACING } from '@/components/theme';
 
 interface ChoiceSettingProps<Value> {

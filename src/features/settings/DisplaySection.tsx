@@ -2,9 +2,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
-import { PickerSheet } from '@/components/PickerSheet';
-import { Section } from '@/components/Section';
+import { ListRow } from '@/components/controls/ListRow';
+import { Section } from '@/components/layout/Section';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { THEME_PREFERENCES } from '@/utils/database/schema/settings';
 import { LANGUAGE_PREFERENCES, type LanguagePreference } from '@/utils/i18n/locale';
 

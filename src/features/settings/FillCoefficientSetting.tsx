@@ -3,10 +3,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { NumberField } from '@/components/NumberField';
-import { Text } from '@/components/Text';
-import { useNumberReader } from '@/components/use-number-input';
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/display/Text';
+import { NumberField } from '@/components/fields/NumberField';
+import { useNumberReader } from '@/components/fields/use-number-input';
 import { DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
 import { useFillCoefficientValidator } from '@/features/measure/use-field-validators';
 import { useLocale } from '@/utils/i18n/LocaleProvider';

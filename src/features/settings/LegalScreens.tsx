@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
+import { ListRow } from '@/components/controls/ListRow';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
 
 function LegalScreen({ page }: { page: 'privacy' | 'terms' }): ReactNode {
   const { t } = useTranslation();

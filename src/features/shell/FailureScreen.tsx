@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/layout/EmptyState';
 import { createThemedStyles, SPACING } from '@/components/theme';
 import { DEFAULT_SETTINGS } from '@/features/settings/settings';
 import { SettingsProvider } from '@/features/settings/SettingsProvider';

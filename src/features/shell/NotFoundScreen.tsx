@@ -3,8 +3,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { Screen } from '@/components/layout/Screen';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();

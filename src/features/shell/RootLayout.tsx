@@ -3,8 +3,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ConfirmDialog } from '@/components/Confirm';
-import { OverlayProvider } from '@/components/OverlayProvider';
+import { ConfirmDialog } from '@/components/overlays/Confirm';
+import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { PremiumProvider } from '@/features/premium/PremiumProvider';
 import { readSettings } from '@/features/settings/settings';
 import { SettingsProvider } from '@/features/settings/SettingsProvider';

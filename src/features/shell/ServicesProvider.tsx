@@ -1,6 +1,6 @@
 import { createContext, type ReactNode } from 'react';
 
-import { LayoutProvider } from '@/components/LayoutProvider';
+import { LayoutProvider } from '@/components/layout/LayoutProvider';
 import { type BillingService, BillingServiceContext } from '@/features/premium/billing-service';
 import type { Database } from '@/utils/database/database';
 import type { FileService } from '@/utils/files/file-service';

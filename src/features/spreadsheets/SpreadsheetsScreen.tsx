@@ -4,19 +4,19 @@ import Import from 'lucide-react-native/icons/import';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { FileCard } from '@/components/layout/FileCard';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { type DateRangeParams, parseDateRange } from '@/features/movements/filters/date-range';
+import { DateRangeControl } from '@/features/movements/filters/DateRangeControl';
+import { JobFilter } from '@/features/movements/filters/filters';
+import { useJobSelection } from '@/features/movements/filters/use-job-selection';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
-import { type DateRangeParams, parseDateRange } from '@/features/reels/movements/date-range';
-import { DateRangeControl } from '@/features/reels/movements/DateRangeControl';
-import { JobFilter } from '@/features/reels/movements/filters';
-import { useJobSelection } from '@/features/reels/movements/use-job-selection';
 
 import { ExportCard } from './export/ExportCard';
 import { useExport } from './export/use-export';
-import { FileCard } from '@/components/FileCard';
 
 function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
+import fc from 'fast-check';
+
+import { createReel } from '@/features/ledger/ledger';
+import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
+import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
 import { exportCsv, importContent, listAllReels, planContent } from '@test/spreadsheets';
-import fc from 'fast-check';
-
-import { createKnownMeasurement } from '@/features/measure/measurement';
-import { createReel } from '@/features/reels/ledger/ledger';
-import { deleteReelRecord, setReelArchived } from '@/features/reels/reel-records';
 
 const NO_CHANGES = { additions: [], detailUpdates: [], lengthDifferences: [], problems: [] };
 const FORMATS = ['en', 'fr', 'de'].flatMap((language) =>

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/controls/ListRow';
 
 import { useLowCableTypes } from './use-low-stock';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { NumberField } from '@/components/NumberField';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useLengthInput } from '@/components/use-number-input';
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/display/Text';
+import { NumberField } from '@/components/fields/NumberField';
+import { useLengthInput } from '@/components/fields/use-number-input';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
-import { useSheet } from '@/components/use-sheet';
 import type { Transaction } from '@/utils/database/database';
 
 import { removeMinimum, setMinimum } from './minimums';

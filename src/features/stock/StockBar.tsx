@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/display/Text';
 import { createThemedStyles, SPACING } from '@/components/theme';
 
 const BAR_HEIGHT = 14;

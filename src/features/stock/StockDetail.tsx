@@ -6,14 +6,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BigLength } from '@/components/BigLength';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useSheet } from '@/components/use-sheet';
+import { Button } from '@/components/controls/Button';
+import { ListRow } from '@/components/controls/ListRow';
+import { BigLength } from '@/components/display/BigLength';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Section';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import type { EditedMinimum } from './MinimumSheet';

@@ -2,12 +2,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { LengthText } from '@/components/LengthText';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/display/Icon';
+import { LengthText } from '@/components/display/LengthText';
+import { Text } from '@/components/display/Text';
+import { Row } from '@/components/layout/Row';
 import { createThemedStyles, SPACING } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import type { CableTypeStock } from './stock-totals';

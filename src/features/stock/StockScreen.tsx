@@ -5,15 +5,15 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { useLayout } from '@/components/LayoutProvider';
-import { List } from '@/components/List';
-import type { PickerOption } from '@/components/PickerSheet';
-import { QueryView } from '@/components/QueryView';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { List } from '@/components/layout/List';
+import { QueryView } from '@/components/layout/QueryView';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import type { PickerOption } from '@/components/overlays/PickerSheet';
 import { SPACING } from '@/components/theme';
-import { FilterControl } from '@/features/reels/movements/FilterControl';
+import { FilterControl } from '@/features/movements/filters/FilterControl';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
 import { type EditedMinimum, MinimumSheet } from './MinimumSheet';

@@ -1,8 +1,7 @@
+import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
-
-import { deleteReelRecord, setReelArchived } from '@/features/reels/reel-records';
 
 import { listMinimums, removeMinimum, setMinimum } from './minimums';
 import { listLocations, readStock, summarizeStock } from './stock-totals';

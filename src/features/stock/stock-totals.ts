@@ -1,6 +1,6 @@
 import { count, isNull, sql } from 'drizzle-orm';
 
-import { type KnownValue, listKnownValues } from '@/features/reels/known-values';
+import { type KnownValue, listKnownValues } from '@/features/catalog/known-values';
 import type { Session } from '@/utils/database/database';
 import { reels } from '@/utils/database/schema/reels';
 import { createSortKey } from '@/utils/text';

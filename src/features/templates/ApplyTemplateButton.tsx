@@ -3,10 +3,10 @@ import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { PickerSheet } from '@/components/PickerSheet';
-import { QueryView } from '@/components/QueryView';
-import { TitleBarButton } from '@/components/TitleBarButton';
+import { Button } from '@/components/controls/Button';
+import { TitleBarButton } from '@/components/controls/TitleBarButton';
+import { QueryView } from '@/components/layout/QueryView';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { fillDraft } from '@/features/measure/draft';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';

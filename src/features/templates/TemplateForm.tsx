@@ -1,11 +1,11 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { TextField } from '@/components/TextField';
-import { useDiscardGuard } from '@/components/use-discard-guard';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { TextField } from '@/components/fields/TextField';
+import { Screen } from '@/components/layout/Screen';
+import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { useSave } from '@/components/use-save';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
 import { DiagramCard } from '@/features/measure/diagram/DiagramCard';

@@ -3,9 +3,9 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 
 import { TemplateForm } from './TemplateForm';

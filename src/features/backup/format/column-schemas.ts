@@ -2,13 +2,13 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import * as v from 'valibot';
 
 import { isFillCoefficientInRange, MAX_DIMENSION_MM } from '@/features/measure/formulas';
-import { MAX_TEXT_LENGTHS } from '@/features/reels/reel-details';
 import { cutPlans, cutRuns } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 import { type LedgerState, reels } from '@/utils/database/schema/reels';
 import { settings } from '@/utils/database/schema/settings';
 import { stockMinimums } from '@/utils/database/schema/stock-minimums';
 import { templates } from '@/utils/database/schema/templates';
+import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 import { LENGTH_UNITS, MAX_LENGTH_MM, UNITS } from '@/utils/units';
 
 /** `Date` represents no later time, and formatting one throws. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { useFieldScope } from '@/components/keypad/FieldScope';
-import { useLayout } from '@/components/LayoutProvider';
+import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { Card } from '@/components/layout/Card';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
 
 import type { MeasureForm } from '../use-measure-form';

@@ -11,9 +11,9 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { Grid } from '@/components/layout/Grid';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Reel } from '@/utils/database/schema/reels';
 

@@ -3,27 +3,27 @@ import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { List } from '@/components/List';
-import { QueryView } from '@/components/QueryView';
-import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/display/Text';
+import { List } from '@/components/layout/List';
+import { QueryView } from '@/components/layout/QueryView';
+import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
+import { findUndoableMovement } from '@/features/ledger/ledger';
+import { markReelViewed } from '@/features/ledger/reel-records';
+import { UseDetailsSheet } from '@/features/movements/editing/UseDetailsSheet';
+import { MovementRow } from '@/features/movements/MovementRow';
+import { listMovements } from '@/features/movements/queries';
+import { useUndo } from '@/features/movements/use-undo';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import type { Movement } from '@/utils/database/schema/movements';
 import { useDatabasePages, useDatabaseQuery } from '@/utils/database/use-database-query';
 
-import { findUndoableMovement } from '../ledger/ledger';
 import { MissingReel } from '../MissingReel';
-import { MovementRow } from '../movements/MovementRow';
-import { listMovements } from '../movements/queries';
-import { markReelViewed } from '../reel-records';
 import { useReel } from '../use-reel';
-import { useUndo } from '../use-undo';
 import { ReelActions } from './ReelActions';
 import { ReelSummary } from './ReelSummary';
-import { UseDetailsSheet } from './UseDetailsSheet';
 
 function isStandingUse({ type, undoneAt }: Movement): boolean {
   return type === 'used' && undoneAt === null;

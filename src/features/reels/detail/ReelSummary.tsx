@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BigLength } from '@/components/BigLength';
-import { Card } from '@/components/Card';
-import { useLayout } from '@/components/LayoutProvider';
-import { Text } from '@/components/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { BigLength } from '@/components/display/BigLength';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 import { getLengthRange, isEstimate } from '@/features/measure/range';
 import { useRangeFormat } from '@/features/measure/use-range-format';
 import type { Reel } from '@/utils/database/schema/reels';

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '@/components/LayoutProvider';
-import { Notice } from '@/components/Notice';
-import { Section } from '@/components/Section';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Notice } from '@/components/display/Notice';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
 import { keepsCalibration } from '@/features/measure/calibration';

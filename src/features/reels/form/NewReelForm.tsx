@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { Section } from '@/components/Section';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { ListRow } from '@/components/controls/ListRow';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Notice } from '@/components/display/Notice';
+import { Section } from '@/components/layout/Section';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
 import { calibrateEstimate } from '@/features/measure/calibration';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';

@@ -4,9 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { Grid } from '@/components/layout/Grid';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 
 import type { Photo } from '../photos/photo-files';

@@ -2,23 +2,23 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { LengthText } from '@/components/LengthText';
-import { LiveRegion } from '@/components/LiveRegion';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { LengthText } from '@/components/display/LengthText';
+import { LiveRegion } from '@/components/display/LiveRegion';
+import { TextField } from '@/components/fields/TextField';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { SPACING } from '@/components/theme';
-import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useSaveOperation } from '@/components/use-save';
+import { SuggestionField } from '@/features/catalog/SuggestionField';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Database } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
-import { MAX_TEXT_LENGTHS } from '../reel-details';
-import { SuggestionField } from '../SuggestionField';
 import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
 import { PhotoField } from './PhotoField';
 

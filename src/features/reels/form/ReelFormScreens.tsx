@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 
 import { MissingReel } from '../MissingReel';

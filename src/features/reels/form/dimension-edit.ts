@@ -1,9 +1,8 @@
+import { getReplacedValues } from '@/features/ledger/apply-changes';
+import { EMPTY_DIMENSIONS } from '@/features/ledger/transitions';
 import type { MeasureDraft } from '@/features/measure/draft';
 import { convertToProperties, type FieldValues } from '@/features/measure/fields';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
-
-import { getReplacedValues } from '../ledger/apply-changes';
-import { EMPTY_DIMENSIONS } from '../ledger/transitions';
 
 interface DimensionEdit {
   properties: Partial<ReelProperties>;

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/display/Icon';
 import { BORDER_WIDTH, createThemedStyles, SPACING } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 
 import { useCreateReelAction } from './use-create-reel-action';
 

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/layout/EmptyState';
 import { SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 

@@ -3,9 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { SearchField } from '@/components/SearchField';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Chip } from '@/components/controls/Chip';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { SearchField } from '@/components/fields/SearchField';
 import { SPACING } from '@/components/theme';
 
 import { REEL_SORTS, type ReelFilter } from './queries';

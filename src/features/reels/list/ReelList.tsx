@@ -5,9 +5,9 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { List } from '@/components/List';
-import { QueryView } from '@/components/QueryView';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { List } from '@/components/layout/List';
+import { QueryView } from '@/components/layout/QueryView';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabasePages } from '@/utils/database/use-database-query';
 

@@ -4,12 +4,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { useLayout } from '@/components/LayoutProvider';
-import { LengthText } from '@/components/LengthText';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/controls/IconButton';
+import { Touchable } from '@/components/controls/Touchable';
+import { LengthText } from '@/components/display/LengthText';
+import { Text } from '@/components/display/Text';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';

@@ -1,7 +1,7 @@
+import { markReelViewed } from '@/features/ledger/reel-records';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertUse } from '@test/reels';
 
-import { markReelViewed } from '../reel-records';
 import { listRecentReels, listReels, REEL_SORTS } from './queries';
 
 let database;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonProps } from '@/components/Button';
+import type { ButtonProps } from '@/components/controls/Button';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
 export function useCreateReelAction(): ButtonProps {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NumberField } from '@/components/NumberField';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useToast } from '@/components/Toast';
-import { useNumberInput } from '@/components/use-number-input';
+import { Text } from '@/components/display/Text';
+import { NumberField } from '@/components/fields/NumberField';
+import { useNumberInput } from '@/components/fields/use-number-input';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useToast } from '@/components/overlays/Toast';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { useSaveOperation } from '@/components/use-save';
-import { useSheet } from '@/components/use-sheet';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';

@@ -1,25 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { NumberField } from '@/components/NumberField';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useLengthInput } from '@/components/use-number-input';
-import { useSheet } from '@/components/use-sheet';
+import { ListRow } from '@/components/controls/ListRow';
+import { Notice } from '@/components/display/Notice';
+import { Text } from '@/components/display/Text';
+import { NumberField } from '@/components/fields/NumberField';
+import { useLengthInput } from '@/components/fields/use-number-input';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
+import { recordLength } from '@/features/ledger/ledger';
 import { calibrateEstimate } from '@/features/measure/calibration';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { createKnownMeasurement } from '@/features/measure/measurement';
+import { NoteField } from '@/features/movements/editing/NoteField';
+import { useSaveMovement } from '@/features/movements/editing/use-save-movement';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { recordLength } from '../ledger/ledger';
-import { NoteField } from './NoteField';
 import { getOpenFields } from './remeasure-fields';
 import type { ReelSheetProps } from './sheet-props';
 import { useReelMeasureForm } from './use-reel-measure-form';
-import { useSaveMovement } from './use-save-movement';
 
 export function CorrectSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
   const { t } = useTranslation();

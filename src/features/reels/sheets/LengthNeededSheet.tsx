@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useSheet } from '@/components/use-sheet';
+import { Text } from '@/components/display/Text';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { LengthNeededField } from '@/features/measure/LengthNeededField';
 import { getLengthRange, isEstimate } from '@/features/measure/range';
 import { useRangeFormat } from '@/features/measure/use-range-format';

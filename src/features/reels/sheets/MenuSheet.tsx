@@ -6,9 +6,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { useSheet } from '@/components/use-sheet';
+import { Button } from '@/components/controls/Button';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
 import { useReelCommands } from '../use-reel-commands';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useLayout } from '@/components/LayoutProvider';
-import { Sheet } from '@/components/Sheet';
-import { useSheet } from '@/components/use-sheet';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 
 import { PhotoImage } from '../photos/PhotoImage';
 import type { ReelSheetProps } from './sheet-props';

@@ -1,13 +1,14 @@
 import { createContext, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/components/overlays/Toast';
+import { getReel } from '@/features/ledger/reel-records';
+import { UseSheet } from '@/features/movements/editing/UseSheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useRequiredContext } from '@/utils/required-context';
 
-import { getReel } from '../reel-records';
 import { CopiesSheet } from './CopiesSheet';
 import { CorrectSheet } from './CorrectSheet';
 import { LengthNeededSheet } from './LengthNeededSheet';
@@ -15,7 +16,6 @@ import { MenuSheet } from './MenuSheet';
 import { PhotoSheet } from './PhotoSheet';
 import { RemeasureSheet } from './RemeasureSheet';
 import type { OpenReelSheet, ReelSheetName, ReelSheetProps } from './sheet-props';
-import { UseSheet } from './UseSheet';
 
 const SHEETS = {
   use: { Component: UseSheet, isPremium: true },

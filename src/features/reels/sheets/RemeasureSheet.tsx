@@ -2,13 +2,14 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/Confirm';
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useSheet } from '@/components/use-sheet';
+import { Button } from '@/components/controls/Button';
+import { ListRow } from '@/components/controls/ListRow';
+import { Notice } from '@/components/display/Notice';
+import { Text } from '@/components/display/Text';
+import { useConfirm } from '@/components/overlays/Confirm';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
+import { recordLength } from '@/features/ledger/ledger';
 import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
 import { calibrateEstimate } from '@/features/measure/calibration';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
@@ -21,15 +22,14 @@ import { MeasureResult } from '@/features/measure/MeasureResult';
 import { MethodSelector } from '@/features/measure/MethodSelector';
 import { getLengthRange, isEstimate } from '@/features/measure/range';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
+import { NoteField } from '@/features/movements/editing/NoteField';
+import { useSaveMovement } from '@/features/movements/editing/use-save-movement';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { recordLength } from '../ledger/ledger';
-import { NoteField } from './NoteField';
 import { getOpenFields, getRemeasureMethod } from './remeasure-fields';
 import type { ReelSheetProps } from './sheet-props';
 import { useReelMeasureForm } from './use-reel-measure-form';
-import { useSaveMovement } from './use-save-movement';
 
 const DIAGRAM_HEIGHT = 124;
 

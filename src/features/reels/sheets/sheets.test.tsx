@@ -1,11 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
+import { recordUse } from '@/features/ledger/ledger';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
 import { renderApp } from '@test/render-app';
 import { fillFields, pressButton } from '@test/screen-actions';
-
-import { recordUse } from '../ledger/ledger';
 
 let database;
 beforeEach(async () => {

@@ -5,10 +5,10 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Button } from '@/components/controls/Button';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { FileCard } from '@/components/layout/FileCard';
 
-import { FileCard } from '@/components/FileCard';
 import type { ExportKind } from './export-tables';
 import type { Exporter } from './use-export';
 

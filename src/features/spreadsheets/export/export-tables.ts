@@ -2,8 +2,8 @@ import { and, gt, lte, max } from 'drizzle-orm';
 import type { TFunction } from 'i18next';
 
 import { isEstimate } from '@/features/measure/range';
-import type { DateRange } from '@/features/reels/movements/date-range';
-import { listUsage } from '@/features/reels/usage';
+import type { DateRange } from '@/features/movements/filters/date-range';
+import { listUsage } from '@/features/movements/usage';
 import type { Session } from '@/utils/database/database';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';

@@ -1,12 +1,12 @@
+import Papa from 'papaparse';
+
+import { createReels, undoMovement } from '@/features/ledger/ledger';
+import { createKnownMeasurement } from '@/features/measure/measurement';
+import { createMonthRange } from '@/features/movements/filters/date-range';
 import { createTestDatabase } from '@test/database';
 import { createMemoryFileService } from '@test/memory-file-service';
 import { insertKnownReel, insertUse } from '@test/reels';
 import { exportCsv } from '@test/spreadsheets';
-import Papa from 'papaparse';
-
-import { createKnownMeasurement } from '@/features/measure/measurement';
-import { createReels, undoMovement } from '@/features/reels/ledger/ledger';
-import { createMonthRange } from '@/features/reels/movements/date-range';
 
 const JANUARY_31 = new Date(2027, 0, 31, 23, 30).getTime();
 const FEBRUARY_1 = new Date(2027, 1, 1).getTime();

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/Toast';
-import type { UsageFilter } from '@/features/reels/usage';
+import { useToast } from '@/components/overlays/Toast';
+import type { UsageFilter } from '@/features/movements/usage';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';

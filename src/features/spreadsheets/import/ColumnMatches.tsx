@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Grid } from '@/components/Grid';
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { type PickerOption, PickerSheet } from '@/components/PickerSheet';
-import { Section } from '@/components/Section';
+import { ListRow } from '@/components/controls/ListRow';
+import { Notice } from '@/components/display/Notice';
+import { Grid } from '@/components/layout/Grid';
+import { Section } from '@/components/layout/Section';
+import { type PickerOption, PickerSheet } from '@/components/overlays/PickerSheet';
 
 import { DETAIL_FIELDS, EXPORT_FIELDS, type Field } from '../read/columns';
 import { formatCell } from '../read/stock-rows';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '@/components/LayoutProvider';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/display/Text';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Row } from '@/components/layout/Row';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import type { ImportDraft } from './use-import-draft';

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { PickerSheet } from '@/components/PickerSheet';
+import { ListRow } from '@/components/controls/ListRow';
+import { Notice } from '@/components/display/Notice';
+import { FileCard } from '@/components/layout/FileCard';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { SPACING } from '@/components/theme';
 
-import { FileCard } from '@/components/FileCard';
 import type { StockFile } from '../read/read-stock-file';
 import { ColumnMatches } from './ColumnMatches';
 import { countRows, ImportCounts } from './ImportCounts';

@@ -3,13 +3,13 @@ import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { useLayout } from '@/components/LayoutProvider';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Screen } from '@/components/Screen';
-import { useDiscardGuard } from '@/components/use-discard-guard';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Screen } from '@/components/layout/Screen';
+import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { useSave } from '@/components/use-save';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 

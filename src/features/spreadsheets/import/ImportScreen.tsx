@@ -6,17 +6,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { LiveRegion } from '@/components/LiveRegion';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/controls/Button';
+import { LiveRegion } from '@/components/display/LiveRegion';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { FileCard } from '@/components/layout/FileCard';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
-import { FileCard } from '@/components/FileCard';
 import type { StockFile } from '../read/read-stock-file';
 import { ImportCounts, type RowCounts } from './ImportCounts';
 import { ImportPreview } from './ImportPreview';

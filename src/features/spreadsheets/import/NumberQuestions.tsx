@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Text } from '@/components/Text';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { LENGTH_UNITS } from '@/utils/units';
 

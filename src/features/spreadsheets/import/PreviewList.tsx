@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { List } from '@/components/List';
-import { Notice } from '@/components/Notice';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/display/Notice';
+import { List } from '@/components/layout/List';
+import { Section } from '@/components/layout/Section';
 
 import type { ImportPlan } from './plan-import';
 import { AdditionRow, DetailUpdateRow, LengthDifferenceRow, ProblemRow } from './PreviewRows';

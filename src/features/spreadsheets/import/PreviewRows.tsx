@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { useLayout } from '@/components/LayoutProvider';
-import { LengthText } from '@/components/LengthText';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { ListRow } from '@/components/controls/ListRow';
+import { LengthText } from '@/components/display/LengthText';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
 import { isEstimate } from '@/features/measure/range';
 import { useLengthFormat } from '@/utils/i18n/length-format';

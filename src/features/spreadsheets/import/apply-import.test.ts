@@ -1,10 +1,9 @@
+import { findUndoableMovement } from '@/features/ledger/ledger';
+import { setReelArchived } from '@/features/ledger/reel-records';
 import { createTestDatabase, dumpDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 import { insertKnownReel, insertUse, reloadReel } from '@test/reels';
 import { importContent, listAllReels, planContent } from '@test/spreadsheets';
-
-import { findUndoableMovement } from '@/features/reels/ledger/ledger';
-import { setReelArchived } from '@/features/reels/reel-records';
 
 const HEADER = 'Name,Reference,Location,Length (m)\n';
 

@@ -1,7 +1,7 @@
 import { validate as isUuid } from 'uuid';
 
+import type { ReelDetails } from '@/features/ledger/reel-details';
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
-import type { ReelDetails } from '@/features/reels/reel-details';
 import { getDisplayedLengthMm, type LengthUnit } from '@/utils/units';
 
 import { normalizeCellText } from '../cell-text';

@@ -1,6 +1,6 @@
 import type { Margins } from '@/features/measure/range';
-import { MAX_TEXT_LENGTHS } from '@/features/reels/reel-details';
 import type { DecimalMark } from '@/utils/parse-number';
+import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 import type { LengthUnit } from '@/utils/units';
 
 import {

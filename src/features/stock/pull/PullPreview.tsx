@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/display/Text';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/components/theme';
-import { getUseOutcome } from '@/features/reels/ledger/remaining-length';
+import { getUseOutcome } from '@/features/ledger/remaining-length';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 

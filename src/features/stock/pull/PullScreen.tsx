@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { useLayout } from '@/components/LayoutProvider';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { useDiscardGuard } from '@/components/use-discard-guard';
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
-import { usePulledReels } from './use-pulled-reels';
 import { PullPreview } from './PullPreview';
 import { type PullDraft, PullSheet } from './PullSheet';
 import { ReelChecklist } from './ReelChecklist';
+import { usePulledReels } from './use-pulled-reels';
 
 function SelectionCard({ reelIds }: { reelIds: string[] }): ReactNode {
   const { t } = useTranslation();

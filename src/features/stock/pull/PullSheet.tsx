@@ -2,24 +2,24 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/components/Confirm';
-import { NumberField } from '@/components/NumberField';
-import { QueryView } from '@/components/QueryView';
-import { RevealButton } from '@/components/RevealButton';
-import { Sheet } from '@/components/Sheet';
-import { useLengthInput } from '@/components/use-number-input';
+import { RevealButton } from '@/components/controls/RevealButton';
+import { NumberField } from '@/components/fields/NumberField';
+import { useLengthInput } from '@/components/fields/use-number-input';
+import { QueryView } from '@/components/layout/QueryView';
+import { useConfirm } from '@/components/overlays/Confirm';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSheet } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
-import { useSheet } from '@/components/use-sheet';
-import { getUseOutcome } from '@/features/reels/ledger/remaining-length';
-import { NoteField } from '@/features/reels/sheets/NoteField';
-import { SuggestionField } from '@/features/reels/SuggestionField';
-import { useUndoToast } from '@/features/reels/use-undo';
+import { SuggestionField } from '@/features/catalog/SuggestionField';
+import { getUseOutcome } from '@/features/ledger/remaining-length';
+import { NoteField } from '@/features/movements/editing/NoteField';
+import { useUndoToast } from '@/features/movements/use-undo';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { recordPull } from './pull';
-import { usePulledReels } from './use-pulled-reels';
 import { PullPreview } from './PullPreview';
+import { usePulledReels } from './use-pulled-reels';
 
 /** The input that outlives the sheet, so that the user can close it to change the reels. */
 export interface PullDraft {

@@ -1,5 +1,5 @@
-import { recordUse } from '@/features/reels/ledger/ledger';
-import type { Use } from '@/features/reels/ledger/transitions';
+import { recordUse } from '@/features/ledger/ledger';
+import type { Use } from '@/features/ledger/transitions';
 import type { Transaction } from '@/utils/database/database';
 import type { Movement } from '@/utils/database/schema/movements';
 

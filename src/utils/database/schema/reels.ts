@@ -23,6 +23,18 @@ export interface JacketMark {
   direction: 'ascending' | 'descending' | null;
 }
 
+/** The mark at the end of the cable that is fixed to the core. */
+export type InnerMark = Pick<JacketMark, 'value' | 'unit'>;
+
+/** The inputs of a measurement that hold only for its moment, beside the outer diameter. */
+export interface Readings {
+  rimGapMm?: number;
+  turnCount?: number;
+  grossWeightKg?: number;
+  /** How full the top layer is, above 0 and up to 1. Absent when the user did not say. */
+  topLayerFraction?: number;
+}
+
 export const reels = sqliteTable('reels', {
   id: text('id').primaryKey(),
   name: text('name').notNull(),

@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import { createThemedStyles, SPACING } from '../theme';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  /** Replaces `label` as the accessible name. It must contain `label`. */
+  spokenLabel?: string;
+  icon?: LucideIcon;
+  /** Shows that the chip's filter is applied. */
+  isActive?: boolean;
+  opensPicker?: boolean;
+  onPress: () => unknown;
+}
+
+/** A compact control for a filter or a suggestion. */
+export function Chip({
+  label,
+  spokenLabel = label,
+  icon,
+  isActive,
+  opensPicker,
+  onPress,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isActive ? 'background' : 'text';
+  return (
+    <Touchable
+      label={spokenLabel}
+      onPress={onPress}
+      style={[styles.chip, isActive && styles.active]}
+    >
+      {icon && <Icon icon={icon} color={color} size={20} />}
+      <Text variant="strong" size={17} color={color}>
+        {label}
+      </Text>
+      {opensPicker && <Icon icon={ChevronDown} color={color} size={18} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    backgroundColor: colors.sunken,
+  },
+  active: { backgroundColor: colors.text },
+}));

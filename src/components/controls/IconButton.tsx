@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import { BORDER_WIDTH, type ColorName, createThemedStyles, SPACING } from '../theme';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  /** The accessible name. */
+  label: string;
+  /** A word shown under the icon. It also gives the button an outline. */
+  caption?: string;
+  icon: LucideIcon;
+  color?: ColorName;
+  onPress: () => unknown;
+  isLocked?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  label,
+  caption,
+  icon,
+  color,
+  onPress,
+  isLocked,
+  isDisabled,
+}: IconButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={isLocked ? t('common.locked') : undefined}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, caption !== undefined && styles.outlined]}
+    >
+      <Icon icon={isLocked ? Lock : icon} color={color} size={caption === undefined ? 26 : 21} />
+      {caption !== undefined && (
+        <Text variant="captionStrong" color={color}>
+          {caption}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { alignItems: 'center', maxWidth: '100%' },
+  outlined: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,84 @@
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { Chip } from '../controls/Chip';
+import { Notice } from '../display/Notice';
+import { useTextStyle } from '../display/Text';
+import { Row } from '../layout/Row';
+import { SPACING } from '../theme';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { useFieldScope } from './keypad/FieldScope';
+
+export interface TextFieldProps extends Pick<
+  TextInputProps,
+  'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus'
+> {
+  ref?: Ref<{ focus: () => void }>;
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string | null;
+  /** Offered under the field while it is active. */
+  suggestions?: string[];
+  /** Also offers the suggestions while the field is empty, so that no keyboard is needed. */
+  alwaysSuggests?: boolean;
+}
+
+export function TextField({
+  ref,
+  label,
+  error,
+  suggestions = [],
+  alwaysSuggests = false,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const textStyle = useTextStyle({ size: 20 });
+  const { activeField, setActiveField, finishEditing } = useFieldScope();
+  const containerRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  const field = useMemo(() => ({ containerRef, inputRef, keyHandlerRef: null }), []);
+  const isActive = activeField === field;
+  const showsSuggestions = isActive || (alwaysSuggests && inputProps.value === '');
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  function acceptSuggestion(suggestion: string): void {
+    inputProps.onChangeText(suggestion);
+    finishEditing();
+  }
+
+  return (
+    <View ref={containerRef} collapsable={false} style={styles.container}>
+      <FieldFrame label={label} isActive={isActive} hasError={Boolean(error)}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error ?? undefined}
+          onFocus={() => setActiveField(field)}
+          onSubmitEditing={finishEditing}
+          enterKeyHint="done"
+          autoComplete="off"
+          autoCorrect={false}
+          allowFontScaling={false}
+          style={[fieldStyles.input, textStyle]}
+          {...inputProps}
+        />
+      </FieldFrame>
+      {error ? <Notice tone="error" message={error} /> : null}
+      {showsSuggestions && suggestions.length > 0 && (
+        <Row>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              onPress={() => acceptSuggestion(suggestion)}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.sm } });

@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme';
+
+// New rows are inserted at the top, and must come into view.
+const POSITION_OPTIONS = { disabled: true };
+const DRAW_DISTANCE = 200;
+const MAX_POOLED_ROW_COUNT = 12;
+
+function Separator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to the top when this changes. Pass the serialized filter. */
+  resetKey?: string;
+}
+
+/** A virtualized list. Place it in a `Screen` or `Sheet` with `isScrollable={false}`. */
+export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [resetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
+      onEndReachedThreshold={2}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  separator: { height: SPACING.sm },
+});

@@ -1,0 +1,47 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SPACING, useColors } from '../theme';
+import { useIsSettled } from '../use-is-settled';
+import { EmptyState } from './EmptyState';
+
+const SPINNER_DELAY_MS = 200;
+
+/** Stays blank at first, so that a quick query does not flash a spinner. */
+function LoadingState(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (!useIsSettled(true, SPINNER_DELAY_MS)) return null;
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={colors.muted}
+      style={styles.spinner}
+    />
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading state, the error state or the data of a database query. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (query.isError) {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('common.loadFailed')}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
+    );
+  }
+  return query.data === undefined ? <LoadingState /> : children(query.data);
+}
+
+const styles = StyleSheet.create({ spinner: { padding: SPACING.xl } });

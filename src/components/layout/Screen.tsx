@@ -1,0 +1,161 @@
+import { useIsFocused } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { navigateBack } from '@/utils/navigation';
+
+import { IconButton } from '../controls/IconButton';
+import { TapGuard } from '../controls/TapGuard';
+import { FieldScope, useFieldScope } from '../fields/keypad/FieldScope';
+import { InputDock } from '../fields/keypad/InputDock';
+import { useOverlaySetters, useOverlayState } from '../overlays/OverlayProvider';
+import { Toast } from '../overlays/Toast';
+import { createThemedStyles, SPACING } from '../theme';
+import { useLayout } from './LayoutProvider';
+import { FixedArea, ScrollArea } from './ScrollArea';
+import { TitleBar } from './TitleBar';
+
+const MAX_ONE_PANE_WIDTH = 720;
+const MAX_TWO_PANE_WIDTH = 1280;
+
+interface ScreenProps {
+  title: string;
+  /** Replaces the Back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** The left pane from 768 pt wide. In a narrower window it precedes `children`. */
+  aside?: ReactNode;
+  /** Gives the left pane's space to the keypad on a phone in landscape. */
+  hidesAsideForKeypad?: boolean;
+  /** Stays above the scrolling content. */
+  pinned?: ReactNode;
+  /** Stays at the bottom, under the keypad. */
+  footer?: ReactNode;
+  /** Hides the footer while the keypad is open. */
+  hidesFooterForKeypad?: boolean;
+  /** False for children that hold a `List`. */
+  isScrollable?: boolean;
+  /** For children that lay out their own two panes. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
+function ScreenToast(): ReactNode {
+  const isFocused = useIsFocused();
+  const { toast, isSheetOpen } = useOverlayState();
+  const { isKeypadVisible } = useFieldScope();
+  const { setToast } = useOverlaySetters();
+  // An action such as Undo must not change a reel under a form that has just opened.
+  useEffect(() => setToast((current) => (current?.action ? null : current)), [setToast]);
+  if (!toast || !isFocused) return null;
+  // An open sheet shows errors itself, and only an error may take space from the active field.
+  const isHidden = toast.isError ? isSheetOpen : isKeypadVisible;
+  return isHidden ? null : <Toast toast={toast} />;
+}
+
+function ScreenTapGuard(): ReactNode {
+  const isFocused = useIsFocused();
+  const { isSheetOpen, confirmRequest } = useOverlayState();
+  return isFocused && !isSheetOpen && !confirmRequest && <TapGuard />;
+}
+
+/** Android's Back button hides the keypad first, as it does the system keyboard. */
+function useHideKeypadOnBack(): void {
+  const isFocused = useIsFocused();
+  const { isKeypadVisible, finishEditing } = useFieldScope();
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused || !isKeypadVisible) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      finishEditing();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, isKeypadVisible, finishEditing]);
+}
+
+function ScreenLayout({
+  title,
+  leading,
+  trailing,
+  aside,
+  hidesAsideForKeypad = false,
+  pinned,
+  footer,
+  hidesFooterForKeypad = false,
+  isScrollable = true,
+  isFullWidth = false,
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide, isShort } = useLayout();
+  const { isKeypadVisible } = useFieldScope();
+  useHideKeypadOnBack();
+
+  const hasSideKeypad = isShort && isKeypadVisible;
+  const hasTwoPanes = isWide && Boolean(aside);
+  const maxWidth = hasTwoPanes || isFullWidth ? MAX_TWO_PANE_WIDTH : MAX_ONE_PANE_WIDTH;
+  const visibleFooter = hidesFooterForKeypad && isKeypadVisible ? null : footer;
+  const Area = isScrollable ? ScrollArea : FixedArea;
+  const backButton = (
+    <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigateBack} />
+  );
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.frame, { maxWidth }]}>
+        <TitleBar title={title} leading={leading ?? backButton} trailing={trailing} />
+        <View style={styles.panes}>
+          {hasTwoPanes && (
+            <View style={[styles.pane, hasSideKeypad && hidesAsideForKeypad && styles.hidden]}>
+              <ScrollArea>{aside}</ScrollArea>
+            </View>
+          )}
+          <View style={[styles.pane, hasSideKeypad && styles.paneWithSideKeypad]}>
+            <InputDock
+              keypadLayout={visibleFooter ? 'plainNext' : 'primaryNext'}
+              footer={visibleFooter}
+            >
+              {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+              <Area>
+                {!hasTwoPanes && aside}
+                {children}
+              </Area>
+              <ScreenToast />
+            </InputDock>
+          </View>
+        </View>
+      </View>
+      <ScreenTapGuard />
+    </View>
+  );
+}
+
+/** Owns a screen's insets, title bar, panes, scrolling, keypad and toast. */
+export function Screen(props: ScreenProps): ReactNode {
+  return (
+    <FieldScope>
+      <ScreenLayout {...props} />
+    </FieldScope>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  frame: { flex: 1, width: '100%' },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  paneWithSideKeypad: { flex: 2.2 },
+  hidden: { display: 'none' },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+}));

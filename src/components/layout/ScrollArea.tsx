@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useFieldScope } from '../fields/keypad/FieldScope';
+import { SPACING } from '../theme';
+
+/** Padded, scrolling content that keeps its active field and the field's messages in view. */
+export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
+  const { activeField } = useFieldScope();
+  const viewportRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function revealActiveField(): void {
+    const field = activeField?.containerRef.current?.getBoundingClientRect();
+    if (!field) return;
+    const viewport = viewportRef.current?.getBoundingClientRect();
+    const content = contentRef.current?.getBoundingClientRect();
+    if (!viewport || !content) return;
+    const isInOtherPane = field.left >= viewport.right || field.right <= viewport.left;
+    if (isInOtherPane) return;
+
+    const currentOffset = viewport.top - content.top;
+    const minOffset = field.bottom - content.top + SPACING.sm - viewport.height;
+    const maxOffset = field.top - content.top - SPACING.xs;
+    // The top of the field takes precedence when the field is taller than the viewport.
+    const offset = Math.min(maxOffset, Math.max(minOffset, currentOffset));
+    if (offset !== currentOffset) scrollRef.current?.scrollTo({ y: offset, animated: false });
+  }
+
+  const onActiveFieldChange = useEffectEvent(revealActiveField);
+  useEffect(() => onActiveFieldChange(), [activeField]);
+
+  return (
+    <View
+      ref={viewportRef}
+      collapsable={false}
+      style={styles.viewport}
+      onLayout={revealActiveField}
+    >
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="always"
+        onContentSizeChange={revealActiveField}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Padded content for children that scroll by themselves, such as a `List`. */
+export function FixedArea({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.content, styles.fixed]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  viewport: { flexGrow: 1, flexShrink: 1 },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  fixed: { flex: 1, paddingBottom: 0 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../display/Text';
+import { MIN_TARGET_SIZE, SPACING } from '../theme';
+
+/** The bar does not scroll, so its text grows less than the content's. */
+const MAX_TEXT_SCALE = 1.25;
+const LONG_TITLE_LENGTH = 30;
+const LONG_TITLE_SIZE = 19;
+
+interface TitleBarProps {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactNode {
+  return (
+    <View style={styles.bar}>
+      {leading}
+      <Text
+        variant="title"
+        size={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SIZE : undefined}
+        role="heading"
+        maxScale={MAX_TEXT_SCALE}
+        style={[styles.title, !leading && styles.indented]}
+      >
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TARGET_SIZE + SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.xs,
+  },
+  title: { flex: 1, paddingRight: SPACING.sm },
+  indented: { paddingLeft: SPACING.md },
+});

@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createSearchKey } from '@/utils/text';
+
+import { ListRow } from '../controls/ListRow';
+import { SearchField } from '../fields/SearchField';
+import { EmptyState } from '../layout/EmptyState';
+import { List } from '../layout/List';
+import { Sheet } from './Sheet';
+import { useSheet } from './use-sheet';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+export interface PickerOption<Value> {
+  value: Value;
+  label: string;
+  description?: string | null;
+  icon?: LucideIcon;
+}
+
+interface PickerSheetProps<Value> {
+  title: string;
+  options: readonly PickerOption<Value>[];
+  /** Omit it when the options are actions and none is selected. */
+  value?: Value;
+  onSelect: (value: Value) => unknown;
+  onClosed: () => void;
+  /** Shown after the options, for example an empty state. */
+  children?: ReactNode;
+}
+
+/** Picks one option. A long list is virtualized and searchable. */
+export function PickerSheet<Value>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClosed,
+  children,
+}: PickerSheetProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClosed);
+  const [search, setSearch] = useState('');
+  const searchKey = createSearchKey(search);
+  const isSearching = searchKey !== '';
+  const optionKeys = useMemo(
+    () =>
+      isSearching
+        ? options.map(({ label, description }) => createSearchKey(`${label} ${description ?? ''}`))
+        : null,
+    [isSearching, options],
+  );
+  const matchingOptions = optionKeys
+    ? options.filter((_, index) => optionKeys[index]?.includes(searchKey))
+    : options;
+
+  function renderOption(option: PickerOption<Value>, index: number): ReactElement {
+    return (
+      <ListRow
+        key={index}
+        role={value === undefined ? 'button' : 'radio'}
+        title={option.label}
+        subtitle={option.description}
+        icon={option.icon}
+        isChecked={option.value === value}
+        onPress={() => {
+          onSelect(option.value);
+          return sheet.close();
+        }}
+      />
+    );
+  }
+
+  if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
+    return (
+      <Sheet controller={sheet} title={title}>
+        {options.map(renderOption)}
+        {children}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet controller={sheet} title={title} isScrollable={false} footer={children}>
+      <SearchField value={search} onChangeText={setSearch} />
+      <List
+        data={matchingOptions}
+        resetKey={search}
+        // A constant key lets the list recycle the row.
+        renderItem={({ item }) => renderOption(item, 0)}
+        ListEmptyComponent={<EmptyState icon={SearchX} title={t('common.noMatches')} />}
+      />
+    </Sheet>
+  );
+}

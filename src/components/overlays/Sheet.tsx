@@ -1,0 +1,181 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { TapGuard } from '../controls/TapGuard';
+import { FieldScope } from '../fields/keypad/FieldScope';
+import { InputDock } from '../fields/keypad/InputDock';
+import { useLayout } from '../layout/LayoutProvider';
+import { FixedArea, ScrollArea } from '../layout/ScrollArea';
+import { TitleBar } from '../layout/TitleBar';
+import { createThemedStyles, SPACING } from '../theme';
+import { ConfirmPanel } from './Confirm';
+import { ModalWindow } from './ModalWindow';
+import { useOverlaySetters, useOverlayState } from './OverlayProvider';
+import { Toast } from './Toast';
+import { useConfirmDiscard } from './use-discard-guard';
+import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+const MAX_WIDTH = 560;
+const MAX_LANDSCAPE_WIDTH = 760;
+
+interface SheetProps {
+  controller: SheetController;
+  title: string;
+  /** Stays above the scrolling content. */
+  pinned?: ReactNode;
+  /** Stays under the keypad. */
+  footer?: ReactNode;
+  /** Makes the footer a Confirm button. */
+  onConfirm?: () => unknown;
+  /** False makes the sheet full height, for children that hold a `List`. */
+  isScrollable?: boolean;
+  /** Shows the keypad without Next and Hide. */
+  hasSingleField?: boolean;
+  /** Protects typed input: a tap on the scrim no longer closes the sheet. */
+  hasInput?: boolean;
+  /** Asks before closing, for input that takes effort to type again. */
+  hasUnsavedText?: boolean;
+  children: ReactNode;
+}
+
+/** The only wrapper of the bottom sheet library. Open at most one at a time. */
+export function Sheet({
+  controller,
+  title,
+  pinned,
+  footer,
+  onConfirm,
+  isScrollable = true,
+  hasSingleField = false,
+  hasInput = false,
+  hasUnsavedText = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height, isShort, isLargeText } = useLayout();
+  const { toast, confirmRequest } = useOverlayState();
+  const { setIsSheetOpen, setToast } = useOverlaySetters();
+  const confirmDiscard = useConfirmDiscard();
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  const { isClosing } = controller;
+
+  useEffect(() => {
+    setIsSheetOpen(true);
+    setToast(null);
+    return () => setIsSheetOpen(false);
+  }, [setIsSheetOpen, setToast]);
+
+  useEffect(() => {
+    if (isClosing) bottomSheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  async function closeUnlessDeclined(): Promise<void> {
+    if (!hasUnsavedText || (await confirmDiscard())) await controller.close();
+  }
+
+  function requestClose(): void {
+    if (confirmRequest) confirmRequest.resolve(false);
+    else void closeUnlessDeclined();
+  }
+
+  const maxHeight = height - insets.top - SPACING.sm;
+  const sheetWidth = Math.min(
+    width - insets.left - insets.right,
+    isShort ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH,
+  );
+  const marginStyle = useMemo(
+    () => ({ marginHorizontal: (width - sheetWidth) / 2 }),
+    [width, sheetWidth],
+  );
+  const confirmButton = onConfirm && (
+    <Button label={t('common.confirm')} variant="primary" size="large" onPress={onConfirm} />
+  );
+  const Area = isScrollable ? ScrollArea : FixedArea;
+
+  return (
+    <ModalWindow label={title} onRequestClose={requestClose}>
+      <GestureHandlerRootView style={styles.root}>
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => !hasInput}
+          onResponderRelease={requestClose}
+        />
+        <BottomSheet
+          ref={bottomSheetRef}
+          // The library's default makes the whole sheet one element for screen readers.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={null}
+          handleComponent={null}
+          // A gloved thumb slides while it presses a key, which must not drag the sheet.
+          enableContentPanningGesture={false}
+          overDragResistanceFactor={0}
+          style={marginStyle}
+        >
+          <BottomSheetView>
+            <View
+              onAccessibilityEscape={requestClose}
+              style={[
+                styles.sheet,
+                isClosing && styles.inert,
+                isScrollable || confirmRequest ? { maxHeight } : { height: maxHeight },
+              ]}
+            >
+              {confirmRequest && (
+                <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+                  <ConfirmPanel request={confirmRequest} />
+                </View>
+              )}
+              <View style={[styles.body, confirmRequest && styles.hidden]}>
+                <FieldScope onSubmit={onConfirm}>
+                  <InputDock
+                    keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
+                    footer={footer ?? confirmButton}
+                  >
+                    <TitleBar
+                      title={title}
+                      trailing={
+                        <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
+                      }
+                    />
+                    {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+                    <Area>{children}</Area>
+                    {toast?.isError && <Toast toast={toast} />}
+                  </InputDock>
+                </FieldScope>
+              </View>
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+        <TapGuard key={confirmRequest ? 'question' : 'content'} />
+      </GestureHandlerRootView>
+    </ModalWindow>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  root: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+  body: { flexGrow: 1, flexShrink: 1 },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  hidden: { display: 'none' },
+  inert: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField, type TextFieldProps } from '@/components/fields/TextField';
+import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
+
+export function NoteField(props: Pick<TextFieldProps, 'value' | 'onChangeText'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('reels.fields.note')}
+      maxLength={MAX_TEXT_LENGTHS.note}
+      autoCorrect
+      {...props}
+    />
+  );
+}

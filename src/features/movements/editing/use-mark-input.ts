@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type NumberInput, useNumberInput } from '@/components/fields/use-number-input';
+import type { Use } from '@/features/ledger/transitions';
+import {
+  getCapacityMm,
+  listMarkSpans,
+  type MarkDirection,
+  type MarkSpan,
+  selectMarkSpan,
+} from '@/features/measure/jacket-marks';
+import { useFieldValidators } from '@/features/measure/use-field-validators';
+import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+import { type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
+
+export interface MarkInput {
+  startMark: NumberInput;
+  endMark: NumberInput;
+  unit: LengthUnit;
+  setUnit: (unit: LengthUnit) => void;
+  spans: MarkSpan[];
+  chosenDirection: MarkDirection | null;
+  chooseDirection: (direction: MarkDirection) => void;
+  error: string | null;
+  /** Null until the marks give one valid length. */
+  use: Pick<Use, 'lengthMm' | 'jacketMark'> | null;
+}
+
+/** Derives a used length from the jacket marks before and after a cut. */
+export function useMarkInput(reel: Reel): MarkInput {
+  const { t } = useTranslation();
+  const { lengthUnit, formatLength } = useLengthFormat();
+  const validateMark = useFieldValidators()('outerMark');
+  const storedMark = reel.jacketMark;
+  const startMark = useNumberInput(validateMark, storedMark?.value);
+  const endMark = useNumberInput(validateMark);
+  const [unit, setUnit] = useState(storedMark?.unit ?? lengthUnit);
+  // A choice between two readings holds only for the marks that it was made for.
+  const marksKey = `${startMark.value} ${endMark.value}`;
+  const [choices, setChoices] = useState<Record<string, MarkDirection>>({});
+  const chosenDirection = choices[marksKey] ?? null;
+
+  function readMarks(): Pick<MarkInput, 'spans' | 'error' | 'use'> {
+    const noResult = { spans: [], error: null, use: null };
+    if (startMark.value === null || endMark.value === null) return noResult;
+    const isStoredMark = storedMark?.value === startMark.value && storedMark.unit === unit;
+    const start = isStoredMark ? storedMark : { value: startMark.value, unit, direction: null };
+    const spans = listMarkSpans(start, endMark.value, getCapacityMm(reel));
+    if (spans.length === 0 && start.direction)
+      return { ...noResult, error: t(`reels.marks.${start.direction}`) };
+
+    const span = selectMarkSpan(spans, chosenDirection);
+    if (!span) return { ...noResult, spans };
+    if (span.lengthMm === 0) return { ...noResult, error: t('reels.marks.same') };
+    if (span.lengthMm > MAX_LENGTH_MM)
+      return {
+        ...noResult,
+        error: t('measure.errors.tooLong', { maximum: formatLength(MAX_LENGTH_MM) }),
+      };
+    const jacketMark = { value: endMark.value, unit, direction: span.direction };
+    return { spans, error: null, use: { lengthMm: span.lengthMm, jacketMark } };
+  }
+
+  return {
+    startMark,
+    endMark,
+    unit,
+    setUnit,
+    chosenDirection,
+    chooseDirection: (direction) => setChoices({ [marksKey]: direction }),
+    ...readMarks(),
+  };
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SheetController } from '@/components/overlays/use-sheet';
+import { useSave } from '@/components/use-save';
+import type { Transaction } from '@/utils/database/database';
+import type { Movement } from '@/utils/database/schema/movements';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { useUndoToast } from '../use-undo';
+
+/** Returns a function that writes a movement and, on success, offers Undo and closes `sheet`. */
+export function useSaveMovement(
+  sheet: SheetController,
+): (write: (transaction: Transaction) => Promise<Movement>) => Promise<void> {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const save = useSave();
+  const showUndoToast = useUndoToast();
+
+  return async (write) => {
+    const result = await save(write);
+    if (!result.isSaved) return;
+    const { reelName: name, enteredMm, lengthAfterMm } = result.value;
+    const message =
+      enteredMm === null
+        ? t('reels.lengthSet', { name, length: formatLength(lengthAfterMm) })
+        : t('reels.use.done', { name, length: formatLength(enteredMm) });
+    showUndoToast(message, [result.value]);
+    await sheet.close();
+  };
+}

@@ -1,0 +1,92 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { createThemedStyles, RADIUS } from '@/components/theme';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import { type DateRange, getCalendarUnit, shiftRange } from './date-range';
+import { DateRangeSheet } from './DateRangeSheet';
+
+function useRangeLabel(range: DateRange | null): string {
+  const { t } = useTranslation();
+  const { formatDate, formatMonth } = useLocale();
+  if (!range) return t('movements.dates.presets.allTime');
+  switch (getCalendarUnit(range)) {
+    case 'day':
+      return formatDate(range.from);
+    case 'month':
+      return formatMonth(range.from);
+    case 'year':
+      return String(new Date(range.from).getFullYear());
+    case null:
+      return t('movements.dates.span', {
+        first: formatDate(range.from),
+        last: formatDate(range.to - 1),
+      });
+  }
+}
+
+interface DateRangeControlProps {
+  /** Null means all time. */
+  value: DateRange | null;
+  onChange: (range: DateRange | null) => void;
+}
+
+/** Shows a date range, steps to the adjacent one, and opens a sheet to choose any other. */
+export function DateRangeControl({ value, onChange }: DateRangeControlProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useLayout();
+  const styles = useStyles();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = useRangeLabel(value);
+
+  const rangeButton = (
+    <Button
+      variant="plain"
+      icon={Calendar}
+      label={label}
+      spokenLabel={t('movements.filters.value', { name: t('movements.dates.title'), value: label })}
+      onPress={() => setIsSheetOpen(true)}
+      style={!isLargeText && styles.rangeButton}
+    />
+  );
+
+  return (
+    <View style={styles.control}>
+      {isLargeText && rangeButton}
+      <View style={styles.row}>
+        {value && (
+          <IconButton
+            label={t('movements.dates.earlier')}
+            icon={ChevronLeft}
+            onPress={() => onChange(shiftRange(value, -1))}
+          />
+        )}
+        {!isLargeText && rangeButton}
+        {value && (
+          <IconButton
+            label={t('movements.dates.later')}
+            icon={ChevronRight}
+            onPress={() => onChange(shiftRange(value, 1))}
+          />
+        )}
+      </View>
+      {isSheetOpen && (
+        <DateRangeSheet value={value} onChange={onChange} onClosed={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  control: { borderRadius: RADIUS, backgroundColor: colors.sunken },
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  rangeButton: { flex: 1, paddingHorizontal: 0 },
+}));

@@ -1,0 +1,82 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/controls/Chip';
+import { ListRow } from '@/components/controls/ListRow';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { type PickerOption, PickerSheet } from '@/components/overlays/PickerSheet';
+import { useToast } from '@/components/overlays/Toast';
+
+export interface FilterProps<Value> {
+  /** Null while the filter is not applied. */
+  selection: PickerOption<Value> | null;
+  onChange: (selection: PickerOption<Value> | null) => void;
+}
+
+interface FilterControlProps<Value> extends FilterProps<Value> {
+  name: string;
+  icon: LucideIcon;
+  /** The label of the option that clears the filter. */
+  allLabel: string;
+  /** Called when the picker opens, so that a long list does not delay the screen. */
+  listOptions: () => PickerOption<Value>[] | Promise<PickerOption<Value>[]>;
+}
+
+/** A filter and its picker: a chip above a list, or a row when the screen has two panes. */
+export function FilterControl<Value>({
+  name,
+  icon,
+  allLabel,
+  listOptions,
+  selection,
+  onChange,
+}: FilterControlProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const showToast = useToast();
+  const [pickerOptions, setPickerOptions] = useState<PickerOption<Value>[] | null>(null);
+  const valueLabel = selection?.label ?? allLabel;
+
+  async function openPicker(): Promise<void> {
+    try {
+      setPickerOptions(await listOptions());
+    } catch (error) {
+      console.warn('Reading filter options failed', error);
+      showToast({ message: t('common.loadFailed'), isError: true });
+    }
+  }
+
+  return (
+    <>
+      {isWide ? (
+        <ListRow
+          title={name}
+          subtitle={valueLabel}
+          icon={icon}
+          isChecked={selection !== null}
+          onPress={openPicker}
+        />
+      ) : (
+        <Chip
+          label={selection?.label ?? name}
+          spokenLabel={t('movements.filters.value', { name, value: valueLabel })}
+          isActive={selection !== null}
+          opensPicker
+          onPress={openPicker}
+        />
+      )}
+      {pickerOptions && (
+        <PickerSheet
+          title={name}
+          options={[{ value: null, label: allLabel }, ...pickerOptions]}
+          value={selection?.value ?? null}
+          onSelect={(value) =>
+            onChange(pickerOptions.find((option) => option.value === value) ?? null)
+          }
+          onClosed={() => setPickerOptions(null)}
+        />
+      )}
+    </>
+  );
+}

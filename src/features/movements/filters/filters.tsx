@@ -1,0 +1,77 @@
+import Disc from 'lucide-react-native/icons/disc-2';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PickerOption } from '@/components/overlays/PickerSheet';
+import { listKnownValues } from '@/features/catalog/known-values';
+import { useDatabase } from '@/utils/database/DatabaseProvider';
+import { MOVEMENT_TYPES, type MovementType } from '@/utils/database/schema/movements';
+
+import { listLoggedReels } from '../queries';
+import { FilterControl, type FilterProps } from './FilterControl';
+
+export function TypeFilter(props: FilterProps<MovementType>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FilterControl
+      name={t('movements.filters.type')}
+      icon={ListFilter}
+      allLabel={t('movements.filters.allTypes')}
+      listOptions={() =>
+        MOVEMENT_TYPES.map((type) => ({ value: type, label: t(`movements.types.${type}`) }))
+      }
+      {...props}
+    />
+  );
+}
+
+/** The selected value is a reel id. */
+export function ReelFilter(props: FilterProps<string>): ReactNode {
+  const { t } = useTranslation();
+  const database = useDatabase();
+
+  async function listOptions(): Promise<PickerOption<string>[]> {
+    const loggedReels = await database.read(listLoggedReels);
+    return loggedReels.map(({ id, name, details, isDeleted }) => ({
+      value: id,
+      label: name,
+      description: isDeleted ? t('movements.row.deletedReel') : details.join(' · '),
+    }));
+  }
+
+  return (
+    <FilterControl
+      name={t('movements.filters.reel')}
+      icon={Disc}
+      allLabel={t('movements.filters.allReels')}
+      listOptions={listOptions}
+      {...props}
+    />
+  );
+}
+
+/** The selected value is a job key, which is empty for the uses without a job. */
+export function JobFilter(props: FilterProps<string>): ReactNode {
+  const { t } = useTranslation();
+  const database = useDatabase();
+
+  async function listOptions(): Promise<PickerOption<string>[]> {
+    const jobs = await database.read((session) => listKnownValues(session, 'job'));
+    return [
+      { value: '', label: t('movements.filters.noJob') },
+      ...jobs.map(({ key, label }) => ({ value: key, label })),
+    ];
+  }
+
+  return (
+    <FilterControl
+      name={t('reels.fields.job')}
+      icon={Tag}
+      allLabel={t('movements.filters.allJobs')}
+      listOptions={listOptions}
+      {...props}
+    />
+  );
+}
