@@ -22,6 +22,22 @@ async function openExpoConnection(): Promise<SqlConnection> {
   };
 }
 
-export async function openDeviceDatabase(): Promise<Database> {
-  return openDatabase(await openExpoConnection());
+let connection: SqlConnection | null = null;
+let databasePromise: Promise<Database> | null = null;
+
+async function initializeDatabase(): Promise<Database> {
+  connection ??= await openExpoConnection();
+  return openDatabase(connection);
+}
+
+/**
+ * Returns the one database of the process. A call after a failure retries on the same connection.
+ * On Android all wrappers of a file share a native connection, which closes when any is collected.
+ */
+export function openDeviceDatabase(): Promise<Database> {
+  databasePromise ??= initializeDatabase().catch((error: unknown) => {
+    databasePromise = null;
+    throw error;
+  });
+  return databasePromise;
 }
