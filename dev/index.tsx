@@ -7,12 +7,17 @@ import type { ReactNode } from 'react';
 
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
+import { hideAppBehindModals } from './browser-modals';
+import { isBrowser } from './environment';
+import { routeContext } from './route-context';
 import { services } from './services';
+
+if (isBrowser) hideAppBehindModals();
 
 export function App(): ReactNode {
   return (
     <ServicesProvider services={services}>
-      <ExpoRoot context={require.context('../src/app')} />
+      <ExpoRoot context={routeContext} />
     </ServicesProvider>
   );
 }

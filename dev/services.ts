@@ -1,17 +1,14 @@
-import { Platform } from 'react-native';
-
 import type { Services } from '@/features/shell/ServicesProvider';
 import { openDeviceDatabase } from '@/utils/database/device-database';
 import { createDeviceFileService } from '@/utils/files/device-file-service';
 
 import { createBrowserFileService } from './browser-file-service';
+import { isBrowser, parameters } from './environment';
 import { SEED_NAMES, seedDatabase } from './seed';
 import { createStandInBilling, PLANS, STORE_BEHAVIORS } from './stand-in-billing';
 
 const PLAN_STORAGE_KEY = 'cabletally-dev-plan';
 
-const isBrowser = Platform.OS === 'web';
-const parameters = new URLSearchParams(isBrowser ? window.location.search : '');
 const storage = isBrowser ? window.localStorage : null;
 
 function findOption<Option extends string>(

@@ -21,11 +21,14 @@ test.each([
   expect(entitlement).toMatchObject({ isPremium: true, productId: PRODUCT_ID, inTrial });
 });
 
-test('a refused purchase leaves the plan unchanged', async () => {
-  const billing = createStandInBilling({ behavior: 'refused' });
-  expect(await billing.purchase(PRODUCT_ID)).toEqual({ status: 'refused' });
-  expect((await billing.getEntitlement()).isPremium).toBe(false);
-});
+test.each(['refused', 'pending', 'cancelled'])(
+  'a %s purchase leaves the plan unchanged',
+  async (behavior) => {
+    const billing = createStandInBilling({ behavior });
+    expect(await billing.purchase(PRODUCT_ID)).toEqual({ status: behavior });
+    expect((await billing.getEntitlement()).isPremium).toBe(false);
+  },
+);
 
 test.each(['getProducts', 'purchase', 'restore', 'getEntitlement'])(
   '%s rejects when the store is unreachable',

@@ -2,7 +2,15 @@ import type { BillingService, Entitlement, Product } from '@/features/premium/bi
 import { waitForTimeout } from '@/utils/delay';
 
 export const PLANS = ['free', 'trial', 'premium', 'expired'] as const;
-export const STORE_BEHAVIORS = ['ok', 'slow', 'unreachable', 'refused'] as const;
+export const STORE_BEHAVIORS = [
+  'ok',
+  'slow',
+  'unreachable',
+  'refused',
+  'pending',
+  'cancelled',
+  'silent',
+] as const;
 
 type Plan = (typeof PLANS)[number];
 type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
@@ -39,6 +47,7 @@ export function createStandInBilling(options: StandInOptions = {}): StandInBilli
   }
 
   async function connectToStore(): Promise<void> {
+    if (behavior === 'silent') await new Promise<never>(() => undefined);
     if (behavior === 'slow') await waitForTimeout(SLOW_RESPONSE_MS);
     if (behavior === 'unreachable' || options.isOnline?.() === false) {
       throw new Error('The stand-in store is unreachable');
@@ -71,7 +80,9 @@ export function createStandInBilling(options: StandInOptions = {}): StandInBilli
     },
     async purchase(purchasedProductId) {
       await connectToStore();
-      if (behavior === 'refused') return { status: 'refused' };
+      if (behavior === 'refused' || behavior === 'pending' || behavior === 'cancelled') {
+        return { status: behavior };
+      }
       productId = purchasedProductId;
       setPlan(plan === 'free' ? 'trial' : 'premium');
       return { status: 'purchased', entitlement: buildEntitlement() };

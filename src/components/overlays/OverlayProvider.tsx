@@ -6,7 +6,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '@/utils/required-context';
 
@@ -53,16 +52,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     [toast, confirmRequest, isSheetOpen],
   );
   const setters = useMemo(() => ({ setToast, setConfirmRequest, setIsSheetOpen }), []);
-  // A native modal has its own window, which already hides the background from screen readers.
-  const isBackgroundHidden = Platform.OS === 'web' && (isSheetOpen || confirmRequest !== null);
 
   return (
     <OverlaySettersContext value={setters}>
-      <OverlayStateContext value={state}>
-        <View aria-hidden={isBackgroundHidden} style={styles.background}>
-          {children}
-        </View>
-      </OverlayStateContext>
+      <OverlayStateContext value={state}>{children}</OverlayStateContext>
     </OverlaySettersContext>
   );
 }
@@ -74,5 +67,3 @@ export function useOverlayState(): OverlayState {
 export function useOverlaySetters(): OverlaySetters {
   return useRequiredContext(OverlaySettersContext, 'OverlaySettersContext');
 }
-
-const styles = StyleSheet.create({ background: { flex: 1 } });
