@@ -7,7 +7,8 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useLayout } from '../layout/LayoutProvider';
-import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE, SPACING, useColors } from '../theme';
+import { useControlFill } from '../surface';
+import { createThemedStyles, MIN_TARGET_SIZE, SPACING, useColors } from '../theme';
 import { Touchable } from './Touchable';
 
 const MAX_SCALE_WITH_ICON = 2;
@@ -55,6 +56,7 @@ export function Button({
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const fill = useControlFill();
   const { minHeight, fontSize, iconSize } = SIZES[size];
   const color = LABEL_COLORS[variant];
   const hasRoomForIcon = useLayout().fontScale <= MAX_SCALE_WITH_ICON;
@@ -67,7 +69,13 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, styles[variant], { minHeight }, style]}
+      style={[
+        styles.button,
+        variant !== 'plain' && fill,
+        variant === 'primary' && styles.primary,
+        { minHeight },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />}
       {!isBusy && visibleIcon && <Icon icon={visibleIcon} color={color} size={iconSize} />}
@@ -85,10 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm - 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderWidth: BORDER_WIDTH,
   },
-  primary: { backgroundColor: colors.accent, borderColor: colors.onAccent },
-  secondary: { backgroundColor: colors.card, borderColor: colors.edge },
-  danger: { backgroundColor: colors.card, borderColor: colors.danger },
-  plain: { borderColor: 'transparent' },
+  primary: { backgroundColor: colors.accent },
 }));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useControlFill } from '../surface';
 import { createThemedStyles, SPACING } from '../theme';
 import { Touchable } from './Touchable';
 
@@ -28,12 +29,13 @@ export function Chip({
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const fill = useControlFill();
   const color = isActive ? 'background' : 'text';
   return (
     <Touchable
       label={spokenLabel}
       onPress={onPress}
-      style={[styles.chip, isActive && styles.active]}
+      style={[styles.chip, fill, isActive && styles.active]}
     >
       {icon && <Icon icon={icon} color={color} size={20} />}
       <Text variant="strong" size={17} color={color}>
@@ -51,7 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs + 2,
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
-    backgroundColor: colors.sunken,
   },
   active: { backgroundColor: colors.text },
 }));

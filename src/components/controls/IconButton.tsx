@@ -2,16 +2,18 @@ import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { BORDER_WIDTH, type ColorName, createThemedStyles, SPACING } from '../theme';
+import { useControlFill } from '../surface';
+import { type ColorName, SPACING } from '../theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   /** The accessible name. */
   label: string;
-  /** A word shown under the icon. It also gives the button an outline. */
+  /** A word shown under the icon. It also gives the button a fill. */
   caption?: string;
   icon: LucideIcon;
   color?: ColorName;
@@ -30,14 +32,14 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const fill = useControlFill();
   return (
     <Touchable
       label={label}
       accessibilityHint={isLocked ? t('common.locked') : undefined}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, caption !== undefined && styles.outlined]}
+      style={[styles.button, caption !== undefined && [styles.captioned, fill]]}
     >
       <Icon icon={isLocked ? Lock : icon} color={color} size={caption === undefined ? 26 : 21} />
       {caption !== undefined && (
@@ -49,13 +51,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   button: { alignItems: 'center', maxWidth: '100%' },
-  outlined: {
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.edge,
-    backgroundColor: colors.card,
-  },
-}));
+  captioned: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+});

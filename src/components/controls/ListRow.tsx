@@ -1,31 +1,24 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CheckMark } from '../display/CheckMark';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useLayout } from '../layout/LayoutProvider';
+import { useRowFill } from '../surface';
 import { createThemedStyles, SPACING } from '../theme';
 import { Touchable } from './Touchable';
-
-const INDICATORS = {
-  button: { checked: ChevronRight, unchecked: ChevronRight },
-  radio: { checked: CircleCheck, unchecked: Circle },
-  checkbox: { checked: SquareCheck, unchecked: Square },
-} as const;
 
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
   icon?: LucideIcon;
-  role?: keyof typeof INDICATORS;
+  role?: 'button' | 'radio' | 'checkbox';
+  /** For a button, shows that its filter is applied. */
   isChecked?: boolean;
   isLocked?: boolean;
   isDanger?: boolean;
@@ -48,8 +41,11 @@ export function ListRow({
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const styles = useStyles();
-  const color = isDanger ? 'danger' : 'text';
-  const indicator = INDICATORS[role][isChecked ? 'checked' : 'unchecked'];
+  const fill = useRowFill();
+  const isInverted = role === 'button' && isChecked;
+  const regularColor = isDanger ? 'danger' : 'text';
+  const color = isInverted ? 'background' : regularColor;
+  const detailColor = isInverted ? 'background' : 'muted';
 
   return (
     <Touchable
@@ -59,7 +55,7 @@ export function ListRow({
       aria-checked={role === 'button' ? undefined : isChecked}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.row, isChecked && styles.checked]}
+      style={[styles.row, fill, isInverted && styles.inverted]}
     >
       {icon && !isLargeText && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
@@ -67,12 +63,16 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color={detailColor}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      <Icon icon={isLocked ? Lock : indicator} color={isChecked ? 'text' : 'muted'} />
+      {role === 'button' || isLocked ? (
+        <Icon icon={isLocked ? Lock : ChevronRight} color={detailColor} />
+      ) : (
+        <CheckMark shape={role} isChecked={isChecked} />
+      )}
     </Touchable>
   );
 }
@@ -84,10 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderWidth: 2,
-    borderColor: colors.sunken,
-    backgroundColor: colors.card,
   },
-  checked: { borderColor: colors.text },
+  inverted: { backgroundColor: colors.text },
   texts: { flex: 1 },
 }));

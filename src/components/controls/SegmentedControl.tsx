@@ -4,6 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useControlFill } from '../surface';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { Touchable } from './Touchable';
 
@@ -24,8 +25,9 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const fill = useControlFill();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, fill, style]}>
       {options.map((option) => {
         const isChecked = option.value === value;
         const color = isChecked ? 'background' : 'text';
@@ -56,7 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignContent: 'stretch',
     maxWidth: '100%',
     borderRadius: RADIUS,
-    backgroundColor: colors.sunken,
   },
   option: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: SPACING.xs },
   checked: { backgroundColor: colors.text },

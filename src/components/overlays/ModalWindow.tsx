@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
+import { SurfaceContext } from '../surface';
+
 interface ModalWindowProps {
   label: string;
   /** Called for Android's Back button and for the Escape key. */
@@ -20,7 +22,7 @@ export function ModalWindow({ label, onRequestClose, children }: ModalWindowProp
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      {children}
+      <SurfaceContext value="card">{children}</SurfaceContext>
     </Modal>
   );
 }

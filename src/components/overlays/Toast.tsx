@@ -12,7 +12,7 @@ import { Icon } from '../display/Icon';
 import { LiveRegion } from '../display/LiveRegion';
 import { Text } from '../display/Text';
 import { useLayout } from '../layout/LayoutProvider';
-import { BORDER_WIDTH, createThemedStyles, RADIUS, SPACING } from '../theme';
+import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { type ToastMessage, useOverlaySetters } from './OverlayProvider';
 
 const SHORT_DURATION_MS = 4000;
@@ -59,7 +59,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
       </LiveRegion>
       {action ? (
         <Touchable label={action.label} onPress={runAction} style={styles.action}>
-          <Text variant="strong" color="background" maxScale={MAX_TEXT_SCALE}>
+          <Text variant="strong" maxScale={MAX_TEXT_SCALE}>
             {action.label}
           </Text>
         </Touchable>
@@ -93,9 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.sm,
   },
   fullWidth: { flexBasis: '70%' },
-  action: {
-    paddingHorizontal: SPACING.lg,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.background,
-  },
+  action: { paddingHorizontal: SPACING.lg, backgroundColor: colors.sunken },
 }));

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../layout/LayoutProvider';
+import { SurfaceContext } from '../../surface';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { useFieldScope } from './FieldScope';
 import { Keypad, type KeypadLayout } from './Keypad';
@@ -26,6 +27,7 @@ export function InputDock({ keypadLayout, footer, children }: InputDockProps): R
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { isShort, isWide } = useLayout();
   const { isKeypadVisible } = useFieldScope();
+  const surface = useContext(SurfaceContext);
   const isBeside = isShort && isKeypadVisible;
   const hasContent = isKeypadVisible || Boolean(footer);
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + (hasContent ? SPACING.sm : 0);
@@ -42,8 +44,10 @@ export function InputDock({ keypadLayout, footer, children }: InputDockProps): R
           { paddingBottom },
         ]}
       >
-        {isKeypadVisible && <Keypad layout={keypadLayout} />}
-        {footer}
+        <SurfaceContext value={isKeypadVisible ? 'sunken' : surface}>
+          {isKeypadVisible && <Keypad layout={keypadLayout} />}
+          {footer}
+        </SurfaceContext>
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { playKeyHaptic } from '../../controls/haptics';
 import { Touchable } from '../../controls/Touchable';
 import { Icon } from '../../display/Icon';
 import { Text } from '../../display/Text';
-import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
+import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
 
 export const KEY_GAP = 6;
 const MAX_TEXT_SCALE = 1.4;
@@ -73,9 +73,5 @@ export function Key({
 
 const useStyles = createThemedStyles((colors) => ({
   key: { alignItems: 'center', borderRadius: 12, backgroundColor: colors.card },
-  primary: {
-    backgroundColor: colors.accent,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.onAccent,
-  },
+  primary: { backgroundColor: colors.accent },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/display/Icon';
-import { BORDER_WIDTH, createThemedStyles, SPACING } from '@/components/theme';
+import { createThemedStyles, SPACING } from '@/components/theme';
 
 import { useCreateReelAction } from './use-create-reel-action';
 
@@ -42,8 +42,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: BUTTON_SIZE / 2,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.onAccent,
     backgroundColor: colors.accent,
   },
 }));
