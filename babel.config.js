@@ -1,8 +1,4 @@
 module.exports = (api) => {
   api.cache(true);
-  return {
-    presets: ['babel-preset-expo'],
-    // Jest runs CommonJS, which has no `import()`.
-    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-  };
+  return { presets: ['babel-preset-expo'] };
 };

@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
-// Asset paths resolve against the project root, which is `dev/` for this entry.
-const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+// Asset and plugin paths resolve against the project root, which is `dev/` for this entry.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = {
   ...config,

@@ -1,6 +1,8 @@
+import expoGoVersions from 'expo/bundledNativeModules.json';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import reanimatedPackage from 'react-native-reanimated/package.json';
 
 import { LANGUAGES } from '@/utils/i18n/locale';
 
@@ -55,6 +57,31 @@ test('the merged Android manifest requests only the permissions that the app use
 
 test('Android cloud backup is disabled', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('Android keeps the activity on a change of font size, display size or orientation', () => {
+  const [activity] = manifest.application[0].activity;
+  expect(activity.$['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining(['fontScale', 'density', 'orientation']),
+  );
+});
+
+test('iOS has the scene manifest that iOS 27 requires', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});
+
+describe('Reanimated', () => {
+  const { version } = reanimatedPackage;
+
+  test('is at least 4.5.5, which keeps an open sheet in place after a JavaScript stall', () => {
+    expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  });
+
+  test('has the major and minor version that Expo Go requires', () => {
+    const expected = expoGoVersions['react-native-reanimated'].match(/\d+/g).slice(0, 2);
+    expect(version.split('.').slice(0, 2)).toEqual(expected);
+  });
 });
 
 test('iOS declares only camera and photo library access', () => {

@@ -1,3 +1,1 @@
-import { createLazyFileScreen } from '@/features/shell/lazy-file-screen';
-
-export default createLazyFileScreen('BackupScreen');
+export { BackupScreen as default } from '@/features/backup/BackupScreen';

@@ -1,3 +1,1 @@
-import { createLazyFileScreen } from '@/features/shell/lazy-file-screen';
-
-export default createLazyFileScreen('ImportScreen');
+export { ImportScreen as default } from '@/features/spreadsheets/import/ImportScreen';

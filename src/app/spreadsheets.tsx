@@ -1,3 +1,1 @@
-import { createLazyFileScreen } from '@/features/shell/lazy-file-screen';
-
-export default createLazyFileScreen('SpreadsheetsScreen');
+export { SpreadsheetsScreen as default } from '@/features/spreadsheets/SpreadsheetsScreen';

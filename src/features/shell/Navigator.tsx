@@ -15,7 +15,11 @@ const NAVIGATION_THEMES = {
   },
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.background } },
 };
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On iOS 26 the default lets a rightward swipe go back from anywhere, and a gloved thumb slides.
+  fullScreenGestureEnabled: false,
+};
 
 /** The navigation stack, and the system bars around it. */
 export function Navigator(): ReactNode {
