@@ -16,8 +16,15 @@ function createReadableFile(file: File): ReadableFile {
   };
 }
 
+interface BrowserFileStore extends FileStore {
+  /** Makes the files of earlier sessions available to `getUri`, which is synchronous. */
+  loadUris: () => Promise<void>;
+}
+
 /** A directory in the origin private file system, which survives a reload. */
-function createBrowserFileStore(directoryName: string): FileStore {
+function createBrowserFileStore(directoryName: string): BrowserFileStore {
+  const urisByName = new Map<string, string>();
+
   async function getDirectory(): Promise<FileSystemDirectoryHandle> {
     const root = await navigator.storage.getDirectory();
     return root.getDirectoryHandle(directoryName, { create: true });
@@ -28,7 +35,11 @@ function createBrowserFileStore(directoryName: string): FileStore {
     return handle.getFile();
   }
 
-  const store: FileStore = {
+  async function loadUri(name: string): Promise<void> {
+    urisByName.set(name, URL.createObjectURL(await getFile(name)));
+  }
+
+  const store: BrowserFileStore = {
     list: async () => Array.fromAsync((await getDirectory()).keys()),
     open: async (name) => createReadableFile(await getFile(name)),
     async create(name) {
@@ -36,7 +47,7 @@ function createBrowserFileStore(directoryName: string): FileStore {
       const stream = await handle.createWritable();
       return {
         write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
-        close: () => stream.close(),
+        close: () => stream.close().then(() => loadUri(name)),
       };
     },
     async copyFrom(sourceUri, name) {
@@ -50,13 +61,16 @@ function createBrowserFileStore(directoryName: string): FileStore {
         if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
       }
     },
-    getUri: async (name) => URL.createObjectURL(await getFile(name)),
+    getUri: (name) => urisByName.get(name) ?? 'about:invalid',
+    async loadUris() {
+      await Promise.all((await store.list()).map(loadUri));
+    },
   };
   return store;
 }
 
 /** Stands in for expo-file-system and expo-sharing. Sharing a file downloads it. */
-export function createBrowserFileService(): FileService {
+export function createBrowserFileService(): FileService & { photos: BrowserFileStore } {
   const exportStore = createBrowserFileStore('exports');
   return {
     photos: createBrowserFileStore('photos'),

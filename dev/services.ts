@@ -19,14 +19,16 @@ function findOption<Option extends string>(
 }
 
 const seedName = findOption(SEED_NAMES, parameters.get('seed'));
+const browserFiles = isBrowser ? createBrowserFileService() : null;
 
 export const services: Services = {
   async openDatabase() {
     const database = await openDeviceDatabase();
     if (seedName) await seedDatabase(database, seedName);
+    await browserFiles?.photos.loadUris();
     return database;
   },
-  files: isBrowser ? createBrowserFileService() : createDeviceFileService(),
+  files: browserFiles ?? createDeviceFileService(),
   billing: createStandInBilling({
     plan: findOption(PLANS, parameters.get('plan') ?? storage?.getItem(PLAN_STORAGE_KEY)),
     behavior: findOption(STORE_BEHAVIORS, parameters.get('store')),

@@ -44,7 +44,7 @@ export function createMemoryFileService(): MemoryFileService {
       },
       copyFrom: async (sourceUri, name) => void bytesByUri.set(prefix + name, getBytes(sourceUri)),
       remove: async (name) => void bytesByUri.delete(prefix + name),
-      getUri: async (name) => prefix + name,
+      getUri: (name) => prefix + name,
     };
   }
 
@@ -56,7 +56,7 @@ export function createMemoryFileService(): MemoryFileService {
     snapshots: createStore('snapshots'),
     exports: createStore('exports'),
     async shareExport(name) {
-      service.sharedFiles.push({ name, bytes: getBytes(await service.exports.getUri(name)) });
+      service.sharedFiles.push({ name, bytes: getBytes(service.exports.getUri(name)) });
     },
     pickFile: async () => service.fileToPick,
   };

@@ -95,7 +95,7 @@ describe('a file store', () => {
 
   test('builds URIs from the current document directory', async () => {
     const documentSpy = jest.spyOn(Paths, 'document', 'get').mockReturnValue('file:///moved/');
-    const uri = await files.photos.getUri('a.jpg');
+    const uri = files.photos.getUri('a.jpg');
     documentSpy.mockRestore();
     expect(uri).toBe('file:///moved/photos/a.jpg');
   });

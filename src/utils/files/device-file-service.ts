@@ -57,7 +57,7 @@ function createDeviceFileStore(root: 'document' | 'cache', directoryName: string
       const file = getFile(name);
       if (file.exists) file.delete();
     },
-    getUri: async (name) => getFile(name).uri,
+    getUri: (name) => getFile(name).uri,
   };
 }
 
@@ -68,7 +68,7 @@ export function createDeviceFileService(): FileService {
     snapshots: createDeviceFileStore('document', 'snapshots'),
     exports: exportStore,
     async shareExport(name, { mimeType, uti }) {
-      await shareAsync(await exportStore.getUri(name), { mimeType, UTI: uti });
+      await shareAsync(exportStore.getUri(name), { mimeType, UTI: uti });
     },
     async pickFile() {
       // Android providers report inconsistent MIME types for CSV and zip, so none is filtered.

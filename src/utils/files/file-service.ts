@@ -21,7 +21,7 @@ export interface FileStore {
   /** Does nothing when the file does not exist. */
   remove: (name: string) => Promise<void>;
   /** Returns a URI that is valid until the app exits. It must not be stored. */
-  getUri: (name: string) => Promise<string>;
+  getUri: (name: string) => string;
 }
 
 export interface SharedFileType {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,14 +21,12 @@ export function PhotoImage({
   const { t } = useTranslation();
   const colors = useColors();
   const { photos } = useFileService();
-  const { data: uri } = useQuery({
-    queryKey: ['photoUri', photo],
-    queryFn: () => getPhotoUri(photos, photo),
-  });
+  const uri = getPhotoUri(photos, photo);
   return (
     <Image
-      source={uri ? { uri } : null}
+      source={{ uri }}
       recyclingKey={uri}
+      accessible
       accessibilityLabel={t('reels.photo')}
       contentFit={contentFit}
       // A disk cache would keep a copy of a deleted photo.

@@ -12,7 +12,7 @@ export function createPhotoFileName(): string {
   return `${createId()}.jpg`;
 }
 
-export async function getPhotoUri(photos: FileStore, photo: Photo): Promise<string> {
+export function getPhotoUri(photos: FileStore, photo: Photo): string {
   return 'uri' in photo ? photo.uri : photos.getUri(photo.fileName);
 }
 
@@ -24,7 +24,7 @@ export async function writeWithPhotoCopies<Result>(
   write: (fileNames: string[]) => Promise<Result>,
 ): Promise<Result> {
   if (!source) return write([]);
-  const sourceUri = await getPhotoUri(photos, source);
+  const sourceUri = getPhotoUri(photos, source);
   const fileNames = Array.from({ length: copyCount }, createPhotoFileName);
   try {
     for (const fileName of fileNames) await photos.copyFrom(sourceUri, fileName);
