@@ -1,5 +1,7 @@
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
+import { installEventClock } from './taps';
+
 export { expect };
 
 /** Every test fails on a console error, an uncaught exception or a request to another host. */
@@ -14,6 +16,7 @@ export const test = baseTest.extend({
       const url = new URL(request.url());
       if (url.protocol !== 'data:' && url.origin !== baseURL) problems.push(`Request to ${url}`);
     });
+    await page.context().addInitScript(installEventClock);
     await runTest(page);
     expect(problems).toEqual([]);
   },

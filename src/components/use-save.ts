@@ -4,22 +4,21 @@ import { useTranslation } from 'react-i18next';
 import type { Database, Transaction } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 
+import { preventTapRepeat } from './controls/double-tap';
 import { playSavedHaptic } from './controls/haptics';
 import { useOverlaySetters } from './overlays/OverlayProvider';
-
-/** A write commits faster than a double tap, so the guard outlasts the write by this long. */
-const DOUBLE_TAP_GUARD_MS = 500;
 
 export type SaveResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 
 interface SaveOptions {
-  /** Disables the double-tap guard, for a write that gives the same result when repeated. */
+  /** Accepts every call, for a write that gives the same result when repeated. */
   isIdempotent?: boolean;
 }
 
 /**
- * Returns a function that runs a user's change: it ignores a double tap, plays the haptic on
- * success and shows the error toast on failure. `useSave` covers a change of one transaction.
+ * Returns a function that runs a user's change, plays the haptic on success and shows the error
+ * toast on failure. It ignores a call while the previous one is pending. `useSave` covers a change
+ * of one transaction.
  */
 export function useSaveOperation({ isIdempotent = false }: SaveOptions = {}): <Value>(
   operation: (database: Database) => Promise<Value>,
@@ -27,23 +26,26 @@ export function useSaveOperation({ isIdempotent = false }: SaveOptions = {}): <V
   const { t } = useTranslation();
   const database = useDatabase();
   const { setToast } = useOverlaySetters();
-  const isGuardedRef = useRef(false);
+  const isPendingRef = useRef(false);
 
   return useCallback(
     async (operation) => {
-      if (isGuardedRef.current && !isIdempotent) return { isSaved: false };
-      isGuardedRef.current = true;
+      if (!isIdempotent) {
+        preventTapRepeat();
+        if (isPendingRef.current) return { isSaved: false };
+      }
+      isPendingRef.current = true;
       try {
         const value = await operation(database);
-        setTimeout(() => (isGuardedRef.current = false), DOUBLE_TAP_GUARD_MS);
         setToast((toast) => (toast?.isError ? null : toast));
         playSavedHaptic();
         return { isSaved: true, value };
       } catch (error) {
         console.warn('Write failed', error);
-        isGuardedRef.current = false;
         setToast({ message: t('common.saveFailed'), isError: true });
         return { isSaved: false };
+      } finally {
+        isPendingRef.current = false;
       }
     },
     [database, isIdempotent, setToast, t],

@@ -8,8 +8,12 @@ import {
 } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS } from '../theme';
+import { useTapFilter } from './use-tap-filter';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'onPressIn'
+> {
   /** The accessible name. */
   label: string;
   /** May return a promise, which is not awaited. */
@@ -18,7 +22,10 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   children?: ReactNode;
 }
 
-/** The base of every control: an accessible name, the minimum target size and a pressed state. */
+/**
+ * The base of every control: an accessible name, the minimum target size, a pressed state and the
+ * double-tap rule.
+ */
 export function Touchable({
   label,
   onPress,
@@ -26,12 +33,17 @@ export function Touchable({
   disabled,
   ...props
 }: TouchableProps): ReactNode {
+  const { viewRef, startPress, acceptPress } = useTapFilter(`${label} ${props['aria-checked']}`);
   return (
     <Pressable
+      ref={viewRef}
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPressIn={startPress}
+      onPress={(event) => {
+        if (acceptPress(event)) onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

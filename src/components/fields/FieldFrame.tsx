@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../display/Text';
 import { BORDER_WIDTH, createThemedStyles, RADIUS, SPACING } from '../theme';
+import type { InputFocus } from './use-input-focus';
 
 /** The input extends this far up behind its label, so that the whole frame is its target. */
 const LABEL_OVERLAP = 24;
@@ -14,6 +15,7 @@ interface FieldFrameProps {
   suffix?: string;
   isActive: boolean;
   hasError: boolean;
+  frameProps: InputFocus['frameProps'];
   children: ReactNode;
 }
 
@@ -23,11 +25,15 @@ export function FieldFrame({
   suffix,
   isActive,
   hasError,
+  frameProps,
   children,
 }: FieldFrameProps): ReactNode {
   const styles = useFieldStyles();
   return (
-    <View style={[styles.frame, isActive && styles.active, hasError && styles.invalid]}>
+    <View
+      {...frameProps}
+      style={[styles.frame, isActive && styles.active, hasError && styles.invalid]}
+    >
       <Text
         aria-hidden
         variant="caption"

@@ -20,7 +20,8 @@ import { SPACING } from '../theme';
 import { useIsSettled } from '../use-is-settled';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { applyKey, type KeypadKey } from './keypad/apply-key';
-import { useFieldScope } from './keypad/FieldScope';
+import { type KeypadTarget, useFieldScope } from './keypad/FieldScope';
+import { useInputFocus } from './use-input-focus';
 
 /** `8` on the way to `800` is not a mistake, so an error waits for a pause in typing. */
 const ERROR_DELAY_MS = 700;
@@ -84,11 +85,11 @@ export function NumberField({
   } = useFieldScope();
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
-  const keyHandlerRef = useRef<(key: KeypadKey) => void>(null);
+  const keypadTargetRef = useRef<KeypadTarget>(null);
   // Controlled, because Android keeps all text selected after the value is replaced.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const field = useMemo(
-    () => ({ containerRef, inputRef, keyHandlerRef, isSkippedByNext }),
+    () => ({ containerRef, inputRef, keypadTargetRef, isSkippedByNext }),
     [isSkippedByNext],
   );
   const isActive = activeField === field;
@@ -107,7 +108,7 @@ export function NumberField({
     onChangeText(text);
   }
 
-  function handleFocus(): void {
+  function activateField(): void {
     setSelection({ start: 0, end: value.length });
     setActiveField(field);
     onFocus?.();
@@ -119,8 +120,14 @@ export function NumberField({
     if (!focusNextField()) submitFields();
   }
 
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
-  useImperativeHandle(keyHandlerRef, () => handleKey);
+  const { focusInput, frameProps, focusProps } = useInputFocus({
+    inputRef,
+    label,
+    isActive,
+    onActivate: activateField,
+  });
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+  useImperativeHandle(keypadTargetRef, () => ({ focus: focusInput, pressKey: handleKey }));
 
   useEffect(() => {
     numberFields.add(field);
@@ -151,6 +158,7 @@ export function NumberField({
             suffix={suffix}
             isActive={isActive}
             hasError={Boolean(visibleError)}
+            frameProps={frameProps}
           >
             <TextInput
               ref={inputRef}
@@ -158,7 +166,7 @@ export function NumberField({
               accessibilityHint={visibleError ?? undefined}
               value={value}
               onChangeText={changeText}
-              onFocus={handleFocus}
+              {...focusProps}
               onSubmitEditing={handleEnter}
               selection={isActive ? selection : undefined}
               selectTextOnFocus={value !== ''}

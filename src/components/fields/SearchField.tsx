@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Icon } from '../display/Icon';
 import { useTextStyle } from '../display/Text';
 import { MIN_TARGET_SIZE, SPACING, useColors } from '../theme';
 import { useFieldStyles } from './FieldFrame';
+import { useInputFocus } from './use-input-focus';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -23,25 +24,35 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
   const fieldStyles = useFieldStyles();
   const textStyle = useTextStyle({ size: 20, maxScale: 2 });
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const { frameProps, focusProps } = useInputFocus({
+    inputRef,
+    label: t('common.search'),
+    isActive: isFocused,
+    onActivate: () => setIsFocused(true),
+  });
 
   return (
     <View style={[fieldStyles.frame, styles.row, isFocused && fieldStyles.active]}>
       <Icon icon={Search} color="muted" />
-      <TextInput
-        aria-label={t('common.search')}
-        placeholder={t('common.search')}
-        placeholderTextColor={colors.muted}
-        value={value}
-        onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        maxLength={MAX_SEARCH_LENGTH}
-        enterKeyHint="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        allowFontScaling={false}
-        style={[fieldStyles.input, styles.input, textStyle]}
-      />
+      <View {...frameProps} style={styles.inputFrame}>
+        <TextInput
+          ref={inputRef}
+          aria-label={t('common.search')}
+          placeholder={t('common.search')}
+          placeholderTextColor={colors.muted}
+          value={value}
+          onChangeText={onChangeText}
+          {...focusProps}
+          onBlur={() => setIsFocused(false)}
+          maxLength={MAX_SEARCH_LENGTH}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          allowFontScaling={false}
+          style={[fieldStyles.input, styles.input, textStyle]}
+        />
+      </View>
       {value !== '' && (
         <IconButton label={t('common.clearSearch')} icon={X} onPress={() => onChangeText('')} />
       )}
@@ -51,5 +62,6 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
+  inputFrame: { flex: 1, flexDirection: 'row' },
   input: { minHeight: MIN_TARGET_SIZE, paddingTop: 0 },
 });

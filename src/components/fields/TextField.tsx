@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Chip } from '../controls/Chip';
@@ -8,6 +8,7 @@ import { Row } from '../layout/Row';
 import { SPACING } from '../theme';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { useFieldScope } from './keypad/FieldScope';
+import { useInputFocus } from './use-input-focus';
 
 export interface TextFieldProps extends Pick<
   TextInputProps,
@@ -37,11 +38,21 @@ export function TextField({
   const { activeField, setActiveField, finishEditing } = useFieldScope();
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
-  const field = useMemo(() => ({ containerRef, inputRef, keyHandlerRef: null }), []);
+  const field = useMemo(() => ({ containerRef, inputRef, keypadTargetRef: null }), []);
   const isActive = activeField === field;
   const showsSuggestions = isActive || (alwaysSuggests && inputProps.value === '');
 
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  const { focusInput, frameProps, focusProps } = useInputFocus({
+    inputRef,
+    label,
+    isActive,
+    onActivate: () => setActiveField(field),
+  });
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+  useEffect(
+    () => () => setActiveField((current) => (current === field ? null : current)),
+    [field, setActiveField],
+  );
 
   function acceptSuggestion(suggestion: string): void {
     inputProps.onChangeText(suggestion);
@@ -50,12 +61,17 @@ export function TextField({
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
-      <FieldFrame label={label} isActive={isActive} hasError={Boolean(error)}>
+      <FieldFrame
+        label={label}
+        isActive={isActive}
+        hasError={Boolean(error)}
+        frameProps={frameProps}
+      >
         <TextInput
           ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? undefined}
-          onFocus={() => setActiveField(field)}
+          {...focusProps}
           onSubmitEditing={finishEditing}
           enterKeyHint="done"
           autoComplete="off"

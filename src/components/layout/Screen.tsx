@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from '../controls/IconButton';
-import { TapGuard } from '../controls/TapGuard';
 import { FieldScope, useFieldScope } from '../fields/keypad/FieldScope';
 import { InputDock } from '../fields/keypad/InputDock';
 import { useOverlaySetters, useOverlayState } from '../overlays/OverlayProvider';
@@ -54,12 +53,6 @@ function ScreenToast(): ReactNode {
   // An open sheet shows errors itself, and only an error may take space from the active field.
   const isHidden = toast.isError ? isSheetOpen : isKeypadVisible;
   return isHidden ? null : <Toast toast={toast} />;
-}
-
-function ScreenTapGuard(): ReactNode {
-  const isFocused = useIsFocused();
-  const { isSheetOpen, confirmRequest } = useOverlayState();
-  return isFocused && !isSheetOpen && !confirmRequest && <TapGuard />;
 }
 
 /** Android's Back button hides the keypad first, as it does the system keyboard. */
@@ -136,7 +129,6 @@ function ScreenLayout({
           </View>
         </View>
       </View>
-      <ScreenTapGuard />
     </View>
   );
 }

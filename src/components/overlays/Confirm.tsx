@@ -1,10 +1,9 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../controls/Button';
-import { TapGuard } from '../controls/TapGuard';
 import { LiveRegion } from '../display/LiveRegion';
 import { Text } from '../display/Text';
 import { createThemedStyles, SPACING } from '../theme';
@@ -16,22 +15,14 @@ import {
   useOverlayState,
 } from './OverlayProvider';
 
-/** Returns a function that asks the user a question and resolves to the answer. */
+/**
+ * Returns a function that asks the user a question and resolves to the answer. A question that
+ * another one replaces resolves to false.
+ */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
-  const { setConfirmRequest } = useOverlaySetters();
-  return useCallback(
-    async (options) => {
-      const isConfirmed = await new Promise<boolean>((resolve) =>
-        setConfirmRequest({ ...options, resolve }),
-      );
-      setConfirmRequest(null);
-      return isConfirmed;
-    },
-    [setConfirmRequest],
-  );
+  return useOverlaySetters().askQuestion;
 }
 
-/** Cancel is last, where a sheet's Confirm was, so a double tap cannot answer the question. */
 export function ConfirmPanel({ request }: { request: ConfirmRequest }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -64,7 +55,6 @@ export function ConfirmDialog(): ReactNode {
         <View style={styles.dialog}>
           <ConfirmPanel request={confirmRequest} />
         </View>
-        <TapGuard />
       </View>
     </ModalWindow>
   );

@@ -3,7 +3,9 @@ import {
   type Dispatch,
   type ReactNode,
   type SetStateAction,
+  useCallback,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 
@@ -33,11 +35,11 @@ interface OverlayState {
   isSheetOpen: boolean;
 }
 
-type OverlaySetters = {
-  [Key in keyof OverlayState as `set${Capitalize<Key>}`]: Dispatch<
-    SetStateAction<OverlayState[Key]>
-  >;
-};
+interface OverlaySetters {
+  setToast: Dispatch<SetStateAction<ToastMessage | null>>;
+  setIsSheetOpen: (isSheetOpen: boolean) => void;
+  askQuestion: (options: ConfirmOptions) => Promise<boolean>;
+}
 
 const OverlayStateContext = createContext<OverlayState | null>(null);
 const OverlaySettersContext = createContext<OverlaySetters | null>(null);
@@ -51,7 +53,22 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     () => ({ toast, confirmRequest, isSheetOpen }),
     [toast, confirmRequest, isSheetOpen],
   );
-  const setters = useMemo(() => ({ setToast, setConfirmRequest, setIsSheetOpen }), []);
+  const latestRequestRef = useRef<ConfirmRequest>(null);
+  const askQuestion = useCallback((options: ConfirmOptions) => {
+    latestRequestRef.current?.resolve(false);
+    return new Promise<boolean>((resolve) => {
+      const request: ConfirmRequest = {
+        ...options,
+        resolve(isConfirmed) {
+          setConfirmRequest((current) => (current === request ? null : current));
+          resolve(isConfirmed);
+        },
+      };
+      latestRequestRef.current = request;
+      setConfirmRequest(request);
+    });
+  }, []);
+  const setters = useMemo(() => ({ setToast, setIsSheetOpen, askQuestion }), [askQuestion]);
 
   return (
     <OverlaySettersContext value={setters}>

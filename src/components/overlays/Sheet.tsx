@@ -2,13 +2,13 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
-import { TapGuard } from '../controls/TapGuard';
+import { InertContext } from '../controls/use-tap-filter';
 import { FieldScope } from '../fields/keypad/FieldScope';
 import { InputDock } from '../fields/keypad/InputDock';
 import { useLayout } from '../layout/LayoutProvider';
@@ -18,6 +18,7 @@ import { createThemedStyles, SPACING } from '../theme';
 import { ConfirmPanel } from './Confirm';
 import { ModalWindow } from './ModalWindow';
 import { useOverlaySetters, useOverlayState } from './OverlayProvider';
+import { Scrim } from './Scrim';
 import { Toast } from './Toast';
 import { useConfirmDiscard } from './use-discard-guard';
 import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
@@ -67,7 +68,7 @@ export function Sheet({
   const { setIsSheetOpen, setToast } = useOverlaySetters();
   const confirmDiscard = useConfirmDiscard();
   const bottomSheetRef = useRef<BottomSheet>(null);
-  const { isClosing } = controller;
+  const { isClosing, isClosingRef } = controller;
 
   useEffect(() => {
     setIsSheetOpen(true);
@@ -88,6 +89,10 @@ export function Sheet({
     else void closeUnlessDeclined();
   }
 
+  function submitUnlessClosing(): void {
+    if (!isClosingRef.current) onConfirm?.();
+  }
+
   const maxHeight = height - insets.top - SPACING.sm;
   const sheetWidth = Math.min(
     width - insets.left - insets.right,
@@ -104,70 +109,66 @@ export function Sheet({
 
   return (
     <ModalWindow label={title} onRequestClose={requestClose}>
-      <GestureHandlerRootView style={styles.root}>
-        <View
-          style={styles.scrim}
-          onStartShouldSetResponder={() => !hasInput}
-          onResponderRelease={requestClose}
-        />
-        <BottomSheet
-          ref={bottomSheetRef}
-          // The library's default makes the whole sheet one element for screen readers.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          animationConfigs={ANIMATION_CONFIG}
-          backgroundComponent={null}
-          handleComponent={null}
-          // A gloved thumb slides while it presses a key, which must not drag the sheet.
-          enableContentPanningGesture={false}
-          overDragResistanceFactor={0}
-          style={marginStyle}
-        >
-          <BottomSheetView>
-            <View
-              onAccessibilityEscape={requestClose}
-              style={[
-                styles.sheet,
-                isClosing && styles.inert,
-                isScrollable || confirmRequest ? { maxHeight } : { height: maxHeight },
-              ]}
-            >
-              {confirmRequest && (
-                <View style={[styles.body, { paddingBottom: insets.bottom }]}>
-                  <ConfirmPanel request={confirmRequest} />
+      <InertContext value={isClosingRef}>
+        <GestureHandlerRootView style={styles.root}>
+          <Scrim isPressable={!hasInput} onPress={requestClose} />
+          <BottomSheet
+            ref={bottomSheetRef}
+            // The library's default makes the whole sheet one element for screen readers.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION_CONFIG}
+            backgroundComponent={null}
+            handleComponent={null}
+            // A gloved thumb slides while it presses a key, which must not drag the sheet.
+            enableContentPanningGesture={false}
+            overDragResistanceFactor={0}
+            style={marginStyle}
+          >
+            <BottomSheetView>
+              <View
+                onAccessibilityEscape={requestClose}
+                style={[
+                  styles.sheet,
+                  isClosing && styles.inert,
+                  isScrollable || confirmRequest ? { maxHeight } : { height: maxHeight },
+                ]}
+              >
+                {confirmRequest && (
+                  <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+                    <ConfirmPanel request={confirmRequest} />
+                  </View>
+                )}
+                <View style={[styles.body, confirmRequest && styles.hidden]}>
+                  <FieldScope onSubmit={submitUnlessClosing}>
+                    <InputDock
+                      keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
+                      footer={footer ?? confirmButton}
+                    >
+                      <TitleBar
+                        title={title}
+                        trailing={
+                          <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
+                        }
+                      />
+                      {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+                      <Area>{children}</Area>
+                      {toast?.isError && <Toast toast={toast} />}
+                    </InputDock>
+                  </FieldScope>
                 </View>
-              )}
-              <View style={[styles.body, confirmRequest && styles.hidden]}>
-                <FieldScope onSubmit={onConfirm}>
-                  <InputDock
-                    keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
-                    footer={footer ?? confirmButton}
-                  >
-                    <TitleBar
-                      title={title}
-                      trailing={
-                        <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
-                      }
-                    />
-                    {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-                    <Area>{children}</Area>
-                    {toast?.isError && <Toast toast={toast} />}
-                  </InputDock>
-                </FieldScope>
               </View>
-            </View>
-          </BottomSheetView>
-        </BottomSheet>
-        <TapGuard key={confirmRequest ? 'question' : 'content'} />
-      </GestureHandlerRootView>
+            </BottomSheetView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </InertContext>
     </ModalWindow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   root: { flex: 1 },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,

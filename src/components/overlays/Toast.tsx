@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
-import { TapGuard } from '../controls/TapGuard';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { LiveRegion } from '../display/LiveRegion';
@@ -17,8 +16,6 @@ import { type ToastMessage, useOverlaySetters } from './OverlayProvider';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
-/** Undo appears where Confirm was, so even a slow second tap must not reach it. */
-const TAP_GUARD_MS = 1000;
 const MAX_TEXT_SCALE = 1.5;
 
 /** Returns a function that shows a toast, replacing the current one. */
@@ -58,7 +55,8 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
         </Text>
       </LiveRegion>
       {action ? (
-        <Touchable label={action.label} onPress={runAction} style={styles.action}>
+        // The key makes the action of a new message a new control for the double-tap rule.
+        <Touchable key={message} label={action.label} onPress={runAction} style={styles.action}>
           <Text variant="strong" maxScale={MAX_TEXT_SCALE}>
             {action.label}
           </Text>
@@ -66,7 +64,6 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
       ) : (
         <IconButton label={t('common.dismiss')} icon={X} color="background" onPress={runAction} />
       )}
-      <TapGuard key={message} durationMs={TAP_GUARD_MS} />
     </View>
   );
 }

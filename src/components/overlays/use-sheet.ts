@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 
 import { waitForTimeout } from '@/utils/delay';
 
@@ -6,6 +6,8 @@ export const SHEET_ANIMATION_MS = 180;
 
 export interface SheetController {
   isClosing: boolean;
+  /** Becomes true synchronously, for event handlers that run before the next render. */
+  isClosingRef: RefObject<boolean>;
   /** Slides the sheet out, then calls `onClosed`. Await it before a follow-up action. */
   close: () => Promise<void>;
 }
@@ -13,9 +15,11 @@ export interface SheetController {
 /** A sheet is open while it is mounted, so `onClosed` must unmount it. */
 export function useSheet(onClosed: () => void): SheetController {
   const [isClosing, setIsClosing] = useState(false);
-  const closingRef = useRef<Promise<void>>(null);
+  const isClosingRef = useRef(false);
+  const closedPromiseRef = useRef<Promise<void>>(null);
 
   async function slideOut(): Promise<void> {
+    isClosingRef.current = true;
     setIsClosing(true);
     await waitForTimeout(SHEET_ANIMATION_MS);
     onClosed();
@@ -23,5 +27,5 @@ export function useSheet(onClosed: () => void): SheetController {
     await new Promise((resolve) => requestAnimationFrame(resolve));
   }
 
-  return { isClosing, close: () => (closingRef.current ??= slideOut()) };
+  return { isClosing, isClosingRef, close: () => (closedPromiseRef.current ??= slideOut()) };
 }

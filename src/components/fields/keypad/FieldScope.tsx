@@ -15,12 +15,17 @@ import { useRequiredContext } from '@/utils/required-context';
 
 import type { KeypadKey } from './apply-key';
 
+export interface KeypadTarget {
+  focus: () => void;
+  pressKey: (key: KeypadKey) => void;
+}
+
 export interface FieldHandle {
   /** Encloses the input and its messages, and is kept in view while the field is active. */
   containerRef: RefObject<View | null>;
   inputRef: RefObject<TextInput | null>;
   /** Null for a field that uses the system keyboard. */
-  keyHandlerRef: RefObject<((key: KeypadKey) => void) | null> | null;
+  keypadTargetRef: RefObject<KeypadTarget | null> | null;
   isSkippedByNext?: boolean;
 }
 
@@ -81,11 +86,11 @@ export function FieldScope({ onSubmit, children }: FieldScopeProps): ReactNode {
       },
       focusNextField() {
         const nextField = activeField && findNextField(numberFields, activeField);
-        nextField?.inputRef.current?.focus();
+        nextField?.keypadTargetRef?.current?.focus();
         return Boolean(nextField);
       },
       submitFields: () => void submitRef.current?.(),
-      isKeypadVisible: activeField !== null && activeField.keyHandlerRef !== null,
+      isKeypadVisible: activeField !== null && activeField.keypadTargetRef !== null,
       hasFractionKey,
       setHasFractionKey,
       numberFields,

@@ -32,7 +32,7 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
   const [isFractionMode, setIsFractionMode] = useState(false);
 
   function pressKey(key: KeypadKey): void {
-    activeField?.keyHandlerRef?.current?.(key);
+    activeField?.keypadTargetRef?.current?.pressKey(key);
     if (key.type === 'fraction') setIsFractionMode(false);
   }
 
@@ -75,7 +75,6 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
           {renderRows('fraction', FRACTION_ROWS)}
           <View style={styles.row}>
             {renderKeys('fraction', ['13/16', '7/8'])}
-            {/* In the position of the Fraction key, so that a double tap types nothing. */}
             <Key
               label={t('common.keypad.digits')}
               face="123"

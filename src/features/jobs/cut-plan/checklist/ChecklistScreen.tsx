@@ -18,7 +18,6 @@ import { PlanSummary } from './PlanSummary';
 import { ReelHeader } from './ReelHeader';
 import { UnplacedRunCard } from './UnplacedRunCard';
 
-/** Always present, so that a double tap on the button that planned the cuts cannot tick one. */
 function ChecklistFooter({ plan, status }: { plan: CutPlan; status: PlanStatus }): ReactNode {
   const { t } = useTranslation();
   const clearPlan = useClearPlan(plan);

@@ -27,8 +27,7 @@ interface RunForm {
 /** The fields of `editedRun`, or of a new run when it is undefined. */
 export function useRunForm(plan: CutPlan, editedRun: Run | undefined): RunForm {
   const { t } = useTranslation();
-  // The form chooses the id, so a double tap writes the same run twice instead of adding two.
-  const save = useSave({ isIdempotent: true });
+  const save = useSave();
   const [runId, setRunId] = useState(editedRun?.id ?? (plan.runs.at(-1)?.id ?? 0) + 1);
   const initialValues = editedRun ?? { label: '', lengthMm: null, quantity: 1 };
 
