@@ -1,25 +1,35 @@
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
+import { updateSettings } from '@/features/settings/settings';
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
 import { createStandInBilling } from '../dev/stand-in-billing';
 import { createTestDatabase } from './database';
 import { createMemoryFileService } from './memory-file-service';
+import { waitForIdle } from './screen-actions';
 
-/** Renders the real routes, as an iOS app on in-memory services. Jest's timers become fake. */
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Renders the real routes on in-memory services. Jest's timers become fake. */
 export async function renderApp({
   url = '/',
   plan = 'premium',
   billing = createStandInBilling({ plan }),
   files = createMemoryFileService(),
   database: providedDatabase = null,
+  settings = null,
+  window = {},
 } = {}) {
   const database = providedDatabase ?? (await createTestDatabase());
+  if (settings) await database.write((transaction) => updateSettings(transaction, settings));
+  Dimensions.set({ window: { ...PHONE_WINDOW, ...window } });
   const services = { openDatabase: async () => database, files, billing };
   renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });
   await screen.findAllByRole('heading');
+  await waitForIdle();
   return { database, files, billing };
 }

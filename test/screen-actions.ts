@@ -1,17 +1,81 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+type Name = string | RegExp;
+
+/** React renders when `act` ends, so each step lets one more timer or query start the next. */
+const PAUSE_STEPS_MS = [0, 0, 0, 200, 50, 0, 0, 750, 0];
+
+/** Advances the fake clock by 1 s, the pause between two deliberate actions of a user. */
+export async function waitForIdle() {
+  for (const stepMs of PAUSE_STEPS_MS) await act(() => jest.advanceTimersByTimeAsync(stepMs));
 }
 
-/** Also flushes the state updates that follow the handler's first `await`. */
-export async function pressAsyncButton(name) {
-  const button = await screen.findByRole('button', { name });
+/** Returns the queries of the topmost sheet or dialog, or of the screen when none is open. */
+export function getTopWindow() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return modal ? within(modal) : screen;
+}
+
+export function findControl(role: string, name: Name) {
+  return waitFor(() => getTopWindow().getByRole(role, { name }));
+}
+
+export async function pressControl(role: string, name: Name) {
+  fireEvent.press(await findControl(role, name));
+  await waitForIdle();
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+/** Flushes the state updates that follow the handler's first `await`, and advances no timer. */
+export async function pressAsyncButton(name: Name) {
+  const button = await findControl('button', name);
   await act(async () => fireEvent.press(button));
 }
 
+export async function doubleTapButton(name: Name) {
+  const button = await findControl('button', name);
+  fireEvent.press(button);
+  await act(() => jest.advanceTimersByTimeAsync(120));
+  fireEvent.press(button);
+  await waitForIdle();
+}
+
+export async function selectRadio(groupName: Name, name: Name) {
+  const radio = await waitFor(() =>
+    within(getTopWindow().getByLabelText(groupName)).getByRole('radio', { name }),
+  );
+  fireEvent.press(radio);
+  await waitForIdle();
+}
+
+export function getField(label: Name) {
+  return getTopWindow().getByLabelText(label);
+}
+
+export async function focusField(label: Name) {
+  fireEvent(await waitFor(() => getField(label)), 'focus');
+  await waitForIdle();
+}
+
+/** Replaces each field's text, without focusing the field. */
 export async function fillFields(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), value);
+    fireEvent.changeText(await waitFor(() => getField(label)), value);
   }
+  await waitForIdle();
+}
+
+/** Types on the app's own keypad. */
+export async function pressKeys(keys: string) {
+  for (const key of keys) await pressButton(key);
+}
+
+export async function openPath(path: string) {
+  act(() => router.push(path));
+  await waitForIdle();
 }

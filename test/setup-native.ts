@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -19,3 +19,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // React Native's Jest mocks predate the DOM methods of native refs.
 View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0, left: 0, right: 0, height: 0 });
+// A native input reports the focus that the app gives it. The mock reports nothing.
+TextInput.prototype.focus = function () {
+  this.props.onFocus?.({ nativeEvent: {} });
+};
