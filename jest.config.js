@@ -4,12 +4,14 @@ const expoPreset = require('jest-expo/jest-preset');
 process.env.TZ = 'America/New_York';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+/** These are published as ES modules only. */
+const ESM_PACKAGES = '@exodus/bytes|ensure-string|uuid';
 const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
 const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 /** These need none of Babel's plugins under Jest, and Babel takes a minute to compile them. */
 const SWC_PACKAGE_PATTERN =
-  '/node_modules/(expo-router|uuid|react-native-(gesture-handler|reanimated|screens|svg|worklets))/.+\\.js$';
+  '/node_modules/(@exodus/bytes|ensure-string|expo-router|uuid|react-native-(gesture-handler|reanimated|screens|svg|worklets))/.+\\.js$';
 
 function createNativeProject(platform, testPattern) {
   const globals = { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } };
@@ -29,7 +31,10 @@ function createNativeProject(platform, testPattern) {
     testMatch: [testPattern],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { [SWC_PACKAGE_PATTERN]: ['@swc/jest', { jsc, sourceMaps: false }] },
-    transformIgnorePatterns: [packagePattern.replace('(?!(', '(?!(uuid|'), ...otherPatterns],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ...otherPatterns,
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setup-fast-check.ts', '<rootDir>/test/setup-native.ts'],
   };
 }
@@ -46,7 +51,7 @@ module.exports = {
       transform: {
         '\\.[jt]sx?$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }],
       },
-      transformIgnorePatterns: ['/node_modules/(?!uuid)'],
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
       // Reading a global is slow in Jest's sandbox, and the cut planner reads this one in its loops.
       sandboxInjectedGlobals: ['Math'],
       setupFilesAfterEnv: ['<rootDir>/test/setup-fast-check.ts'],
