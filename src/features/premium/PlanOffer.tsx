@@ -12,13 +12,17 @@ import { useColors } from '@/components/theme';
 
 import { usePremium } from './PremiumProvider';
 import { PurchaseForm } from './PurchaseForm';
+import { limitStoreWait } from './store-timeout';
 
 /** Loads the store's plans, and shows them or the reason why there are none. */
 export function PlanOffer(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { billing } = usePremium();
-  const query = useQuery({ queryKey: ['products'], queryFn: billing?.getProducts ?? skipToken });
+  const query = useQuery({
+    queryKey: ['products'],
+    queryFn: billing ? () => limitStoreWait(billing.getProducts()) : skipToken,
+  });
   const products = query.data ?? [];
   const defaultProduct = products.find(({ period }) => period === 'annual') ?? products[0];
 

@@ -7,9 +7,12 @@ import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
 import { SPACING } from '@/components/theme';
 
-import type { BillingService, Product } from './billing-service';
+import type { BillingService, Product, PurchaseResult } from './billing-service';
 import { PlanOption } from './PlanOption';
+import { StoreTimeoutError } from './store-timeout';
 import { useStoreRequest } from './use-store-request';
+
+type PurchaseStatus = PurchaseResult['status'] | 'failed' | 'timedOut';
 
 interface PurchaseFormProps {
   billing: BillingService;
@@ -20,9 +23,18 @@ interface PurchaseFormProps {
 export function PurchaseForm({ billing, products, defaultProduct }: PurchaseFormProps): ReactNode {
   const { t } = useTranslation();
   const [{ id, period, price, trialDays }, setSelectedProduct] = useState(defaultProduct);
-  const purchase = useStoreRequest(() => billing.purchase(id));
+  const [status, setStatus] = useState<PurchaseStatus | null>(null);
+  const purchase = useStoreRequest(purchasePlan, (error) =>
+    setStatus(error instanceof StoreTimeoutError ? 'timedOut' : 'failed'),
+  );
   const hasTrial = trialDays > 0;
   const billedPrice = t(`premium.plans.${period}.billedPrice`, { price });
+
+  async function purchasePlan(): Promise<void> {
+    setStatus(null);
+    const result = await billing.purchase(id);
+    setStatus(result.status);
+  }
 
   return (
     <>
@@ -37,11 +49,11 @@ export function PurchaseForm({ billing, products, defaultProduct }: PurchaseForm
           />
         ))}
       </View>
-      {purchase.isError && <Notice tone="error" message={t('premium.requestFailed')} />}
-      {purchase.result?.status === 'refused' && (
-        <Notice tone="error" message={t('premium.purchase.refused')} />
+      {status === 'failed' && <Notice tone="error" message={t('premium.requestFailed')} />}
+      {status === 'refused' && <Notice tone="error" message={t('premium.purchase.refused')} />}
+      {(status === 'pending' || status === 'timedOut') && (
+        <Notice message={t(`premium.purchase.${status}`)} />
       )}
-      {purchase.result?.status === 'pending' && <Notice message={t('premium.purchase.pending')} />}
       <Button
         variant="primary"
         size="large"

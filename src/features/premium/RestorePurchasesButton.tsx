@@ -13,15 +13,15 @@ export function RestorePurchasesButton(): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const { billing } = usePremium();
-  const restore = useStoreRequest(async () => {
-    try {
-      const entitlement = await billing?.restore();
-      if (entitlement?.isPremium) showToast({ message: t('premium.restore.restored') });
-      else showToast({ message: t('premium.restore.notFound'), isError: true });
-    } catch {
-      showToast({ message: t('premium.requestFailed'), isError: true });
-    }
-  });
+  const restore = useStoreRequest(restorePurchases, () =>
+    showToast({ message: t('premium.requestFailed'), isError: true }),
+  );
+
+  async function restorePurchases(): Promise<void> {
+    const entitlement = await billing?.restore();
+    if (entitlement?.isPremium) showToast({ message: t('premium.restore.restored') });
+    else showToast({ message: t('premium.restore.notFound'), isError: true });
+  }
 
   if (!billing) return null;
   return (

@@ -1,26 +1,32 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 
-const MUTATION_KEY = ['store'];
+import { limitStoreWait } from './store-timeout';
 
-interface StoreRequest<Result> {
-  /** Does nothing while a purchase or a restore is running, so a double tap sends one request. */
-  sendRequest: () => void;
+interface StoreRequest {
+  /** Does nothing while the request is pending, so a double tap sends one. */
+  sendRequest: () => Promise<void>;
   isPending: boolean;
-  isError: boolean;
-  result: Result | undefined;
 }
 
-/** The state of a purchase or a restore that the user starts. */
-export function useStoreRequest<Result>(request: () => Promise<Result>): StoreRequest<Result> {
-  const queryClient = useQueryClient();
-  const { mutate, isPending, isError, data } = useMutation({
-    mutationKey: MUTATION_KEY,
-    mutationFn: request,
-  });
+/**
+ * Runs a purchase or a restore that the user starts. `onError` receives its failure or timeout.
+ * `request` continues after a timeout, because the user may still be in the store's own dialog.
+ */
+export function useStoreRequest(
+  request: () => Promise<void>,
+  onError: (error: unknown) => void,
+): StoreRequest {
+  const [isPending, setIsPending] = useState(false);
+  const isPendingRef = useRef(false);
 
-  function sendRequest(): void {
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate();
+  async function sendRequest(): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsPending(true);
+    await limitStoreWait(request()).catch(onError);
+    isPendingRef.current = false;
+    setIsPending(false);
   }
 
-  return { sendRequest, isPending, isError, result: data };
+  return { sendRequest, isPending };
 }

@@ -36,6 +36,8 @@ export const premium: Translation<typeof english> = {
       'Verlängert sich automatisch über Ihr Store-Konto, wenn Sie nicht spätestens 24 Stunden vor Ablauf kündigen.',
     refused:
       'Der Store hat den Kauf abgelehnt. Prüfen Sie die Zahlungsart in Ihrem Store-Konto und versuchen Sie es erneut.',
+    timedOut:
+      'Der Store hat noch nicht geantwortet. Wenn Sie den Kauf abgeschlossen haben, beginnt Premium mit seiner Bestätigung.',
     pending:
       'Der Kauf wartet auf Freigabe oder Zahlung. Premium beginnt, sobald der Store ihn bestätigt.',
   },

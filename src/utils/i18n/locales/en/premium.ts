@@ -33,6 +33,8 @@ export const premium = {
       'Renews automatically through your store account unless you cancel at least 24 hours before the period ends.',
     refused:
       'The store refused the purchase. Check the payment method in your store account, then try again.',
+    timedOut:
+      'The store has not answered yet. If you completed the purchase, Premium starts when the store confirms it.',
     pending:
       'The purchase is waiting for approval or payment. Premium starts when the store confirms it.',
   },

@@ -37,6 +37,8 @@ export const premium: Translation<typeof english> = {
       'Se renouvelle via votre compte de la boutique, sauf résiliation au moins 24 heures avant la fin de la période.',
     refused:
       'La boutique a refusé l’achat. Vérifiez le moyen de paiement de votre compte, puis réessayez.',
+    timedOut:
+      'La boutique n’a pas encore répondu. Si vous avez terminé l’achat, Premium commencera dès sa confirmation.',
     pending:
       'L’achat attend un accord ou un paiement. Premium sera activé dès que la boutique l’aura confirmé.',
   },
