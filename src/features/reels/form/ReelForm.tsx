@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import { LiveRegion } from '@/components/display/LiveRegion';
 import { TextField } from '@/components/fields/TextField';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { useToast } from '@/components/overlays/Toast';
 import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { SPACING } from '@/components/theme';
 import { useSaveOperation } from '@/components/use-save';
@@ -21,6 +22,7 @@ import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
 import { PhotoField } from './PhotoField';
+import { usePhotoPicker } from './use-photo-picker';
 
 interface ReelFormProps<Result> {
   title: string;
@@ -53,11 +55,20 @@ export function ReelForm<Result>({
   const { formatSpokenLength } = useLengthFormat();
   const { runPremium } = usePremiumGate();
   const saveOperation = useSaveOperation();
+  const showToast = useToast();
   const nameRef = useRef<{ focus: () => void }>(null);
   const [savedDetails] = useState(() => createDetailsDraft(reel));
   const [details, setDetails] = useState(suspendedDraft?.details ?? savedDetails);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const releaseGuard = useDiscardGuard(details !== savedDetails || measureForm.isEdited);
+  const [isSaveDeferred, setIsSaveDeferred] = useState(false);
+  const photoPicker = usePhotoPicker(
+    { reelId: reel?.id ?? null, details, measure: measureForm.draft },
+    (photo) => changeDetails({ photo }),
+  );
+  const isPhotoPending = photoPicker.status === 'picking';
+  const releaseGuard = useDiscardGuard(
+    details !== savedDetails || measureForm.isEdited || isPhotoPending,
+  );
   const isNameMissing = details.name.trim() === '';
 
   function changeDetails(changes: Partial<DetailsDraft>): void {
@@ -76,6 +87,19 @@ export function ReelForm<Result>({
       onSaved(result.value);
     });
   }
+
+  const submitDeferredSave = useEffectEvent(() => {
+    setIsSaveDeferred(false);
+    if (photoPicker.status === 'failed') {
+      showToast({ message: t('reelForm.photo.failed'), isError: true });
+    } else {
+      submitForm();
+    }
+  });
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The save must use the render that has the photo and any input typed since.
+    if (isSaveDeferred && !isPhotoPending) submitDeferredSave();
+  }, [isSaveDeferred, isPhotoPending]);
 
   const detailFields = (
     <>
@@ -105,8 +129,9 @@ export function ReelForm<Result>({
         onChangeText={(location) => changeDetails({ location })}
       />
       <PhotoField
-        draft={{ reelId: reel?.id ?? null, details, measure: measureForm.draft }}
-        onChange={(photo) => changeDetails({ photo })}
+        photo={details.photo}
+        picker={photoPicker}
+        onRemove={() => changeDetails({ photo: null })}
       />
     </>
   );
@@ -120,7 +145,8 @@ export function ReelForm<Result>({
       <Button
         label={t('common.save')}
         variant="primary"
-        onPress={submitForm}
+        isBusy={isSaveDeferred}
+        onPress={isPhotoPending ? () => setIsSaveDeferred(true) : submitForm}
         style={styles.saveButton}
       />
     </Row>

@@ -7,6 +7,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { hasErrorCode } from '@/utils/error-code';
+
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
 
@@ -37,8 +39,7 @@ export async function takePhoto(): Promise<PickResult> {
     return await convertPickerResult(await launchCameraAsync({ mediaTypes: 'images' }));
   } catch (error) {
     // On Android 9 and older the camera also requests storage access, and rejects without it.
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS')
-      return { status: 'denied' };
+    if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { status: 'denied' };
     throw error;
   }
 }
