@@ -69,23 +69,27 @@ function createBrowserFileStore(directoryName: string): BrowserFileStore {
   return store;
 }
 
-/** Stands in for expo-file-system and expo-sharing. Sharing a file downloads it. */
+/** Stands in for expo-file-system and expo-sharing. Sharing or saving a file downloads it. */
 export function createBrowserFileService(): FileService & { photos: BrowserFileStore } {
   const exportStore = createBrowserFileStore('exports');
   return {
     photos: createBrowserFileStore('photos'),
     snapshots: createBrowserFileStore('snapshots'),
     exports: exportStore,
-    async shareExport(name) {
+    canSaveToDirectory: true,
+    async shareExport(name, { onSent }) {
       const link = document.createElement('a');
-      link.href = await exportStore.getUri(name);
+      link.href = exportStore.getUri(name);
       link.download = name;
       link.click();
+      await onSent?.();
     },
-    async pickFile() {
+    async pickFile(onPicked) {
       const result = await getDocumentAsync({ base64: false });
       const file = result.assets?.[0]?.file;
-      return file ? createReadableFile(file) : null;
+      if (!file) return null;
+      onPicked?.();
+      return createReadableFile(file);
     },
   };
 }

@@ -55,10 +55,15 @@ export function createMemoryFileService(): MemoryFileService {
     photos: createStore('photos'),
     snapshots: createStore('snapshots'),
     exports: createStore('exports'),
-    async shareExport(name) {
+    canSaveToDirectory: false,
+    async shareExport(name, { onSent }) {
       service.sharedFiles.push({ name, bytes: getBytes(service.exports.getUri(name)) });
+      await onSent?.();
     },
-    pickFile: async () => service.fileToPick,
+    async pickFile(onPicked) {
+      if (service.fileToPick) onPicked?.();
+      return service.fileToPick;
+    },
   };
   return service;
 }

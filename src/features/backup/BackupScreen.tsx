@@ -35,7 +35,8 @@ export function BackupScreen(): ReactNode {
       }
       description={t('backup.backUp.description')}
       state={state}
-      onStart={actions.startBackup}
+      onStart={() => actions.startBackup('shareSheet')}
+      onSaveToFolder={() => actions.startBackup('directory')}
     >
       <ContentsSummary counts={device.counts} />
     </OperationCard>

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
+import { SaveToFolderButton } from '@/components/controls/SaveToFolderButton';
 import { FileCard } from '@/components/layout/FileCard';
 
 import { OperationStatus } from './OperationStatus';
@@ -26,6 +27,7 @@ interface OperationCardProps {
   /** The screen's latest operation, which may belong to another card. */
   state: OperationState | null;
   onStart: () => unknown;
+  onSaveToFolder?: () => unknown;
   children?: ReactNode;
 }
 
@@ -35,10 +37,12 @@ export function OperationCard({
   description,
   state,
   onStart,
+  onSaveToFolder,
   children,
 }: OperationCardProps): ReactNode {
   const { t } = useTranslation();
   const { badge, button } = APPEARANCES[kind];
+  const isDisabled = state?.status === 'running';
   return (
     <FileCard icon={badge} title={title} description={description}>
       {children}
@@ -46,9 +50,16 @@ export function OperationCard({
       <Button
         {...button}
         label={t(`backup.${kind}.action`)}
-        isDisabled={state?.status === 'running'}
+        isDisabled={isDisabled}
         onPress={onStart}
       />
+      {onSaveToFolder && (
+        <SaveToFolderButton
+          subject={t('backup.title')}
+          isDisabled={isDisabled}
+          onPress={onSaveToFolder}
+        />
+      )}
     </FileCard>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Notice } from '@/components/display/Notice';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 
 import type { OperationKind, OperationState, Outcome } from './use-operation';
 
@@ -23,7 +23,7 @@ function describeOutcome(t: TFunction, kind: OperationKind, outcome: Outcome): s
 export function OperationStatus({ state }: { state: OperationState }): ReactNode {
   const { t } = useTranslation();
   if (state.status === 'running') {
-    return <ProgressBar label={t(`backup.phases.${state.phase}`)} fraction={state.fraction} />;
+    return <TaskProgressBar label={t(`backup.phases.${state.phase}`)} fraction={state.fraction} />;
   }
   const message = describeOutcome(t, state.kind, state);
   if (state.status === 'failed') return <Notice tone="error" message={message} />;

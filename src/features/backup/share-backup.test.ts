@@ -1,3 +1,8 @@
+import { strFromU8, unzipSync } from 'fflate';
+
+import { entitlementCache } from '@/features/premium/entitlement';
+import { lastBackupTime } from '@/features/settings/last-backup';
+import { writeFile } from '@/utils/files/file-service';
 import {
   createBackupBytes,
   createPopulatedDevice,
@@ -6,11 +11,6 @@ import {
   validateBytes,
 } from '@test/backup';
 import { insertUse } from '@test/reels';
-import { strFromU8, unzipSync } from 'fflate';
-
-import { entitlementCache } from '@/features/premium/entitlement';
-import { lastBackupTime } from '@/features/settings/last-backup';
-import { writeFile } from '@/utils/files/file-service';
 
 import { countBackupContents } from './contents';
 import { shareBackup } from './share-backup';
@@ -62,10 +62,11 @@ test('the entitlement is not in the backup', async () => {
 test('a reel whose photo file is missing is backed up without it', async () => {
   await insertPhotoReel(device, 'Reel B');
   await device.files.photos.remove('Reel A.jpg');
+  const onSent = jest.fn();
 
-  const result = await shareBackup(device.database, device.files, ignoreProgress);
+  await shareBackup(device.database, device.files, ignoreProgress, { onSent });
 
-  expect(result).toEqual({ missingPhotoCount: 1 });
+  expect(onSent).toHaveBeenCalledWith(1);
   expect(await countContents(device.files.sharedFiles[0].bytes)).toMatchObject({
     reels: 2,
     photos: 1,

@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { lastBackupTime } from '@/features/settings/last-backup';
 import type { Database } from '@/utils/database/database';
-import { type FileService, removeFiles } from '@/utils/files/file-service';
+import { type FileService, removeFiles, type ShareDestination } from '@/utils/files/file-service';
 
 import { clearStore } from './cleanup';
 import { openBackup } from './format/open-backup';
@@ -10,15 +10,27 @@ import { validateBackup } from './format/validate-backup';
 import { writeBackup } from './format/write-backup';
 import { type ProgressListener, scaleProgress } from './progress';
 
-const ZIP_FILE_TYPE = { mimeType: 'application/zip', uti: 'public.zip-archive' };
 const WRITTEN_FRACTION = 0.7;
 
-/** Writes a backup, validates it as a restore would, and opens the share sheet. */
+interface ShareBackupOptions {
+  destination?: ShareDestination;
+  /** See `ShareOptions.onSent`. */
+  onSent?: (missingPhotoCount: number) => void;
+}
+
+async function recordBackupTime(database: Database, backupTime: number): Promise<void> {
+  await database
+    .write((transaction) => lastBackupTime.write(transaction, backupTime))
+    .catch((error: unknown) => console.warn('Backup was sent, but its time was not saved', error));
+}
+
+/** Writes a backup, validates it as a restore would, and sends it to `destination`. */
 export async function shareBackup(
   database: Database,
   files: FileService,
   onProgress: ProgressListener,
-): Promise<{ missingPhotoCount: number }> {
+  { destination, onSent }: ShareBackupOptions = {},
+): Promise<void> {
   const startTime = Date.now();
   const fileName = `cabletally-backup-${lightFormat(startTime, 'yyyy-MM-dd-HHmm')}.zip`;
   // An export outlives its share sheet, because the receiving app may read it later.
@@ -36,13 +48,14 @@ export async function shareBackup(
     const backup = await openBackup(await files.exports.open(fileName));
     await validateBackup(backup, scaleProgress(onProgress, WRITTEN_FRACTION, 1));
     onProgress(1);
-    await files.shareExport(fileName, ZIP_FILE_TYPE);
-    await database
-      .write((transaction) => lastBackupTime.write(transaction, startTime))
-      .catch((error: unknown) =>
-        console.warn('Backup was shared, but its time was not saved', error),
-      );
-    return { missingPhotoCount: photos.missingCount };
+    await files.shareExport(fileName, {
+      mimeType: 'application/zip',
+      destination,
+      async onSent() {
+        await recordBackupTime(database, startTime);
+        onSent?.(photos.missingCount);
+      },
+    });
   } catch (error) {
     await removeFiles(files.exports, [fileName]);
     throw error;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { playSavedHaptic } from '@/components/controls/haptics';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
+import type { ShareDestination } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 
 import { type Backup, openBackup } from './format/open-backup';
@@ -20,7 +21,7 @@ export interface PendingRestore {
 export interface BackupActions {
   state: OperationState | null;
   pendingRestore: PendingRestore | null;
-  startBackup: () => Promise<void>;
+  startBackup: (destination: ShareDestination) => Promise<void>;
   previewPickedFile: () => Promise<void>;
   previewSnapshot: (snapshot: Snapshot) => Promise<void>;
   closePreview: () => void;
@@ -36,37 +37,38 @@ export function useBackupActions(): BackupActions {
   return {
     state,
     pendingRestore,
-    startBackup: () =>
-      runOperation('backUp', 'writing', async (onProgress) => {
+    startBackup: (destination) =>
+      runOperation('backUp', 'writing', async (onProgress, onOutcome) => {
         onProgress(0);
-        const { missingPhotoCount } = await shareBackup(database, files, onProgress);
-        playSavedHaptic();
-        return { status: 'backedUp', missingPhotoCount };
+        await shareBackup(database, files, onProgress, {
+          destination,
+          onSent(missingPhotoCount) {
+            playSavedHaptic();
+            onOutcome({ status: 'backedUp', missingPhotoCount });
+          },
+        });
       }),
     previewPickedFile: () =>
       runOperation('restore', 'checking', async (onProgress) => {
-        const file = await files.pickFile();
-        if (!file) return null;
-        onProgress(0);
+        const file = await files.pickFile(() => onProgress(0));
+        if (!file) return;
         const backup = await openBackup(file);
         await validateBackup(backup, onProgress);
         setPendingRestore({ kind: 'restore', backup });
-        return null;
       }),
     // A snapshot's rows are not validated: whatever was on this device can always return to it.
     previewSnapshot: ({ fileName }) =>
       runOperation('takeBack', 'checking', async () => {
         const backup = await openBackup(await files.snapshots.open(fileName));
         setPendingRestore({ kind: 'takeBack', backup });
-        return null;
       }),
     closePreview: () => setPendingRestore(null),
     startRestore: ({ kind, backup }) =>
-      runOperation(kind, 'restoring', async (onProgress) => {
+      runOperation(kind, 'restoring', async (onProgress, onOutcome) => {
         onProgress(0);
         await restoreBackup(database, files, backup, onProgress);
         playSavedHaptic();
-        return { status: 'restored' };
+        onOutcome({ status: 'restored' });
       }),
   };
 }

@@ -21,8 +21,11 @@ export type OperationState = { kind: OperationKind } & (
   { status: 'running'; phase: Phase; fraction: number } | Outcome
 );
 
-/** Resolves to null when it has no outcome to show. */
-type Operation = (onProgress: ProgressListener) => Promise<Outcome | null>;
+/** It may report no outcome, or report one after it resolves, as a backup does on iOS. */
+type Operation = (
+  onProgress: ProgressListener,
+  onOutcome: (outcome: Outcome) => void,
+) => Promise<void>;
 
 interface OperationRunner {
   state: OperationState | null;
@@ -45,11 +48,13 @@ export function useOperation(): OperationRunner {
   ): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    setState(null);
     try {
-      const outcome = await operation((fraction) =>
-        setState({ kind, status: 'running', phase, fraction }),
+      await operation(
+        (fraction) => setState({ kind, status: 'running', phase, fraction }),
+        (outcome) => setState({ kind, ...outcome }),
       );
-      setState(outcome && { kind, ...outcome });
+      setState((current) => (current?.status === 'running' ? null : current));
     } catch (error) {
       console.warn(`Operation ${kind} failed while ${phase}`, error);
       const reason = error instanceof BackupError ? error.reason : 'storage';

@@ -1,8 +1,9 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns the synchronous errors of expo-file-system into rejections. */
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
+import { openShareSheet, saveToDirectory } from './device-sharing';
 import type { FileService, FileStore, ReadableFile } from './file-service';
 
 const PICKED_FILE_NAME = 'picked-file';
@@ -61,23 +62,38 @@ function createDeviceFileStore(root: 'document' | 'cache', directoryName: string
   };
 }
 
+async function copyContentUri(source: File, target: File): Promise<void> {
+  await source.copy(target, { overwrite: true });
+  // `copy` transfers the descriptor's size, which is 0 when a provider streams through a pipe.
+  if (target.size === 0) target.write(await source.bytes());
+}
+
 export function createDeviceFileService(): FileService {
+  const isAndroid = Platform.OS === 'android';
   const exportStore = createDeviceFileStore('cache', 'exports');
   return {
     photos: createDeviceFileStore('document', 'photos'),
     snapshots: createDeviceFileStore('document', 'snapshots'),
     exports: exportStore,
-    async shareExport(name, { mimeType, uti }) {
-      await shareAsync(exportStore.getUri(name), { mimeType, UTI: uti });
+    canSaveToDirectory: isAndroid,
+    async shareExport(name, options) {
+      if (options.destination === 'directory') {
+        await saveToDirectory(await exportStore.open(name), options);
+      } else {
+        await openShareSheet(exportStore.getUri(name), options);
+      }
     },
-    async pickFile() {
+    async pickFile(onPicked) {
       // Android providers report inconsistent MIME types for CSV and zip, so none is filtered.
-      const result = await getDocumentAsync({ copyToCacheDirectory: true });
+      // On Android the picker's own copy blocks the main thread, and Expo Go may not read it.
+      const result = await getDocumentAsync({ copyToCacheDirectory: !isAndroid });
       const asset = result.assets?.[0];
       if (!asset) return null;
+      onPicked?.();
       // The picker never deletes its copies. One fixed destination keeps only the latest.
       const pickedFile = new File(Paths.cache, PICKED_FILE_NAME);
-      await new File(asset.uri).move(pickedFile, { overwrite: true });
+      if (isAndroid) await copyContentUri(new File(asset.uri), pickedFile);
+      else await new File(asset.uri).move(pickedFile, { overwrite: true });
       return createReadableFile(pickedFile, asset.name);
     },
   };

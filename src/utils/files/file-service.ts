@@ -24,10 +24,17 @@ export interface FileStore {
   getUri: (name: string) => string;
 }
 
-export interface SharedFileType {
+export type ShareDestination = 'shareSheet' | 'directory';
+
+export interface ShareOptions {
   mimeType: string;
-  /** The iOS Uniform Type Identifier. */
-  uti: string;
+  /** Defaults to `shareSheet`. `directory` requires `canSaveToDirectory`. */
+  destination?: ShareDestination;
+  /**
+   * Called once the file is sent, which on iOS can be after `shareExport` resolves.
+   * Android's share sheet does not report a cancellation, so closing it counts as sent.
+   */
+  onSent?: () => unknown;
 }
 
 /** The file access that an entry point provides. */
@@ -37,10 +44,15 @@ export interface FileService {
   snapshots: FileStore;
   /** Temporary storage for files that are about to be shared. */
   exports: FileStore;
-  /** Opens the system share sheet for a file in `exports`. */
-  shareExport: (name: string, fileType: SharedFileType) => Promise<void>;
-  /** Opens the system document picker. Null when cancelled. The next pick invalidates the file. */
-  pickFile: () => Promise<ReadableFile | null>;
+  /** True on Android, where a share sheet may have no target that works offline. */
+  canSaveToDirectory: boolean;
+  /** Opens the system share sheet or directory picker for a file in `exports`. */
+  shareExport: (name: string, options: ShareOptions) => Promise<void>;
+  /**
+   * Opens the system document picker. Null when cancelled. The next pick invalidates the file.
+   * `onPicked` is called before the file is copied, which takes seconds for a large one.
+   */
+  pickFile: (onPicked?: () => void) => Promise<ReadableFile | null>;
 }
 
 export async function writeFile(store: FileStore, name: string, bytes: Uint8Array): Promise<void> {

@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { SaveToFolderButton } from '@/components/controls/SaveToFolderButton';
+import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { FileCard } from '@/components/layout/FileCard';
 
 import type { ExportKind } from './export-tables';
@@ -38,10 +39,15 @@ export function ExportCard({ kind, exporter, isPrimary, children }: ExportCardPr
         label={t(`spreadsheets.exports.${kind}.action`)}
         isBusy={fraction !== null}
         isDisabled={exporter.progress !== null}
-        onPress={() => exporter.startExport(kind)}
+        onPress={() => exporter.startExport(kind, 'shareSheet')}
+      />
+      <SaveToFolderButton
+        subject={t(`spreadsheets.exports.${kind}.title`)}
+        isDisabled={exporter.progress !== null}
+        onPress={() => exporter.startExport(kind, 'directory')}
       />
       {fraction !== null && fraction > 0 && fraction < 1 && (
-        <ProgressBar label={t('spreadsheets.exports.progress')} fraction={fraction} />
+        <TaskProgressBar label={t('spreadsheets.exports.progress')} fraction={fraction} />
       )}
     </FileCard>
   );

@@ -2,16 +2,20 @@ import { formatISO9075 } from 'date-fns/formatISO9075';
 
 import type { Database } from '@/utils/database/database';
 import { yieldToEventLoop } from '@/utils/delay';
-import { type FileService, removeFiles, type WritableFile } from '@/utils/files/file-service';
+import {
+  type FileService,
+  removeFiles,
+  type ShareOptions,
+  type WritableFile,
+} from '@/utils/files/file-service';
 
 import { type CsvDialect, formatCsvRows } from './csv-format';
 import { EXPORT_TABLES, type ExportKind, type ExportOptions } from './export-tables';
 
-const CSV_FILE_TYPE = { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' };
 /** Without it, Excel reads the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-interface ExportRequest extends ExportOptions {
+interface ExportRequest extends ExportOptions, Pick<ShareOptions, 'destination' | 'onSent'> {
   kind: ExportKind;
   dialect: CsvDialect;
   /** Receives a fraction from 0 to 1 after each page. */
@@ -47,7 +51,7 @@ async function writeCsv(
   return rowCount;
 }
 
-/** Writes one export and opens the share sheet. Returns false, and shares nothing, if it is empty. */
+/** Writes one export and sends it. Returns false, and sends nothing, if it is empty. */
 export async function shareCsv(
   database: Database,
   files: FileService,
@@ -62,6 +66,7 @@ export async function shareCsv(
   const file = await files.exports.create(fileName);
   const rowCount = await writeCsv(database, file, request).finally(() => file.close());
   if (rowCount === 0) return false;
-  await files.shareExport(fileName, CSV_FILE_TYPE);
+  const { destination, onSent } = request;
+  await files.shareExport(fileName, { mimeType: 'text/csv', destination, onSent });
   return true;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/overlays/Toast';
 import type { UsageFilter } from '@/features/movements/usage';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
+import type { ShareDestination } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
@@ -15,7 +16,7 @@ import { shareCsv } from './share-csv';
 export interface Exporter {
   /** The running export. */
   progress: { kind: ExportKind; fraction: number } | null;
-  startExport: (kind: ExportKind) => Promise<void>;
+  startExport: (kind: ExportKind, destination: ShareDestination) => Promise<void>;
 }
 
 /** Runs one export at a time. */
@@ -29,14 +30,19 @@ export function useExport(usageFilter: UsageFilter): Exporter {
   const [progress, setProgress] = useState<Exporter['progress']>(null);
   const isRunningRef = useRef(false);
 
-  async function startExport(kind: ExportKind): Promise<void> {
+  function showSavedToast(): void {
+    showToast({ message: t('common.savedToFolder') });
+  }
+
+  async function startExport(kind: ExportKind, destination: ShareDestination): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     const onProgress = (fraction: number): void => setProgress({ kind, fraction });
+    const onSent = destination === 'directory' ? showSavedToast : undefined;
     onProgress(0);
     try {
       const request = { kind, t, lengthUnit, ...usageFilter, dialect, onProgress };
-      const isShared = await shareCsv(database, files, request);
+      const isShared = await shareCsv(database, files, { ...request, destination, onSent });
       if (!isShared) showToast({ message: t(`spreadsheets.exports.${kind}.empty`), isError: true });
     } catch (error) {
       console.warn(`Export of ${kind} failed`, error);

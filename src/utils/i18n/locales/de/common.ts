@@ -19,6 +19,8 @@ export const common: Translation<typeof english> = {
   loading: 'Wird geladen',
   noResult: 'Noch kein Ergebnis',
   locked: 'Erfordert Premium',
+  saveToFolder: 'In Ordner speichern',
+  savedToFolder: 'Im Ordner gespeichert',
   saveFailed: 'Speichern fehlgeschlagen, bitte erneut versuchen',
   loadFailed: 'Laden fehlgeschlagen',
   discard: {

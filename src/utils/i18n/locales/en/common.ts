@@ -16,6 +16,8 @@ export const common = {
   loading: 'Loading',
   noResult: 'No result yet',
   locked: 'Needs Premium',
+  saveToFolder: 'Save to folder',
+  savedToFolder: 'Saved to the folder',
   saveFailed: 'Could not save, try again',
   loadFailed: 'Could not load this',
   discard: {

@@ -19,6 +19,8 @@ export const common: Translation<typeof english> = {
   loading: 'Chargement',
   noResult: 'Pas encore de résultat',
   locked: 'Nécessite Premium',
+  saveToFolder: 'Enregistrer dans un dossier',
+  savedToFolder: 'Enregistré dans le dossier',
   saveFailed: 'Enregistrement impossible, réessayez',
   loadFailed: 'Chargement impossible',
   discard: {
