@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { updateSettings } from '@/features/settings/settings';
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
+import { seedDatabase } from '../dev/seed';
 import { createStandInBilling } from '../dev/stand-in-billing';
 import { createTestDatabase } from './database';
 import { createMemoryFileService } from './memory-file-service';
@@ -18,10 +19,12 @@ export async function renderApp({
   billing = createStandInBilling({ plan }),
   files = createMemoryFileService(),
   database: providedDatabase = null,
+  seed = null,
   settings = null,
   window = {},
 } = {}) {
   const database = providedDatabase ?? (await createTestDatabase());
+  if (seed) await seedDatabase(database, seed);
   if (settings) await database.write((transaction) => updateSettings(transaction, settings));
   Dimensions.set({ window: { ...PHONE_WINDOW, ...window } });
   const services = { openDatabase: async () => database, files, billing };

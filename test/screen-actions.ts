@@ -2,8 +2,11 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 
+import { tapElement } from './taps';
+
 type Name = string | RegExp;
 
+const DOUBLE_TAP_INTERVAL_MS = 120;
 /** React renders when `act` ends, so each step lets one more timer or query start the next. */
 const PAUSE_STEPS_MS = [0, 0, 0, 200, 50, 0, 0, 750, 0];
 
@@ -39,9 +42,9 @@ export async function pressAsyncButton(name: Name) {
 
 export async function doubleTapButton(name: Name) {
   const button = await findControl('button', name);
-  fireEvent.press(button);
-  await act(() => jest.advanceTimersByTimeAsync(120));
-  fireEvent.press(button);
+  tapElement(button);
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  tapElement(button, DOUBLE_TAP_INTERVAL_MS);
   await waitForIdle();
 }
 
@@ -54,7 +57,11 @@ export async function selectRadio(groupName: Name, name: Name) {
 }
 
 export function getField(label: Name) {
-  return getTopWindow().getByLabelText(label);
+  const fields = getTopWindow()
+    .queryAllByLabelText(label)
+    .filter(({ type }) => type === 'TextInput');
+  if (fields.length !== 1) throw new Error(`Found ${fields.length} fields with label ${label}`);
+  return fields[0];
 }
 
 export async function focusField(label: Name) {
@@ -78,4 +85,17 @@ export async function pressKeys(keys: string) {
 export async function openPath(path: string) {
   act(() => router.push(path));
   await waitForIdle();
+}
+
+/** Opens a sheet with the button `buttonName`, fills it in and confirms it. */
+export async function submitSheet(buttonName: Name, valuesByLabel: Record<string, string>) {
+  await pressButton(buttonName);
+  await fillFields(valuesByLabel);
+  await pressButton('Confirm');
+}
+
+/** A filter is a chip named, for example, "Job: All jobs". */
+export async function setFilter(filterName: string, optionName: Name) {
+  await pressButton(new RegExp(`^${filterName}: `));
+  await pressControl('radio', optionName);
 }

@@ -10,10 +10,16 @@ export function queryButtons(name: Name) {
   return screen.queryAllByRole('button', { name });
 }
 
+/** A list recycles its cells, so their order in the tree is not their order on screen. */
+export function getListIndex(element) {
+  return element.props.index ?? getListIndex(element.parent);
+}
+
 /** Returns the accessible names of the history rows that match `name`, newest first. */
 export function getHistoryLabels(name = /^(Created|Used|Corrected|Re-measured|Duplicated), /) {
   return screen
     .queryAllByLabelText(name)
+    .sort((first, second) => getListIndex(first) - getListIndex(second))
     .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
 

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { TextInput, View } from 'react-native';
+import initSqlJs from 'sql.js';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -23,3 +24,8 @@ View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0, left: 0, righ
 TextInput.prototype.focus = function () {
   this.props.onFocus?.({ nativeEvent: {} });
 };
+
+// Loading SQLite needs the real event loop.
+beforeAll(() => initSqlJs());
+// Every test starts at the same time, so none depends on the date or on the machine's speed.
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-15T10:00') }));

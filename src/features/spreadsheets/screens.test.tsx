@@ -1,8 +1,10 @@
+import { screen } from 'expo-router/testing-library';
+
 import { createMemoryFile } from '@test/memory-file-service';
 import { renderApp } from '@test/render-app';
-import { pressAsyncButton } from '@test/screen-actions';
+import { pressAsyncButton, pressButton, setFilter } from '@test/screen-actions';
+import { getButton } from '@test/screen-queries';
 import { listAllReels } from '@test/spreadsheets';
-import { screen } from 'expo-router/testing-library';
 
 async function openPreview() {
   const app = await renderApp({ url: '/import' });
@@ -36,4 +38,38 @@ test('a failed export shows a toast', async () => {
   jest.spyOn(files.exports, 'create').mockRejectedValue(new Error('Disk full'));
   await pressAsyncButton('Export reels');
   expect(await screen.findByText('Could not export, try again')).toBeOnTheScreen();
+});
+
+describe('a free user with the demo data', () => {
+  function renderDemo(url) {
+    return renderApp({ url, plan: 'free', seed: 'demo' });
+  }
+
+  /** Returns the lines of the shared file, without its header. */
+  function readSharedLines(files) {
+    return Buffer.from(files.sharedFiles[0].bytes).toString().trim().split('\r\n').slice(1);
+  }
+
+  test('exports every movement', async () => {
+    const { files } = await renderDemo('/spreadsheets');
+    await pressButton('Export movements');
+    expect(readSharedLines(files)).toHaveLength(100);
+  });
+
+  test('exports usage for the dates in the link', async () => {
+    await renderDemo(`/spreadsheets?from=${Date.UTC(2020, 0, 1, 5)}&to=${Date.UTC(2020, 1, 1, 5)}`);
+    expect(getButton('Dates: January 2020')).toBeOnTheScreen();
+    await pressButton('Export usage');
+    expect(screen.getByText(/No cable was used on these dates/)).toBeOnTheScreen();
+  });
+
+  test('exports from Usage with its job filter', async () => {
+    const { files } = await renderDemo('/usage');
+    await setFilter('Dates', 'All time');
+    await setFilter('Job', 'Pump house');
+    await pressButton('Export');
+    await pressButton('Export usage');
+    const jobs = readSharedLines(files).map((line) => line.split(',')[0]);
+    expect(new Set(jobs)).toEqual(new Set(['Pump house']));
+  });
 });

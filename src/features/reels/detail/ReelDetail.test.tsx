@@ -1,0 +1,109 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createTestDatabase } from '@test/database';
+import { insertReelA, insertUse } from '@test/reels';
+import { renderApp } from '@test/render-app';
+import {
+  fillFields,
+  getField,
+  openPath,
+  pressButton,
+  pressKeys,
+  submitSheet,
+  waitForIdle,
+} from '@test/screen-actions';
+import {
+  expectAlert,
+  expectLength,
+  getButton,
+  getHistoryLabels,
+  queryButtons,
+} from '@test/screen-queries';
+
+let database;
+let reel;
+beforeEach(async () => {
+  database = await createTestDatabase();
+  reel = await insertReelA(database);
+});
+
+function renderReel() {
+  return renderApp({ database, url: `/reels/${reel.id}` });
+}
+
+describe('on Home', () => {
+  beforeEach(async () => {
+    await renderReel();
+    await pressButton('Back');
+    await pressButton('Use cable from Reel A');
+    await pressKeys('71');
+  });
+
+  test('a use takes two taps plus the digits', async () => {
+    expect(screen.getByText('Leaves 400.0 m on Reel A')).toBeOnTheScreen();
+    await pressButton('Confirm');
+    expect(getButton('Reel A, 400.0 m')).toBeOnTheScreen();
+  });
+
+  test('Undo in the toast takes back the use', async () => {
+    await pressButton('Confirm');
+    await pressButton('Undo');
+    expect(getButton('Reel A, 471.0 m')).toBeOnTheScreen();
+  });
+});
+
+test('Enter on a hardware keyboard confirms a use', async () => {
+  await renderReel();
+  await pressButton('I used cable');
+  await fillFields({ 'Length used': '71' });
+  fireEvent(getField('Length used'), 'submitEditing');
+  await waitForIdle();
+  expectLength('400.0 metres');
+});
+
+test('a correction makes the length known and keeps its note', async () => {
+  await renderReel();
+  expect(screen.getByText(/^Estimated on .*likely 400 to 500 m/)).toBeOnTheScreen();
+  await submitSheet('Correct length', { 'Real length': '500', Note: 'From the label' });
+  expectLength('500.0 metres');
+  expect(screen.getByText(/^Known length since/)).toBeOnTheScreen();
+  expect(getHistoryLabels()[0]).toMatch(/^Corrected, .*From the label.*\+29\.0/);
+});
+
+test('Undo in the history keeps the entry, marked undone', async () => {
+  await insertUse(database, reel, 471);
+  await renderReel();
+  await pressButton('Undo');
+  expectLength('471.0 metres');
+  expect(getHistoryLabels()[0]).toMatch(/^Used, .*Undone/);
+  expect(queryButtons('Undo')).toHaveLength(0);
+});
+
+test('the margins of an estimate do not shrink with use', async () => {
+  await insertUse(database, reel, 300);
+  await renderReel();
+  await pressButton('Is it enough?');
+  await fillFields({ 'Length needed': '120' });
+  expect(screen.getByRole('status', { name: /^Tight\. 20\.0 m missing/ })).toBeOnTheScreen();
+});
+
+test('a re-measure far above what the reel has held is questioned', async () => {
+  await renderReel();
+  await submitSheet('Re-measure', { 'Outer diameter': '1800' });
+  expectAlert(/More than this reel has ever held\?/);
+});
+
+test('a job added to a past use is billed', async () => {
+  await insertUse(database, reel, 71);
+  await renderReel();
+  await submitSheet(/^Used, /, { Job: 'Dock road' });
+  await openPath('/usage');
+  expect(getButton('Dock road, 1 use, 71.0 m')).toBeOnTheScreen();
+});
+
+test('a purchase after an expiry goes on to the use sheet', async () => {
+  await renderApp({ database, url: `/reels/${reel.id}`, plan: 'expired' });
+  await pressButton('I used cable');
+  await pressButton('Subscribe');
+  expect(getField('Length used')).toBeOnTheScreen();
+});
