@@ -1,5 +1,8 @@
-/** Runs in the page. Lists small targets, and text that is clipped or overlaps other text. */
-export function findLayoutProblems() {
+/**
+ * Runs in the page. Lists small targets, text that is clipped or overlaps other text, content under
+ * the system bars, and a result or an active field that is out of view.
+ */
+export function findLayoutProblems({ fontScale = 1, insets = { top: 0, bottom: 0 } } = {}) {
   const MIN_TARGET_SIZE = 56;
   const TOLERANCE = 1;
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
@@ -14,6 +17,8 @@ export function findLayoutProblems() {
     if (!name) problems.push(`Unnamed control: ${control.outerHTML.slice(0, 80)}`);
     if (Math.min(width, height) < MIN_TARGET_SIZE - 0.1)
       problems.push(`Target "${name}" is ${width} x ${height}`);
+    if (isUnderSystemBar(getVisibleBox(control)))
+      problems.push(`Target "${name}" is under a system bar`);
   }
 
   /** Returns the part of `box` inside its scroll containers, and whether anything else clips it. */
@@ -43,6 +48,35 @@ export function findLayoutProblems() {
     return { visibleBox, isClipped };
   }
 
+  function getVisibleBox(element) {
+    return clipToAncestors(element.getBoundingClientRect().toJSON(), element).visibleBox;
+  }
+
+  function isUnderSystemBar({ top, bottom }) {
+    const isVisible = bottom - top > TOLERANCE;
+    return (
+      isVisible &&
+      (top < insets.top - TOLERANCE || bottom > innerHeight - insets.bottom + TOLERANCE)
+    );
+  }
+
+  function isScrolledOut(element) {
+    const { top, bottom } = getVisibleBox(element);
+    return bottom - top < element.getBoundingClientRect().height - TOLERANCE;
+  }
+
+  const queryVisible = (selector) =>
+    [...root.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+  for (const field of queryVisible('[data-testid=active-field]')) {
+    const input = field.querySelector('input');
+    // With large text, a field with its unit and message can be taller than the space that is left.
+    if (isScrolledOut(fontScale > 1 ? input : field))
+      problems.push(`Active field "${input.ariaLabel}" is out of view`);
+    for (const result of queryVisible('[role=status]:not([data-testid$=field] *)')) {
+      if (isScrolledOut(result)) problems.push(`Result "${result.ariaLabel}" is out of view`);
+    }
+  }
+
   const words = [];
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
@@ -57,6 +91,8 @@ export function findLayoutProblems() {
         const box = { left, right, top: top + height * 0.2, bottom: bottom - height * 0.15 };
         const { visibleBox, isClipped } = clipToAncestors(box, node.parentElement);
         if (isClipped) problems.push(`Text "${node.data}" is clipped`);
+        if (isUnderSystemBar(visibleBox))
+          problems.push(`Text "${node.data}" is under a system bar`);
         words.push({ node, ...visibleBox });
       }
     }

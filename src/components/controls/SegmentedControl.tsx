@@ -11,7 +11,8 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   /** The accessible name of the radio group. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  /** An option's `spokenLabel` replaces its `label` as the accessible name. */
+  options: readonly { value: Value; label: string; spokenLabel?: string; icon?: LucideIcon }[];
   value: Value | null;
   onChange: (value: Value) => unknown;
   style?: StyleProp<ViewStyle>;
@@ -35,7 +36,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="radio"
-            label={option.label}
+            label={option.spokenLabel ?? option.label}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
             style={[styles.option, isChecked && styles.checked]}

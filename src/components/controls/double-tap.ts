@@ -3,12 +3,10 @@
  * meaning under the finger since the first. Every other tap is accepted.
  */
 
-import { MIN_TARGET_SIZE } from '../theme';
-
 /** From the end of the first tap to the start of the second, as Android's `DOUBLE_TAP_TIMEOUT`. */
 const MAX_INTERVAL_MS = 300;
-/** A tap on the center of a control never affects a tap outside that control. */
-const MAX_DISTANCE = MIN_TARGET_SIZE / 2;
+/** Half the minimum target size: a tap on a control's center affects no tap outside the control. */
+const MAX_DISTANCE = 28;
 
 export interface TouchPoint {
   x: number;

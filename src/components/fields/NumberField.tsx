@@ -49,6 +49,8 @@ export interface NumberFieldProps {
   autoFocus?: boolean;
   /** The keypad's Next key skips this field. */
   isSkippedByNext?: boolean;
+  /** After the last field, Next returns to this one while it is empty. */
+  isRequired?: boolean;
   /** Content under the field that stays in view while typing. */
   children?: ReactNode;
 }
@@ -70,11 +72,13 @@ export function NumberField({
   isLarge = false,
   autoFocus = false,
   isSkippedByNext = false,
+  isRequired = false,
   children,
 }: NumberFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
-  const textStyle = useTextStyle({ variant: 'number', size: isLarge ? 48 : undefined });
-  const { fontScale } = useLayout();
+  const { fontScale, isCompact } = useLayout();
+  const largeFontSize = isCompact ? 36 : 48;
+  const textStyle = useTextStyle({ variant: 'number', size: isLarge ? largeFontSize : undefined });
   const {
     activeField,
     setActiveField,
@@ -127,7 +131,11 @@ export function NumberField({
     onActivate: activateField,
   });
   useImperativeHandle(ref, () => ({ focus: focusInput }));
-  useImperativeHandle(keypadTargetRef, () => ({ focus: focusInput, pressKey: handleKey }));
+  useImperativeHandle(keypadTargetRef, () => ({
+    isMissing: isRequired && value.trim() === '',
+    focus: focusInput,
+    pressKey: handleKey,
+  }));
 
   useEffect(() => {
     numberFields.add(field);
@@ -150,7 +158,12 @@ export function NumberField({
   }, [autoFocus, field, setActiveField]);
 
   return (
-    <View ref={containerRef} collapsable={false} style={styles.container}>
+    <View
+      ref={containerRef}
+      testID={isActive ? 'active-field' : 'field'}
+      collapsable={false}
+      style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}
+    >
       <Row style={styles.row}>
         <View style={[styles.frame, { flexBasis: MIN_FRAME_WIDTH * fontScale }]}>
           <FieldFrame
@@ -196,7 +209,6 @@ export function NumberField({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
   row: { alignItems: 'stretch', rowGap: SPACING.xs },
   // Takes nearly all spare width from an accessory, which still fills a line of its own.
   frame: { flexGrow: 1000, flexShrink: 1, maxWidth: '100%' },

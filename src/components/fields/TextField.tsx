@@ -60,7 +60,12 @@ export function TextField({
   }
 
   return (
-    <View ref={containerRef} collapsable={false} style={styles.container}>
+    <View
+      ref={containerRef}
+      testID={isActive ? 'active-field' : 'field'}
+      collapsable={false}
+      style={styles.container}
+    >
       <FieldFrame
         label={label}
         isActive={isActive}

@@ -5,6 +5,7 @@ import { useRequiredContext } from '@/utils/required-context';
 
 const TWO_PANE_MIN_WIDTH = 768;
 const SHORT_MAX_HEIGHT = 480;
+const COMPACT_MAX_HEIGHT = 740;
 const LARGE_TEXT_MIN_SCALE = 1.25;
 
 interface Layout {
@@ -15,6 +16,8 @@ interface Layout {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** The window's height calls for smaller margins around the keypad and the title bar. */
+  isCompact: boolean;
   /** Rows must stack, because their text no longer fits side by side. */
   isLargeText: boolean;
 }
@@ -40,6 +43,7 @@ export function LayoutProvider({
       fontScale,
       isWide: width >= TWO_PANE_MIN_WIDTH,
       isShort: height <= SHORT_MAX_HEIGHT && width > height,
+      isCompact: height <= COMPACT_MAX_HEIGHT,
       isLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
     }),
     [width, height, fontScale],

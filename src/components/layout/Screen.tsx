@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +11,11 @@ import { IconButton } from '../controls/IconButton';
 import { FieldScope, useFieldScope } from '../fields/keypad/FieldScope';
 import { InputDock } from '../fields/keypad/InputDock';
 import { useOverlaySetters, useOverlayState } from '../overlays/OverlayProvider';
+import { SheetHost } from '../overlays/SheetHost';
 import { Toast } from '../overlays/Toast';
 import { createThemedStyles, SPACING } from '../theme';
 import { useLayout } from './LayoutProvider';
-import { FixedArea, ScrollArea } from './ScrollArea';
+import { Panes } from './Panes';
 import { TitleBar } from './TitleBar';
 
 const MAX_ONE_PANE_WIDTH = 720;
@@ -87,13 +88,14 @@ function ScreenLayout({
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useLayout();
   const { isKeypadVisible } = useFieldScope();
+  const [dockHeight, setDockHeight] = useState(0);
   useHideKeypadOnBack();
 
   const hasSideKeypad = isShort && isKeypadVisible;
   const hasTwoPanes = isWide && Boolean(aside);
+  const isDockInRightPane = hasTwoPanes && !hasSideKeypad;
   const maxWidth = hasTwoPanes || isFullWidth ? MAX_TWO_PANE_WIDTH : MAX_ONE_PANE_WIDTH;
   const visibleFooter = hidesFooterForKeypad && isKeypadVisible ? null : footer;
-  const Area = isScrollable ? ScrollArea : FixedArea;
   const backButton = (
     <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigateBack} />
   );
@@ -107,27 +109,31 @@ function ScreenLayout({
       ]}
     >
       <View style={[styles.frame, { maxWidth }]}>
-        <TitleBar title={title} leading={leading ?? backButton} trailing={trailing} />
-        <View style={styles.panes}>
-          {hasTwoPanes && (
-            <View style={[styles.pane, hasSideKeypad && hidesAsideForKeypad && styles.hidden]}>
-              <ScrollArea>{aside}</ScrollArea>
-            </View>
-          )}
-          <View style={[styles.pane, hasSideKeypad && styles.paneWithSideKeypad]}>
-            <InputDock
-              keypadLayout={visibleFooter ? 'plainNext' : 'primaryNext'}
-              footer={visibleFooter}
-            >
-              {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-              <Area>
-                {!hasTwoPanes && aside}
-                {children}
-              </Area>
-              <ScreenToast />
-            </InputDock>
-          </View>
-        </View>
+        <InputDock
+          keypadLayout={visibleFooter ? 'plainNext' : 'primaryNext'}
+          footer={visibleFooter}
+          coversRightHalf={isDockInRightPane}
+          onHeightChange={setDockHeight}
+        >
+          <TitleBar title={title} leading={leading ?? backButton} trailing={trailing} />
+          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+          <Panes
+            aside={aside}
+            isSideBySide={hasTwoPanes}
+            isAsideHidden={hasSideKeypad && hidesAsideForKeypad}
+            paneFooter={
+              isDockInRightPane && (
+                <View style={{ paddingBottom: dockHeight }}>
+                  <ScreenToast />
+                </View>
+              )
+            }
+            isScrollable={isScrollable}
+          >
+            {children}
+          </Panes>
+          {!isDockInRightPane && <ScreenToast />}
+        </InputDock>
       </View>
     </View>
   );
@@ -137,7 +143,9 @@ function ScreenLayout({
 export function Screen(props: ScreenProps): ReactNode {
   return (
     <FieldScope>
-      <ScreenLayout {...props} />
+      <SheetHost>
+        <ScreenLayout {...props} />
+      </SheetHost>
     </FieldScope>
   );
 }
@@ -145,9 +153,5 @@ export function Screen(props: ScreenProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   frame: { flex: 1, width: '100%' },
-  panes: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
-  paneWithSideKeypad: { flex: 2.2 },
-  hidden: { display: 'none' },
   pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 }));

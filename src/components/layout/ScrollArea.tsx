@@ -4,14 +4,24 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFieldScope } from '../fields/keypad/FieldScope';
 import { SPACING } from '../theme';
 
+interface ScrollAreaProps {
+  /**
+   * The other modes neither scroll nor pad, and keep `children` mounted. `fitContent` takes the
+   * children's height, and `fillRow` stretches a row of them to the available height.
+   */
+  mode?: 'scroll' | 'fitContent' | 'fillRow';
+  children: ReactNode;
+}
+
 /** Padded, scrolling content that keeps its active field and the field's messages in view. */
-export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
+export function ScrollArea({ mode = 'scroll', children }: ScrollAreaProps): ReactNode {
   const { activeField } = useFieldScope();
   const viewportRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
 
   function revealActiveField(): void {
+    if (mode !== 'scroll') return;
     const field = activeField?.containerRef.current?.getBoundingClientRect();
     if (!field) return;
     const viewport = viewportRef.current?.getBoundingClientRect();
@@ -21,7 +31,7 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
     if (isInOtherPane) return;
 
     const currentOffset = viewport.top - content.top;
-    const minOffset = field.bottom - content.top + SPACING.sm - viewport.height;
+    const minOffset = field.bottom - content.top + SPACING.xs - viewport.height;
     const maxOffset = field.top - content.top - SPACING.xs;
     // The top of the field takes precedence when the field is taller than the viewport.
     const offset = Math.min(maxOffset, Math.max(minOffset, currentOffset));
@@ -31,19 +41,25 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
   const onActiveFieldChange = useEffectEvent(revealActiveField);
   useEffect(() => onActiveFieldChange(), [activeField]);
 
+  useEffect(() => {
+    if (mode !== 'scroll') scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [mode]);
+
   return (
     <View
       ref={viewportRef}
       collapsable={false}
-      style={styles.viewport}
+      style={mode === 'fitContent' ? styles.fittedViewport : styles.viewport}
       onLayout={revealActiveField}
     >
       <ScrollView
         ref={scrollRef}
+        bounces={mode === 'scroll'}
+        contentContainerStyle={mode === 'fillRow' && styles.filled}
         keyboardShouldPersistTaps="always"
         onContentSizeChange={revealActiveField}
       >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
+        <View ref={contentRef} collapsable={false} style={styles[mode]}>
           {children}
         </View>
       </ScrollView>
@@ -53,12 +69,17 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
 
 /** Padded content for children that scroll by themselves, such as a `List`. */
 export function FixedArea({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[styles.content, styles.fixed]}>{children}</View>;
+  return <View style={[styles.scroll, styles.fixed]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   viewport: { flexGrow: 1, flexShrink: 1 },
-  content: {
+  filled: { flex: 1 },
+  // A scroll view clips, so the viewport extends beyond the content by the width of a focus ring.
+  fittedViewport: { margin: -SPACING.xs },
+  fitContent: { gap: SPACING.sm, padding: SPACING.xs },
+  fillRow: { flex: 1, flexDirection: 'row' },
+  scroll: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

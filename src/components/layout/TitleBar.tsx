@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../display/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../theme';
 
+export const TITLE_BAR_HEIGHT = MIN_TARGET_SIZE;
+
 /** The bar does not scroll, so its text grows less than the content's. */
 const MAX_TEXT_SCALE = 1.25;
 const LONG_TITLE_LENGTH = 30;
@@ -37,9 +39,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: MIN_TARGET_SIZE + SPACING.xs,
+    minHeight: TITLE_BAR_HEIGHT,
     paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.xs,
   },
   title: { flex: 1, paddingRight: SPACING.sm },
   indented: { paddingLeft: SPACING.md },

@@ -32,12 +32,14 @@ export interface ConfirmRequest extends ConfirmOptions {
 interface OverlayState {
   toast: ToastMessage | null;
   confirmRequest: ConfirmRequest | null;
+  /** A sheet that opens inside another comes last. */
+  openSheetIds: string[];
   isSheetOpen: boolean;
 }
 
 interface OverlaySetters {
   setToast: Dispatch<SetStateAction<ToastMessage | null>>;
-  setIsSheetOpen: (isSheetOpen: boolean) => void;
+  setOpenSheetIds: Dispatch<SetStateAction<string[]>>;
   askQuestion: (options: ConfirmOptions) => Promise<boolean>;
 }
 
@@ -48,10 +50,10 @@ const OverlaySettersContext = createContext<OverlaySetters | null>(null);
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const state = useMemo(
-    () => ({ toast, confirmRequest, isSheetOpen }),
-    [toast, confirmRequest, isSheetOpen],
+    () => ({ toast, confirmRequest, openSheetIds, isSheetOpen: openSheetIds.length > 0 }),
+    [toast, confirmRequest, openSheetIds],
   );
   const latestRequestRef = useRef<ConfirmRequest>(null);
   const askQuestion = useCallback((options: ConfirmOptions) => {
@@ -68,7 +70,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       setConfirmRequest(request);
     });
   }, []);
-  const setters = useMemo(() => ({ setToast, setIsSheetOpen, askQuestion }), [askQuestion]);
+  const setters = useMemo(() => ({ setToast, setOpenSheetIds, askQuestion }), [askQuestion]);
 
   return (
     <OverlaySettersContext value={setters}>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useId, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,6 +19,7 @@ import { ConfirmPanel } from './Confirm';
 import { ModalWindow } from './ModalWindow';
 import { useOverlaySetters, useOverlayState } from './OverlayProvider';
 import { Scrim } from './Scrim';
+import { SheetHost } from './SheetHost';
 import { Toast } from './Toast';
 import { useConfirmDiscard } from './use-discard-guard';
 import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
@@ -36,6 +37,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Makes the footer a Confirm button. */
   onConfirm?: () => unknown;
+  /** Replaces the Confirm button's label. */
+  confirmLabel?: string;
   /** False makes the sheet full height, for children that hold a `List`. */
   isScrollable?: boolean;
   /** Shows the keypad without Next and Hide. */
@@ -47,13 +50,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The only wrapper of the bottom sheet library. Open at most one at a time. */
+/** The only wrapper of the bottom sheet library. A second sheet must be inside the first. */
 export function Sheet({
   controller,
   title,
   pinned,
   footer,
   onConfirm,
+  confirmLabel,
   isScrollable = true,
   hasSingleField = false,
   hasInput = false,
@@ -63,18 +67,22 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height, isShort, isLargeText } = useLayout();
-  const { toast, confirmRequest } = useOverlayState();
-  const { setIsSheetOpen, setToast } = useOverlaySetters();
+  const { width, height, isShort, isCompact, isLargeText } = useLayout();
+  const sheetId = useId();
+  const overlayState = useOverlayState();
+  const isTopmost = overlayState.openSheetIds.at(-1) === sheetId;
+  const toast = isTopmost ? overlayState.toast : null;
+  const confirmRequest = isTopmost ? overlayState.confirmRequest : null;
+  const { setOpenSheetIds, setToast } = useOverlaySetters();
   const confirmDiscard = useConfirmDiscard();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const { isClosing, isClosingRef } = controller;
 
   useEffect(() => {
-    setIsSheetOpen(true);
+    setOpenSheetIds((ids) => [...ids, sheetId]);
     setToast(null);
-    return () => setIsSheetOpen(false);
-  }, [setIsSheetOpen, setToast]);
+    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setOpenSheetIds, setToast]);
 
   useEffect(() => {
     if (isClosing) bottomSheetRef.current?.forceClose();
@@ -93,7 +101,7 @@ export function Sheet({
     if (!isClosingRef.current) onConfirm?.();
   }
 
-  const maxHeight = height - insets.top - SPACING.sm;
+  const maxHeight = height - insets.top - (isCompact ? 0 : SPACING.sm);
   const sheetWidth = Math.min(
     width - insets.left - insets.right,
     isShort ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH,
@@ -103,7 +111,12 @@ export function Sheet({
     [width, sheetWidth],
   );
   const confirmButton = onConfirm && (
-    <Button label={t('common.confirm')} variant="primary" size="large" onPress={onConfirm} />
+    <Button
+      label={confirmLabel ?? t('common.confirm')}
+      variant="primary"
+      size={isCompact ? 'regular' : 'large'}
+      onPress={onConfirm}
+    />
   );
   const Area = isScrollable ? ScrollArea : FixedArea;
 
@@ -141,22 +154,24 @@ export function Sheet({
                   </View>
                 )}
                 <View style={[styles.body, confirmRequest && styles.hidden]}>
-                  <FieldScope onSubmit={submitUnlessClosing}>
-                    <InputDock
-                      keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
-                      footer={footer ?? confirmButton}
-                    >
-                      <TitleBar
-                        title={title}
-                        trailing={
-                          <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
-                        }
-                      />
-                      {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-                      <Area>{children}</Area>
-                      {toast?.isError && <Toast toast={toast} />}
-                    </InputDock>
-                  </FieldScope>
+                  <SheetHost>
+                    <FieldScope onSubmit={submitUnlessClosing}>
+                      <InputDock
+                        keypadLayout={hasSingleField && !isLargeText ? 'singleField' : 'plainNext'}
+                        footer={footer ?? confirmButton}
+                      >
+                        <TitleBar
+                          title={title}
+                          trailing={
+                            <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
+                          }
+                        />
+                        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+                        <Area>{children}</Area>
+                        {toast?.isError && <Toast toast={toast} />}
+                      </InputDock>
+                    </FieldScope>
+                  </SheetHost>
                 </View>
               </View>
             </BottomSheetView>

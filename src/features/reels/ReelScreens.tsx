@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Archive from 'lucide-react-native/icons/archive';
 import ListIcon from 'lucide-react-native/icons/list';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -19,21 +20,16 @@ import { ReelList } from './list/ReelList';
 import { ReelSheetHost } from './sheets/ReelSheetHost';
 import { useReel } from './use-reel';
 
-function SingleReel({ reelId }: { reelId: string }): ReactNode {
-  const { t } = useTranslation();
-  const { data: reel } = useReel(reelId);
-  return (
-    <Screen title={reel?.name ?? t('reels.detail.title')} isScrollable={false}>
-      <ReelDetail reelId={reelId} />
-    </Screen>
-  );
-}
-
-/** A wide window shows the list beside the selected reel, and a narrow one shows either. */
+/**
+ * A wide window shows the list beside the selected reel, and a narrow one shows the reel alone. The
+ * reel keeps its position in the tree, so that a change of width does not close its sheets.
+ */
 function ReelBrowser({ initialReelId }: { initialReelId: string | null }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const isFocused = useIsFocused();
   const [selectedReelId, setSelectedReelId] = useState(initialReelId);
+  const { data: selectedReel } = useReel(selectedReelId);
   const [isArchived, setIsArchived] = useState(false);
   const openReel = useCallback(
     ({ id }: Reel) => (isWide ? setSelectedReelId(id) : router.navigate(`/reels/${id}`)),
@@ -47,46 +43,46 @@ function ReelBrowser({ initialReelId }: { initialReelId: string | null }): React
     />
   );
 
-  const isSingleReel = !isWide && initialReelId !== null && selectedReelId !== null;
+  const isSingleReel = !isWide && selectedReelId !== null;
+  const isListRoute = initialReelId === null;
+  // Back returns to the list when a reel that was selected in a wide window has replaced it.
+  usePreventRemove(isFocused && isSingleReel && isListRoute, () => setSelectedReelId(null));
 
   function closeDeletedReel({ id }: Reel): void {
-    if (isSingleReel) navigateBack();
+    if (isSingleReel && !isListRoute) navigateBack();
     else if (id === selectedReelId) setSelectedReelId(null);
   }
 
+  const listTitle = t(isArchived ? 'reels.list.archived' : 'reels.list.title');
+  const reelTitle = selectedReel?.name ?? t('reels.detail.title');
+
   return (
     <ReelSheetHost onDeleted={closeDeletedReel}>
-      {isSingleReel ? (
-        <SingleReel reelId={selectedReelId} />
-      ) : (
-        <Screen
-          title={t(isArchived ? 'reels.list.archived' : 'reels.list.title')}
-          trailing={archiveToggle}
-          isScrollable={false}
-          isFullWidth={isWide}
-        >
-          <View style={styles.panes}>
-            <ReelList
-              isArchived={isArchived}
-              selectedReelId={isWide ? selectedReelId : null}
-              onOpen={openReel}
-            />
-            {isWide && (
-              <View style={styles.detailPane}>
-                {selectedReelId === null ? (
-                  <EmptyState
-                    icon={Pointer}
-                    title={t('reels.list.select')}
-                    message={t('reels.list.selectHint')}
-                  />
-                ) : (
-                  <ReelDetail key={selectedReelId} reelId={selectedReelId} />
-                )}
-              </View>
-            )}
-          </View>
-        </Screen>
-      )}
+      <Screen
+        title={isSingleReel ? reelTitle : listTitle}
+        trailing={!isSingleReel && archiveToggle}
+        isScrollable={false}
+        isFullWidth={isWide}
+      >
+        <View style={styles.panes}>
+          {!isSingleReel && (
+            <ReelList isArchived={isArchived} selectedReelId={selectedReelId} onOpen={openReel} />
+          )}
+          {(isWide || isSingleReel) && (
+            <View style={styles.detailPane}>
+              {selectedReelId === null ? (
+                <EmptyState
+                  icon={Pointer}
+                  title={t('reels.list.select')}
+                  message={t('reels.list.selectHint')}
+                />
+              ) : (
+                <ReelDetail key={selectedReelId} reelId={selectedReelId} />
+              )}
+            </View>
+          )}
+        </View>
+      </Screen>
     </ReelSheetHost>
   );
 }

@@ -47,9 +47,8 @@ export function MinimumSheet({
       title={cableType}
       hasSingleField
       hasInput={input.value !== minimumMm}
-      footer={
-        <Button variant="primary" size="large" label={t('common.save')} onPress={submitMinimum} />
-      }
+      confirmLabel={t('common.save')}
+      onConfirm={submitMinimum}
     >
       <NumberField label={t('stock.minimum.label')} isLarge autoFocus {...input.fieldProps} />
       {minimumMm === null ? (

@@ -16,6 +16,8 @@ import { useRequiredContext } from '@/utils/required-context';
 import type { KeypadKey } from './apply-key';
 
 export interface KeypadTarget {
+  /** The field is required and empty. */
+  isMissing: boolean;
   focus: () => void;
   pressKey: (key: KeypadKey) => void;
 }
@@ -35,7 +37,7 @@ interface FieldScopeValue {
   setActiveField: Dispatch<SetStateAction<FieldHandle | null>>;
   /** Blurs the active field, which hides the keypad or the system keyboard. */
   finishEditing: () => void;
-  /** Returns false when the active field is the last one. */
+  /** Returns false when the active field is the last one and no other is missing. */
   focusNextField: () => boolean;
   submitFields: () => void;
   isKeypadVisible: boolean;
@@ -55,9 +57,11 @@ function findNextField(
   const getTop = (field: FieldHandle): number =>
     field.containerRef.current?.getBoundingClientRect().top ?? 0;
   const orderedFields = [...fields].sort((first, second) => getTop(first) - getTop(second));
-  return orderedFields
-    .slice(orderedFields.indexOf(activeField) + 1)
-    .find((field) => !field.isSkippedByNext);
+  const activeIndex = orderedFields.indexOf(activeField);
+  return (
+    orderedFields.slice(activeIndex + 1).find((field) => !field.isSkippedByNext) ??
+    orderedFields.slice(0, activeIndex).find((field) => field.keypadTargetRef?.current?.isMissing)
+  );
 }
 
 interface FieldScopeProps {

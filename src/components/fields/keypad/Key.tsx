@@ -7,7 +7,7 @@ import { Icon } from '../../display/Icon';
 import { Text } from '../../display/Text';
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
 
-export const KEY_GAP = 6;
+export const KEY_GAP = 4;
 const MAX_TEXT_SCALE = 1.4;
 
 interface KeyProps {

@@ -6,9 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
+import { MIN_TARGET_SIZE } from '../../theme';
 import type { KeypadKey } from './apply-key';
 import { useFieldScope } from './FieldScope';
 import { Key, KEY_GAP } from './Key';
+
+export const KEYPAD_HEIGHT = 4 * MIN_TARGET_SIZE + 3 * KEY_GAP;
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],

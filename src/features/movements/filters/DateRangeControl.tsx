@@ -1,13 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { useLayout } from '@/components/layout/LayoutProvider';
+import { useShowSheet } from '@/components/overlays/SheetHost';
 import { createThemedStyles, RADIUS } from '@/components/theme';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
@@ -44,8 +45,14 @@ export function DateRangeControl({ value, onChange }: DateRangeControlProps): Re
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const styles = useStyles();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showSheet = useShowSheet();
   const label = useRangeLabel(value);
+
+  function openSheet(): void {
+    showSheet((onClosed) => (
+      <DateRangeSheet value={value} onChange={onChange} onClosed={onClosed} />
+    ));
+  }
 
   const rangeButton = (
     <Button
@@ -53,7 +60,7 @@ export function DateRangeControl({ value, onChange }: DateRangeControlProps): Re
       icon={Calendar}
       label={label}
       spokenLabel={t('movements.filters.value', { name: t('movements.dates.title'), value: label })}
-      onPress={() => setIsSheetOpen(true)}
+      onPress={openSheet}
       style={!isLargeText && styles.rangeButton}
     />
   );
@@ -78,9 +85,6 @@ export function DateRangeControl({ value, onChange }: DateRangeControlProps): Re
           />
         )}
       </View>
-      {isSheetOpen && (
-        <DateRangeSheet value={value} onChange={onChange} onClosed={() => setIsSheetOpen(false)} />
-      )}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { ListRow } from '@/components/controls/ListRow';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { type PickerOption, PickerSheet } from '@/components/overlays/PickerSheet';
+import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useToast } from '@/components/overlays/Toast';
 
 export interface FilterProps<Value> {
@@ -35,48 +36,42 @@ export function FilterControl<Value>({
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const showToast = useToast();
-  const [pickerOptions, setPickerOptions] = useState<PickerOption<Value>[] | null>(null);
+  const showSheet = useShowSheet();
   const valueLabel = selection?.label ?? allLabel;
 
   async function openPicker(): Promise<void> {
     try {
-      setPickerOptions(await listOptions());
+      const options = await listOptions();
+      showSheet((onClosed) => (
+        <PickerSheet
+          title={name}
+          options={[{ value: null, label: allLabel }, ...options]}
+          value={selection?.value ?? null}
+          onSelect={(value) => onChange(options.find((option) => option.value === value) ?? null)}
+          onClosed={onClosed}
+        />
+      ));
     } catch (error) {
       console.warn('Reading filter options failed', error);
       showToast({ message: t('common.loadFailed'), isError: true });
     }
   }
 
-  return (
-    <>
-      {isWide ? (
-        <ListRow
-          title={name}
-          subtitle={valueLabel}
-          icon={icon}
-          isChecked={selection !== null}
-          onPress={openPicker}
-        />
-      ) : (
-        <Chip
-          label={selection?.label ?? name}
-          spokenLabel={t('movements.filters.value', { name, value: valueLabel })}
-          isActive={selection !== null}
-          opensPicker
-          onPress={openPicker}
-        />
-      )}
-      {pickerOptions && (
-        <PickerSheet
-          title={name}
-          options={[{ value: null, label: allLabel }, ...pickerOptions]}
-          value={selection?.value ?? null}
-          onSelect={(value) =>
-            onChange(pickerOptions.find((option) => option.value === value) ?? null)
-          }
-          onClosed={() => setPickerOptions(null)}
-        />
-      )}
-    </>
+  return isWide ? (
+    <ListRow
+      title={name}
+      subtitle={valueLabel}
+      icon={icon}
+      isChecked={selection !== null}
+      onPress={openPicker}
+    />
+  ) : (
+    <Chip
+      label={selection?.label ?? name}
+      spokenLabel={t('movements.filters.value', { name, value: valueLabel })}
+      isActive={selection !== null}
+      opensPicker
+      onPress={openPicker}
+    />
   );
 }

@@ -56,15 +56,15 @@ export function CopiesSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
       onConfirm={submitCopies}
     >
       <NumberField label={t('reels.copies.count')} {...copyCount.fieldProps} isLarge autoFocus>
-        <Text color="muted">
-          {t('reels.copies.hint', { length: formatLength(reel.currentLengthMm) })}
-        </Text>
         {first !== undefined && last !== undefined && (
           <Text variant="strong">
             {names.length === 1 ? first : t('reels.copies.names', { first, last })}
           </Text>
         )}
       </NumberField>
+      <Text color="muted">
+        {t('reels.copies.hint', { length: formatLength(reel.currentLengthMm) })}
+      </Text>
     </Sheet>
   );
 }

@@ -89,11 +89,14 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
       hasInput={!length.isEmpty}
       onConfirm={submitPull}
     >
-      <NumberField label={t('stock.pull.length')} isLarge autoFocus {...length.fieldProps} />
-      <QueryView query={reelsQuery}>
-        {/* While the sheet closes after a save, the reels already have their new lengths. */}
-        {(reels) => <PullPreview reels={reels} lengthMm={sheet.isClosing ? null : length.value} />}
-      </QueryView>
+      <NumberField label={t('stock.pull.length')} isLarge autoFocus {...length.fieldProps}>
+        <QueryView query={reelsQuery}>
+          {/* While the sheet closes after a save, the reels already have their new lengths. */}
+          {(reels) => (
+            <PullPreview reels={reels} lengthMm={sheet.isClosing ? null : length.value} />
+          )}
+        </QueryView>
+      </NumberField>
       {showsDetails ? (
         <>
           <SuggestionField field="job" value={job} onChangeText={setJob} alwaysSuggests />

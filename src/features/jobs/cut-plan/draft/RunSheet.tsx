@@ -98,18 +98,19 @@ export function RunSheet({ plan, run, onClosed }: RunSheetProps): ReactNode {
         </Grid>
       }
     >
-      {addedMessage !== null && (
-        <LiveRegion message={addedMessage}>
-          <Notice tone="good" message={addedMessage} />
-        </LiveRegion>
-      )}
       {hasDoneCuts && <Notice message={t('cutPlan.run.doneCutsStay')} />}
       <NumberField
         ref={lengthFieldRef}
         label={t('cutPlan.run.length')}
         {...form.lengthInput.fieldProps}
         autoFocus
-      />
+      >
+        {addedMessage !== null && (
+          <LiveRegion message={addedMessage}>
+            <Notice tone="good" message={addedMessage} />
+          </LiveRegion>
+        )}
+      </NumberField>
       <NumberField label={t('cutPlan.run.quantity')} {...form.quantityInput.fieldProps} />
       <TextField
         label={t('cutPlan.run.label')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/controls/Button';
+import { LiveRegion } from '@/components/display/LiveRegion';
 import { Text } from '@/components/display/Text';
 import { NumberField } from '@/components/fields/NumberField';
 import { useLengthInput, useNumberInput } from '@/components/fields/use-number-input';
@@ -15,6 +15,7 @@ import { useUpdatePlan } from '../use-update-plan';
 
 /** In the user's length unit. */
 const EXAMPLE_RUN_LENGTH = 50;
+const MAX_PINNED_TEXT_SCALE = 1.25;
 
 interface SlackSheetProps {
   slack: Slack;
@@ -41,6 +42,10 @@ export function SlackSheet({ slack, onClosed }: SlackSheetProps): ReactNode {
   const isChanged =
     !isValid || newSlack.slackPercent !== slack.slackPercent || newSlack.slackMm !== slack.slackMm;
   const exampleMm = convertToMm(EXAMPLE_RUN_LENGTH, lengthUnit);
+  const example = t('cutPlan.slack.example', {
+    run: formatLength(exampleMm),
+    cut: isValid ? formatLength(getCutLengthMm(exampleMm, newSlack)) : '—',
+  });
 
   async function saveSlack(): Promise<void> {
     if (isValid && (await updatePlan(newSlack))) await sheet.close();
@@ -51,7 +56,15 @@ export function SlackSheet({ slack, onClosed }: SlackSheetProps): ReactNode {
       controller={sheet}
       hasUnsavedText={isChanged}
       title={t('cutPlan.slack.title')}
-      footer={<Button label={t('common.save')} variant="primary" onPress={saveSlack} />}
+      pinned={
+        <LiveRegion message={example}>
+          <Text variant="strong" maxScale={MAX_PINNED_TEXT_SCALE}>
+            {example}
+          </Text>
+        </LiveRegion>
+      }
+      confirmLabel={t('common.save')}
+      onConfirm={saveSlack}
     >
       <NumberField
         label={t('cutPlan.slack.percentField')}
@@ -60,12 +73,6 @@ export function SlackSheet({ slack, onClosed }: SlackSheetProps): ReactNode {
         autoFocus
       />
       <NumberField label={t('cutPlan.slack.lengthField')} {...lengthInput.fieldProps} />
-      <Text color="muted">
-        {t('cutPlan.slack.example', {
-          run: formatLength(exampleMm),
-          cut: isValid ? formatLength(getCutLengthMm(exampleMm, newSlack)) : '—',
-        })}
-      </Text>
     </Sheet>
   );
 }
