@@ -1,22 +1,20 @@
-import type { Transition } from '@/features/ledger/apply-changes';
-import {
-  applyCreation,
-  applyMeasurement,
-  applyUse,
-  type NewReel,
-} from '@/features/ledger/transitions';
+import { resolveNames } from '@/features/catalog/names';
+import { buildMeasurementInputs, buildUseInputs } from '@/features/ledger/entries';
+import { type Addition, buildTransition } from '@/features/ledger/history-records';
+import { createDetailsConverter } from '@/features/ledger/reel-details';
+import type { NewReel } from '@/features/ledger/reel-writes';
+import { EMPTY_STATE } from '@/features/ledger/replay';
 import { calculateWoundLengthMm, DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
 import { calculateMargins } from '@/features/measure/range';
-import type { Database } from '@/utils/database/database';
+import { setMinimum } from '@/features/stock/minimums';
+import type { Database, Transaction } from '@/utils/database/database';
 import { insertRows } from '@/utils/database/insert-rows';
-import { movements } from '@/utils/database/schema/movements';
-import { type Reel, reels } from '@/utils/database/schema/reels';
-import { stockMinimums } from '@/utils/database/schema/stock-minimums';
+import { type Movement, movements } from '@/utils/database/schema/movements';
+import { type ReelRecord, reels } from '@/utils/database/schema/reels';
 import { templates } from '@/utils/database/schema/templates';
 import { createId } from '@/utils/ids';
 import { createRandom } from '@/utils/random';
-import { createGroupKey } from '@/utils/text';
 
 import { DEMO_JOBS, DEMO_MINIMUMS, DEMO_REELS, DEMO_TEMPLATES, type DemoReel } from './demo-data';
 
@@ -67,19 +65,41 @@ function buildNewReel(reelIndex: number): NewReel {
   };
 }
 
-/** Builds the history with the ledger's own transitions, so every length equals its movements. */
-function buildHistory(seedName: SeedName): {
-  reelRows: Reel[];
-  movementRows: Transition['movement'][];
-} {
+function listJobNames(seriesIndex: number): (string | null)[] {
+  return DEMO_JOBS.map((job) => (job && seriesIndex > 0 ? `${job} ${seriesIndex + 1}` : job));
+}
+
+/** Builds the history with the ledger's own transitions, so every length equals its replay. */
+async function insertHistory(transaction: Transaction, seedName: SeedName): Promise<void> {
   const { reelCount, movementCount, dayCount } = SEED_SIZES[seedName];
   const getRandom = createRandom(1);
   const intervalMs = (dayCount * DAY_MS) / movementCount;
   const startTime = Date.now() - dayCount * DAY_MS;
-  const reelRows: Reel[] = [];
-  const movementRows: Transition['movement'][] = [];
+  const newReels = Array.from({ length: reelCount }, (_, index) => buildNewReel(index));
+  const convertDetails = await createDetailsConverter(
+    transaction,
+    newReels.map(({ details }) => details),
+  );
+  const seriesCount = Math.ceil(movementCount / MOVEMENTS_PER_JOB_SERIES);
+  const jobSeries = Array.from({ length: seriesCount }, (_, index) => listJobNames(index));
+  const jobs = await resolveNames(transaction, 'job', jobSeries.flat());
 
-  function buildTransition(reel: Reel, index: number, time: number): Transition {
+  function buildCreation(index: number, time: number): Addition {
+    const { details, measurement } = getCyclicItem(newReels, index);
+    const times = { archivedAt: null, lastViewedAt: null, createdAt: time, updatedAt: time };
+    return {
+      reel: {
+        ...EMPTY_STATE,
+        ...convertDetails(details),
+        ...times,
+        id: createId(),
+        number: index + 1,
+      },
+      inputs: buildMeasurementInputs('created', measurement, null),
+    };
+  }
+
+  function buildChange(reel: ReelRecord, index: number): Addition {
     const meanUseMm = (0.55 * reel.fullLengthMm * reelCount) / movementCount;
     const lengthMm =
       Math.ceil((Math.min(2 * meanUseMm, reel.currentLengthMm) * getRandom() + 1) / 500) * 500;
@@ -87,28 +107,41 @@ function buildHistory(seedName: SeedName): {
       const measurement = createKnownMeasurement(
         Math.round((reel.currentLengthMm * 0.98) / 1000) * 1000,
       );
-      return applyMeasurement(reel, { type: 'corrected', measurement, note: 'Stocktake' }, time);
+      const inputs = buildMeasurementInputs('corrected', measurement, reel);
+      return { reel, inputs, note: 'Stocktake' };
     }
-    const jobSeries = Math.floor(index / MOVEMENTS_PER_JOB_SERIES);
-    const jobName = getCyclicItem(DEMO_JOBS, Math.floor(getRandom() * DEMO_JOBS.length));
-    const job = jobName && jobSeries > 0 ? `${jobName} ${jobSeries + 1}` : jobName;
-    return applyUse(reel, { lengthMm, lengthUnit: 'm', job }, time);
+    const jobNames = getCyclicItem(jobSeries, Math.floor(index / MOVEMENTS_PER_JOB_SERIES));
+    const job = getCyclicItem(jobNames, Math.floor(getRandom() * jobNames.length));
+    return {
+      reel,
+      inputs: buildUseInputs({ lengthMm, lengthUnit: 'm' }),
+      jobId: jobs.get(job)?.id,
+    };
   }
 
+  const reelRows: ReelRecord[] = [];
+  const movementRows: Movement[] = [];
   for (let index = 0; index < movementCount; index += 1) {
-    const time = Math.round(startTime + (index + getRandom()) * intervalMs);
+    const time = Math.floor(startTime + (index + getRandom()) * intervalMs);
     const reelIndex = index < reelCount ? index : Math.floor(getRandom() * reelCount);
     const reel = reelRows[reelIndex];
-    const transition = reel
-      ? buildTransition(reel, index, time)
-      : applyCreation(buildNewReel(reelIndex), time);
+    const transition = buildTransition(
+      reel ? buildChange(reel, index) : buildCreation(index, time),
+      {
+        sequence: index + 1,
+        position: time,
+        batchId: null,
+        createdAt: time,
+      },
+    );
     reelRows[reelIndex] = transition.reel;
     movementRows.push(transition.movement);
   }
   reelRows.slice(0, DEMO_REELS.length).forEach((reel, index) => {
     reel.lastViewedAt = Date.now() - (index + 1) * 60_000;
   });
-  return { reelRows, movementRows };
+  await insertRows(transaction, reels, reelRows);
+  await insertRows(transaction, movements, movementRows);
 }
 
 /** Fills an empty database. One with a movement or a template is left as it is. */
@@ -118,9 +151,7 @@ export function seedDatabase(database: Database, seedName: SeedName): Promise<vo
       'SELECT 1 FROM movements UNION ALL SELECT 1 FROM templates LIMIT 1',
     );
     if (existingRows.length > 0) return;
-    const { reelRows, movementRows } = buildHistory(seedName);
-    await insertRows(transaction, reels, reelRows);
-    await insertRows(transaction, movements, movementRows);
+    await insertHistory(transaction, seedName);
     await insertRows(
       transaction,
       templates,
@@ -131,13 +162,8 @@ export function seedDatabase(database: Database, seedName: SeedName): Promise<vo
         createdAt: Date.now(),
       })),
     );
-    await insertRows(
-      transaction,
-      stockMinimums,
-      DEMO_MINIMUMS.map((minimum) => ({
-        ...minimum,
-        cableTypeKey: createGroupKey(minimum.cableType),
-      })),
-    );
+    for (const { cableType, minimumMm } of DEMO_MINIMUMS) {
+      await setMinimum(transaction, cableType, minimumMm);
+    }
   });
 }

@@ -5,6 +5,8 @@ import { validateBackup } from '@/features/backup/format/validate-backup';
 import { restoreBackup } from '@/features/backup/restore-backup';
 import { shareBackup } from '@/features/backup/share-backup';
 import { currentSnapshot } from '@/features/backup/snapshot';
+import { createBatch } from '@/features/ledger/batches';
+import { updateReels } from '@/features/ledger/reel-writes';
 import { updateSettings } from '@/features/settings/settings';
 import { setMinimum } from '@/features/stock/minimums';
 import { saveTemplate } from '@/features/templates/templates';
@@ -34,10 +36,13 @@ export async function insertPhotoReel({ database, files }, name, photoBytes = PH
 export async function createPopulatedDevice(reelName = 'Reel A', photoBytes = PHOTO_BYTES) {
   const device = await createDevice();
   const { database } = device;
-  await insertUse(database, await insertPhotoReel(device, reelName, photoBytes), 71);
+  const reel = await insertPhotoReel(device, reelName, photoBytes);
+  await insertUse(database, reel, 71, { job: 'Mill Lane' });
   await insertPlan(database, [{ lengthM: 20 }]);
   await database.write(async (transaction) => {
     await saveTemplate(transaction, { name: 'Std 500', properties: REEL_A_MEASUREMENT.properties });
+    const update = { reelId: reel.id, details: { location: 'Van 1' } };
+    await updateReels(transaction, [update], await createBatch(transaction, 'import'));
     await setMinimum(transaction, CABLE_TYPE, 100_000);
     await updateSettings(transaction, { theme: 'dark', lastUnits: { width: 'cm' } });
   });

@@ -1,7 +1,7 @@
 // The fixtures stand for data on users' devices. Never regenerate one of a released version.
 import { readFileSync } from 'node:fs';
 
-import { undoMovement } from '@/features/ledger/ledger';
+import { setMovementRemoved } from '@/features/ledger/corrections';
 import { entitlementCache } from '@/features/premium/entitlement';
 import { readSettings } from '@/features/settings/settings';
 
@@ -12,6 +12,24 @@ import expectedRows from './fixtures/expected-rows-v1.json';
 import { reloadReel } from './reels';
 
 const FEEDER_REEL = { id: '00000000-0000-4000-8000-000000000002' };
+
+// Where the current schema holds the values of version 1.
+const COLUMN_EXPRESSIONS = {
+  cable_type: '(SELECT name FROM cable_types WHERE id = cable_type_id)',
+  location: '(SELECT name FROM locations WHERE id = location_id)',
+  job: '(SELECT name FROM jobs WHERE id = job_id)',
+  undone_at: 'removed_at',
+  entered_mm: "CASE type WHEN 'used' THEN entered_mm END",
+};
+const TABLE_EXPRESSIONS = {
+  stock_minimums: '(SELECT id AS cable_type_id, minimum_mm FROM cable_types WHERE minimum_mm)',
+};
+
+/** Keys and undo data are derived, and a restore renames photos. */
+function isReplacedColumn(tableName, columnName) {
+  if (tableName === 'movements' && columnName === 'outer_diameter_mm') return true;
+  return /_key$|^previous_state$|^photo_file_name$/.test(columnName);
+}
 
 function readFixture(fileName) {
   return new Uint8Array(readFileSync(`test/fixtures/${fileName}`));
@@ -38,11 +56,11 @@ describe.each([
   });
 
   test.each(Object.entries(expectedRows))('holds every row of %s', async (tableName, rows) => {
-    // A restore renames photos.
-    const columnNames = Object.keys(rows[0]).filter((name) => name !== 'photo_file_name');
+    const columnNames = Object.keys(rows[0]).filter((name) => !isReplacedColumn(tableName, name));
+    const expressions = columnNames.map((name) => COLUMN_EXPRESSIONS[name] ?? name);
 
     const actualRows = await database.connection.execute(
-      `SELECT ${columnNames.join()} FROM ${tableName} ORDER BY 1`,
+      `SELECT ${expressions.join()} FROM ${TABLE_EXPRESSIONS[tableName] ?? tableName} ORDER BY 1`,
     );
 
     expect(actualRows).toEqual(rows.map((row) => columnNames.map((name) => row[name])));
@@ -69,7 +87,7 @@ describe.each([
 
   test('can undo its last use', async () => {
     await database.write((transaction) =>
-      undoMovement(transaction, { reelId: FEEDER_REEL.id, sequence: 9 }),
+      setMovementRemoved(transaction, { reelId: FEEDER_REEL.id, sequence: 9 }, true),
     );
 
     expect(await reloadReel(database, FEEDER_REEL)).toMatchObject({

@@ -1,6 +1,10 @@
-import { createReel, recordUse } from '@/features/ledger/ledger';
+import { findName } from '@/features/catalog/names';
+import { recordUse } from '@/features/ledger/ledger';
 import { getReel } from '@/features/ledger/reel-records';
+import { createReel } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
+import { listMovements } from '@/features/movements/queries';
+import { listUsage } from '@/features/movements/usage';
 
 /** D = 800, d = 400, W = 500 and c = 20 mm, with k = 0.785: 471 m, likely 400 to 500 m. */
 export const REEL_A_MEASUREMENT = {
@@ -46,4 +50,37 @@ export function insertUse(database, reel, lengthM, fields = {}) {
 
 export function reloadReel(database, reel) {
   return database.read((session) => getReel(session, reel.id));
+}
+
+/** Inserts a reel that was measured by its jacket marks, in metres. */
+export function insertMarkedReel(database, outerMark, innerMark, details = {}) {
+  const direction = outerMark > innerMark ? 'descending' : 'ascending';
+  const measurement = {
+    ...createKnownMeasurement(Math.abs(outerMark - innerMark) * 1000, 'marks'),
+    jacketMark: { value: outerMark, unit: 'm', direction },
+    innerMark: { value: innerMark, unit: 'm' },
+  };
+  return database.write((transaction) =>
+    createReel(transaction, { details: { name: 'Marked reel', ...details }, measurement }),
+  );
+}
+
+export function insertUseByMarks(database, reel, start, end, fields = {}) {
+  const marks = { start, end, unit: 'm', direction: start > end ? 'descending' : 'ascending' };
+  return insertUse(database, reel, Math.abs(start - end), { marks, ...fields });
+}
+
+/** Returns the first page of the reel's history, newest first. */
+export function readMovements(database, reel) {
+  return database.read((session) => listMovements(session, { reelId: reel.id }, null));
+}
+
+/** Returns the metres used on each job. The uses without a job have the key `null`. */
+export async function readJobTotals(database, dateRange = null) {
+  const jobs = await database.read((session) => listUsage(session, { dateRange, jobId: null }));
+  return Object.fromEntries(jobs.map(({ job, usedMm }) => [job, usedMm / 1000]));
+}
+
+export async function readNameId(database, kind, text) {
+  return (await database.read((session) => findName(session, kind, text))).id;
 }

@@ -1,3 +1,4 @@
+import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import { getCsvDialect } from '@/features/spreadsheets/export/csv-format';
 import { shareCsv } from '@/features/spreadsheets/export/share-csv';
 import { applyImport, selectChanges } from '@/features/spreadsheets/import/apply-import';
@@ -35,7 +36,9 @@ export async function importContent(database, content, selectedReelIds = []) {
 }
 
 export function listAllReels(database) {
-  return database.read((session) => session.select().from(reels).orderBy(reels.nameKey, reels.id));
+  return database.read((session) =>
+    session.select(REEL_COLUMNS).from(reels).orderBy(reels.nameKey, reels.id),
+  );
 }
 
 /** Returns the shared file's name and text, or null when nothing was shared. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createGroupKey, createSearchKey, createSortKey, trimToNull, truncateText } from './text';
+import { createGroupKey, createSortKey, matchesSearch, trimToNull, truncateText } from './text';
 
 describe('createGroupKey', () => {
   test.each([
@@ -12,6 +12,11 @@ describe('createGroupKey', () => {
     ['Straße', 'STRASSE'],
     ['Dépôt', 'depot'],
     [null, ' '],
+    ['T&E 2.5', 'T&E 2.5mm'],
+    ['T&E 2.5', 'T&E 2.5mm²'],
+    ['3x2.5', '3x2.5²'],
+    ["St Mary's", 'St Mary’s'],
+    ['Van 1', 'Van\u200b 1'],
   ])('groups %j with %j', (first, second) => {
     expect(createGroupKey(first)).toBe(createGroupKey(second));
   });
@@ -19,6 +24,10 @@ describe('createGroupKey', () => {
   test.each([
     ['NYM-J 3x1.5', 'NYM-J 3x15'],
     ['NYM-J 3x1.5', 'NYM-O 3x1.5'],
+    ['THHN 10 AWG', 'THHN 10 mm²'],
+    ['1/0', '10'],
+    ['1²', '12'],
+    ['Мой', 'Мои'],
     ['ВВГ 3x1.5', 'ПВС 3x1.5'],
   ])('separates %j from %j', (first, second) => {
     expect(createGroupKey(first)).not.toBe(createGroupKey(second));
@@ -31,8 +40,15 @@ test.each([
   ['3x1,', 'NYM 3x1.5'],
   ['3 x', 'NYM 3 x 1.5'],
   ['3*', 'NYM 3*1.5'],
-])('the search key of %j is a substring of that of %j', (query, text) => {
-  expect(createSearchKey(text)).toContain(createSearchKey(query));
+  ['12 xhhw', 'XHHW 12'],
+  ['xhhw 12', '12 XHHW'],
+  ['2.5mm²', 'T&E 2.5'],
+])('the search %j matches %j', (query, text) => {
+  expect(matchesSearch(text, query)).toBe(true);
+});
+
+test('a search needs every word to match', () => {
+  expect(matchesSearch('XHHW 10', '12 xhhw')).toBe(false);
 });
 
 describe('createSortKey', () => {
@@ -68,6 +84,8 @@ test('truncateText returns a well-formed prefix within maxLength', () => {
 test.each([
   [' Van 2 ', 'Van 2'],
   ['  ', null],
+  ['\0Mill\tLane\x7f', 'Mill Lane'],
+  ['\0', null],
   [undefined, null],
 ])('trimToNull(%j) is %j', (text, expected) => {
   expect(trimToNull(text)).toBe(expected);

@@ -1,6 +1,8 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { removeControlCharacters } from '@/utils/text';
+
 import { Chip } from '../controls/Chip';
 import { Notice } from '../display/Notice';
 import { useTextStyle } from '../display/Text';
@@ -28,6 +30,7 @@ export interface TextFieldProps extends Pick<
 export function TextField({
   ref,
   label,
+  onChangeText,
   error,
   suggestions = [],
   alwaysSuggests = false,
@@ -55,7 +58,7 @@ export function TextField({
   );
 
   function acceptSuggestion(suggestion: string): void {
-    inputProps.onChangeText(suggestion);
+    onChangeText(suggestion);
     finishEditing();
   }
 
@@ -77,6 +80,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? undefined}
           {...focusProps}
+          onChangeText={(text) => onChangeText(removeControlCharacters(text))}
           onSubmitEditing={finishEditing}
           enterKeyHint="done"
           autoComplete="off"

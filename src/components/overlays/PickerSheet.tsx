@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createSearchKey } from '@/utils/text';
+import { createSearchKey, splitSearchWords } from '@/utils/text';
 
 import { ListRow } from '../controls/ListRow';
 import { SearchField } from '../fields/SearchField';
@@ -44,8 +44,8 @@ export function PickerSheet<Value>({
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   const [search, setSearch] = useState('');
-  const searchKey = createSearchKey(search);
-  const isSearching = searchKey !== '';
+  const searchWords = splitSearchWords(search);
+  const isSearching = searchWords.length > 0;
   const optionKeys = useMemo(
     () =>
       isSearching
@@ -54,7 +54,7 @@ export function PickerSheet<Value>({
     [isSearching, options],
   );
   const matchingOptions = optionKeys
-    ? options.filter((_, index) => optionKeys[index]?.includes(searchKey))
+    ? options.filter((_, index) => searchWords.every((word) => optionKeys[index]?.includes(word)))
     : options;
 
   function renderOption(option: PickerOption<Value>, index: number): ReactElement {

@@ -1,16 +1,17 @@
 import fc from 'fast-check';
 
 import { MAX_CUT_COUNT } from '@/features/jobs/cut-plan/planner/plan-cuts';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { isRemovable } from '@/features/ledger/entries';
+import { readHistory } from '@/features/ledger/history-records';
+import { recordLength, recordUse } from '@/features/ledger/ledger';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
 import {
   createReel,
   createReels,
   duplicateReel,
-  findUndoableMovement,
-  recordLength,
-  recordUse,
-  undoMovement,
-} from '@/features/ledger/ledger';
-import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
+  setReelArchived,
+} from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { updateSettings } from '@/features/settings/settings';
 import { saveTemplate } from '@/features/templates/templates';
@@ -56,7 +57,7 @@ const measurement = fc
   .record({ lengthMm, properties, jacketMark })
   .map((fields) => ({ ...REEL_A_MEASUREMENT, ...fields }));
 const operation = fc.record({
-  type: fc.constantFrom('used', 'corrected', 'remeasured', 'duplicated', 'undone', 'archived'),
+  type: fc.constantFrom('used', 'corrected', 'remeasured', 'duplicated', 'removed', 'archived'),
   measurement,
   note: text,
 });
@@ -87,9 +88,9 @@ async function applyOperation(transaction, reelId, { type, measurement, note }) 
       return duplicateReel(transaction, reelId, [{ name: 'Copy', photoFileName: null }]);
     case 'archived':
       return setReelArchived(transaction, reelId, true);
-    case 'undone': {
-      const movement = await findUndoableMovement(transaction, reelId);
-      return movement && undoMovement(transaction, movement);
+    case 'removed': {
+      const entry = (await readHistory(transaction, reelId)).find(isRemovable);
+      return entry && setMovementRemoved(transaction, { ...entry, reelId }, true);
     }
     default:
       return recordLength(transaction, reelId, { type, measurement, note });

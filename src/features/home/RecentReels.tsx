@@ -7,7 +7,7 @@ import { Section } from '@/components/layout/Section';
 import { NoReels } from '@/features/reels/list/NoReels';
 import { listRecentReels } from '@/features/reels/list/queries';
 import { ReelRow } from '@/features/reels/list/ReelRow';
-import { useLowCableTypeKeys } from '@/features/stock/use-low-stock';
+import { useLowCableTypeIds } from '@/features/stock/use-low-stock';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
@@ -18,7 +18,7 @@ function openReel({ id }: Reel): void {
 export function RecentReels(): ReactNode {
   const { t } = useTranslation();
   const query = useDatabaseQuery(['recentReels'], listRecentReels);
-  const lowCableTypeKeys = useLowCableTypeKeys();
+  const lowCableTypeIds = useLowCableTypeIds();
   return (
     <Section title={t('home.recent')}>
       <QueryView query={query}>
@@ -31,7 +31,7 @@ export function RecentReels(): ReactNode {
                 key={reel.id}
                 reel={reel}
                 onOpen={openReel}
-                isLow={lowCableTypeKeys.has(reel.cableTypeKey)}
+                isLow={lowCableTypeIds.has(reel.cableTypeId)}
               />
             ))
           )

@@ -1,33 +1,78 @@
+import { resolveNames } from '@/features/catalog/names';
+import type { Transaction } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
-import { createGroupKey, createSearchKey, createSortKey } from '@/utils/text';
+import { createSearchKey, createSortKey } from '@/utils/text';
 import { normalizeText } from '@/utils/text-fields';
 
-/** The descriptive columns. Changing them writes no movement. */
+/** The descriptive values. Changing them writes no movement. */
 export type ReelDetails = Pick<Reel, 'name'> &
-  Partial<Pick<Reel, 'reference' | 'cableType' | 'location' | 'photoFileName' | 'templateId'>>;
+  Partial<
+    Pick<
+      Reel,
+      'reference' | 'cableType' | 'location' | 'color' | 'note' | 'photoFileName' | 'templateId'
+    >
+  >;
 
-type DetailColumns = Required<ReelDetails> &
-  Pick<Reel, 'nameKey' | 'cableTypeKey' | 'locationKey' | 'searchKey'>;
+/** The stored columns that follow from `ReelDetails`. */
+export const DETAIL_KEYS = [
+  'name',
+  'reference',
+  'cableTypeId',
+  'locationId',
+  'color',
+  'note',
+  'photoFileName',
+  'templateId',
+  'nameKey',
+  'searchKey',
+] as const;
 
-/** Validates the details and derives their sort, group and search keys. */
-export function buildDetailColumns(details: ReelDetails): DetailColumns {
-  const name = normalizeText('name', details.name);
-  if (name === null) throw new RangeError('name must not be blank');
-  const reference = normalizeText('reference', details.reference);
-  const cableType = normalizeText('cableType', details.cableType);
-  const location = normalizeText('location', details.location);
+export type DetailColumns = Pick<Reel, (typeof DETAIL_KEYS)[number] | 'cableType' | 'location'>;
+
+export function buildTextKeys({
+  name,
+  reference,
+  note,
+}: Pick<Reel, 'name' | 'reference' | 'note'>): Pick<Reel, 'nameKey' | 'searchKey'> {
   return {
-    name,
-    reference,
-    cableType,
-    location,
-    photoFileName: details.photoFileName ?? null,
-    templateId: details.templateId ?? null,
     nameKey: createSortKey(name),
-    cableTypeKey: createGroupKey(cableType),
-    locationKey: createGroupKey(location),
-    searchKey: [name, reference, cableType, location]
-      .map((text) => createSearchKey(text ?? ''))
-      .join('\n'),
+    searchKey: [name, reference, note].map((text) => createSearchKey(text ?? '')).join('\n'),
+  };
+}
+
+/**
+ * Stores the new cable types and locations in `detailsList`, and returns a function that
+ * validates one of its items and converts it to columns.
+ */
+export async function createDetailsConverter(
+  transaction: Transaction,
+  detailsList: ReelDetails[],
+): Promise<(details: ReelDetails) => DetailColumns> {
+  const cableTypeTexts = detailsList.map(({ cableType }) => cableType);
+  const locationTexts = detailsList.map(({ location }) => location);
+  const cableTypes = await resolveNames(transaction, 'cableType', cableTypeTexts);
+  const locations = await resolveNames(transaction, 'location', locationTexts);
+
+  return (details) => {
+    const name = normalizeText('name', details.name);
+    if (name === null) throw new RangeError('name must not be blank');
+    const texts = {
+      name,
+      reference: normalizeText('reference', details.reference),
+      note: normalizeText('note', details.note),
+    };
+    const cableType = cableTypes.get(details.cableType);
+    const location = locations.get(details.location);
+    return {
+      ...texts,
+      ...buildTextKeys(texts),
+      cableTypeId: cableType?.id ?? null,
+      cableType: cableType?.name ?? null,
+      locationId: location?.id ?? null,
+      location: location?.name ?? null,
+      color: details.color ?? null,
+      photoFileName: details.photoFileName ?? null,
+      templateId: details.templateId ?? null,
+    };
   };
 }

@@ -1,13 +1,20 @@
-// Reads one reel, and writes the columns that are not part of the ledger.
-import { eq } from 'drizzle-orm';
+// Reads reels, and makes the changes that involve no other table.
+import { eq, getTableColumns } from 'drizzle-orm';
 
+import { selectName } from '@/features/catalog/names';
 import type { Session, Transaction } from '@/utils/database/database';
+import { isInList } from '@/utils/database/in-list';
 import { type Reel, reels } from '@/utils/database/schema/reels';
 
-import { buildDetailColumns, type ReelDetails } from './reel-details';
+/** The selection that gives a `Reel`. */
+export const REEL_COLUMNS = {
+  ...getTableColumns(reels),
+  cableType: selectName('cableType', reels.cableTypeId),
+  location: selectName('location', reels.locationId),
+};
 
 export async function findReel(session: Session, reelId: string): Promise<Reel | null> {
-  const [reel] = await session.select().from(reels).where(eq(reels.id, reelId));
+  const [reel] = await session.select(REEL_COLUMNS).from(reels).where(eq(reels.id, reelId));
   return reel ?? null;
 }
 
@@ -17,32 +24,17 @@ export async function getReel(session: Session, reelId: string): Promise<Reel> {
   return reel;
 }
 
-export async function updateReelDetails(
-  transaction: Transaction,
-  reelId: string,
-  changes: Partial<ReelDetails>,
-): Promise<void> {
-  const reel = await getReel(transaction, reelId);
-  await transaction
-    .update(reels)
-    .set({ ...buildDetailColumns({ ...reel, ...changes }), updatedAt: Date.now() })
-    .where(eq(reels.id, reelId));
+/** Returns those of `reelIds` that exist, ordered by name. */
+export function findReels(session: Session, reelIds: readonly string[]): Promise<Reel[]> {
+  return session
+    .select(REEL_COLUMNS)
+    .from(reels)
+    .where(isInList(reels.id, reelIds))
+    .orderBy(reels.nameKey, reels.number);
 }
 
 export async function markReelViewed(transaction: Transaction, reelId: string): Promise<void> {
   await transaction.update(reels).set({ lastViewedAt: Date.now() }).where(eq(reels.id, reelId));
-}
-
-export async function setReelArchived(
-  transaction: Transaction,
-  reelId: string,
-  isArchived: boolean,
-): Promise<void> {
-  const now = Date.now();
-  await transaction
-    .update(reels)
-    .set({ archivedAt: isArchived ? now : null, updatedAt: now })
-    .where(eq(reels.id, reelId));
 }
 
 /** The reel's movements remain. The caller removes the photo file after the commit. */

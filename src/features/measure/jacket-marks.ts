@@ -4,7 +4,7 @@ import { convertToMm, roundLengthMm } from '@/utils/units';
 export const MAX_MARK = 9_999_999;
 
 /** A four-digit counter restarts here. */
-const ROLLOVER_MODULUS = 10_000;
+export const ROLLOVER_MODULUS = 10_000;
 /** When the reel's capacity decides nothing, a longer rollover reading is not considered. */
 const MAX_PLAUSIBLE_ROLLOVER = 6000;
 /** A reel can hold more than its label or its estimate says. */

@@ -14,7 +14,7 @@ import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
-import type { Movement } from '@/utils/database/schema/movements';
+import type { NamedMovement } from '@/features/ledger/corrections';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
@@ -27,7 +27,7 @@ const TYPE_ICONS = {
 };
 
 /** Returns the lines under a row's title: time and job, method, clamped amount and note. */
-function useDetailLines(movement: Movement): string[] {
+function useDetailLines(movement: NamedMovement): string[] {
   const { t } = useTranslation();
   const { formatTime, formatDateTime } = useLocale();
   const { formatLength } = useLengthFormat();
@@ -51,11 +51,11 @@ function useDetailLines(movement: Movement): string[] {
 }
 
 interface MovementRowProps {
-  movement: Movement;
+  movement: NamedMovement;
   /** For a list that mixes reels. */
   showsReelName?: boolean;
   isReelDeleted?: boolean;
-  onPress?: (movement: Movement) => unknown;
+  onPress?: (movement: NamedMovement) => unknown;
   /** A control under the row, such as Undo. */
   action?: ReactNode;
 }
@@ -73,7 +73,7 @@ export const MovementRow = memo(function MovementRow({
   const styles = useStyles();
   const detailLines = useDetailLines(movement);
 
-  const isUndone = movement.undoneAt !== null;
+  const isUndone = movement.removedAt !== null;
   const color = isUndone ? 'muted' : 'text';
   const typeName = t(`movements.types.${movement.type}`);
   const delta = formatDelta(movement.deltaMm);

@@ -66,7 +66,7 @@ export function MovementsScreen(): ReactNode {
   const { selection: job, onChange: setJob } = useJobSelection();
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
 
-  const filter = { type: type?.value, reelId: reel?.value, jobKey: job?.value, dateRange };
+  const filter = { type: type?.value, reelId: reel?.value, jobId: job?.value, dateRange };
   const pages = useDatabasePages<ListedMovement>(['movementLog', filter], (session, lastRow) =>
     listMovements(session, filter, lastRow),
   );

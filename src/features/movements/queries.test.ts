@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 
-import { undoMovement } from '@/features/ledger/ledger';
-import {
-  deleteReelRecord,
-  setReelArchived,
-  updateReelDetails,
-} from '@/features/ledger/reel-records';
+import { NO_NAME_ID } from '@/features/catalog/names';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
 import { PAGE_SIZE } from '@/utils/database/paging';
 import { movements } from '@/utils/database/schema/movements';
 import { createTestDatabase } from '@test/database';
@@ -40,7 +38,7 @@ test('every filter combination pages by sequence, in any clock order', async () 
   const filterArbitrary = fc.record({
     reelId: fc.constantFrom(null, reel.id, otherReel.id),
     type: fc.constantFrom(null, 'used', 'created'),
-    jobKey: fc.constantFrom(null, '', 'a'),
+    jobId: fc.constantFrom(null, NO_NAME_ID, 1),
     dateRange: fc.constantFrom(
       null,
       { from: 5, to: 95 },
@@ -49,11 +47,13 @@ test('every filter combination pages by sequence, in any clock order', async () 
     ),
   });
   const property = fc.asyncProperty(filterArbitrary, async (filter) => {
-    const { reelId, type, jobKey, dateRange } = filter;
+    const { reelId, type, jobId, dateRange } = filter;
     const expectedIds = allMovements
       .filter((row) => reelId === null || row.reelId === reelId)
       .filter((row) => type === null || row.type === type)
-      .filter((row) => jobKey === null || (row.jobKey === jobKey && row.type === 'used'))
+      .filter(
+        (row) => jobId === null || ((row.jobId ?? NO_NAME_ID) === jobId && row.type === 'used'),
+      )
       .filter(
         (row) => !dateRange || (row.createdAt >= dateRange.from && row.createdAt < dateRange.to),
       )
@@ -64,10 +64,10 @@ test('every filter combination pages by sequence, in any clock order', async () 
 });
 
 test.each([
-  [{ reelId: 'id', jobKey: '', type: 'used' }, 'INDEX movements_by_reel'],
-  [{ jobKey: 'mill lane', type: 'used' }, 'INDEX movements_by_job'],
+  [{ reelId: 'id', jobId: NO_NAME_ID, type: 'used' }, 'INDEX movements_by_reel'],
+  [{ jobId: 1, type: 'used' }, 'INDEX movements_by_job'],
   [{ type: 'duplicated' }, 'INDEX movements_by_type'],
-  [{}, 'INTEGER PRIMARY KEY'],
+  [{}, 'INDEX movements_by_position'],
 ])('filter %j with dates seeks %s and does not sort', async (filter, expectedIndex) => {
   const execute = jest.spyOn(database.connection, 'execute');
   await readAllPages({ ...filter, dateRange: { from: 0, to: 1 } });
@@ -77,10 +77,10 @@ test.each([
   expect(plan).not.toContain('TEMP B-TREE');
 });
 
-test('an undone movement stays listed', async () => {
+test('a removed movement stays listed', async () => {
   const movement = await insertUse(database, reel, 10);
-  await database.write((transaction) => undoMovement(transaction, movement));
-  expect(await readAllPages({ type: 'used' })).toMatchObject([{ undoneAt: expect.any(Number) }]);
+  await database.write((transaction) => setMovementRemoved(transaction, movement, true));
+  expect(await readAllPages({ type: 'used' })).toMatchObject([{ removedAt: expect.any(Number) }]);
 });
 
 test('the movements of a deleted reel keep its name', async () => {

@@ -1,21 +1,10 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  isNull,
-  lt,
-  max,
-  min,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, desc, getTableColumns, gte, lt, lte, max, min, type SQL, sql } from 'drizzle-orm';
 
+import { NO_NAME_ID, selectName } from '@/features/catalog/names';
+import type { NamedMovement } from '@/features/ledger/corrections';
 import type { Session } from '@/utils/database/database';
 import { PAGE_SIZE } from '@/utils/database/paging';
 import { type Movement, movements, type MovementType } from '@/utils/database/schema/movements';
-import { reels } from '@/utils/database/schema/reels';
 
 import type { DateRange } from './filters/date-range';
 
@@ -23,12 +12,12 @@ import type { DateRange } from './filters/date-range';
 interface MovementFilter {
   reelId?: string | null;
   type?: MovementType | null;
-  /** Matches only uses. The empty key matches the uses without a job. */
-  jobKey?: string | null;
+  /** Matches only uses. `NO_NAME_ID` matches the uses without a job. */
+  jobId?: number | null;
   dateRange?: DateRange | null;
 }
 
-export interface ListedMovement extends Movement {
+export interface ListedMovement extends NamedMovement {
   isReelDeleted: boolean;
 }
 
@@ -36,56 +25,63 @@ export interface ListedMovement extends Movement {
  * Lets SQLite use the index of the most selective column only. Without table statistics it rates
  * the three indexes equally; a unary plus excludes a column from index selection.
  */
-function buildEqualityConditions({ reelId, jobKey, type }: MovementFilter): SQL[] {
+function buildEqualityConditions({ reelId, jobId, type }: MovementFilter): SQL[] {
   return [
     { column: movements.reelId, value: reelId },
-    { column: movements.jobKey, value: jobKey },
+    { column: movements.jobId, value: jobId },
     { column: movements.type, value: type },
   ]
-    .filter(({ value }) => typeof value === 'string')
-    .map(({ column, value }, index) =>
-      index === 0 ? sql`${column} = ${value}` : sql`+${column} = ${value}`,
-    );
+    .filter(({ value }) => value !== null && value !== undefined)
+    .map(({ column, value }, index) => {
+      const storedValue = value === NO_NAME_ID ? null : value;
+      return index === 0 ? sql`${column} IS ${storedValue}` : sql`+${column} IS ${storedValue}`;
+    });
 }
 
 /**
- * Returns the sequences that enclose `dateRange`, with `end` exclusive, so that a page of old
- * dates does not scan the newer movements. After a clock change they also enclose other dates.
+ * Returns the positions that enclose `dateRange`, so that a page of old dates does not scan the
+ * newer movements. After a clock change they also enclose other dates.
  */
-async function findSequenceBounds(
+async function findPositionBounds(
   session: Session,
   dateRange: DateRange | null,
-): Promise<{ start: number; end: number }> {
-  if (!dateRange) return { start: 0, end: Number.MAX_SAFE_INTEGER };
+): Promise<{ first: number; last: number }> {
+  if (!dateRange) return { first: 0, last: Number.MAX_SAFE_INTEGER };
   const [bounds] = await session
-    .select({ first: min(movements.sequence), last: max(movements.sequence) })
+    .select({ first: min(movements.position), last: max(movements.position) })
     .from(movements)
-    .where(and(gte(movements.createdAt, dateRange.from), lt(movements.createdAt, dateRange.to)));
-  return { start: bounds?.first ?? 0, end: (bounds?.last ?? -1) + 1 };
+    .where(and(gte(movements.occurredAt, dateRange.from), lt(movements.occurredAt, dateRange.to)));
+  return { first: bounds?.first ?? 0, last: bounds?.last ?? -1 };
 }
 
 /** Returns the page of matching movements after `lastRow`, newest first. */
 export async function listMovements(
   session: Session,
-  { reelId, type = null, jobKey = null, dateRange = null }: MovementFilter,
-  lastRow: Pick<Movement, 'sequence'> | null,
+  { reelId, type = null, jobId = null, dateRange = null }: MovementFilter,
+  lastRow: Pick<Movement, 'position' | 'sequence'> | null,
 ): Promise<ListedMovement[]> {
-  if (jobKey !== null && type !== null && type !== 'used') return [];
-  const { start, end } = await findSequenceBounds(session, dateRange);
+  if (jobId !== null && type !== null && type !== 'used') return [];
+  const { first, last } = await findPositionBounds(session, dateRange);
   return session
-    .select({ ...getTableColumns(movements), isReelDeleted: isNull(reels.id).mapWith(Boolean) })
+    .select({
+      ...getTableColumns(movements),
+      job: selectName('job', movements.jobId),
+      isReelDeleted: sql`NOT EXISTS (SELECT 1 FROM reels WHERE id = reel_id)`.mapWith(Boolean),
+    })
     .from(movements)
-    .leftJoin(reels, eq(reels.id, movements.reelId))
     .where(
       and(
-        ...buildEqualityConditions({ reelId, jobKey, type: jobKey === null ? type : 'used' }),
-        gte(movements.sequence, start),
-        lt(movements.sequence, lastRow?.sequence ?? end),
-        dateRange ? sql`+${movements.createdAt} >= ${dateRange.from}` : undefined,
-        dateRange ? sql`+${movements.createdAt} < ${dateRange.to}` : undefined,
+        ...buildEqualityConditions({ reelId, jobId, type: jobId === null ? type : 'used' }),
+        gte(movements.position, first),
+        lte(movements.position, lastRow?.position ?? last),
+        lastRow
+          ? sql`(+${movements.position}, ${movements.sequence}) < (${lastRow.position}, ${lastRow.sequence})`
+          : undefined,
+        dateRange ? sql`+${movements.occurredAt} >= ${dateRange.from}` : undefined,
+        dateRange ? sql`+${movements.occurredAt} < ${dateRange.to}` : undefined,
       ),
     )
-    .orderBy(desc(movements.sequence))
+    .orderBy(desc(movements.position), desc(movements.sequence))
     .limit(PAGE_SIZE);
 }
 
@@ -99,9 +95,12 @@ interface LoggedReel {
 
 /** Every reel has one `created` movement. A deleted reel takes the name in its last movement. */
 const LIST_LOGGED_REELS_SQL = `
-  SELECT 0 AS is_deleted, name_key, id, name, reference, cable_type, location FROM reels
+  SELECT 0 AS is_deleted, name_key, id, name, reference,
+    (SELECT name FROM cable_types WHERE id = cable_type_id),
+    (SELECT name FROM locations WHERE id = location_id)
+  FROM reels
   UNION ALL
-  SELECT 1, lower(reel_name), reel_id, reel_name, NULL, cable_type, NULL FROM movements
+  SELECT 1, lower(reel_name), reel_id, reel_name, NULL, NULL, NULL FROM movements
   WHERE sequence IN (
     SELECT (SELECT max(sequence) FROM movements WHERE reel_id = creation.reel_id)
     FROM movements AS creation

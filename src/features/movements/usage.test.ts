@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
-import { recordLength, undoMovement } from '@/features/ledger/ledger';
-import { deleteReelRecord, updateReelDetails } from '@/features/ledger/reel-records';
+import { NO_NAME_ID } from '@/features/catalog/names';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { recordLength } from '@/features/ledger/ledger';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertUse } from '@test/reels';
@@ -18,27 +21,27 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 function readUsage(dateRange = null) {
-  return database.read((session) => listUsage(session, { dateRange, jobKey: null }));
+  return database.read((session) => listUsage(session, { dateRange, jobId: null }));
 }
 
-function readPage(jobKey, lastRow) {
-  return database.read((session) => listUsagePage(session, { dateRange: null, jobKey }, lastRow));
+function readPage(jobId, lastRow) {
+  return database.read((session) => listUsagePage(session, { dateRange: null, jobId }, lastRow));
 }
 
 function setClock(localTime) {
   jest.spyOn(Date, 'now').mockReturnValue(new Date(localTime).getTime());
 }
 
-test('spellings of a job and of a cable type are grouped under the latest one', async () => {
+test('spellings of a job and of a cable type are grouped under the first one', async () => {
   const otherReel = await insertKnownReel(database, 100, { cableType: 'nym-j 3×1,5' });
   await insertUse(database, reel, 10, { job: 'mill lane' });
   await insertUse(database, otherReel, 5.5, { job: 'Mill Lane' });
   expect(await readUsage()).toMatchObject([
     {
-      job: 'Mill Lane',
+      job: 'mill lane',
       usedMm: 15_500,
       useCount: 2,
-      cableTypes: [{ cableType: 'nym-j 3×1,5', usedMm: 15_500, useCount: 2 }],
+      cableTypes: [{ cableType: 'NYM-J 3x1.5', usedMm: 15_500, useCount: 2 }],
     },
   ]);
 });
@@ -54,9 +57,9 @@ test('a correction does not count', async () => {
   expect(await readUsage()).toEqual([]);
 });
 
-test('an undone use does not count', async () => {
+test('a removed use does not count', async () => {
   const movement = await insertUse(database, reel, 10, { job: 'Mill Lane' });
-  await database.write((transaction) => undoMovement(transaction, movement));
+  await database.write((transaction) => setMovementRemoved(transaction, movement, true));
   expect(await readUsage()).toEqual([]);
 });
 
@@ -98,10 +101,10 @@ test('consecutive pages list every job once', async () => {
   expect([...firstPage, ...(await readPage(null, firstPage.at(-1)))]).toEqual(await readUsage());
 });
 
-test('the empty job key selects the uses without a job', async () => {
+test('NO_NAME_ID selects the uses without a job', async () => {
   await insertUse(database, reel, 10, { job: 'Mill Lane' });
   await insertUse(database, reel, 3);
-  expect(await readPage('', null)).toMatchObject([{ job: null, usedMm: 3000 }]);
+  expect(await readPage(NO_NAME_ID, null)).toMatchObject([{ job: null, usedMm: 3000 }]);
 });
 
 test('job totals equal the standing uses in the range, in any clock order', async () => {
@@ -109,22 +112,23 @@ test('job totals equal the standing uses in the range, in any clock order', asyn
     job: fc.constantFrom('', 'a', 'b'),
     lengthM: fc.integer({ min: 1, max: 200 }),
     timestamp: fc.integer({ min: 0, max: 9 }),
-    isUndone: fc.boolean(),
+    isRemoved: fc.boolean(),
   });
   const dateRange = { from: 3, to: 7 };
   const property = fc.asyncProperty(fc.array(useArbitrary, { maxLength: 15 }), async (uses) => {
     database = await createTestDatabase();
     reel = await insertKnownReel(database, 400);
     const expectedTotals = {};
-    for (const { job, lengthM, timestamp, isUndone } of uses) {
+    for (const { job, lengthM, timestamp, isRemoved } of uses) {
       setClock(timestamp);
       const movement = await insertUse(database, reel, lengthM, { job });
-      if (isUndone) await database.write((transaction) => undoMovement(transaction, movement));
+      if (isRemoved)
+        await database.write((transaction) => setMovementRemoved(transaction, movement, true));
       else if (timestamp >= dateRange.from && timestamp < dateRange.to) {
         expectedTotals[job] = (expectedTotals[job] ?? 0) + lengthM * 1000;
       }
     }
-    const totals = (await readUsage(dateRange)).map(({ jobKey, usedMm }) => [jobKey, usedMm]);
+    const totals = (await readUsage(dateRange)).map(({ job, usedMm }) => [job ?? '', usedMm]);
     expect(Object.fromEntries(totals)).toEqual(expectedTotals);
   });
   await fc.assert(property, { numRuns: 30 });

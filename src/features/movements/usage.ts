@@ -1,3 +1,4 @@
+import { NO_NAME_ID } from '@/features/catalog/names';
 import type { Session } from '@/utils/database/database';
 import { roundLengthMm } from '@/utils/units';
 
@@ -7,16 +8,15 @@ import type { DateRange } from './filters/date-range';
 export const USAGE_PAGE_SIZE = 6;
 
 export interface CableTypeUsage {
-  cableTypeKey: string;
-  /** The latest spelling in the job. Null for reels without a cable type. */
+  /** Null for reels without a cable type. */
   cableType: string | null;
   usedMm: number;
   useCount: number;
 }
 
 export interface JobUsage {
-  jobKey: string;
-  /** The latest spelling. Null for the uses without a job. */
+  /** `NO_NAME_ID` for the uses without a job. */
+  jobId: number;
   job: string | null;
   usedMm: number;
   useCount: number;
@@ -27,50 +27,41 @@ export interface JobUsage {
 export interface UsageFilter {
   dateRange: DateRange | null;
   /** Null matches every job. */
-  jobKey: string | null;
+  jobId: number | null;
 }
 
-type Job = Pick<JobUsage, 'jobKey' | 'job'>;
+type Job = Pick<JobUsage, 'jobId' | 'job'>;
 
 const ALL_TIME: DateRange = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SAFE_INTEGER };
 
 const STANDING_USES = `movements INDEXED BY standing_uses_by_job
-  WHERE type = 'used' AND undone_at IS NULL`;
+  WHERE type = 'used' AND removed_at IS NULL`;
 
-/** Skips through the index from key to key, and seeks each job's latest use in the range. */
+/** Seeks each job's latest use in the range, so the cost grows with jobs and not with movements. */
 const LIST_JOBS_SQL = `
-  WITH RECURSIVE job_keys(key) AS (
-    SELECT ''
-    UNION ALL
-    SELECT (SELECT min(job_key) FROM ${STANDING_USES} AND job_key > key)
-    FROM job_keys WHERE key NOT NULL
-  )
-  SELECT job_key, job FROM movements
+  SELECT job_id, (SELECT name FROM jobs WHERE id = job_id) FROM movements
   WHERE sequence IN (
     SELECT (
-      SELECT sequence FROM ${STANDING_USES} AND job_key = key AND created_at >= ? AND created_at < ?
-      ORDER BY created_at DESC LIMIT 1
-    ) FROM job_keys
+      SELECT sequence FROM ${STANDING_USES}
+        AND job_id IS job.id AND occurred_at >= ? AND occurred_at < ?
+      ORDER BY occurred_at DESC LIMIT 1
+    ) FROM (SELECT id FROM jobs UNION ALL SELECT NULL) AS job
   )
-  ORDER BY job_key = '', sequence DESC`;
+  ORDER BY job_id IS NULL, position DESC`;
 
 const SUM_CABLE_TYPES_SQL = `
-  SELECT totals.cable_type_key, latest.cable_type, used_mm, use_count
-  FROM (
-    SELECT cable_type_key, sum(entered_mm) AS used_mm, count(*) AS use_count,
-      max(sequence) AS latest_sequence
-    FROM ${STANDING_USES} AND job_key = ? AND created_at >= ? AND created_at < ?
-    GROUP BY cable_type_key
-  ) AS totals
-  JOIN movements AS latest ON latest.sequence = latest_sequence
-  ORDER BY used_mm DESC, totals.cable_type_key`;
+  SELECT (SELECT name FROM cable_types WHERE id = cable_type_id) AS cable_type,
+    sum(entered_mm) AS used_mm, count(*)
+  FROM ${STANDING_USES} AND job_id IS ? AND occurred_at >= ? AND occurred_at < ?
+  GROUP BY cable_type_id
+  ORDER BY used_mm DESC, cable_type`;
 
 async function listJobs(session: Session, filter: UsageFilter): Promise<Job[]> {
   const { from, to } = filter.dateRange ?? ALL_TIME;
   const rows = await session.execute(LIST_JOBS_SQL, [from, to]);
   return rows
-    .map(([jobKey, job]) => ({ jobKey: String(jobKey), job: job as string | null }))
-    .filter(({ jobKey }) => filter.jobKey === null || jobKey === filter.jobKey);
+    .map(([jobId, job]) => ({ jobId: Number(jobId ?? NO_NAME_ID), job: job as string | null }))
+    .filter(({ jobId }) => filter.jobId === null || jobId === filter.jobId);
 }
 
 async function sumJobUsage(
@@ -79,9 +70,9 @@ async function sumJobUsage(
   dateRange: DateRange | null,
 ): Promise<JobUsage> {
   const { from, to } = dateRange ?? ALL_TIME;
-  const rows = await session.execute(SUM_CABLE_TYPES_SQL, [job.jobKey, from, to]);
-  const cableTypes = rows.map(([cableTypeKey, cableType, usedMm, useCount]) => ({
-    cableTypeKey: String(cableTypeKey),
+  const storedJobId = job.jobId === NO_NAME_ID ? null : job.jobId;
+  const rows = await session.execute(SUM_CABLE_TYPES_SQL, [storedJobId, from, to]);
+  const cableTypes = rows.map(([cableType, usedMm, useCount]) => ({
     cableType: cableType as string | null,
     usedMm: roundLengthMm(Number(usedMm)),
     useCount: Number(useCount),
@@ -95,7 +86,7 @@ async function sumJobUsage(
 }
 
 /**
- * Sums the entered lengths of the uses that are not undone, by job and cable type.
+ * Sums the entered lengths of the uses that are not removed, by job and cable type.
  * The job with the latest use is first, and the uses without a job are last.
  */
 export async function listUsage(session: Session, filter: UsageFilter): Promise<JobUsage[]> {
@@ -110,7 +101,7 @@ export async function listUsagePage(
   lastRow: Job | null,
 ): Promise<JobUsage[]> {
   const jobs = await listJobs(session, filter);
-  const startIndex = lastRow ? jobs.findIndex((job) => job.jobKey === lastRow.jobKey) + 1 : 0;
+  const startIndex = lastRow ? jobs.findIndex((job) => job.jobId === lastRow.jobId) + 1 : 0;
   const pageJobs = jobs.slice(startIndex, startIndex + USAGE_PAGE_SIZE);
   return Promise.all(pageJobs.map((job) => sumJobUsage(session, job, filter.dateRange)));
 }

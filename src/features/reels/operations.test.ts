@@ -1,5 +1,6 @@
-import { recordLength, undoMovement, updateUseDetails } from '@/features/ledger/ledger';
-import { setReelArchived } from '@/features/ledger/reel-records';
+import { editMovement, setMovementRemoved } from '@/features/ledger/corrections';
+import { recordLength } from '@/features/ledger/ledger';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createTestDatabase, dumpDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
@@ -79,11 +80,9 @@ describe('with a failure at each statement', () => {
     [
       'job edit',
       (use) =>
-        database.write((transaction) =>
-          updateUseDetails(transaction, use.sequence, { job: 'Dock' }),
-        ),
+        database.write((transaction) => editMovement(transaction, use.sequence, { job: 'Dock' })),
     ],
-    ['undo', (use) => database.write((transaction) => undoMovement(transaction, use))],
+    ['undo', (use) => database.write((transaction) => setMovementRemoved(transaction, use, true))],
     ['archive', () => database.write((transaction) => setReelArchived(transaction, reel.id, true))],
   ])('%s stores all or nothing, files included', async (_name, runOperation) => {
     const use = await insertUse(database, reel, 71);

@@ -1,13 +1,13 @@
 // The changes to a reel that span the database and the photo files.
+import { recordLength, recordProperties } from '@/features/ledger/ledger';
+import type { ReelDetails } from '@/features/ledger/reel-details';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
 import {
   createReel,
   duplicateReel,
-  recordLength,
-  recordProperties,
-} from '@/features/ledger/ledger';
-import type { ReelDetails } from '@/features/ledger/reel-details';
-import { deleteReelRecord, updateReelDetails } from '@/features/ledger/reel-records';
-import type { NewReel } from '@/features/ledger/transitions';
+  type NewReel,
+  updateReelDetails,
+} from '@/features/ledger/reel-writes';
 import type { Measurement } from '@/features/measure/measurement';
 import type { Database } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';

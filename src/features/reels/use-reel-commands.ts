@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useToast } from '@/components/overlays/Toast';
 import { useSave, useSaveOperation } from '@/components/use-save';
-import { setReelArchived } from '@/features/ledger/reel-records';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';

@@ -45,7 +45,7 @@ export function SpreadsheetsScreen(): ReactNode {
   const params = useLocalSearchParams<DateRangeParams & { first?: 'usage' }>();
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
   const job = useJobSelection();
-  const exporter = useExport({ dateRange, jobKey: job.selection?.value ?? null });
+  const exporter = useExport({ dateRange, jobId: job.selection?.value ?? null });
   const isUsageFirst = params.first === 'usage';
 
   const usageCard = (

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { createReel } from '@/features/ledger/ledger';
-import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { createReel, setReelArchived } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
+import { trimToNull } from '@/utils/text';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
 import { exportCsv, importContent, listAllReels, planContent } from '@test/spreadsheets';
@@ -27,7 +28,7 @@ const specialText = fc.constantFrom(
 );
 const anyText = fc.oneof(
   specialText,
-  fc.string({ unit: 'binary-ascii', maxLength: 20 }).filter((text) => text.trim() !== ''),
+  fc.string({ unit: 'binary-ascii', maxLength: 20 }).filter((text) => trimToNull(text) !== null),
 );
 const lengthMm = fc.oneof(
   fc.integer({ min: 0, max: 10_000_000_000 }).map((hundredths) => hundredths / 100),

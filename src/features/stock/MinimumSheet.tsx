@@ -10,7 +10,7 @@ import { useSheet } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
 import type { Transaction } from '@/utils/database/database';
 
-import { removeMinimum, setMinimum } from './minimums';
+import { setMinimum } from './minimums';
 
 export interface EditedMinimum {
   cableType: string;
@@ -56,7 +56,7 @@ export function MinimumSheet({
       ) : (
         <Button
           label={t('stock.minimum.remove')}
-          onPress={() => saveAndClose((transaction) => removeMinimum(transaction, cableType))}
+          onPress={() => saveAndClose((transaction) => setMinimum(transaction, cableType, null))}
         />
       )}
     </Sheet>

@@ -24,7 +24,7 @@ import { useStockDescription } from './use-stock-description';
 interface StockDetailProps {
   stock: CableTypeStock;
   /** The active location filter. */
-  locationKey: string | null;
+  locationId: number | null;
   onEditMinimum: (minimum: EditedMinimum) => void;
 }
 
@@ -35,17 +35,17 @@ interface StockDetailContentProps extends StockDetailProps {
 
 function StockDetailContent({
   stock,
-  locationKey,
+  locationId,
   onEditMinimum,
   runAction,
 }: StockDetailContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
-  const { cableType, cableTypeKey, minimum, groups } = stock;
+  const { cableType, cableTypeId, minimum, groups } = stock;
   const hasReels = stock.reelCount > 0;
 
-  function showReels(key: string | null): void {
-    const params = key === null ? { cableTypeKey } : { cableTypeKey, locationKey: key };
+  function showReels(id: number | null): void {
+    const params = id === null ? { cableTypeId } : { cableTypeId, locationId: id };
     runAction(() => router.navigate({ pathname: '/reels', params }));
   }
 
@@ -58,7 +58,7 @@ function StockDetailContent({
           variant="primary"
           icon={ListIcon}
           label={t('stock.actions.showReels')}
-          onPress={() => showReels(locationKey)}
+          onPress={() => showReels(locationId)}
         />
       )}
       {hasReels && cableType !== null && (
@@ -83,15 +83,15 @@ function StockDetailContent({
           }
         />
       )}
-      {locationKey === null && groups.some(({ location }) => location !== null) && (
+      {locationId === null && groups.some(({ location }) => location !== null) && (
         <Section title={t('stock.byLocation')}>
           {groups.map((group) => (
             <ListRow
-              key={group.locationKey}
+              key={group.locationId}
               icon={MapPin}
               title={group.location ?? t('stock.noLocation')}
               subtitle={`${formatLength(group.totalMm)} · ${t('stock.reelCount', { count: group.reelCount })}`}
-              onPress={() => showReels(group.locationKey)}
+              onPress={() => showReels(group.locationId)}
             />
           ))}
         </Section>

@@ -31,14 +31,14 @@ import { StockRow } from './StockRow';
 function StockOverview({ stock }: { stock: Stock }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const [location, setLocation] = useState<PickerOption<string> | null>(null);
-  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const [location, setLocation] = useState<PickerOption<number> | null>(null);
+  const [selectedId, setSelectedId] = useState<number | null>(null);
   const [isDetailSheetOpen, setIsDetailSheetOpen] = useState(false);
   const [editedMinimum, setEditedMinimum] = useState<EditedMinimum | null>(null);
-  const locationKey = location?.value ?? null;
-  const cableTypes = useMemo(() => summarizeStock(stock, locationKey), [stock, locationKey]);
+  const locationId = location?.value ?? null;
+  const cableTypes = useMemo(() => summarizeStock(stock, locationId), [stock, locationId]);
   const selectedType =
-    cableTypes.find(({ cableTypeKey }) => cableTypeKey === selectedKey) ?? cableTypes[0];
+    cableTypes.find(({ cableTypeId }) => cableTypeId === selectedId) ?? cableTypes[0];
 
   // A minimum applies to all locations together, so one location's bar has no marker.
   const getMarkerMm = ({ minimum }: CableTypeStock): number | null =>
@@ -47,8 +47,8 @@ function StockOverview({ stock }: { stock: Stock }): ReactNode {
     ...cableTypes.map((type) => Math.max(type.totalMm, getMarkerMm(type) ?? 0)),
   );
 
-  function selectType({ cableTypeKey }: CableTypeStock): void {
-    setSelectedKey(cableTypeKey);
+  function selectType({ cableTypeId }: CableTypeStock): void {
+    setSelectedId(cableTypeId);
     setIsDetailSheetOpen(!isWide);
   }
 
@@ -59,8 +59,8 @@ function StockOverview({ stock }: { stock: Stock }): ReactNode {
         icon={MapPin}
         allLabel={t('stock.allLocations')}
         listOptions={() =>
-          listLocations(stock).map(({ key, label }) => ({
-            value: key,
+          listLocations(stock).map(({ id, label }) => ({
+            value: id,
             label: label ?? t('stock.noLocation'),
           }))
         }
@@ -70,14 +70,14 @@ function StockOverview({ stock }: { stock: Stock }): ReactNode {
       <StockBarLegend hasMinimum={cableTypes.some((type) => getMarkerMm(type) !== null)} />
     </Row>
   );
-  const detailProps = { locationKey, onEditMinimum: setEditedMinimum };
+  const detailProps = { locationId, onEditMinimum: setEditedMinimum };
 
   return (
     <View style={styles.panes}>
       <View style={styles.pane}>
         <List
           data={cableTypes}
-          resetKey={location?.value}
+          resetKey={String(locationId)}
           renderItem={({ item }) => (
             <StockRow
               stock={item}

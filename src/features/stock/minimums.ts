@@ -1,14 +1,14 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
+import { resolveNameId } from '@/features/catalog/names';
 import type { Session, Transaction } from '@/utils/database/database';
+import { cableTypes } from '@/utils/database/schema/catalog';
 import { reels } from '@/utils/database/schema/reels';
-import { stockMinimums } from '@/utils/database/schema/stock-minimums';
-import { createGroupKey } from '@/utils/text';
 import { MAX_LENGTH_MM, roundLengthMm } from '@/utils/units';
 
 /** A cable type's minimum, compared with its stock in all locations. */
 export interface MinimumStatus {
-  cableTypeKey: string;
+  cableTypeId: number;
   cableType: string;
   minimumMm: number;
   totalMm: number;
@@ -18,40 +18,30 @@ export interface MinimumStatus {
 export async function listMinimums(session: Session): Promise<MinimumStatus[]> {
   const rows = await session
     .select({
-      cableTypeKey: stockMinimums.cableTypeKey,
-      cableType: stockMinimums.cableType,
-      minimumMm: stockMinimums.minimumMm,
+      cableTypeId: cableTypes.id,
+      cableType: cableTypes.name,
+      minimumMm: sql<number>`${cableTypes.minimumMm}`,
       totalMm: sql`total(${reels.currentLengthMm})`.mapWith(roundLengthMm),
     })
-    .from(stockMinimums)
-    .leftJoin(
-      reels,
-      and(eq(reels.cableTypeKey, stockMinimums.cableTypeKey), isNull(reels.archivedAt)),
-    )
-    .groupBy(stockMinimums.cableTypeKey);
+    .from(cableTypes)
+    .leftJoin(reels, and(eq(reels.cableTypeId, cableTypes.id), isNull(reels.archivedAt)))
+    .where(isNotNull(cableTypes.minimumMm))
+    .groupBy(cableTypes.id);
   return rows.map((row) => ({ ...row, isLow: row.totalMm < row.minimumMm }));
 }
 
+/** A null `minimumMm` removes the minimum. */
 export async function setMinimum(
   transaction: Transaction,
   cableType: string,
-  minimumMm: number,
+  minimumMm: number | null,
 ): Promise<void> {
-  const cableTypeKey = createGroupKey(cableType);
-  if (cableTypeKey === '') throw new RangeError('cableType must not be blank');
-  if (!(minimumMm > 0 && minimumMm <= MAX_LENGTH_MM)) {
+  if (minimumMm !== null && !(minimumMm > 0 && minimumMm <= MAX_LENGTH_MM)) {
     throw new RangeError(
       `minimumMm must be above 0 and at most ${MAX_LENGTH_MM}, got ${minimumMm}`,
     );
   }
-  await transaction
-    .insert(stockMinimums)
-    .values({ cableTypeKey, cableType, minimumMm })
-    .onConflictDoUpdate({ target: stockMinimums.cableTypeKey, set: { cableType, minimumMm } });
-}
-
-export async function removeMinimum(transaction: Transaction, cableType: string): Promise<void> {
-  await transaction
-    .delete(stockMinimums)
-    .where(eq(stockMinimums.cableTypeKey, createGroupKey(cableType)));
+  const cableTypeId = await resolveNameId(transaction, 'cableType', cableType);
+  if (cableTypeId === null) throw new RangeError('cableType must not be blank');
+  await transaction.update(cableTypes).set({ minimumMm }).where(eq(cableTypes.id, cableTypeId));
 }

@@ -1,9 +1,10 @@
-import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
+import { insertKnownReel, insertReelA, insertUse, readNameId } from '@test/reels';
 
-import { listMinimums, removeMinimum, setMinimum } from './minimums';
+import { listMinimums, setMinimum } from './minimums';
 import { listLocations, readStock, summarizeStock } from './stock-totals';
 
 let database;
@@ -11,8 +12,9 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-async function readSummary(locationKey = null) {
-  return summarizeStock(await database.read(readStock), locationKey);
+async function readSummary(location = null) {
+  const locationId = location && (await readNameId(database, 'location', location));
+  return summarizeStock(await database.read(readStock), locationId);
 }
 
 function saveMinimum(cableType, minimumM) {
@@ -122,7 +124,7 @@ describe('minimums', () => {
   test('removing a minimum is atomic', async () => {
     await saveMinimum('Cat6A', 100);
     await expectAtomic(database, () =>
-      database.write((transaction) => removeMinimum(transaction, 'cat6a')),
+      database.write((transaction) => setMinimum(transaction, 'cat6a', null)),
     );
   });
 });

@@ -1,8 +1,9 @@
 import { count, isNull, sql } from 'drizzle-orm';
 
-import { type KnownValue, listKnownValues } from '@/features/catalog/known-values';
+import { NO_NAME_ID, selectName } from '@/features/catalog/names';
 import type { Session } from '@/utils/database/database';
 import { reels } from '@/utils/database/schema/reels';
+import { groupByKey } from '@/utils/group-by-key';
 import { createSortKey } from '@/utils/text';
 import { roundLengthMm } from '@/utils/units';
 
@@ -16,11 +17,11 @@ interface StockTotals {
   reelCount: number;
 }
 
-/** The unarchived reels of one cable type at one location. A label is null for the empty key. */
+/** The unarchived reels of one cable type at one location. A label is null for `NO_NAME_ID`. */
 export interface StockGroup extends StockTotals {
-  cableTypeKey: string;
+  cableTypeId: number;
   cableType: string | null;
-  locationKey: string;
+  locationId: number;
   location: string | null;
 }
 
@@ -30,7 +31,7 @@ export interface Stock {
 }
 
 export interface CableTypeStock extends StockTotals {
-  cableTypeKey: string;
+  cableTypeId: number;
   cableType: string | null;
   /** One for each location, by descending total. */
   groups: StockGroup[];
@@ -38,16 +39,14 @@ export interface CableTypeStock extends StockTotals {
   minimum: MinimumStatus | null;
 }
 
-function indexLabels(values: KnownValue[]): Map<string, string> {
-  return new Map(values.map(({ key, label }) => [key, label]));
-}
-
 export async function readStock(session: Session): Promise<Stock> {
   const lengthMm = reels.currentLengthMm;
-  const rows = await session
+  const groups = await session
     .select({
-      cableTypeKey: reels.cableTypeKey,
-      locationKey: reels.locationKey,
+      cableTypeId: sql<number>`coalesce(${reels.cableTypeId}, ${NO_NAME_ID})`,
+      cableType: selectName('cableType', reels.cableTypeId),
+      locationId: sql<number>`coalesce(${reels.locationId}, ${NO_NAME_ID})`,
+      location: selectName('location', reels.locationId),
       totalMm: sql<number>`sum(${lengthMm})`,
       lowEndMm: sql<number>`sum(max(0, ${lengthMm} - ${reels.marginBelowMm}))`,
       longestMm: sql<number>`max(${lengthMm})`,
@@ -55,29 +54,24 @@ export async function readStock(session: Session): Promise<Stock> {
     })
     .from(reels)
     .where(isNull(reels.archivedAt))
-    .groupBy(reels.cableTypeKey, reels.locationKey);
-  const cableTypes = indexLabels(await listKnownValues(session, 'cableType'));
-  const locations = indexLabels(await listKnownValues(session, 'location'));
-  return {
-    groups: rows.map((row) => ({
-      ...row,
-      cableType: cableTypes.get(row.cableTypeKey) ?? null,
-      location: locations.get(row.locationKey) ?? null,
-    })),
-    minimums: await listMinimums(session),
-  };
+    .groupBy(reels.cableTypeId, reels.locationId);
+  return { groups, minimums: await listMinimums(session) };
 }
 
-/** Returns each distinct key with its last label, in natural order and with the empty key last. */
-function sortLabels(entries: [string, string | null][]): { key: string; label: string | null }[] {
+/** Returns each distinct id with its label, in natural order and with the null label last. */
+function sortLabels(entries: [number, string | null][]): { id: number; label: string | null }[] {
   return [...new Map(entries)]
-    .map(([key, label]) => ({ key, label, sortKey: key === '' ? '\uffff' : createSortKey(key) }))
+    .map(([id, label]) => ({
+      id,
+      label,
+      sortKey: label === null ? '\uffff' : createSortKey(label),
+    }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ key, label }) => ({ key, label }));
+    .map(({ id, label }) => ({ id, label }));
 }
 
-export function listLocations({ groups }: Stock): { key: string; label: string | null }[] {
-  return sortLabels(groups.map(({ locationKey, location }) => [locationKey, location]));
+export function listLocations({ groups }: Stock): { id: number; label: string | null }[] {
+  return sortLabels(groups.map(({ locationId, location }) => [locationId, location]));
 }
 
 function sumGroups(groups: StockGroup[]): StockTotals {
@@ -90,22 +84,24 @@ function sumGroups(groups: StockGroup[]): StockTotals {
 }
 
 /**
- * Totals each cable type at `locationKey`, or at all locations when it is null. Low types come
+ * Totals each cable type at `locationId`, or at all locations when it is null. Low types come
  * first. A type with a minimum is listed even where it has no reel.
  */
-export function summarizeStock(stock: Stock, locationKey: string | null): CableTypeStock[] {
+export function summarizeStock(stock: Stock, locationId: number | null): CableTypeStock[] {
   const matchingGroups = stock.groups
-    .filter((group) => locationKey === null || group.locationKey === locationKey)
+    .filter((group) => locationId === null || group.locationId === locationId)
     .sort((first, second) => second.totalMm - first.totalMm);
+  const groupsByType = groupByKey(matchingGroups, ({ cableTypeId }) => cableTypeId);
+  const minimumsByType = new Map(stock.minimums.map((minimum) => [minimum.cableTypeId, minimum]));
   const cableTypes = sortLabels(
-    [...stock.minimums, ...matchingGroups].map(({ cableTypeKey, cableType }) => [
-      cableTypeKey,
+    [...stock.minimums, ...matchingGroups].map(({ cableTypeId, cableType }) => [
+      cableTypeId,
       cableType,
     ]),
-  ).map(({ key, label }) => {
-    const groups = matchingGroups.filter(({ cableTypeKey }) => cableTypeKey === key);
-    const minimum = stock.minimums.find(({ cableTypeKey }) => cableTypeKey === key) ?? null;
-    return { cableTypeKey: key, cableType: label, ...sumGroups(groups), groups, minimum };
+  ).map(({ id, label }) => {
+    const groups = groupsByType.get(id) ?? [];
+    const minimum = minimumsByType.get(id) ?? null;
+    return { cableTypeId: id, cableType: label, ...sumGroups(groups), groups, minimum };
   });
   return [
     ...cableTypes.filter(({ minimum }) => minimum?.isLow),

@@ -10,7 +10,7 @@ export function useLowCableTypes(): MinimumStatus[] {
   return useMemo(() => minimums?.filter(({ isLow }) => isLow) ?? [], [minimums]);
 }
 
-export function useLowCableTypeKeys(): ReadonlySet<string> {
+export function useLowCableTypeIds(): ReadonlySet<number | null> {
   const lowTypes = useLowCableTypes();
-  return useMemo(() => new Set(lowTypes.map(({ cableTypeKey }) => cableTypeKey)), [lowTypes]);
+  return useMemo(() => new Set(lowTypes.map(({ cableTypeId }) => cableTypeId)), [lowTypes]);
 }

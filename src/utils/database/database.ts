@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from './connection';
-import { applyMigrations, readSchemaVersion } from './migrate';
+import { migrateDatabase, type MigrationListener, readSchemaVersion } from './migrate';
+import { runTransaction } from './run-transaction';
 
 /** Drizzle's query builder plus raw `execute`. Valid only inside `read` or `write`. */
 export type Session = SqliteRemoteDatabase & SqlConnection;
@@ -26,7 +27,6 @@ const PRAGMAS = [
   'temp_store = MEMORY',
   'journal_mode = WAL',
   'synchronous = FULL',
-  'foreign_keys = ON',
 ];
 
 function createSession(connection: SqlConnection): Session {
@@ -45,25 +45,12 @@ function createDatabase(connection: SqlConnection): Database {
   const session = createSession(connection);
   const transaction = Object.assign(createSession(connection), { isTransaction: true as const });
 
-  async function runTransaction<Result>(
-    mutation: (transaction: Transaction) => Promise<Result>,
-  ): Promise<Result> {
-    try {
-      await connection.execute('BEGIN IMMEDIATE');
-      const result = await mutation(transaction);
-      await connection.execute('COMMIT');
-      return result;
-    } catch (error) {
-      // SQLite rolls back by itself on some errors (SQLITE_FULL), and ROLLBACK then fails.
-      await connection.execute('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
-  }
-
   return {
     read: (query) => mutex.runExclusive(() => query(session)),
     async write(mutation) {
-      const result = await mutex.runExclusive(() => runTransaction(mutation));
+      const result = await mutex.runExclusive(() =>
+        runTransaction(connection, () => mutation(transaction)),
+      );
       commitListeners.forEach((listener) => listener());
       return result;
     },
@@ -75,10 +62,13 @@ function createDatabase(connection: SqlConnection): Database {
 }
 
 /** Configures and migrates the database. A database from a newer release is left untouched. */
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  const schemaVersion = await readSchemaVersion(connection);
+export async function openDatabase(
+  connection: SqlConnection,
+  onProgress?: MigrationListener,
+): Promise<Database> {
+  await readSchemaVersion(connection);
   for (const pragma of PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
-  const database = createDatabase(connection);
-  await database.write((transaction) => applyMigrations(transaction, schemaVersion));
-  return database;
+  await migrateDatabase(connection, { onProgress });
+  await connection.execute('PRAGMA foreign_keys = ON');
+  return createDatabase(connection);
 }

@@ -1,9 +1,20 @@
 import type { SqlConnection } from './connection';
-import { MIGRATIONS } from './migrations';
+import { migrateToVersion1 } from './migrations/version-1';
+import { migrateToVersion2 } from './migrations/version-2/migrate';
+import { runTransaction } from './run-transaction';
+
+/** Receives a fraction from 0 to 1. */
+export type MigrationListener = (fraction: number) => void;
+type Migration = (connection: SqlConnection, onProgress: MigrationListener) => Promise<void>;
+
+/** Entry `n` upgrades schema version `n` to `n + 1`. A released entry is never edited. */
+const MIGRATIONS: readonly Migration[] = [migrateToVersion1, migrateToVersion2];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerDatabaseError extends Error {
   constructor(schemaVersion: number) {
-    super(`Schema version ${schemaVersion} exceeds the supported version ${MIGRATIONS.length}`);
+    super(`Schema version ${schemaVersion} exceeds the supported version ${SCHEMA_VERSION}`);
   }
 }
 
@@ -11,18 +22,36 @@ export class NewerDatabaseError extends Error {
 export async function readSchemaVersion(connection: SqlConnection): Promise<number> {
   const [row] = await connection.execute('PRAGMA user_version');
   const schemaVersion = Number(row?.[0]);
-  if (schemaVersion > MIGRATIONS.length) throw new NewerDatabaseError(schemaVersion);
+  if (schemaVersion > SCHEMA_VERSION) throw new NewerDatabaseError(schemaVersion);
   return schemaVersion;
 }
 
-/** Applies the migrations after `schemaVersion`. The caller provides the transaction. */
-export async function applyMigrations(
+async function assertForeignKeys(connection: SqlConnection): Promise<void> {
+  const [violation] = await connection.execute('PRAGMA foreign_key_check');
+  if (!violation) return;
+  const [tableName, rowId, parentName] = violation;
+  throw new Error(`Row ${rowId} of table ${tableName} refers to a missing row of ${parentName}`);
+}
+
+interface MigrationOptions {
+  targetVersion?: number;
+  onProgress?: MigrationListener;
+}
+
+/**
+ * Applies the pending migrations in one transaction. It turns foreign keys off and leaves them
+ * off, because dropping a table in order to rebuild it would otherwise cascade to its children.
+ */
+export async function migrateDatabase(
   connection: SqlConnection,
-  schemaVersion: number,
+  { targetVersion = SCHEMA_VERSION, onProgress = () => undefined }: MigrationOptions = {},
 ): Promise<void> {
-  if (schemaVersion === MIGRATIONS.length) return;
-  for (const statement of MIGRATIONS.slice(schemaVersion).flat()) {
-    await connection.execute(statement);
-  }
-  await connection.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  const pendingMigrations = MIGRATIONS.slice(await readSchemaVersion(connection), targetVersion);
+  if (pendingMigrations.length === 0) return;
+  await connection.execute('PRAGMA foreign_keys = OFF');
+  await runTransaction(connection, async () => {
+    for (const runMigration of pendingMigrations) await runMigration(connection, onProgress);
+    await assertForeignKeys(connection);
+    await connection.execute(`PRAGMA user_version = ${targetVersion}`);
+  });
 }

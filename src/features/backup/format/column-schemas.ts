@@ -2,11 +2,12 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import * as v from 'valibot';
 
 import { isFillCoefficientInRange, MAX_DIMENSION_MM } from '@/features/measure/formulas';
+import { reelChanges } from '@/utils/database/schema/batches';
+import { cableTypes } from '@/utils/database/schema/catalog';
 import { cutPlans, cutRuns } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
-import { type LedgerState, reels } from '@/utils/database/schema/reels';
+import { reels } from '@/utils/database/schema/reels';
 import { settings } from '@/utils/database/schema/settings';
-import { stockMinimums } from '@/utils/database/schema/stock-minimums';
 import { templates } from '@/utils/database/schema/templates';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 import { LENGTH_UNITS, MAX_LENGTH_MM, UNITS } from '@/utils/units';
@@ -35,69 +36,44 @@ const JACKET_MARK_SCHEMA = v.object({
   direction: v.nullable(v.picklist(['ascending', 'descending'])),
 });
 
-/** Undo writes `previousState` to the reel, so it must hold no other key, such as a file name. */
-const LEDGER_COLUMNS: Record<keyof LedgerState, SQLiteColumn> = {
-  coreDiameterMm: reels.coreDiameterMm,
-  outerDiameterMm: reels.outerDiameterMm,
-  widthMm: reels.widthMm,
-  cableDiameterMm: reels.cableDiameterMm,
-  cableWidthMm: reels.cableWidthMm,
-  cableThicknessMm: reels.cableThicknessMm,
-  flangeDiameterMm: reels.flangeDiameterMm,
-  fillCoefficient: reels.fillCoefficient,
-  isCalibrated: reels.isCalibrated,
-  emptyWeightKg: reels.emptyWeightKg,
-  cableWeightKgPerKm: reels.cableWeightKgPerKm,
-  isOuterDiameterCurrent: reels.isOuterDiameterCurrent,
-  currentLengthMm: reels.currentLengthMm,
-  fullLengthMm: reels.fullLengthMm,
-  measuredLengthMm: reels.measuredLengthMm,
-  method: reels.method,
-  measuredAt: reels.measuredAt,
-  marginBelowMm: reels.marginBelowMm,
-  marginAboveMm: reels.marginAboveMm,
-  jacketMark: reels.jacketMark,
-};
+const OBJECT_SCHEMA = v.looseObject({});
+const FIELD_VALUE_SCHEMA = v.union([v.string(), v.number()]);
 
 /** The columns with a rule that their name and type do not imply. */
 const SCHEMAS_BY_COLUMN = new Map<SQLiteColumn, v.GenericSchema>([
   [reels.id, v.pipe(v.string(), v.nonEmpty())],
   [reels.name, createTextSchema('name')],
   [reels.reference, createTextSchema('reference')],
-  [reels.cableType, createTextSchema('cableType')],
-  [reels.location, createTextSchema('location')],
   [reels.currentLengthMm, LENGTH_SCHEMA],
   [reels.fullLengthMm, LENGTH_SCHEMA],
   [reels.measuredLengthMm, LENGTH_SCHEMA],
   [reels.jacketMark, JACKET_MARK_SCHEMA],
+  [reels.readings, OBJECT_SCHEMA],
+  [reels.innerMark, OBJECT_SCHEMA],
+  [movements.marks, OBJECT_SCHEMA],
+  [movements.measurement, OBJECT_SCHEMA],
+  [movements.properties, OBJECT_SCHEMA],
+  [movements.original, OBJECT_SCHEMA],
+  [reelChanges.oldValue, FIELD_VALUE_SCHEMA],
+  [reelChanges.newValue, FIELD_VALUE_SCHEMA],
   [movements.deltaMm, createRangeSchema(-MAX_LENGTH_MM, MAX_LENGTH_MM)],
   [movements.enteredMm, LENGTH_SCHEMA],
   [movements.lengthBeforeMm, LENGTH_SCHEMA],
   [movements.lengthAfterMm, LENGTH_SCHEMA],
-  [movements.job, createTextSchema('job')],
   [movements.note, createTextSchema('note')],
   [templates.name, createTextSchema('name')],
   [settings.id, v.literal(1)],
   [settings.lastUnits, v.record(v.string(), v.picklist(UNITS))],
-  [stockMinimums.minimumMm, LENGTH_SCHEMA],
+  [cableTypes.minimumMm, LENGTH_SCHEMA],
   [cutPlans.id, v.literal(1)],
   [cutPlans.slackPercent, createRangeSchema(0, 100)],
   [cutRuns.lengthMm, LENGTH_SCHEMA],
   [cutRuns.quantity, v.pipe(COUNT_SCHEMA, v.minValue(1), v.maxValue(MAX_RUN_QUANTITY))],
 ]);
 
-function createPreviousStateSchema(): v.GenericSchema {
-  const entries: v.ObjectEntries = {};
-  for (const [key, column] of Object.entries(LEDGER_COLUMNS)) {
-    entries[key] = v.optional(createColumnSchema(column));
-  }
-  return v.strictObject(entries);
-}
-
 function createValueSchema(column: SQLiteColumn): v.GenericSchema {
   const specificSchema = SCHEMAS_BY_COLUMN.get(column);
   if (specificSchema) return specificSchema;
-  if (column === movements.previousState) return createPreviousStateSchema();
   if (column.enumValues) return v.picklist(column.enumValues);
   if (column.name.endsWith('_at')) return TIMESTAMP_SCHEMA;
   if (column.name.endsWith('fill_coefficient')) return FILL_COEFFICIENT_SCHEMA;

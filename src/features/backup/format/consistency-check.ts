@@ -32,12 +32,9 @@ export function createConsistencyCheck(photoReelIds: string[]): ConsistencyCheck
 
   function addMovement(row: Row): void {
     const reelId = String(row.getValue(movements.reelId));
-    const delta = getHundredths(row, movements.deltaMm);
-    const lengthBefore = getHundredths(row, movements.lengthBeforeMm);
-    if (lengthBefore + delta !== getHundredths(row, movements.lengthAfterMm)) {
-      throw new BackupError('invalidData', `A delta of reel ${reelId} contradicts its lengths`);
-    }
-    const isStanding = row.getValue(movements.undoneAt) === null;
+    const delta =
+      getHundredths(row, movements.lengthAfterMm) - getHundredths(row, movements.lengthBeforeMm);
+    const isStanding = row.getValue(movements.removedAt) === null;
     if (isStanding) totalsByReelId.set(reelId, (totalsByReelId.get(reelId) ?? 0) + delta);
   }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MIGRATIONS } from '@/utils/database/migrations';
+import { SCHEMA_VERSION } from '@/utils/database/migrate';
 
 import { BackupError } from '../backup-error';
 import { COUNT_SCHEMA, TIMESTAMP_SCHEMA } from './column-schemas';
@@ -9,7 +9,7 @@ import { parseJson } from './parse-json';
 export const MANIFEST_ENTRY_NAME = 'cabletally-backup.json';
 
 /** `formatVersion` covers the layout of the archive, and `schemaVersion` its tables and columns. */
-export const CURRENT_VERSIONS = { formatVersion: 1, schemaVersion: MIGRATIONS.length };
+export const CURRENT_VERSIONS = { formatVersion: 1, schemaVersion: SCHEMA_VERSION };
 
 const VERSION_SCHEMA = v.pipe(COUNT_SCHEMA, v.minValue(1));
 const NEWER_MANIFEST_SCHEMA = v.union([

@@ -1,10 +1,11 @@
 import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { batches, reelChanges } from '@/utils/database/schema/batches';
+import { cableTypes, jobs, locations } from '@/utils/database/schema/catalog';
 import { cutPlans, cutRuns, plannedCuts, plannedReels } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { settings } from '@/utils/database/schema/settings';
-import { stockMinimums } from '@/utils/database/schema/stock-minimums';
 import { templates } from '@/utils/database/schema/templates';
 
 /** A row of an archive, with booleans and JSON values decoded. */
@@ -25,11 +26,15 @@ function describeTable(definition: SQLiteTable): BackupTable {
 
 /** Every table but `device_state`. A table precedes those that hold a foreign key to it. */
 export const BACKUP_TABLES = [
+  cableTypes,
+  locations,
+  jobs,
+  batches,
   reels,
+  reelChanges,
   movements,
   templates,
   settings,
-  stockMinimums,
   cutPlans,
   cutRuns,
   plannedReels,

@@ -14,9 +14,17 @@ import { MAX_CUT_COUNT } from './planner/plan-cuts';
 export const MAX_RUN_LABEL_LENGTH = 60;
 export const MAX_SLACK_PERCENT = 100;
 
-export type PlanSettings = Omit<typeof cutPlans.$inferSelect, 'id' | 'plannedAt'>;
+/** The id of the open plan. */
+export const PLAN_ID = 1;
+
+export interface PlanSettings extends Omit<typeof cutPlans.$inferSelect, 'id' | 'plannedAt'> {
+  /** Empty until a cable type is chosen. */
+  cableType: string;
+  location: string | null;
+  job: string | null;
+}
 export type Slack = Pick<PlanSettings, 'slackPercent' | 'slackMm'>;
-export type Run = typeof cutRuns.$inferSelect;
+export type Run = Pick<typeof cutRuns.$inferSelect, 'id' | 'label' | 'lengthMm' | 'quantity'>;
 /** One piece of a run. */
 export type Cut = typeof plannedCuts.$inferSelect & { isDone: boolean };
 type PendingPiece = Pick<Cut, 'runId' | 'pieceNumber' | 'lengthMm'>;
@@ -27,7 +35,7 @@ export type StockReel = Pick<
 >;
 
 export interface PlannedReel {
-  snapshot: typeof plannedReels.$inferSelect;
+  snapshot: typeof plannedReels.$inferInsert;
   /** The reel as it is now, or null when it has been deleted. */
   reel: Reel | null;
 }

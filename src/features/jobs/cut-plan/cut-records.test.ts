@@ -1,9 +1,6 @@
-import { undoMovement } from '@/features/ledger/ledger';
-import {
-  deleteReelRecord,
-  setReelArchived,
-  updateReelDetails,
-} from '@/features/ledger/reel-records';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
 import {
   insertPlan,
   insertStockReel,
@@ -14,7 +11,7 @@ import {
 } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertUse, reloadReel } from '@test/reels';
+import { insertUse, readMovements, reloadReel } from '@test/reels';
 
 import { recordCut, undoCut } from './cut-records';
 
@@ -42,7 +39,8 @@ async function readDoneFlags() {
 
 describe('recordCut', () => {
   test('records the length with slack as a use under the job', async () => {
-    expect(await tickCut(database, 0)).toMatchObject({
+    await tickCut(database, 0);
+    expect((await readMovements(database, reel))[0]).toMatchObject({
       type: 'used',
       enteredMm: 42_000,
       lengthAfterMm: 58_000,
@@ -58,7 +56,7 @@ describe('recordCut', () => {
 
   test('leaves the cut pending again when its movement is undone', async () => {
     const movement = await tickCut(database, 0);
-    await database.write((transaction) => undoMovement(transaction, movement));
+    await database.write((transaction) => setMovementRemoved(transaction, movement, true));
     expect(await readDoneFlags()).toEqual([false, false, false]);
   });
 
@@ -112,10 +110,10 @@ describe('undoCut', () => {
     expect((await reloadReel(database, reel)).currentLengthMm).toBe(100_000);
   });
 
-  test('changes nothing when the reel has a later movement', async () => {
+  test('leaves a later cut from the same reel done', async () => {
     await tickCut(database, 1);
-    expect(await untickCut(0)).toBe(false);
-    expect(await readDoneFlags()).toEqual([true, true, false]);
+    await untickCut(0);
+    expect(await readDoneFlags()).toEqual([false, true, false]);
   });
 
   test('is atomic', async () => {

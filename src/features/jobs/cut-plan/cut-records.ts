@@ -1,7 +1,8 @@
 // Ticks and unticks cuts, through the ledger.
 import { eq } from 'drizzle-orm';
 
-import { findUndoableMovement, recordUse, undoMovement } from '@/features/ledger/ledger';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { recordUse } from '@/features/ledger/ledger';
 import type { Transaction } from '@/utils/database/database';
 import { plannedCuts } from '@/utils/database/schema/cut-plan';
 import type { Movement } from '@/utils/database/schema/movements';
@@ -40,10 +41,11 @@ export async function recordCut(
   return movement;
 }
 
-/** Undoes a done cut. Returns false, and changes nothing, when its reel has a later movement. */
-export async function undoCut(transaction: Transaction, cut: Cut): Promise<boolean> {
-  const movement = cut.reelId === null ? null : await findUndoableMovement(transaction, cut.reelId);
-  if (movement?.sequence !== cut.movementSequence) return false;
-  await undoMovement(transaction, movement);
-  return true;
+/** Removes the use of a done cut. */
+export async function undoCut(
+  transaction: Transaction,
+  { id, reelId, movementSequence: sequence }: Cut,
+): Promise<void> {
+  if (reelId === null || sequence === null) throw new Error(`Cut ${id} has no use`);
+  await setMovementRemoved(transaction, { reelId, sequence }, true);
 }

@@ -1,33 +1,51 @@
 // Writes the settings and the runs of the open plan. None of these functions changes a reel.
 import { eq } from 'drizzle-orm';
 
+import { type NameKind, resolveNameId } from '@/features/catalog/names';
 import type { Transaction } from '@/utils/database/database';
 import { cutPlans, cutRuns, plannedReels } from '@/utils/database/schema/cut-plan';
 
-import { getQuantityLimits, type Run } from './cut-plan';
-import { EMPTY_PLAN_ROW, readCutPlan } from './plan-queries';
+import { getQuantityLimits, PLAN_ID, type PlanSettings, type Run, type Slack } from './cut-plan';
+import { readCutPlan } from './plan-queries';
 
-export type PlanChanges = Partial<Omit<typeof cutPlans.$inferSelect, 'id'>>;
+export type PlanChanges = Partial<
+  Pick<PlanSettings, NameKind> & Slack & { plannedAt: number | null }
+>;
+
+async function ensurePlanRow(transaction: Transaction): Promise<void> {
+  await transaction
+    .insert(cutPlans)
+    .values({ id: PLAN_ID, slackPercent: 0, slackMm: 0 })
+    .onConflictDoNothing();
+}
 
 /** Setting `plannedAt` to null turns the plan into a draft that keeps its done cuts. */
 export async function updatePlan(transaction: Transaction, changes: PlanChanges): Promise<void> {
-  await transaction
-    .insert(cutPlans)
-    .values({ ...EMPTY_PLAN_ROW, ...changes })
-    .onConflictDoUpdate({ target: cutPlans.id, set: changes });
+  const { slackPercent, slackMm, plannedAt } = changes;
+  const columns: Partial<typeof cutPlans.$inferInsert> = { slackPercent, slackMm, plannedAt };
+  for (const kind of ['cableType', 'location', 'job'] as const) {
+    if (changes[kind] === undefined) continue;
+    columns[`${kind}Id`] = await resolveNameId(transaction, kind, changes[kind]);
+  }
+  await ensurePlanRow(transaction);
+  await transaction.update(cutPlans).set(columns);
+  const { cableTypeId } = columns;
+  if (cableTypeId !== undefined) await transaction.update(cutRuns).set({ cableTypeId });
 }
 
 /** Inserts `run`, or replaces the run that has its id. */
 export async function saveRun(transaction: Transaction, run: Run): Promise<void> {
-  const { minQuantity, maxQuantity } = getQuantityLimits(await readCutPlan(transaction), run.id);
+  const plan = await readCutPlan(transaction);
+  const { minQuantity, maxQuantity } = getQuantityLimits(plan, run.id);
   if (run.quantity < minQuantity || run.quantity > maxQuantity) {
     throw new RangeError(
       `quantity must be from ${minQuantity} to ${maxQuantity}, got ${run.quantity}`,
     );
   }
+  await ensurePlanRow(transaction);
   await transaction
     .insert(cutRuns)
-    .values(run)
+    .values({ ...run, planId: PLAN_ID, cableTypeId: plan.settings.cableTypeId })
     .onConflictDoUpdate({ target: cutRuns.id, set: run });
 }
 

@@ -1,4 +1,5 @@
-import { deleteReelRecord, setReelArchived } from '@/features/ledger/reel-records';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import {
   CABLE_TYPE,
   insertDraft,

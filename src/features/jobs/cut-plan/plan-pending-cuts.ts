@@ -9,6 +9,7 @@ import {
   type CutPlan,
   getUsableLengthMm,
   listPendingPieces,
+  PLAN_ID,
   type PlannedReel,
   sumLengthsMm,
 } from './cut-plan';
@@ -25,6 +26,7 @@ function buildSnapshots(plan: CutPlan, assignment: Assignment): PlannedReel['sna
   function addSnapshot(reelId: string, reelName: string, usableNowMm: number): void {
     const doneMm = sumLengthsMm(doneCuts.filter((cut) => cut.reelId === reelId));
     snapshots.set(reelId, {
+      planId: PLAN_ID,
       reelId,
       reelName,
       usableLengthMm: roundLengthMm(usableNowMm + doneMm),

@@ -1,5 +1,6 @@
 import { CABLE_TYPE, insertPlan, insertStockReel, tickCut } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
+import { readNameId } from '@test/reels';
 
 import { listStockChoices, readCutPlan } from './plan-queries';
 
@@ -25,13 +26,14 @@ test('the open plan is the same after the database is reopened', async () => {
 test('a cable type whose reels are empty is not a choice', async () => {
   await insertStockReel(database, 0, { cableType: 'Cat6A' });
   expect(await database.read((session) => listStockChoices(session, null))).toMatchObject([
-    { label: CABLE_TYPE, reelCount: 1 },
+    { name: CABLE_TYPE, reelCount: 1 },
   ]);
 });
 
 test('a location without the cable type is not a choice', async () => {
   await insertStockReel(database, 100, { cableType: 'Cat6A', location: 'Yard' });
-  expect(await database.read((session) => listStockChoices(session, CABLE_TYPE))).toMatchObject([
-    { label: 'Van 1', reelCount: 1 },
+  const cableTypeId = await readNameId(database, 'cableType', CABLE_TYPE);
+  expect(await database.read((session) => listStockChoices(session, cableTypeId))).toMatchObject([
+    { name: 'Van 1', reelCount: 1 },
   ]);
 });

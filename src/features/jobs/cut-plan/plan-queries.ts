@@ -1,23 +1,27 @@
-import { and, count, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 
-import { type KnownValue, listKnownValues } from '@/features/catalog/known-values';
+import { buildNameCondition, NAME_TABLES, selectName } from '@/features/catalog/names';
+import { findReels } from '@/features/ledger/reel-records';
 import type { Session } from '@/utils/database/database';
 import { cutPlans, cutRuns, plannedCuts, plannedReels } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
-import { createGroupKey } from '@/utils/text';
 
 import {
   type Cut,
   type CutPlan,
+  PLAN_ID,
   type PlannedReel,
   type PlanSettings,
   refreshCutLengths,
   type StockReel,
 } from './cut-plan';
 
-export const EMPTY_PLAN_ROW: typeof cutPlans.$inferSelect = {
-  id: 1,
+const EMPTY_PLAN_ROW = {
+  id: PLAN_ID,
+  cableTypeId: null,
+  locationId: null,
+  jobId: null,
   cableType: '',
   location: null,
   job: null,
@@ -29,7 +33,7 @@ export const EMPTY_PLAN_ROW: typeof cutPlans.$inferSelect = {
 const IS_IN_STOCK = and(isNull(reels.archivedAt), gt(reels.currentLengthMm, 0));
 
 function listCuts(session: Session): Promise<Cut[]> {
-  const isDone = sql`${movements.sequence} IS NOT NULL AND ${movements.undoneAt} IS NULL`;
+  const isDone = sql`${movements.sequence} IS NOT NULL AND ${movements.removedAt} IS NULL`;
   return session
     .select({ ...getTableColumns(plannedCuts), isDone: isDone.mapWith(Boolean) })
     .from(plannedCuts)
@@ -37,19 +41,22 @@ function listCuts(session: Session): Promise<Cut[]> {
     .orderBy(plannedCuts.runId, plannedCuts.pieceNumber);
 }
 
-function listPlannedReels(session: Session): Promise<PlannedReel[]> {
-  return session
-    .select({ snapshot: plannedReels, reel: reels })
+async function listPlannedReels(session: Session): Promise<PlannedReel[]> {
+  const snapshots = await session
+    .select(getTableColumns(plannedReels))
     .from(plannedReels)
     .leftJoin(reels, eq(reels.id, plannedReels.reelId))
     .orderBy(reels.nameKey, plannedReels.reelId);
+  const reelIds = snapshots.map(({ reelId }) => reelId);
+  const reelsById = new Map((await findReels(session, reelIds)).map((reel) => [reel.id, reel]));
+  return snapshots.map((snapshot) => ({ snapshot, reel: reelsById.get(snapshot.reelId) ?? null }));
 }
 
 async function listStock(
   session: Session,
-  { cableType, location }: PlanSettings,
+  { cableTypeId, locationId }: PlanSettings,
 ): Promise<StockReel[]> {
-  if (cableType === '') return [];
+  if (cableTypeId === null) return [];
   const { id, name, nameKey, currentLengthMm, marginBelowMm, marginAboveMm } = reels;
   return session
     .select({ id, name, nameKey, currentLengthMm, marginBelowMm, marginAboveMm })
@@ -57,17 +64,28 @@ async function listStock(
     .where(
       and(
         IS_IN_STOCK,
-        eq(reels.cableTypeKey, createGroupKey(cableType)),
-        location === null ? undefined : eq(reels.locationKey, createGroupKey(location)),
+        eq(reels.cableTypeId, cableTypeId),
+        buildNameCondition(reels.locationId, locationId),
       ),
     );
 }
 
 /** Returns the open plan, or an empty draft when none is stored. */
 export async function readCutPlan(session: Session): Promise<CutPlan> {
-  const [planRow = EMPTY_PLAN_ROW] = await session.select().from(cutPlans);
+  const [planRow = EMPTY_PLAN_ROW] = await session
+    .select({
+      ...getTableColumns(cutPlans),
+      cableType: sql<string>`coalesce(${selectName('cableType', cutPlans.cableTypeId)}, '')`,
+      location: selectName('location', cutPlans.locationId),
+      job: selectName('job', cutPlans.jobId),
+    })
+    .from(cutPlans);
   const { id, plannedAt, ...settings } = planRow;
-  const runs = await session.select().from(cutRuns).orderBy(cutRuns.id);
+  const { label, lengthMm, quantity } = cutRuns;
+  const runs = await session
+    .select({ id: cutRuns.id, label, lengthMm, quantity })
+    .from(cutRuns)
+    .orderBy(cutRuns.id);
   return {
     settings,
     isPlanned: plannedAt !== null,
@@ -78,22 +96,18 @@ export async function readCutPlan(session: Session): Promise<CutPlan> {
   };
 }
 
-/** Lists the cable types in stock or, given `cableType`, the locations that have it in stock. */
-export async function listStockChoices(
+/** Lists the cable types in stock or, given `cableTypeId`, the locations that have it in stock. */
+export function listStockChoices(
   session: Session,
-  cableType: string | null,
-): Promise<(KnownValue & { reelCount: number })[]> {
-  const keyColumn = cableType === null ? reels.cableTypeKey : reels.locationKey;
-  const typeFilter =
-    cableType === null ? undefined : eq(reels.cableTypeKey, createGroupKey(cableType));
-  const rows = await session
-    .select({ key: keyColumn, reelCount: count() })
+  cableTypeId: number | null,
+): Promise<{ name: string; reelCount: number }[]> {
+  const kind = cableTypeId === null ? 'cableType' : 'location';
+  const table = NAME_TABLES[kind];
+  return session
+    .select({ name: table.name, reelCount: count() })
     .from(reels)
-    .where(and(IS_IN_STOCK, typeFilter))
-    .groupBy(keyColumn);
-  const reelCounts = new Map(rows.map(({ key, reelCount }) => [key, reelCount]));
-  const knownValues = await listKnownValues(session, cableType === null ? 'cableType' : 'location');
-  return knownValues
-    .map((value) => ({ ...value, reelCount: reelCounts.get(value.key) ?? 0 }))
-    .filter(({ reelCount }) => reelCount > 0);
+    .innerJoin(table, eq(table.id, reels[`${kind}Id`]))
+    .where(and(IS_IN_STOCK, buildNameCondition(reels.cableTypeId, cableTypeId)))
+    .groupBy(table.id)
+    .orderBy(desc(count()), table.key);
 }

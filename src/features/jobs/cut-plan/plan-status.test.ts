@@ -1,9 +1,7 @@
-import { recordLength, recordUse, undoMovement } from '@/features/ledger/ledger';
-import {
-  deleteReelRecord,
-  setReelArchived,
-  updateReelDetails,
-} from '@/features/ledger/reel-records';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { recordLength, recordUse } from '@/features/ledger/ledger';
+import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import {
   CABLE_TYPE,
@@ -38,7 +36,7 @@ describe('a planned reel', () => {
     ['used elsewhere', 'length', (transaction) => recordUse(transaction, reel.id, { lengthMm: 1000, lengthUnit: 'm' })],
     ['corrected', 'length', (transaction) => recordLength(transaction, reel.id, CORRECTION)],
     ['re-measured', 'length', (transaction) => recordLength(transaction, reel.id, REMEASUREMENT)],
-    ['refilled by an undo', 'length', (transaction) => undoMovement(transaction, earlierUse)],
+    ['refilled by an undo', 'length', (transaction) => setMovementRemoved(transaction, earlierUse, true)],
     ['retyped', 'retyped', (transaction) => updateReelDetails(transaction, reel.id, { cableType: 'Cat6A' })],
     ['moved', 'moved', (transaction) => updateReelDetails(transaction, reel.id, { location: 'Yard' })],
     ['archived', 'archived', (transaction) => setReelArchived(transaction, reel.id, true)],
@@ -68,7 +66,7 @@ describe('a planned reel', () => {
   test('is unchanged when a cut from before the last planning is undone', async () => {
     const movement = await tickCut(database, 0);
     await runPlanner(database);
-    await database.write((transaction) => undoMovement(transaction, movement));
+    await database.write((transaction) => setMovementRemoved(transaction, movement, true));
     expect((await readPlanStatus(database)).reels).toMatchObject([
       { change: null, remnantMm: 391_000 },
     ]);
@@ -76,7 +74,7 @@ describe('a planned reel', () => {
 
   test('is as planned again when a use elsewhere is undone', async () => {
     const movement = await insertUse(database, reel, 450);
-    await database.write((transaction) => undoMovement(transaction, movement));
+    await database.write((transaction) => setMovementRemoved(transaction, movement, true));
     expect((await readPlanStatus(database)).isOutdated).toBe(false);
   });
 

@@ -2,7 +2,6 @@
 import { getLengthRange } from '@/features/measure/range';
 import type { Reel } from '@/utils/database/schema/reels';
 import { groupByKey } from '@/utils/group-by-key';
-import { createGroupKey } from '@/utils/text';
 import { roundLengthMm } from '@/utils/units';
 
 import {
@@ -54,10 +53,10 @@ export interface PlanStatus {
   isOutdated: boolean;
 }
 
-function findRemoval(reel: Reel | null, { cableType }: PlanSettings): Removal | null {
+function findRemoval(reel: Reel | null, { cableTypeId }: PlanSettings): Removal | null {
   if (reel === null) return 'deleted';
   if (reel.archivedAt !== null) return 'archived';
-  return reel.cableTypeKey === createGroupKey(cableType) ? null : 'retyped';
+  return reel.cableTypeId === cableTypeId ? null : 'retyped';
 }
 
 function getReelStatus(
@@ -75,8 +74,8 @@ function getReelStatus(
     if (pendingMm === 0) return null;
     if (removal) return removal;
     if (usableMm !== expectedMm) return 'length';
-    const { location } = settings;
-    return location !== null && reel?.locationKey !== createGroupKey(location) ? 'moved' : null;
+    const { locationId } = settings;
+    return locationId !== null && reel?.locationId !== locationId ? 'moved' : null;
   }
 
   return {

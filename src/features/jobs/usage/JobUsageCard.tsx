@@ -48,7 +48,7 @@ export function JobUsageCard({ usage, dateRange }: JobUsageCardProps): ReactNode
   const countText = t('stock.usage.useCount', { count: usage.useCount });
 
   function showMovements(): void {
-    const params = { job: usage.job ?? '', ...serializeDateRange(dateRange) };
+    const params = { jobId: usage.jobId, jobLabel: name, ...serializeDateRange(dateRange) };
     router.navigate({ pathname: '/movements', params });
   }
 

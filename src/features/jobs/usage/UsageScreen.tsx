@@ -27,8 +27,8 @@ export function UsageScreen(): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const [dateRange, setDateRange] = useState(() => getPresetRange('thisMonth'));
-  const [job, setJob] = useState<PickerOption<string> | null>(null);
-  const filter = { dateRange, jobKey: job?.value ?? null };
+  const [job, setJob] = useState<PickerOption<number> | null>(null);
+  const filter = { dateRange, jobId: job?.value ?? null };
   const pages = useDatabasePages<JobUsage>(
     ['usage', filter],
     (session, lastRow) => listUsagePage(session, filter, lastRow),
@@ -36,7 +36,7 @@ export function UsageScreen(): ReactNode {
   );
 
   function openExport(): void {
-    const jobParams = job && { job: job.value === '' ? '' : job.label };
+    const jobParams = job && { jobId: job.value, jobLabel: job.label };
     router.navigate({
       pathname: '/spreadsheets',
       params: { first: 'usage', ...jobParams, ...serializeDateRange(dateRange) },

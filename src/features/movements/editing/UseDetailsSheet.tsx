@@ -6,15 +6,14 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
 import { SuggestionField } from '@/features/catalog/SuggestionField';
-import { updateUseDetails } from '@/features/ledger/ledger';
-import type { Movement } from '@/utils/database/schema/movements';
+import { editMovement, type NamedMovement } from '@/features/ledger/corrections';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import { NoteField } from './NoteField';
 
 interface UseDetailsSheetProps {
-  movement: Movement;
+  movement: NamedMovement;
   onClosed: () => void;
 }
 
@@ -32,7 +31,7 @@ export function UseDetailsSheet({ movement, onClosed }: UseDetailsSheetProps): R
 
   async function submitDetails(): Promise<void> {
     const { isSaved } = await save((transaction) =>
-      updateUseDetails(transaction, movement.sequence, { job, note }),
+      editMovement(transaction, movement.sequence, { job, note }),
     );
     if (isSaved) await sheet.close();
   }

@@ -105,7 +105,7 @@ export function UseSheet({ reel, onClosed }: { reel: Reel; onClosed: () => void 
     const use = {
       lengthMm: usedMm,
       lengthUnit,
-      jacketMark: isByMarks ? marks.use?.jacketMark : null,
+      marks: isByMarks ? marks.use?.marks : null,
       job,
       note,
     };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type NumberInput, useNumberInput } from '@/components/fields/use-number-input';
-import type { Use } from '@/features/ledger/transitions';
+import type { UseAmount } from '@/features/ledger/entries';
 import {
   getCapacityMm,
   listMarkSpans,
@@ -25,7 +25,7 @@ export interface MarkInput {
   chooseDirection: (direction: MarkDirection) => void;
   error: string | null;
   /** Null until the marks give one valid length. */
-  use: Pick<Use, 'lengthMm' | 'jacketMark'> | null;
+  use: Pick<UseAmount, 'lengthMm' | 'marks'> | null;
 }
 
 /** Derives a used length from the jacket marks before and after a cut. */
@@ -59,8 +59,8 @@ export function useMarkInput(reel: Reel): MarkInput {
         ...noResult,
         error: t('measure.errors.tooLong', { maximum: formatLength(MAX_LENGTH_MM) }),
       };
-    const jacketMark = { value: endMark.value, unit, direction: span.direction };
-    return { spans, error: null, use: { lengthMm: span.lengthMm, jacketMark } };
+    const marks = { start: startMark.value, end: endMark.value, unit, direction: span.direction };
+    return { spans, error: null, use: { lengthMm: span.lengthMm, marks } };
   }
 
   return {

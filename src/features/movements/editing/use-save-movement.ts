@@ -20,12 +20,12 @@ export function useSaveMovement(
   return async (write) => {
     const result = await save(write);
     if (!result.isSaved) return;
-    const { reelName: name, enteredMm, lengthAfterMm } = result.value;
+    const { reelName: name, type, enteredMm, lengthAfterMm } = result.value;
     const message =
-      enteredMm === null
+      type !== 'used' || enteredMm === null
         ? t('reels.lengthSet', { name, length: formatLength(lengthAfterMm) })
         : t('reels.use.done', { name, length: formatLength(enteredMm) });
-    showUndoToast(message, [result.value]);
+    showUndoToast(message, result.value);
     await sheet.close();
   };
 }

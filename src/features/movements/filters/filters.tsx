@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PickerOption } from '@/components/overlays/PickerSheet';
-import { listKnownValues } from '@/features/catalog/known-values';
+import { listNames, NO_NAME_ID } from '@/features/catalog/names';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { MOVEMENT_TYPES, type MovementType } from '@/utils/database/schema/movements';
 
@@ -52,16 +52,16 @@ export function ReelFilter(props: FilterProps<string>): ReactNode {
   );
 }
 
-/** The selected value is a job key, which is empty for the uses without a job. */
-export function JobFilter(props: FilterProps<string>): ReactNode {
+/** The selected value is a job id, or `NO_NAME_ID` for the uses without a job. */
+export function JobFilter(props: FilterProps<number>): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
 
-  async function listOptions(): Promise<PickerOption<string>[]> {
-    const jobs = await database.read((session) => listKnownValues(session, 'job'));
+  async function listOptions(): Promise<PickerOption<number>[]> {
+    const jobs = await database.read((session) => listNames(session, 'job'));
     return [
-      { value: '', label: t('movements.filters.noJob') },
-      ...jobs.map(({ key, label }) => ({ value: key, label })),
+      { value: NO_NAME_ID, label: t('movements.filters.noJob') },
+      ...jobs.map(({ id, name }) => ({ value: id, label: name })),
     ];
   }
 

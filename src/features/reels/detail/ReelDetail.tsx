@@ -1,32 +1,28 @@
-import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
 import { List } from '@/components/layout/List';
 import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
-import { findUndoableMovement } from '@/features/ledger/ledger';
+import type { NamedMovement } from '@/features/ledger/corrections';
 import { markReelViewed } from '@/features/ledger/reel-records';
 import { UseDetailsSheet } from '@/features/movements/editing/UseDetailsSheet';
 import { MovementRow } from '@/features/movements/MovementRow';
 import { listMovements } from '@/features/movements/queries';
-import { useUndo } from '@/features/movements/use-undo';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
-import type { Movement } from '@/utils/database/schema/movements';
-import { useDatabasePages, useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useDatabasePages } from '@/utils/database/use-database-query';
 
 import { MissingReel } from '../MissingReel';
 import { useReel } from '../use-reel';
 import { ReelActions } from './ReelActions';
 import { ReelSummary } from './ReelSummary';
 
-function isStandingUse({ type, undoneAt }: Movement): boolean {
-  return type === 'used' && undoneAt === null;
+function isStandingUse({ type, removedAt }: NamedMovement): boolean {
+  return type === 'used' && removedAt === null;
 }
 
 /** Waits until the reel is on screen, so that the write does not delay the screen's queries. */
@@ -43,18 +39,14 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
 /** A reel's length and actions, above its history. */
 export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
   const { t } = useTranslation();
-  const { isLocked, runPremium } = usePremiumGate();
-  const [editedUse, setEditedUse] = useState<Movement | null>(null);
+  const { runPremium } = usePremiumGate();
+  const [editedUse, setEditedUse] = useState<NamedMovement | null>(null);
   const editUse = useCallback(
-    (movement: Movement) => runPremium(() => setEditedUse(movement)),
+    (movement: NamedMovement) => runPremium(() => setEditedUse(movement)),
     [runPremium],
   );
-  const undoMovements = useUndo();
   const reelQuery = useReel(reelId);
-  const { data: undoable } = useDatabaseQuery(['undoableMovement', reelId], (session) =>
-    findUndoableMovement(session, reelId),
-  );
-  const history = useDatabasePages<Movement>(['history', reelId], (session, lastRow) =>
+  const history = useDatabasePages<NamedMovement>(['history', reelId], (session, lastRow) =>
     listMovements(session, { reelId }, lastRow),
   );
   useMarkViewed(reelId, history.data !== undefined);
@@ -79,18 +71,6 @@ export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
     [hasUses, reel, t],
   );
 
-  function renderUndoButton(movement: Movement): ReactNode {
-    if (movement.sequence !== undoable?.sequence || reel?.archivedAt !== null) return null;
-    return (
-      <Button
-        label={t('common.undo')}
-        icon={Undo}
-        isLocked={isLocked}
-        onPress={() => undoMovements([movement])}
-      />
-    );
-  }
-
   return (
     <>
       <QueryView query={reelQuery}>
@@ -102,7 +82,7 @@ export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
               renderItem={({ item }) => (
                 <MovementRow
                   movement={item}
-                  action={renderUndoButton(item)}
+
                   onPress={isStandingUse(item) ? editUse : undefined}
                 />
               )}

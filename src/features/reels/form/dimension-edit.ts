@@ -1,5 +1,4 @@
-import { getReplacedValues } from '@/features/ledger/apply-changes';
-import { EMPTY_DIMENSIONS } from '@/features/ledger/transitions';
+import { EMPTY_DIMENSIONS, getChangedProperties } from '@/features/ledger/entries';
 import type { MeasureDraft } from '@/features/measure/draft';
 import { convertToProperties, type FieldValues } from '@/features/measure/fields';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
@@ -18,10 +17,10 @@ export function getDimensionEdit(
 ): DimensionEdit {
   // An emptied field clears its column.
   const properties = { ...EMPTY_DIMENSIONS, ...convertToProperties(values) };
-  const replacedValues = getReplacedValues(reel, properties);
+  const changes = getChangedProperties(reel, properties);
   return {
     properties,
-    isChanged: Object.keys(replacedValues).length > 0,
+    isChanged: Object.keys(changes).length > 0,
     hasCurrentDiameter:
       reel.isOuterDiameterCurrent || typeof draft.entries.outerDiameter === 'string',
   };

@@ -37,7 +37,7 @@ export const ReelFilterBar = memo(function ReelFilterBar({
           label={scopeLabel}
           spokenLabel={t('reels.list.clearScope', { scope: scopeLabel })}
           icon={Funnel}
-          onPress={() => onChange({ cableTypeKey: undefined, locationKey: undefined })}
+          onPress={() => onChange({ cableTypeId: undefined, locationId: undefined })}
         />
       )}
     </View>

@@ -17,8 +17,8 @@ import { listReels, type ReelFilter } from './queries';
 import { ReelFilterBar } from './ReelFilterBar';
 import { ReelRow } from './ReelRow';
 
-function isScoped({ cableTypeKey, locationKey }: ReelFilter): boolean {
-  return cableTypeKey !== undefined || locationKey !== undefined;
+function isScoped({ cableTypeId, locationId }: ReelFilter): boolean {
+  return cableTypeId !== undefined || locationId !== undefined;
 }
 
 function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
@@ -52,15 +52,15 @@ interface ReelListProps {
 
 export function ReelList({ isArchived, selectedReelId, onOpen }: ReelListProps): ReactNode {
   const { t } = useTranslation();
-  const { cableTypeKey, locationKey } = useLocalSearchParams<{
-    cableTypeKey?: string;
-    locationKey?: string;
+  const { cableTypeId, locationId } = useLocalSearchParams<{
+    cableTypeId?: string;
+    locationId?: string;
   }>();
   const [userFilter, setUserFilter] = useState<ReelFilter>({
     search: '',
     sort: 'name',
-    cableTypeKey,
-    locationKey,
+    cableTypeId: cableTypeId ? Number(cableTypeId) : undefined,
+    locationId: locationId ? Number(locationId) : undefined,
   });
   const changeFilter = useCallback(
     (changes: Partial<ReelFilter>) => setUserFilter((current) => ({ ...current, ...changes })),
@@ -79,8 +79,8 @@ export function ReelList({ isArchived, selectedReelId, onOpen }: ReelListProps):
 
   const firstReel = pages.data?.[0];
   const scopeNames = [
-    filter.cableTypeKey && firstReel?.cableType,
-    filter.locationKey && firstReel?.location,
+    filter.cableTypeId && firstReel?.cableType,
+    filter.locationId && firstReel?.location,
   ];
   const scopeLabel = scopeNames.filter(Boolean).join(' · ') || t('reels.list.filtered');
 

@@ -1,9 +1,11 @@
-import { and, asc, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, asc, desc, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 
+import { buildNameCondition } from '@/features/catalog/names';
+import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import type { Session } from '@/utils/database/database';
 import { PAGE_SIZE } from '@/utils/database/paging';
 import { type Reel, reels } from '@/utils/database/schema/reels';
-import { createSearchKey } from '@/utils/text';
+import { splitSearchWords } from '@/utils/text';
 
 export const REEL_SORTS = ['name', 'length', 'updated'] as const;
 export type ReelSort = (typeof REEL_SORTS)[number];
@@ -12,8 +14,8 @@ export interface ReelFilter {
   search: string;
   sort: ReelSort;
   isArchived?: boolean;
-  cableTypeKey?: string;
-  locationKey?: string;
+  cableTypeId?: number;
+  locationId?: number;
 }
 
 const RECENT_REEL_COUNT = 5;
@@ -24,25 +26,30 @@ const SORT_ORDERS = {
   updated: { key: 'updatedAt', order: desc, comparison: sql`<` },
 } as const;
 
+/** instr() has no wildcards, so `%` and `_` match only themselves. */
+function buildWordCondition(word: string): SQL {
+  return sql`(instr(${reels.searchKey}, ${word})
+    OR ${reels.cableTypeId} IN (SELECT id FROM cable_types WHERE instr(search_key, ${word}))
+    OR ${reels.locationId} IN (SELECT id FROM locations WHERE instr(search_key, ${word})))`;
+}
+
 /** Returns the page after `lastRow`. Every word of the search must occur in the reel's texts. */
 export function listReels(
   session: Session,
   filter: ReelFilter,
   lastRow: Reel | null,
 ): Promise<Reel[]> {
-  const { search, sort, isArchived, cableTypeKey, locationKey } = filter;
+  const { search, sort, isArchived, cableTypeId, locationId } = filter;
   const { key, order, comparison } = SORT_ORDERS[sort];
-  const searchWords = createSearchKey(search).split(' ').filter(Boolean);
   return session
-    .select()
+    .select(REEL_COLUMNS)
     .from(reels)
     .where(
       and(
         isArchived ? isNotNull(reels.archivedAt) : isNull(reels.archivedAt),
-        cableTypeKey === undefined ? undefined : eq(reels.cableTypeKey, cableTypeKey),
-        locationKey === undefined ? undefined : eq(reels.locationKey, locationKey),
-        // instr() has no wildcards, so `%` and `_` match only themselves.
-        ...searchWords.map((word) => sql`instr(${reels.searchKey}, ${word}) > 0`),
+        buildNameCondition(reels.cableTypeId, cableTypeId),
+        buildNameCondition(reels.locationId, locationId),
+        ...splitSearchWords(search).map(buildWordCondition),
         lastRow
           ? sql`(${reels[key]}, ${reels.id}) ${comparison} (${lastRow[key]}, ${lastRow.id})`
           : undefined,
@@ -55,7 +62,7 @@ export function listReels(
 /** Reels that were never viewed follow the viewed ones, newest first. */
 export function listRecentReels(session: Session): Promise<Reel[]> {
   return session
-    .select()
+    .select(REEL_COLUMNS)
     .from(reels)
     .where(isNull(reels.archivedAt))
     .orderBy(desc(reels.lastViewedAt), desc(reels.createdAt))

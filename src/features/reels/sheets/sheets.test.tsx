@@ -12,16 +12,20 @@ beforeEach(async () => {
 });
 
 const renderReel = ({ id }) => renderApp({ database, url: `/reels/${id}` });
-const createMark = (value) => ({ value, unit: 'm', direction: 'ascending' });
+const createMarks = (start, end) => ({ start, end, unit: 'm', direction: 'ascending' });
 
 test('a sheet starts from the stored jacket mark while the screen shows an older one', async () => {
   const reel = await insertKnownReel(database, 500);
-  await insertUse(database, reel, 10, { jacketMark: createMark(110) });
+  await insertUse(database, reel, 10, { marks: createMarks(100, 110) });
   await renderReel(reel);
   await screen.findByText(/Jacket mark at the end: 110/);
   // `read` notifies no commit listener, which leaves the screen as it is during a slow refetch.
   await database.read((session) =>
-    recordUse(session, reel.id, { lengthMm: 40_000, lengthUnit: 'm', jacketMark: createMark(150) }),
+    recordUse(session, reel.id, {
+      lengthMm: 40_000,
+      lengthUnit: 'm',
+      marks: createMarks(110, 150),
+    }),
   );
   await pressButton('I used cable');
   await pressButton('By mark');

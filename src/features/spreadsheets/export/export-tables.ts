@@ -1,6 +1,8 @@
 import { and, gt, lte, max } from 'drizzle-orm';
 import type { TFunction } from 'i18next';
 
+import { selectName } from '@/features/catalog/names';
+import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import { isEstimate } from '@/features/measure/range';
 import type { DateRange } from '@/features/movements/filters/date-range';
 import { listUsage } from '@/features/movements/usage';
@@ -19,7 +21,7 @@ export interface ExportOptions {
   /** Applies to the usage export only. Null means all time. */
   dateRange: DateRange | null;
   /** Limits the usage export to one job. */
-  jobKey?: string | null;
+  jobId?: number | null;
 }
 
 interface ExportTable {
@@ -48,7 +50,7 @@ const reelTable: ExportTable = {
   ],
   async readPage(session, { t, lengthUnit }) {
     const yesLabel = t('spreadsheets.yes');
-    const rows = await session.select().from(reels).orderBy(reels.nameKey, reels.id);
+    const rows = await session.select(REEL_COLUMNS).from(reels).orderBy(reels.nameKey, reels.id);
     return rows.map((reel) => [
       reel.name,
       reel.reference,
@@ -77,6 +79,10 @@ const movementTable: ExportTable = {
     t('reels.fields.note'),
     t('spreadsheets.headers.method'),
     t('spreadsheets.headers.undone'),
+    t('reels.fields.number'),
+    t('movements.marks.start'),
+    t('movements.marks.end'),
+    t('movements.marks.unit'),
   ],
   async countPages(session) {
     const [row] = await session.select({ lastSequence: max(movements.sequence) }).from(movements);
@@ -88,17 +94,19 @@ const movementTable: ExportTable = {
     const yesLabel = t('spreadsheets.yes');
     const rows = await session
       .select({
-        createdAt: movements.createdAt,
+        occurredAt: movements.occurredAt,
         reelName: movements.reelName,
-        cableType: movements.cableType,
+        cableType: selectName('cableType', movements.cableTypeId),
         type: movements.type,
         deltaMm: movements.deltaMm,
         lengthAfterMm: movements.lengthAfterMm,
         enteredMm: movements.enteredMm,
-        job: movements.job,
+        job: selectName('job', movements.jobId),
         note: movements.note,
         method: movements.method,
-        undoneAt: movements.undoneAt,
+        removedAt: movements.removedAt,
+        reelNumber: movements.reelNumber,
+        marks: movements.marks,
       })
       .from(movements)
       .where(
@@ -108,19 +116,23 @@ const movementTable: ExportTable = {
         ),
       )
       .orderBy(movements.sequence);
-    return rows.map(({ enteredMm, undoneAt, ...movement }) => [
-      new Date(movement.createdAt),
+    return rows.map(({ enteredMm, removedAt, ...movement }) => [
+      new Date(movement.occurredAt),
       movement.reelName,
       movement.cableType,
       typeLabels[movement.type],
       convertFromMm(movement.deltaMm, lengthUnit),
       convertFromMm(movement.lengthAfterMm, lengthUnit),
       // Blank when undone, so that the column adds up to the usage.
-      enteredMm === null || undoneAt !== null ? null : convertFromMm(enteredMm, lengthUnit),
+      enteredMm === null || removedAt !== null ? null : convertFromMm(enteredMm, lengthUnit),
       movement.job,
       movement.note,
       movement.method && methodLabels[movement.method],
-      undoneAt === null ? null : yesLabel,
+      removedAt === null ? null : yesLabel,
+      movement.reelNumber,
+      movement.marks?.start ?? null,
+      movement.marks?.end ?? null,
+      movement.marks?.unit ?? null,
     ]);
   },
 };
@@ -134,8 +146,8 @@ const usageTable: ExportTable = {
     t('spreadsheets.headers.from'),
     t('spreadsheets.headers.to'),
   ],
-  async readPage(session, { t, lengthUnit, dateRange, jobKey = null }) {
-    const jobs = await listUsage(session, { dateRange, jobKey });
+  async readPage(session, { t, lengthUnit, dateRange, jobId = null }) {
+    const jobs = await listUsage(session, { dateRange, jobId });
     return jobs.flatMap(({ job, cableTypes }) =>
       cableTypes.map(({ cableType, usedMm, useCount }) => [
         job ?? t('movements.filters.noJob'),

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { createReels, undoMovement } from '@/features/ledger/ledger';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { createReels } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createMonthRange } from '@/features/movements/filters/date-range';
 import { createTestDatabase } from '@test/database';
@@ -56,7 +57,7 @@ test('a clamped use has its delta and its entered length', async () => {
 
 test('an undone use is marked and has no used length', async () => {
   const movement = await insertUse(database, reel, 10);
-  await database.write((transaction) => undoMovement(transaction, movement));
+  await database.write((transaction) => setMovementRemoved(transaction, movement, true));
   expect((await exportRecords('movements'))[1]).toMatchObject({ Undone: 'Yes', 'Used (m)': '' });
 });
 

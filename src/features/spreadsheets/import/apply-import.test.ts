@@ -1,8 +1,7 @@
-import { findUndoableMovement } from '@/features/ledger/ledger';
-import { setReelArchived } from '@/features/ledger/reel-records';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { createTestDatabase, dumpDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertKnownReel, insertUse, reloadReel } from '@test/reels';
+import { insertKnownReel, insertUse, reloadReel, readMovements } from '@test/reels';
 import { importContent, listAllReels, planContent } from '@test/spreadsheets';
 
 const HEADER = 'Name,Reference,Location,Length (m)\n';
@@ -53,9 +52,9 @@ test('an old sheet does not bring an archived reel back', async () => {
   expect(await listAllReels(database)).toMatchObject([{ archivedAt: expect.any(Number) }]);
 });
 
-test('a selected length is an undoable correction', async () => {
+test('a selected length is a correction', async () => {
   await importContent(database, `${HEADER}Riser,R-1,Van 4,80`, [reel.id]);
-  expect(await database.read((session) => findUndoableMovement(session, reel.id))).toMatchObject({
+  expect((await readMovements(database, reel))[0]).toMatchObject({
     type: 'corrected',
     method: 'import',
     deltaMm: -20_000,

@@ -1,4 +1,4 @@
-import { createReels, type ReelUpdate, updateReels } from '@/features/ledger/ledger';
+import { createReels, type ReelUpdate, updateReels } from '@/features/ledger/reel-writes';
 import type { Transaction } from '@/utils/database/database';
 
 import type { Addition, ImportPlan } from './plan-import';

@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import type { Session } from '@/utils/database/database';
 import { movements } from '@/utils/database/schema/movements';
 import { type Reel, reels } from '@/utils/database/schema/reels';
@@ -15,7 +16,7 @@ export interface SavedStock {
 }
 
 export async function readSavedStock(session: Session): Promise<SavedStock> {
-  const { id, name, reference, cableType, location, currentLengthMm, archivedAt } = reels;
+  const { id, name, reference, cableType, location, currentLengthMm, archivedAt } = REEL_COLUMNS;
   const savedReels = await session
     .select({ id, name, reference, cableType, location, currentLengthMm, archivedAt })
     .from(reels);

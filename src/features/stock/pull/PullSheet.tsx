@@ -13,7 +13,7 @@ import { useSave } from '@/components/use-save';
 import { SuggestionField } from '@/features/catalog/SuggestionField';
 import { getUseOutcome } from '@/features/ledger/remaining-length';
 import { NoteField } from '@/features/movements/editing/NoteField';
-import { useUndoToast } from '@/features/movements/use-undo';
+import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
@@ -41,7 +41,7 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
   const { formatLength, lengthUnit } = useLengthFormat();
   const confirm = useConfirm();
   const save = useSave();
-  const showUndoToast = useUndoToast();
+  const { showUndoToast } = useBatchUndo();
   const reelsQuery = usePulledReels(reelIds);
   const length = useLengthInput({ initialMm: draft.lengthMm });
   const [job, setJob] = useState(draft.job);

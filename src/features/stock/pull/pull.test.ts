@@ -1,6 +1,6 @@
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertKnownReel, reloadReel } from '@test/reels';
+import { insertKnownReel, readMovements, reloadReel } from '@test/reels';
 
 import { recordPull } from './pull';
 
@@ -13,9 +13,12 @@ beforeEach(async () => {
   shortReel = await insertKnownReel(database, 30);
 });
 
-function savePull(reelIds, lengthM) {
+/** Returns the latest movement of each reel. */
+async function savePull(reelIds, lengthM) {
   const use = { lengthMm: lengthM * 1000, lengthUnit: 'm', job: 'Mill Lane', note: 'Riser' };
-  return database.write((transaction) => recordPull(transaction, reelIds, use));
+  await database.write((transaction) => recordPull(transaction, reelIds, use));
+  database.connection.failAfter(null);
+  return Promise.all(reelIds.map(async (id) => (await readMovements(database, { id }))[0]));
 }
 
 test('each reel gets a use with the same length, job and note', async () => {

@@ -1,15 +1,14 @@
-import { recordUse } from '@/features/ledger/ledger';
-import type { Use } from '@/features/ledger/transitions';
+import { createBatch } from '@/features/ledger/batches';
+import { recordUse, type Use } from '@/features/ledger/ledger';
 import type { Transaction } from '@/utils/database/database';
-import type { Movement } from '@/utils/database/schema/movements';
 
-/** Records the same use on each reel, and returns one movement for each. */
+/** Records the same use on each reel, and returns the id of their batch. */
 export async function recordPull(
   transaction: Transaction,
   reelIds: readonly string[],
-  use: Omit<Use, 'jacketMark'>,
-): Promise<Movement[]> {
-  const movements: Movement[] = [];
-  for (const reelId of reelIds) movements.push(await recordUse(transaction, reelId, use));
-  return movements;
+  use: Omit<Use, 'marks'>,
+): Promise<number> {
+  const batchId = await createBatch(transaction, 'pull');
+  for (const reelId of reelIds) await recordUse(transaction, reelId, use, batchId);
+  return batchId;
 }

@@ -1,13 +1,14 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** The open plan. Holds at most one row, with `id` 1. */
+import { JACKET_COLORS } from './reels';
+
 export const cutPlans = sqliteTable('cut_plans', {
   id: integer('id').primaryKey(),
-  /** Empty until a cable type is chosen. */
-  cableType: text('cable_type').notNull(),
+  jobId: integer('job_id'),
+  /** The cable type of a new run. Null until one is chosen. */
+  cableTypeId: integer('cable_type_id'),
   /** Restricts the plan to the reels at one location. */
-  location: text('location'),
-  job: text('job'),
+  locationId: integer('location_id'),
   slackPercent: real('slack_percent').notNull(),
   slackMm: real('slack_mm').notNull(),
   /** Null while the runs are still being listed. */
@@ -16,14 +17,22 @@ export const cutPlans = sqliteTable('cut_plans', {
 
 export const cutRuns = sqliteTable('cut_runs', {
   id: integer('id').primaryKey(),
+  planId: integer('plan_id').notNull(),
+  cableTypeId: integer('cable_type_id'),
+  /** Null accepts any color. */
+  color: text('color', { enum: JACKET_COLORS }),
   label: text('label').notNull(),
+  origin: text('origin'),
+  destination: text('destination'),
   lengthMm: real('length_mm').notNull(),
   quantity: integer('quantity').notNull(),
 });
 
 /** Each reel at planning time, to detect later changes. */
 export const plannedReels = sqliteTable('planned_reels', {
-  reelId: text('reel_id').primaryKey(),
+  id: integer('id').primaryKey(),
+  planId: integer('plan_id').notNull(),
+  reelId: text('reel_id').notNull(),
   reelName: text('reel_name').notNull(),
   /** The low end of the reel's range at planning, plus the plan's cuts that were done by then. */
   usableLengthMm: real('usable_length_mm').notNull(),

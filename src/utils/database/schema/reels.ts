@@ -2,6 +2,8 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { LengthUnit } from '@/utils/units';
 
+import { CABLE_SIZE_COLUMNS, type CableSize } from './cable-size';
+
 /** How a length was obtained. `known` is a typed length, and `import` comes from a spreadsheet. */
 export const MEASURE_METHODS = [
   'dimensions',
@@ -14,6 +16,21 @@ export const MEASURE_METHODS = [
   'import',
 ] as const;
 export type MeasureMethod = (typeof MEASURE_METHODS)[number];
+
+export const JACKET_COLORS = [
+  'black',
+  'white',
+  'grey',
+  'brown',
+  'red',
+  'orange',
+  'yellow',
+  'green',
+  'greenYellow',
+  'blue',
+  'purple',
+  'pink',
+] as const;
 
 /** The sequential length mark printed on the jacket at the cable's free end. */
 export interface JacketMark {
@@ -37,26 +54,26 @@ export interface Readings {
 
 export const reels = sqliteTable('reels', {
   id: text('id').primaryKey(),
+  /** A short number to write on the flange. It is never reused. */
+  number: integer('number').notNull(),
   name: text('name').notNull(),
   reference: text('reference'),
-  cableType: text('cable_type'),
-  location: text('location'),
+  cableTypeId: integer('cable_type_id'),
+  locationId: integer('location_id'),
+  color: text('color', { enum: JACKET_COLORS }),
+  note: text('note'),
   photoFileName: text('photo_file_name'),
   templateId: text('template_id'),
 
-  // Derived from the text columns above, for sorting, grouping and searching in SQL.
+  // Derived from the text columns above, for sorting and searching in SQL.
   nameKey: text('name_key').notNull(),
-  cableTypeKey: text('cable_type_key').notNull(),
-  locationKey: text('location_key').notNull(),
   searchKey: text('search_key').notNull(),
 
+  // From here to `innerMark`, the columns are a cache of the replay of the reel's history.
   coreDiameterMm: real('core_diameter_mm'),
   outerDiameterMm: real('outer_diameter_mm'),
   widthMm: real('width_mm'),
-  /** Set for round cable. Flat cable has `cableWidthMm` and `cableThicknessMm` instead. */
-  cableDiameterMm: real('cable_diameter_mm'),
-  cableWidthMm: real('cable_width_mm'),
-  cableThicknessMm: real('cable_thickness_mm'),
+  ...CABLE_SIZE_COLUMNS,
   flangeDiameterMm: real('flange_diameter_mm'),
   fillCoefficient: real('fill_coefficient'),
   /** True when `fillCoefficient` was derived from a known length of this reel. */
@@ -72,11 +89,13 @@ export const reels = sqliteTable('reels', {
   /** The result of the last measurement or correction, before later uses. */
   measuredLengthMm: real('measured_length_mm').notNull(),
   method: text('method', { enum: MEASURE_METHODS }).notNull(),
+  readings: text('readings', { mode: 'json' }).$type<Readings>().notNull(),
   measuredAt: integer('measured_at').notNull(),
   /** The uncertainty of the last measurement. Uses do not reduce it. Zero for a known length. */
   marginBelowMm: real('margin_below_mm').notNull(),
   marginAboveMm: real('margin_above_mm').notNull(),
   jacketMark: text('jacket_mark', { mode: 'json' }).$type<JacketMark>(),
+  innerMark: text('inner_mark', { mode: 'json' }).$type<InnerMark>(),
 
   archivedAt: integer('archived_at'),
   lastViewedAt: integer('last_viewed_at'),
@@ -84,7 +103,10 @@ export const reels = sqliteTable('reels', {
   updatedAt: integer('updated_at').notNull(),
 });
 
-export type Reel = typeof reels.$inferSelect;
+export type ReelRecord = typeof reels.$inferSelect;
+
+/** A reel with the present names of its cable type and its location. */
+export type Reel = ReelRecord & { cableType: string | null; location: string | null };
 
 /** The physical properties that a measurement stores on a reel, for the next measurement. */
 export type ReelProperties = Pick<
@@ -92,9 +114,7 @@ export type ReelProperties = Pick<
   | 'coreDiameterMm'
   | 'outerDiameterMm'
   | 'widthMm'
-  | 'cableDiameterMm'
-  | 'cableWidthMm'
-  | 'cableThicknessMm'
+  | keyof CableSize
   | 'flangeDiameterMm'
   | 'fillCoefficient'
   | 'isCalibrated'
@@ -102,7 +122,7 @@ export type ReelProperties = Pick<
   | 'cableWeightKgPerKm'
 >;
 
-/** The columns that change only through a movement, and that undo restores. */
+/** The result of replaying a reel's history. */
 export type LedgerState = ReelProperties &
   Pick<
     Reel,
@@ -114,5 +134,7 @@ export type LedgerState = ReelProperties &
     | 'measuredAt'
     | 'marginBelowMm'
     | 'marginAboveMm'
+    | 'readings'
     | 'jacketMark'
+    | 'innerMark'
   >;

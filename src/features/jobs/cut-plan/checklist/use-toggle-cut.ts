@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/Confirm';
-import { useToast } from '@/components/overlays/Toast';
 import { useSave } from '@/components/use-save';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -15,7 +14,6 @@ export function useToggleCut(cut: Cut, reelName: string): () => void {
   const { formatLength, lengthUnit } = useLengthFormat();
   const { runPremium } = usePremiumGate();
   const confirm = useConfirm();
-  const showToast = useToast();
   const saveCut = useSave();
   const saveUndo = useSave();
 
@@ -30,11 +28,7 @@ export function useToggleCut(cut: Cut, reelName: string): () => void {
       confirmLabel: t('cutPlan.undo.confirm'),
       cancelLabel: t('cutPlan.undo.cancel'),
     });
-    if (!isConfirmed) return;
-    const result = await saveUndo((transaction) => undoCut(transaction, cut));
-    if (result.isSaved && !result.value) {
-      showToast({ message: t('cutPlan.undo.blocked', { name: reelName }), isError: true });
-    }
+    if (isConfirmed) await saveUndo((transaction) => undoCut(transaction, cut));
   }
 
   return () => runPremium(cut.isDone ? untickCut : tickCut);

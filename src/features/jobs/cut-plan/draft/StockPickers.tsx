@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryView } from '@/components/layout/QueryView';
 import { type PickerOption, PickerSheet } from '@/components/overlays/PickerSheet';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
-import { createGroupKey } from '@/utils/text';
 
 import type { PlanSettings } from '../cut-plan';
 import { listStockChoices } from '../plan-queries';
@@ -15,7 +14,7 @@ import { useUpdatePlan } from '../use-update-plan';
 interface StockPickerProps {
   title: string;
   /** Null lists cable types. A cable type lists its locations. */
-  cableType: string | null;
+  cableTypeId: number | null;
   /** Options that precede those from the stock. */
   leadingOptions?: PickerOption<string>[];
   value: string;
@@ -25,21 +24,20 @@ interface StockPickerProps {
 }
 
 function StockPicker({
-  cableType,
+  cableTypeId,
   leadingOptions = [],
   value,
   emptyState,
   ...sheetProps
 }: StockPickerProps): ReactNode {
   const { t } = useTranslation();
-  const query = useDatabaseQuery(['cutPlanChoices', cableType], (session) =>
-    listStockChoices(session, cableType),
+  const query = useDatabaseQuery(['cutPlanChoices', cableTypeId], (session) =>
+    listStockChoices(session, cableTypeId),
   );
   if (query.isPending) return null;
-  const stockOptions = (query.data ?? []).map(({ key, label, reelCount }) => ({
-    // The stored spelling of the selected option can differ from its label.
-    value: key === createGroupKey(value) ? value : label,
-    label,
+  const stockOptions = (query.data ?? []).map(({ name, reelCount }) => ({
+    value: name,
+    label: name,
     description: t('cutPlan.stock.reelCount', { count: reelCount }),
   }));
   const hasOptions = stockOptions.length > 0;
@@ -66,7 +64,7 @@ export function CableTypePicker({ settings, onClosed }: SettingPickerProps): Rea
   return (
     <StockPicker
       title={t('reels.fields.cableType')}
-      cableType={null}
+      cableTypeId={null}
       value={settings.cableType}
       emptyState={
         <EmptyState
@@ -87,7 +85,7 @@ export function LocationPicker({ settings, onClosed }: SettingPickerProps): Reac
   return (
     <StockPicker
       title={t('reels.fields.location')}
-      cableType={settings.cableType}
+      cableTypeId={settings.cableTypeId}
       leadingOptions={[{ value: '', label: t('cutPlan.stock.allLocations') }]}
       value={settings.location ?? ''}
       onSelect={(location) => updatePlan({ location: location || null })}

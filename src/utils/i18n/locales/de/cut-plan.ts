@@ -120,7 +120,6 @@ export const cutPlan: Translation<typeof english> = {
     message: '{{length}} werden auf {{name}} zurückgebucht.',
     confirm: 'Rückgängig machen',
     cancel: 'Schnitt behalten',
-    blocked: 'Machen Sie zuerst die späteren Buchungen auf {{name}} rückgängig',
   },
   discard: {
     action: 'Plan verwerfen',

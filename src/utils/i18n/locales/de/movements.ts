@@ -29,6 +29,33 @@ export const movements: Translation<typeof english> = {
     undone: 'Rückgängig gemacht',
     deletedReel: 'gelöschte Trommel',
   },
+  marks: {
+    start: 'Markierung vorher',
+    end: 'Markierung nachher',
+    unit: 'Einheit der Markierung',
+  },
+  batch: {
+    questions: {
+      pull: 'Den ganzen Kabelzug zurücknehmen?',
+      copy: 'Alle diese Kopien zurücknehmen?',
+      import: 'Den ganzen Import zurücknehmen?',
+    },
+    kept: 'Seitdem geändert, bleibt daher so:',
+    more: 'und {{count}} weitere',
+    deleted_one: '{{count}} Trommel wird gelöscht.',
+    deleted_other: '{{count}} Trommeln werden gelöscht.',
+    restored_one: 'Die Änderung wird bei {{count}} Trommel zurückgenommen.',
+    restored_other: 'Die Änderung wird bei {{count}} Trommeln zurückgenommen.',
+    fields: {
+      name: 'Name',
+      reference: 'Referenz',
+      cableTypeId: 'Kabeltyp',
+      locationId: 'Lagerort',
+      color: 'Farbe',
+      note: 'Notiz',
+      archivedAt: 'Archivierung',
+    },
+  },
   deleted: {
     message: 'Die Trommel {{name}} wurde gelöscht',
     action: 'Verlauf',

@@ -2,7 +2,23 @@ import type { Translation } from '../../catalog';
 import type { reels as english } from '../en/reels';
 
 export const reels: Translation<typeof english> = {
+  colors: {
+    black: 'Schwarz',
+    white: 'Weiß',
+    grey: 'Grau',
+    brown: 'Braun',
+    red: 'Rot',
+    orange: 'Orange',
+    yellow: 'Gelb',
+    green: 'Grün',
+    greenYellow: 'Grün-gelb',
+    blue: 'Blau',
+    purple: 'Violett',
+    pink: 'Rosa',
+  },
   fields: {
+    number: 'Trommelnummer',
+    color: 'Farbe',
     name: 'Name',
     reference: 'Referenz',
     cableType: 'Kabeltyp',

@@ -117,7 +117,6 @@ export const cutPlan = {
     message: '{{length}} goes back on {{name}}.',
     confirm: 'Undo cut',
     cancel: 'Keep cut',
-    blocked: 'Undo the later cuts and changes on {{name}} first',
   },
   discard: {
     action: 'Discard plan',

@@ -26,6 +26,33 @@ export const movements = {
     undone: 'Undone',
     deletedReel: 'deleted reel',
   },
+  marks: {
+    start: 'Mark before',
+    end: 'Mark after',
+    unit: 'Mark unit',
+  },
+  batch: {
+    questions: {
+      pull: 'Undo the whole pull?',
+      copy: 'Undo all these copies?',
+      import: 'Undo the whole import?',
+    },
+    kept: 'Changed since, so left as it is:',
+    more: 'and {{count}} more',
+    deleted_one: '{{count}} reel is deleted.',
+    deleted_other: '{{count}} reels are deleted.',
+    restored_one: 'The change is taken back on {{count}} reel.',
+    restored_other: 'The change is taken back on {{count}} reels.',
+    fields: {
+      name: 'name',
+      reference: 'reference',
+      cableTypeId: 'cable type',
+      locationId: 'location',
+      color: 'colour',
+      note: 'note',
+      archivedAt: 'archived',
+    },
+  },
   deleted: {
     message: '{{name}} is a deleted reel',
     action: 'History',

@@ -1,5 +1,21 @@
 export const reels = {
+  colors: {
+    black: 'Black',
+    white: 'White',
+    grey: 'Grey',
+    brown: 'Brown',
+    red: 'Red',
+    orange: 'Orange',
+    yellow: 'Yellow',
+    green: 'Green',
+    greenYellow: 'Green and yellow',
+    blue: 'Blue',
+    purple: 'Purple',
+    pink: 'Pink',
+  },
   fields: {
+    number: 'Reel number',
+    color: 'Colour',
     name: 'Name',
     reference: 'Reference',
     cableType: 'Cable type',

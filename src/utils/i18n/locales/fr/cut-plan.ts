@@ -121,7 +121,6 @@ export const cutPlan: Translation<typeof english> = {
     message: '{{length}} sont remis sur {{name}}.',
     confirm: 'Annuler la coupe',
     cancel: 'Garder la coupe',
-    blocked: 'Annulez d’abord les coupes et modifications plus récentes de {{name}}',
   },
   discard: {
     action: 'Abandonner le plan',

@@ -29,6 +29,33 @@ export const movements: Translation<typeof english> = {
     undone: 'Annulé',
     deletedReel: 'touret supprimé',
   },
+  marks: {
+    start: 'Marquage avant',
+    end: 'Marquage après',
+    unit: 'Unité du marquage',
+  },
+  batch: {
+    questions: {
+      pull: 'Annuler tout le tirage ?',
+      copy: 'Annuler toutes ces copies ?',
+      import: 'Annuler tout l’import ?',
+    },
+    kept: 'Modifié depuis, donc laissé tel quel :',
+    more: 'et {{count}} de plus',
+    deleted_one: '{{count}} touret est supprimé.',
+    deleted_other: '{{count}} tourets sont supprimés.',
+    restored_one: 'La modification est annulée sur {{count}} touret.',
+    restored_other: 'La modification est annulée sur {{count}} tourets.',
+    fields: {
+      name: 'nom',
+      reference: 'référence',
+      cableTypeId: 'type de câble',
+      locationId: 'emplacement',
+      color: 'couleur',
+      note: 'note',
+      archivedAt: 'archivage',
+    },
+  },
   deleted: {
     message: 'Le touret {{name}} a été supprimé',
     action: 'Historique',

@@ -2,7 +2,23 @@ import type { Translation } from '../../catalog';
 import type { reels as english } from '../en/reels';
 
 export const reels: Translation<typeof english> = {
+  colors: {
+    black: 'Noir',
+    white: 'Blanc',
+    grey: 'Gris',
+    brown: 'Marron',
+    red: 'Rouge',
+    orange: 'Orange',
+    yellow: 'Jaune',
+    green: 'Vert',
+    greenYellow: 'Vert-jaune',
+    blue: 'Bleu',
+    purple: 'Violet',
+    pink: 'Rose',
+  },
   fields: {
+    number: 'Numéro du touret',
+    color: 'Couleur',
     name: 'Nom',
     reference: 'Référence',
     cableType: 'Type de câble',

@@ -1,3 +1,5 @@
+import type { SqlConnection } from '../connection';
+
 const INITIAL_SCHEMA = [
   `CREATE TABLE reels (
     id TEXT PRIMARY KEY NOT NULL,
@@ -129,5 +131,6 @@ const INITIAL_SCHEMA = [
   ) STRICT`,
 ];
 
-/** Entry `n` upgrades schema version `n` to `n + 1`. A released entry is never edited. */
-export const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
+export async function migrateToVersion1(connection: SqlConnection): Promise<void> {
+  for (const statement of INITIAL_SCHEMA) await connection.execute(statement);
+}

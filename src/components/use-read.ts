@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '@/utils/database/database';
+import { useDatabase } from '@/utils/database/DatabaseProvider';
+
+import { useToast } from './overlays/Toast';
+
+/** Returns a function that runs one query for a user's action. A failure shows the error toast. */
+export function useRead(): <Result>(
+  query: (session: Session) => Promise<Result>,
+) => Promise<Result | undefined> {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const showToast = useToast();
+  return useCallback(
+    async (query) => {
+      try {
+        return await database.read(query);
+      } catch (error) {
+        console.warn('Read failed', error);
+        showToast({ message: t('common.loadFailed'), isError: true });
+        return undefined;
+      }
+    },
+    [database, showToast, t],
+  );
+}

@@ -1,0 +1,159 @@
+// Creates reels and changes their details, in the caller's transaction.
+import type { Measurement } from '@/features/measure/measurement';
+import type { Transaction } from '@/utils/database/database';
+import { insertRows } from '@/utils/database/insert-rows';
+import { reelChanges, RESTORABLE_FIELDS } from '@/utils/database/schema/batches';
+import { type Reel, reels } from '@/utils/database/schema/reels';
+import { updateRows } from '@/utils/database/update-rows';
+import { createId } from '@/utils/ids';
+
+import { createBatch } from './batches';
+import {
+  buildCopyInputs,
+  buildMeasurementInputs,
+  DUPLICATION_INPUTS,
+  type EntryInputs,
+} from './entries';
+import { type Addition, appendEntries, insertMovements } from './history-records';
+import type { LengthChange } from './ledger';
+import { createDetailsConverter, DETAIL_KEYS, type ReelDetails } from './reel-details';
+import { reserveReelNumbers } from './reel-numbers';
+import { findReels, getReel } from './reel-records';
+import { EMPTY_STATE } from './replay';
+
+export interface NewReel {
+  /** Defaults to a new id. No movement may refer to it yet. */
+  id?: string;
+  details: ReelDetails;
+  measurement: Measurement;
+  isArchived?: boolean;
+}
+
+export interface ReelUpdate {
+  reelId: string;
+  details?: Partial<ReelDetails>;
+  isArchived?: boolean;
+  lengthChange?: LengthChange | null;
+}
+
+async function insertReels(
+  transaction: Transaction,
+  newReels: (Omit<NewReel, 'measurement'> & { inputs: EntryInputs })[],
+  batchId: number | null,
+): Promise<Reel[]> {
+  const convertDetails = await createDetailsConverter(
+    transaction,
+    newReels.map(({ details }) => details),
+  );
+  const firstNumber = await reserveReelNumbers(transaction, newReels.length);
+  const now = Date.now();
+  const additions = newReels.map(({ id = createId(), details, isArchived, inputs }, index) => ({
+    inputs,
+    reel: {
+      ...EMPTY_STATE,
+      ...convertDetails(details),
+      id,
+      number: firstNumber + index,
+      archivedAt: isArchived ? now : null,
+      lastViewedAt: null,
+      createdAt: now,
+      updatedAt: now,
+    },
+  }));
+  const transitions = await insertMovements(transaction, additions, batchId, now);
+  const createdReels = transitions.map(({ reel }) => reel);
+  await insertRows(transaction, reels, createdReels);
+  return createdReels;
+}
+
+export function createReels(
+  transaction: Transaction,
+  newReels: NewReel[],
+  batchId: number | null = null,
+): Promise<Reel[]> {
+  const rows = newReels.map((newReel) => ({
+    ...newReel,
+    inputs: buildMeasurementInputs('created', newReel.measurement, null),
+  }));
+  return insertReels(transaction, rows, batchId);
+}
+
+export async function createReel(transaction: Transaction, newReel: NewReel): Promise<Reel> {
+  const [reel] = await createReels(transaction, [newReel]);
+  return reel as Reel;
+}
+
+/** Creates one copy for each entry of `copies`. Each copy needs a photo file of its own. */
+export async function duplicateReel(
+  transaction: Transaction,
+  reelId: string,
+  copies: Required<Pick<ReelDetails, 'name' | 'photoFileName'>>[],
+): Promise<Reel[]> {
+  const source = await getReel(transaction, reelId);
+  const batchId = copies.length > 1 ? await createBatch(transaction, 'copy') : null;
+  await appendEntries(transaction, [{ reel: source, inputs: DUPLICATION_INPUTS }], batchId);
+  const inputs = buildCopyInputs(source);
+  const rows = copies.map((details) => ({ details: { ...source, ...details }, inputs }));
+  return insertReels(transaction, rows, batchId);
+}
+
+function getArchivedAt(reel: Reel, isArchived: boolean | undefined, now: number): number | null {
+  if (isArchived === undefined) return reel.archivedAt;
+  return isArchived ? (reel.archivedAt ?? now) : null;
+}
+
+/** Updates many distinct reels in a few statements. With `batchId`, the changes can be undone. */
+export async function updateReels(
+  transaction: Transaction,
+  updates: ReelUpdate[],
+  batchId: number | null = null,
+): Promise<void> {
+  const reelIds = updates.map(({ reelId }) => reelId);
+  const reelsById = new Map((await findReels(transaction, reelIds)).map((reel) => [reel.id, reel]));
+  const requests = updates.map((update) => {
+    const oldReel = reelsById.get(update.reelId);
+    if (!oldReel) throw new Error(`Reel ${update.reelId} does not exist`);
+    return { ...update, oldReel, details: { ...oldReel, ...update.details } };
+  });
+  const convertDetails = await createDetailsConverter(
+    transaction,
+    requests.map(({ details }) => details),
+  );
+
+  const now = Date.now();
+  const updatedReels: Reel[] = [];
+  const changes: (typeof reelChanges.$inferInsert)[] = [];
+  const additions: Addition[] = [];
+  for (const { reelId, oldReel, details, isArchived, lengthChange } of requests) {
+    const archivedAt = getArchivedAt(oldReel, isArchived, now);
+    const reel = { ...oldReel, ...convertDetails(details), archivedAt, updatedAt: now };
+    updatedReels.push(reel);
+    for (const field of RESTORABLE_FIELDS) {
+      if (batchId === null || reel[field] === oldReel[field]) continue;
+      changes.push({ batchId, reelId, field, oldValue: oldReel[field], newValue: reel[field] });
+    }
+    if (lengthChange) {
+      const { type, measurement, note } = lengthChange;
+      additions.push({ reel, inputs: buildMeasurementInputs(type, measurement, reel), note });
+    }
+  }
+  await updateRows(transaction, reels, [...DETAIL_KEYS, 'archivedAt', 'updatedAt'], updatedReels);
+  await insertRows(transaction, reelChanges, changes);
+  await appendEntries(transaction, additions, batchId);
+}
+
+export function updateReelDetails(
+  transaction: Transaction,
+  reelId: string,
+  details: Partial<ReelDetails>,
+): Promise<void> {
+  return updateReels(transaction, [{ reelId, details }]);
+}
+
+export function setReelArchived(
+  transaction: Transaction,
+  reelId: string,
+  isArchived: boolean,
+): Promise<void> {
+  return updateReels(transaction, [{ reelId, isArchived }]);
+}

@@ -1,0 +1,93 @@
+// Copies the rows of version 1 into the rebuilt tables.
+import { createSearchKey, createSortKey, trimToNull } from '@/utils/text';
+
+import type { SqlConnection } from '../../connection';
+import { buildNameIdSql } from './names';
+
+const MOVEMENTS_PER_STATEMENT = 10_000;
+
+const UNCHANGED_REEL_COLUMNS = `id, name, reference, photo_file_name, template_id, name_key,
+  search_key, core_diameter_mm, outer_diameter_mm, width_mm, cable_diameter_mm, cable_width_mm,
+  cable_thickness_mm, flange_diameter_mm, fill_coefficient, is_calibrated, empty_weight_kg,
+  cable_weight_kg_per_km, is_outer_diameter_current, current_length_mm, full_length_mm,
+  measured_length_mm, method, measured_at, margin_below_mm, margin_above_mm, jacket_mark,
+  archived_at, last_viewed_at, created_at, updated_at`;
+
+/** The order of creation is that of the first movements, because the clock can go backwards. */
+const COPY_REELS_SQL = `
+  INSERT INTO new_reels (${UNCHANGED_REEL_COLUMNS}, number, cable_type_id, location_id, readings)
+  SELECT ${UNCHANGED_REEL_COLUMNS},
+    row_number() OVER (ORDER BY (SELECT min(sequence) FROM movements WHERE reel_id = reels.id)),
+    ${buildNameIdSql('cable_types', 'cable_type')}, ${buildNameIdSql('locations', 'location')}, '{}'
+  FROM reels`;
+
+/** `position` is the greater of `created_at` and the previous position plus 1. */
+const COPY_MOVEMENTS_SQL = `
+  INSERT INTO new_movements (
+    sequence, id, reel_id, position, reel_name, reel_number, reel_reference, cable_type_id, type,
+    method, entered_mm, length_unit, precedes_creation, ignores_reel_mark, job_id, note,
+    occurred_at, created_at, removed_at, delta_mm, length_before_mm, length_after_mm
+  )
+  SELECT sequence, old.id, reel_id,
+    sequence + max(?, max(old.created_at - sequence) OVER (ORDER BY sequence)),
+    reel_name, reel.number, reel.reference, ${buildNameIdSql('cable_types', 'cable_type')}, type,
+    old.method,
+    CASE WHEN type = 'used' THEN entered_mm WHEN old.method IS NOT NULL THEN length_after_mm END,
+    CASE type WHEN 'used' THEN 'm' END, 0, 0, ${buildNameIdSql('jobs', 'job')}, old.note,
+    old.created_at, old.created_at, undone_at, delta_mm, length_before_mm, length_after_mm
+  FROM (SELECT * FROM movements WHERE sequence > ? ORDER BY sequence LIMIT ?) AS old
+  LEFT JOIN new_reels AS reel ON reel.id = reel_id`;
+
+export async function copyReels(connection: SqlConnection): Promise<void> {
+  await connection.execute(COPY_REELS_SQL);
+  const rows = await connection.execute('SELECT number, name, reference FROM new_reels');
+  const texts = rows.map(([number, oldName, oldReference]) => {
+    // Version 1 accepted a name that consists of control characters.
+    const name = trimToNull(String(oldName)) ?? String(number);
+    const reference = trimToNull(oldReference as string | null);
+    const searchKey = [name, reference ?? '', ''].map(createSearchKey).join('\n');
+    return [number, name, reference, createSortKey(name), searchKey];
+  });
+  await connection.execute(
+    `UPDATE new_reels SET name = value ->> 1, reference = value ->> 2, name_key = value ->> 3,
+      search_key = value ->> 4
+    FROM json_each(?) WHERE number = value ->> 0`,
+    [JSON.stringify(texts)],
+  );
+}
+
+export async function copyMovements(
+  connection: SqlConnection,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const rowCount = Number((await connection.execute('SELECT count(*) FROM movements'))[0]?.[0]);
+  for (let copiedCount = 0; copiedCount < rowCount; copiedCount += MOVEMENTS_PER_STATEMENT) {
+    onProgress(copiedCount / rowCount);
+    const [[positionOffset = 0, lastSequence = -1] = []] = await connection.execute(
+      'SELECT position - sequence, sequence FROM new_movements ORDER BY sequence DESC LIMIT 1',
+    );
+    await connection.execute(COPY_MOVEMENTS_SQL, [
+      positionOffset,
+      lastSequence,
+      MOVEMENTS_PER_STATEMENT,
+    ]);
+  }
+}
+
+export async function copyCutPlan(connection: SqlConnection): Promise<void> {
+  const statements = [
+    `INSERT INTO new_cut_plans
+      (id, job_id, cable_type_id, location_id, slack_percent, slack_mm, planned_at)
+    SELECT id, ${buildNameIdSql('jobs', 'job')}, ${buildNameIdSql('cable_types', 'cable_type')},
+      ${buildNameIdSql('locations', 'location')}, slack_percent, slack_mm, planned_at
+    FROM cut_plans`,
+    // Version 1 stored runs before any of the plan's settings.
+    'INSERT OR IGNORE INTO new_cut_plans (id, slack_percent, slack_mm) SELECT 1, 0, 0 FROM cut_runs',
+    `INSERT INTO new_cut_runs (id, plan_id, cable_type_id, label, length_mm, quantity)
+    SELECT run.id, plan.id, plan.cable_type_id, label, length_mm, quantity
+    FROM cut_runs AS run, new_cut_plans AS plan`,
+    `INSERT INTO new_planned_reels (plan_id, reel_id, reel_name, usable_length_mm)
+    SELECT plan.id, reel_id, reel_name, usable_length_mm FROM planned_reels, new_cut_plans AS plan`,
+  ];
+  for (const statement of statements) await connection.execute(statement);
+}

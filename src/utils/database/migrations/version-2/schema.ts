@@ -1,0 +1,162 @@
+const NAME_COLUMNS = `
+    id INTEGER PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    key TEXT NOT NULL UNIQUE,
+    search_key TEXT NOT NULL,
+    renamed_at INTEGER`;
+
+const CABLE_SIZE_COLUMNS = `
+    cable_diameter_mm REAL,
+    cable_width_mm REAL,
+    cable_thickness_mm REAL,
+    cable_diameter_tolerance_mm REAL,
+    cable_width_tolerance_mm REAL,
+    cable_thickness_tolerance_mm REAL`;
+
+/** Each is created with the prefix `new_`, filled, and renamed over its version 1 table. */
+export const REBUILT_TABLES = ['reels', 'movements', 'cut_plans', 'cut_runs', 'planned_reels'];
+
+export const TABLE_STATEMENTS = [
+  `CREATE TABLE cable_types (${NAME_COLUMNS}, ${CABLE_SIZE_COLUMNS},
+    cable_weight_kg_per_km REAL,
+    minimum_mm REAL
+  ) STRICT`,
+  `CREATE TABLE locations (${NAME_COLUMNS}) STRICT`,
+  `CREATE TABLE jobs (${NAME_COLUMNS}, finished_at INTEGER) STRICT`,
+  `CREATE TABLE batches (
+    id INTEGER PRIMARY KEY NOT NULL,
+    type TEXT NOT NULL,
+    location_id INTEGER REFERENCES locations (id),
+    created_at INTEGER NOT NULL,
+    finished_at INTEGER,
+    undone_at INTEGER
+  ) STRICT`,
+  `CREATE TABLE new_reels (
+    id TEXT PRIMARY KEY NOT NULL,
+    number INTEGER NOT NULL UNIQUE,
+    name TEXT NOT NULL,
+    reference TEXT,
+    cable_type_id INTEGER REFERENCES cable_types (id),
+    location_id INTEGER REFERENCES locations (id),
+    color TEXT,
+    note TEXT,
+    photo_file_name TEXT,
+    template_id TEXT,
+    name_key TEXT NOT NULL,
+    search_key TEXT NOT NULL,
+    core_diameter_mm REAL,
+    outer_diameter_mm REAL,
+    width_mm REAL, ${CABLE_SIZE_COLUMNS},
+    flange_diameter_mm REAL,
+    fill_coefficient REAL,
+    is_calibrated INTEGER NOT NULL,
+    empty_weight_kg REAL,
+    cable_weight_kg_per_km REAL,
+    is_outer_diameter_current INTEGER NOT NULL,
+    current_length_mm REAL NOT NULL CHECK (current_length_mm >= 0),
+    full_length_mm REAL NOT NULL,
+    measured_length_mm REAL NOT NULL,
+    method TEXT NOT NULL,
+    readings TEXT NOT NULL,
+    measured_at INTEGER NOT NULL,
+    margin_below_mm REAL NOT NULL,
+    margin_above_mm REAL NOT NULL,
+    jacket_mark TEXT,
+    inner_mark TEXT,
+    archived_at INTEGER,
+    last_viewed_at INTEGER,
+    created_at INTEGER NOT NULL,
+    updated_at INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE reel_changes (
+    id INTEGER PRIMARY KEY NOT NULL,
+    batch_id INTEGER NOT NULL REFERENCES batches (id),
+    reel_id TEXT NOT NULL REFERENCES reels (id) ON DELETE CASCADE,
+    field TEXT NOT NULL,
+    old_value TEXT,
+    new_value TEXT
+  ) STRICT`,
+  `CREATE TABLE new_movements (
+    sequence INTEGER PRIMARY KEY NOT NULL,
+    id TEXT NOT NULL,
+    reel_id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    batch_id INTEGER REFERENCES batches (id),
+    reel_name TEXT NOT NULL,
+    reel_number INTEGER,
+    reel_reference TEXT,
+    cable_type_id INTEGER REFERENCES cable_types (id),
+    type TEXT NOT NULL,
+    method TEXT,
+    entered_mm REAL,
+    length_unit TEXT,
+    marks TEXT,
+    measurement TEXT,
+    properties TEXT,
+    precedes_creation INTEGER NOT NULL,
+    ignores_reel_mark INTEGER NOT NULL,
+    job_id INTEGER REFERENCES jobs (id),
+    note TEXT,
+    from_location_id INTEGER REFERENCES locations (id),
+    to_location_id INTEGER REFERENCES locations (id),
+    source_sequence INTEGER,
+    occurred_at INTEGER NOT NULL,
+    created_at INTEGER NOT NULL,
+    original TEXT,
+    removed_at INTEGER,
+    delta_mm REAL NOT NULL,
+    length_before_mm REAL NOT NULL,
+    length_after_mm REAL NOT NULL CHECK (length_after_mm >= 0)
+  ) STRICT`,
+  `CREATE TABLE new_cut_plans (
+    id INTEGER PRIMARY KEY NOT NULL,
+    job_id INTEGER REFERENCES jobs (id),
+    cable_type_id INTEGER REFERENCES cable_types (id),
+    location_id INTEGER REFERENCES locations (id),
+    slack_percent REAL NOT NULL,
+    slack_mm REAL NOT NULL,
+    planned_at INTEGER
+  ) STRICT`,
+  `CREATE TABLE new_cut_runs (
+    id INTEGER PRIMARY KEY NOT NULL,
+    plan_id INTEGER NOT NULL REFERENCES cut_plans (id) ON DELETE CASCADE,
+    cable_type_id INTEGER REFERENCES cable_types (id),
+    color TEXT,
+    label TEXT NOT NULL,
+    origin TEXT,
+    destination TEXT,
+    length_mm REAL NOT NULL,
+    quantity INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE new_planned_reels (
+    id INTEGER PRIMARY KEY NOT NULL,
+    plan_id INTEGER NOT NULL REFERENCES cut_plans (id) ON DELETE CASCADE,
+    reel_id TEXT NOT NULL,
+    reel_name TEXT NOT NULL,
+    usable_length_mm REAL NOT NULL,
+    UNIQUE (plan_id, reel_id)
+  ) STRICT`,
+  'ALTER TABLE templates ADD COLUMN cable_diameter_tolerance_mm REAL',
+  'ALTER TABLE templates ADD COLUMN cable_width_tolerance_mm REAL',
+  'ALTER TABLE templates ADD COLUMN cable_thickness_tolerance_mm REAL',
+];
+
+export const INDEX_STATEMENTS = [
+  'CREATE INDEX reels_by_name ON reels (name_key, id)',
+  'CREATE INDEX reels_by_length ON reels (current_length_mm, id)',
+  'CREATE INDEX reels_by_update ON reels (updated_at, id)',
+  'CREATE INDEX reels_by_view ON reels (last_viewed_at, created_at)',
+  `CREATE INDEX reels_by_cable_type ON reels (cable_type_id, location_id, current_length_mm)
+    WHERE archived_at IS NULL`,
+  'CREATE INDEX reel_changes_by_batch ON reel_changes (batch_id)',
+  'CREATE INDEX reel_changes_by_reel ON reel_changes (reel_id)',
+  'CREATE INDEX movements_by_position ON movements (position)',
+  'CREATE INDEX movements_by_reel ON movements (reel_id, position)',
+  'CREATE INDEX movements_by_type ON movements (type, position)',
+  'CREATE INDEX movements_by_job ON movements (job_id, position)',
+  'CREATE INDEX movements_by_date ON movements (occurred_at, position)',
+  'CREATE INDEX movements_by_batch ON movements (batch_id) WHERE batch_id IS NOT NULL',
+  "CREATE INDEX creations_by_number ON movements (reel_number) WHERE type = 'created'",
+  `CREATE INDEX standing_uses_by_job ON movements (job_id, occurred_at, cable_type_id, entered_mm)
+    WHERE type = 'used' AND removed_at IS NULL`,
+];
