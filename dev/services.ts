@@ -35,5 +35,4 @@ export const services: Services = {
     isOnline: () => !isBrowser || navigator.onLine,
     onPlanChange: (plan) => storage?.setItem(PLAN_STORAGE_KEY, plan),
   }),
-  fontScale: Number(parameters.get('fontScale')) || undefined,
 };

@@ -1,6 +1,6 @@
 import { confirmSheet, expect, getText, pressButton } from './support/app';
 import { defineAudit } from './support/audit';
-import { chooseBackup, downloadBackup } from './support/backup';
+import { chooseBackup, readDownload } from './support/backup';
 
 /** Blocks file writes until the returned function is called, to keep the progress on screen. */
 async function pauseFileWrites(page) {
@@ -20,11 +20,10 @@ defineAudit('The backup screen and its sheets', async ({ page, openPath, auditSc
   await auditScreen('backup');
 
   const resumeFileWrites = await pauseFileWrites(page);
-  const pendingBackup = downloadBackup(page, t('backup.backUp.action'));
+  await pressButton(page, t('backup.backUp.action'));
   await expect(page.getByRole('progressbar')).toBeVisible();
   await auditScreen('backup-progress');
-  await resumeFileWrites();
-  const backup = await pendingBackup;
+  const backup = await readDownload(page, resumeFileWrites);
   await expect(getText(page, t('backup.backUp.done'))).toBeVisible();
   await auditScreen('backup-done');
 

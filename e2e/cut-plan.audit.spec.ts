@@ -1,5 +1,13 @@
-import { confirmSheet, expect, fillFields, getField, pressButton } from './support/app';
+import {
+  confirmSheet,
+  expect,
+  fillFields,
+  getField,
+  pressButton,
+  pressControl,
+} from './support/app';
 import { defineAudit } from './support/audit';
+import { scrollToRow } from './support/scroll';
 
 defineAudit('The cut plan screens', async ({ page, openPath, auditScreen, t }) => {
   async function addRun(label, length, quantity) {
@@ -12,20 +20,11 @@ defineAudit('The cut plan screens', async ({ page, openPath, auditScreen, t }) =
     await expect(getField(page, t('cutPlan.run.length'))).toHaveValue('');
   }
 
-  /** The list is virtualized, so a row exists only near the viewport. */
-  async function scrollToRow(row) {
-    await page.mouse.move(page.viewportSize().width * 0.75, 200);
-    await expect(async () => {
-      if ((await row.count()) === 0) await page.mouse.wheel(0, 400);
-      await row.scrollIntoViewIfNeeded({ timeout: 300 });
-    }).toPass({ intervals: [0] });
-  }
-
   await openPath('/cut-plan?seed=demo&plan=premium');
   await auditScreen('cut-plan-start');
   await pressButton(page, t('cutPlan.start.action'));
   await auditScreen('cut-plan-cable-types');
-  await page.getByRole('radio', { name: 'NYY-J 5×10' }).click();
+  await pressControl(page.getByRole('radio', { name: 'NYY-J 5×10' }));
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await auditScreen('cut-plan-no-runs');
 
@@ -52,23 +51,22 @@ defineAudit('The cut plan screens', async ({ page, openPath, auditScreen, t }) =
   await auditScreen('cut-plan-draft');
 
   const runRow = page.getByRole('button', { name: 'Pump room' });
-  await scrollToRow(runRow);
-  await runRow.click();
+  await scrollToRow(page, runRow);
+  await pressControl(runRow);
   await auditScreen('cut-plan-edit-run');
   await confirmSheet(page, t('common.close'));
 
   await pressButton(page, t('cutPlan.plan'));
   await expect(page.getByRole('button', { name: t('cutPlan.editRuns') })).toBeVisible();
   await auditScreen('cut-plan-summary');
-  await scrollToRow(page.getByText('Gatehouse'));
-  await auditScreen('cut-plan-unplaced');
+  await auditScreen('cut-plan-unplaced', { row: page.getByText('Gatehouse') });
   const cutRow = page.getByRole('checkbox', {
     name: t('cutPlan.cut.piece', { number: 1, total: 3 }),
   });
-  await scrollToRow(cutRow);
-  await cutRow.click();
+  await scrollToRow(page, cutRow);
+  await pressControl(cutRow);
   await expect(cutRow).toBeChecked();
-  await auditScreen('cut-plan-cuts');
+  await auditScreen('cut-plan-cuts', { row: cutRow });
 
   await pressButton(page, /^Pump supply/);
   await pressButton(page, t('reels.actions.use'));
@@ -76,11 +74,11 @@ defineAudit('The cut plan screens', async ({ page, openPath, auditScreen, t }) =
   await confirmSheet(page, t('common.confirm'));
   await openPath('/cut-plan');
   await auditScreen('cut-plan-outdated');
-  await scrollToRow(cutRow);
-  await auditScreen('cut-plan-changed-reel');
+  await auditScreen('cut-plan-changed-reel', { row: cutRow });
   await pressButton(page, t('cutPlan.replan'));
-  await scrollToRow(page.getByRole('checkbox', { name: 'Site feeder' }).first());
-  await auditScreen('cut-plan-estimated-reel');
+  await auditScreen('cut-plan-estimated-reel', {
+    row: page.getByRole('checkbox', { name: 'Site feeder' }).first(),
+  });
 
   await openPath('/cut-plan?plan=expired&cableType=Cat6A');
   await auditScreen('cut-plan-locked-with-request');

@@ -7,7 +7,7 @@ defineAudit('The paywall states', async ({ page, openPath, auditScreen, t }) => 
   await pressButton(page, t('premium.purchase.startTrial'));
   await auditScreen('paywall-refused');
 
-  await openPath('/paywall?store=slow');
+  await openPath('/paywall?store=silent');
   await auditScreen('paywall-loading');
   await openPath('/paywall?store=unreachable');
   await auditScreen('paywall-unreachable');

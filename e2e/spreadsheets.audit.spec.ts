@@ -1,5 +1,6 @@
-import { expect, getButton, getText, pressButton } from './support/app';
+import { expect, getButton, getText, pressButton, pressControl } from './support/app';
 import { defineAudit } from './support/audit';
+import { scrollToRow } from './support/scroll';
 import { chooseStockFile } from './support/spreadsheets';
 
 const STOCKTAKE_CSV = `Reel;Drum no.;Cable;Van;Remaining
@@ -8,19 +9,6 @@ Backbone;DR-0101;;;1.250
 Riser;DR-0600;H07RN-F 5G6;Yard;250
 Car park lights;DR-0601;NYY-J 3×4;Yard;12. Mai
 Total;;;;1.680`;
-
-/** Scrolls in steps, because the list renders only the rows near the viewport. */
-async function scrollToText(page, text) {
-  const { width, height } = page.viewportSize();
-  await page.mouse.move(width * 0.75, height / 2);
-  await expect(async () => {
-    await page.mouse.wheel(0, 300);
-    expect(await getText(page, text).count()).toBeGreaterThan(0);
-  }).toPass({ intervals: [100], timeout: 30_000 });
-  await getText(page, text)
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-}
 
 defineAudit('Spreadsheet screens', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/spreadsheets?seed=demo&plan=premium');
@@ -43,7 +31,7 @@ defineAudit('Spreadsheet screens', async ({ page, openPath, auditScreen, t }) =>
   await expect(page.getByRole('radio', { name: '1250' })).toBeVisible();
   await auditScreen('import-question');
 
-  await page.getByRole('radio', { name: '1250' }).click();
+  await pressControl(page.getByRole('radio', { name: '1250' }));
   await auditScreen('import-preview');
 
   await pressButton(page, `${t('spreadsheets.fields.length')}, Remaining`);
@@ -51,13 +39,16 @@ defineAudit('Spreadsheet screens', async ({ page, openPath, auditScreen, t }) =>
   await pressButton(page, t('common.close'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await scrollToText(page, t('spreadsheets.preview.sections.problems'));
-  await auditScreen('import-problems');
-  await scrollToText(page, 'Site feeder · DR-0412');
-  await page.getByRole('checkbox', { name: /^Site feeder/ }).check();
-  await auditScreen('import-lengths');
-  await scrollToText(page, t('spreadsheets.preview.sections.additions'));
-  await auditScreen('import-additions');
+  await auditScreen('import-problems', {
+    row: getText(page, t('spreadsheets.preview.sections.problems')).last(),
+  });
+  const lengthRow = page.getByRole('checkbox', { name: /^Site feeder/ });
+  await scrollToRow(page, lengthRow);
+  await pressControl(lengthRow);
+  await auditScreen('import-lengths', { row: lengthRow });
+  await auditScreen('import-additions', {
+    row: getText(page, t('spreadsheets.preview.sections.additions')).last(),
+  });
 
   await pressButton(page, t('common.confirm'));
   await expect(getText(page, t('spreadsheets.import.done'))).toBeVisible();

@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
+import { installActivityTracker, waitForIdle } from './idle';
 import { installEventClock } from './taps';
 
 export { expect };
@@ -17,6 +18,7 @@ export const test = baseTest.extend({
       if (url.protocol !== 'data:' && url.origin !== baseURL) problems.push(`Request to ${url}`);
     });
     await page.context().addInitScript(installEventClock);
+    await page.context().addInitScript(installActivityTracker);
     await runTest(page);
     expect(problems).toEqual([]);
   },
@@ -25,7 +27,8 @@ export const test = baseTest.extend({
 /** Opens a path, which may carry the dev entry's query parameters. */
 export async function openApp(page: Page, path = '/') {
   await page.goto(path);
-  await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await waitForIdle(page);
 }
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
@@ -41,19 +44,26 @@ export function getText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text).filter({ visible: true });
 }
 
+/** Playwright scrolls to a control that it cannot hit, so the click waits until nothing moves. */
+export async function pressControl(control: Locator) {
+  await control.waitFor();
+  await waitForIdle(control.page());
+  await control.click();
+  await waitForIdle(control.page());
+}
+
 export async function pressButton(scope: Page | Locator, name: string | RegExp) {
-  await getButton(scope, name).click();
+  await pressControl(getButton(scope, name));
 }
 
 export async function selectRadio(scope: Page | Locator, groupName: string, name: string) {
-  await scope
-    .getByRole('radiogroup', { name: groupName, exact: true })
-    .getByRole('radio', { name, exact: true })
-    .click();
+  const group = scope.getByRole('radiogroup', { name: groupName, exact: true });
+  await pressControl(group.getByRole('radio', { name, exact: true }));
 }
 
-export async function fillFields(scope: Page | Locator, valuesByName: Record<string, string>) {
-  for (const [name, value] of Object.entries(valuesByName)) await getField(scope, name).fill(value);
+export async function fillFields(page: Page, valuesByName: Record<string, string>) {
+  for (const [name, value] of Object.entries(valuesByName)) await getField(page, name).fill(value);
+  await waitForIdle(page);
 }
 
 /** Types on the app's own keypad. */

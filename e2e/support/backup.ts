@@ -1,13 +1,18 @@
+import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import { expect, getText, pressButton } from './app';
 
-import { pressButton } from './app';
-
-export async function downloadBackup(page: Page, buttonName = 'Back up') {
+export async function readDownload(page: Page, startDownload: () => Promise<unknown>) {
   const download = page.waitForEvent('download');
-  await pressButton(page, buttonName);
+  await startDownload();
   return readFile(await (await download).path());
+}
+
+export async function downloadBackup(page: Page) {
+  const backup = await readDownload(page, () => pressButton(page, 'Back up'));
+  await expect(getText(page, 'Backup made.')).toBeVisible();
+  return backup;
 }
 
 export async function chooseBackup(page: Page, buffer: Buffer, buttonName = 'Restore from a file') {

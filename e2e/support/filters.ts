@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, pressButton } from './app';
+import { expect, getButton, pressButton, pressControl } from './app';
 
-/** Finds the rows whose accessible name starts with `title`, followed by their details. */
-export function getRows(page: Page, title: string) {
-  return getButton(page, new RegExp(`^${title}, `));
-}
-
+/** Presses the first row whose accessible name starts with `title`, followed by its details. */
 export async function pressRow(page: Page, title: string) {
-  await getRows(page, title).first().click();
+  await pressControl(getButton(page, new RegExp(`^${title}, `)).first());
 }
 
 /** A filter is a chip named "Job: All jobs", or a row named "Job, All jobs" in a wide window. */
@@ -18,11 +14,6 @@ export async function openFilter(page: Page, filterName: string) {
 }
 
 export async function pickOption(page: Page, optionName: string) {
-  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+  await pressControl(page.getByRole('dialog').getByRole('radio', { name: optionName }));
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-export async function setFilter(page: Page, filterName: string, optionName: string) {
-  await openFilter(page, filterName);
-  await pickOption(page, optionName);
 }

@@ -40,24 +40,10 @@ export async function saveReelForm(page: Page) {
   await expect(getButton(page, 'I used cable')).toBeVisible();
 }
 
-/** Starts the app as a subscriber and opens the reel form, with the name filled in. */
-export async function openNewReelForm(page: Page, name: string) {
-  await openApp(page, '/?plan=premium');
-  await pressButton(page, 'Create a reel');
-  await getField(page, 'Name').fill(name);
-}
-
 /** Creates the 471 m reel and ends on its detail screen. */
 export async function createReelA(page: Page) {
-  await openNewReelForm(page, 'Reel A');
-  await fillFields(page, REEL_A_FIELDS);
-  await saveReelForm(page);
-}
-
-export async function createKnownReel(page: Page, name: string, length: string) {
-  await openNewReelForm(page, name);
-  await selectRadio(page, 'Length', 'Known length');
-  await getField(page, 'Known length').fill(length);
+  await openApp(page, '/reels/new?plan=premium');
+  await fillFields(page, { Name: 'Reel A', ...REEL_A_FIELDS });
   await saveReelForm(page);
 }
 

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { pressButton } from './app';
+import { readDownload } from './backup';
 
 export async function chooseStockFile(
   page: Page,
@@ -20,7 +19,5 @@ export async function chooseStockFile(
 }
 
 export async function downloadCsv(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download');
-  await pressButton(page, buttonName);
-  return readFile(await (await download).path(), 'utf8');
+  return (await readDownload(page, () => pressButton(page, buttonName))).toString();
 }

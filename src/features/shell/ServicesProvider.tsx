@@ -13,8 +13,6 @@ export interface Services {
   files: FileService;
   /** Null in a build without billing. */
   billing: BillingService | null;
-  /** Replaces the system's text scale. */
-  fontScale?: number;
 }
 
 const ServicesContext = createContext<Services | null>(null);
@@ -29,7 +27,7 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
     <ServicesContext value={services}>
       <BillingServiceContext value={services.billing}>
         <FileServiceContext value={services.files}>
-          <LayoutProvider fontScale={services.fontScale}>{children}</LayoutProvider>
+          <LayoutProvider>{children}</LayoutProvider>
         </FileServiceContext>
       </BillingServiceContext>
     </ServicesContext>

@@ -1,0 +1,82 @@
+import {
+  expect,
+  fillFields,
+  getButton,
+  getField,
+  openApp,
+  pressButton,
+  pressControl,
+  selectRadio,
+  test,
+} from './support/app';
+import { expectAlert, expectLength, REEL_A_FIELDS } from './support/reels';
+
+test('tapping a dimension in the diagram focuses its field', async ({ page }) => {
+  await openApp(page, '/calculator');
+  const label = await page.getByRole('img').getByText('Cable').boundingBox();
+  await page.mouse.click(label.x + 5, label.y + 5);
+  await expect(getField(page, 'Cable diameter')).toBeFocused();
+});
+
+test('Next keeps the result and the active field in view on the smallest phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, '/calculator?insets=24,48');
+  await pressControl(getField(page, 'Core diameter'));
+  for (const name of Object.keys(REEL_A_FIELDS)) {
+    await expect(getField(page, name)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('status')).toBeInViewport({ ratio: 1 });
+    await pressButton(page, 'Next');
+  }
+});
+
+test('saving without a name scrolls to the error at the field', async ({ page }) => {
+  await openApp(page, '/reels/new?plan=premium');
+  await fillFields(page, { Name: ' ', ...REEL_A_FIELDS });
+  await pressButton(page, 'Save');
+  await expectAlert(page, 'Enter a name');
+  await expect(getField(page, 'Name')).toBeInViewport();
+});
+
+test('sorting by length brings a long reel from the end into view', async ({ page }) => {
+  await openApp(page, '/reels?seed=demo');
+  await selectRadio(page, 'Sort by', 'Length');
+  await expect(getButton(page, /^Yard sockets,/)).toBeInViewport();
+});
+
+test('a tablet shows the detail beside the list', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openApp(page, '/reels?plan=premium&seed=demo');
+  await pressButton(page, /^Backbone,/);
+  await expect(getButton(page, 'I used cable')).toBeInViewport();
+  await expect(getField(page, 'Search')).toBeInViewport();
+});
+
+test.describe('with a hardware keyboard', () => {
+  async function openUseSheet(page) {
+    await openApp(page, '/?plan=premium&seed=demo');
+    await pressButton(page, 'Use cable from Site feeder');
+  }
+
+  test('each key appends to its field', async ({ page }) => {
+    await openApp(page, '/calculator');
+    for (const [name, text] of Object.entries({ ...REEL_A_FIELDS, Width: '500,0' }))
+      await getField(page, name).pressSequentially(text);
+    await expectLength(page, '471.0 metres');
+  });
+
+  test('the focus enters a sheet, and Escape returns it to the button', async ({ page }) => {
+    await openUseSheet(page);
+    await expect(getField(page, 'Length used')).toBeFocused();
+    await page.keyboard.press('Escape');
+    await expect(getButton(page, 'Use cable from Site feeder')).toBeFocused();
+  });
+
+  test('an open sheet hides the screen from screen readers and from Tab', async ({ page }) => {
+    await openUseSheet(page);
+    await expect(getButton(page, 'Use cable from Site feeder')).toHaveCount(0);
+    await getButton(page, 'Confirm').press('Tab');
+    await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  });
+});
