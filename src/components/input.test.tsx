@@ -205,9 +205,9 @@ describe('a reel selected beside the list', () => {
     expect(scrim).toBeOnTheScreen();
   });
 
-  test('returns to the list on Back in a narrow window', async () => {
+  test('returns to the list and its search text on Back in a narrow window', async () => {
     await setWindow(PORTRAIT_WINDOW);
     await pressButton('Back');
-    expect(getField('Search')).toBeOnTheScreen();
+    expect(getField('Search')).toHaveDisplayValue('reel');
   });
 });

@@ -1,7 +1,16 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, screen, within } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { createI18n } from '@/utils/i18n/i18n';
+
+import { LayoutProvider } from '../layout/LayoutProvider';
 import { useConfirm } from './Confirm';
 import { OverlayProvider, useOverlayState } from './OverlayProvider';
+import { Sheet } from './Sheet';
+import { useShowSheet } from './SheetHost';
+import { useSheet } from './use-sheet';
 
 async function askTwoQuestions() {
   const { result } = renderHook(() => ({ confirm: useConfirm(), ...useOverlayState() }), {
@@ -25,4 +34,41 @@ test('the replacing question resolves to its own answer', async () => {
   const { answers, request } = await askTwoQuestions();
   act(() => request.resolve(true));
   await expect(answers[1]).resolves.toBe(true);
+});
+
+function TestSheet({ children = null }) {
+  return (
+    <Sheet controller={useSheet(jest.fn())} title="Sheet">
+      {children}
+    </Sheet>
+  );
+}
+
+function OuterSheet({ children }) {
+  return (
+    <I18nextProvider i18n={createI18n('en')}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <LayoutProvider>
+          <OverlayProvider>
+            <TestSheet>{children}</TestSheet>
+          </OverlayProvider>
+        </LayoutProvider>
+      </SafeAreaInsetsContext>
+    </I18nextProvider>
+  );
+}
+
+test('only the inner of two nested sheets shows a question', async () => {
+  jest.useFakeTimers();
+  const { result } = renderHook(() => ({ confirm: useConfirm(), showSheet: useShowSheet() }), {
+    wrapper: OuterSheet,
+  });
+  await act(async () => result.current.showSheet(() => <TestSheet />));
+  await act(
+    async () =>
+      void result.current.confirm({ title: 'Question', message: '', confirmLabel: 'Yes' }),
+  );
+  const innerWindow = within(screen.UNSAFE_getAllByType(Modal)[1]);
+  expect(screen.getAllByText('Question', { includeHiddenElements: true })).toHaveLength(1);
+  expect(innerWindow.getByText('Question')).toBeOnTheScreen();
 });

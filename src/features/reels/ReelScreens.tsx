@@ -17,6 +17,7 @@ import { navigateBack } from '@/utils/navigation';
 
 import { ReelDetail } from './detail/ReelDetail';
 import { ReelList } from './list/ReelList';
+import { useReelFilter } from './list/use-reel-filter';
 import { ReelSheetHost } from './sheets/ReelSheetHost';
 import { useReel } from './use-reel';
 
@@ -30,6 +31,8 @@ function ReelBrowser({ initialReelId }: { initialReelId: string | null }): React
   const isFocused = useIsFocused();
   const [selectedReelId, setSelectedReelId] = useState(initialReelId);
   const { data: selectedReel } = useReel(selectedReelId);
+  // Held here, because a narrow window unmounts the list.
+  const filterState = useReelFilter();
   const [isArchived, setIsArchived] = useState(false);
   const openReel = useCallback(
     ({ id }: Reel) => (isWide ? setSelectedReelId(id) : router.navigate(`/reels/${id}`)),
@@ -66,7 +69,12 @@ function ReelBrowser({ initialReelId }: { initialReelId: string | null }): React
       >
         <View style={styles.panes}>
           {!isSingleReel && (
-            <ReelList isArchived={isArchived} selectedReelId={selectedReelId} onOpen={openReel} />
+            <ReelList
+              {...filterState}
+              isArchived={isArchived}
+              selectedReelId={selectedReelId}
+              onOpen={openReel}
+            />
           )}
           {(isWide || isSingleReel) && (
             <View style={styles.detailPane}>

@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { NoReels } from './NoReels';
 import { listReels, type ReelFilter } from './queries';
 import { ReelFilterBar } from './ReelFilterBar';
 import { ReelRow } from './ReelRow';
+import type { ReelFilterState } from './use-reel-filter';
 
 function isScoped({ cableTypeId, locationId }: ReelFilter): boolean {
   return cableTypeId !== undefined || locationId !== undefined;
@@ -44,28 +44,20 @@ function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
   return <NoReels />;
 }
 
-interface ReelListProps {
+interface ReelListProps extends ReelFilterState {
   isArchived: boolean;
   selectedReelId: string | null;
   onOpen: (reel: Reel) => void;
 }
 
-export function ReelList({ isArchived, selectedReelId, onOpen }: ReelListProps): ReactNode {
+export function ReelList({
+  userFilter,
+  changeFilter,
+  isArchived,
+  selectedReelId,
+  onOpen,
+}: ReelListProps): ReactNode {
   const { t } = useTranslation();
-  const { cableTypeId, locationId } = useLocalSearchParams<{
-    cableTypeId?: string;
-    locationId?: string;
-  }>();
-  const [userFilter, setUserFilter] = useState<ReelFilter>({
-    search: '',
-    sort: 'name',
-    cableTypeId: cableTypeId ? Number(cableTypeId) : undefined,
-    locationId: locationId ? Number(locationId) : undefined,
-  });
-  const changeFilter = useCallback(
-    (changes: Partial<ReelFilter>) => setUserFilter((current) => ({ ...current, ...changes })),
-    [],
-  );
   const filter = { ...userFilter, isArchived };
   const pages = useDatabasePages<Reel>(['reels', filter], (session, lastRow) =>
     listReels(session, filter, lastRow),

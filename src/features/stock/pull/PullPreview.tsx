@@ -15,10 +15,16 @@ interface PullPreviewProps {
   lengthMm: number | null;
 }
 
-/** Lists what each reel will have left after the pull. */
+/**
+ * Lists what each reel will have left after the pull. The shortest is first, because the keypad
+ * covers the end of a long list.
+ */
 export function PullPreview({ reels, lengthMm }: PullPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength, lengthUnit } = useLengthFormat();
+  const sortedReels = [...reels].sort(
+    (first, second) => first.currentLengthMm - second.currentLengthMm,
+  );
 
   function renderOutcome({ currentLengthMm }: Reel): ReactNode {
     if (lengthMm === null) return <Text color="muted">{formatLength(currentLengthMm)}</Text>;
@@ -34,7 +40,7 @@ export function PullPreview({ reels, lengthMm }: PullPreviewProps): ReactNode {
 
   return (
     <View style={styles.lines}>
-      {reels.map((reel) => (
+      {sortedReels.map((reel) => (
         <Row key={reel.id} accessible isSpread style={styles.line}>
           <Text>{reel.name}</Text>
           {renderOutcome(reel)}

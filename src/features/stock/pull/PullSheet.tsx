@@ -92,9 +92,11 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
       <NumberField label={t('stock.pull.length')} isLarge autoFocus {...length.fieldProps}>
         <QueryView query={reelsQuery}>
           {/* While the sheet closes after a save, the reels already have their new lengths. */}
-          {(reels) => (
-            <PullPreview reels={reels} lengthMm={sheet.isClosing ? null : length.value} />
-          )}
+          {(reels) =>
+            !length.fieldProps.error && (
+              <PullPreview reels={reels} lengthMm={sheet.isClosing ? null : length.value} />
+            )
+          }
         </QueryView>
       </NumberField>
       {showsDetails ? (
