@@ -5,11 +5,12 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { type Services, ServicesProvider } from '@/features/shell/ServicesProvider';
-import { openDeviceDatabase } from '@/utils/database/device-database';
+import { deviceScratchDatabase, openDeviceDatabase } from '@/utils/database/device-database';
 import { createDeviceFileService } from '@/utils/files/device-file-service';
 
 const services: Services = {
   openDatabase: openDeviceDatabase,
+  scratchDatabase: deviceScratchDatabase,
   files: createDeviceFileService(),
   // docs/releasing.md describes how to supply a BillingService.
   billing: null,

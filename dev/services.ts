@@ -1,5 +1,5 @@
 import type { Services } from '@/features/shell/ServicesProvider';
-import { openDeviceDatabase } from '@/utils/database/device-database';
+import { deviceScratchDatabase, openDeviceDatabase } from '@/utils/database/device-database';
 import { createDeviceFileService } from '@/utils/files/device-file-service';
 
 import { createBrowserFileService } from './browser-file-service';
@@ -22,12 +22,13 @@ const seedName = findOption(SEED_NAMES, parameters.get('seed'));
 const browserFiles = isBrowser ? createBrowserFileService() : null;
 
 export const services: Services = {
-  async openDatabase() {
-    const database = await openDeviceDatabase();
+  async openDatabase(onProgress) {
+    const database = await openDeviceDatabase(onProgress);
     if (seedName) await seedDatabase(database, seedName);
     await browserFiles?.photos.loadUris();
     return database;
   },
+  scratchDatabase: deviceScratchDatabase,
   files: browserFiles ?? createDeviceFileService(),
   billing: createStandInBilling({
     plan: findOption(PLANS, parameters.get('plan') ?? storage?.getItem(PLAN_STORAGE_KEY)),

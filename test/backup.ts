@@ -1,10 +1,9 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { openBackup } from '@/features/backup/format/open-backup';
-import { validateBackup } from '@/features/backup/format/validate-backup';
 import { restoreBackup } from '@/features/backup/restore-backup';
 import { shareBackup } from '@/features/backup/share-backup';
 import { currentSnapshot } from '@/features/backup/snapshot';
+import { stageBackup } from '@/features/backup/stage-backup';
 import { createBatch } from '@/features/ledger/batches';
 import { updateReels } from '@/features/ledger/reel-writes';
 import { updateSettings } from '@/features/settings/settings';
@@ -13,12 +12,14 @@ import { saveTemplate } from '@/features/templates/templates';
 import { writeFile } from '@/utils/files/file-service';
 
 import { CABLE_TYPE, insertPlan } from './cut-plan';
-import { createTestDatabase, dumpDatabase } from './database';
+import { createTestDatabase, createTestScratchDatabase, dumpDatabase } from './database';
 import { createMemoryFile, createMemoryFileService } from './memory-file-service';
 import { insertReelA, insertUse, REEL_A_MEASUREMENT } from './reels';
 
 export const MANIFEST_NAME = 'cabletally-backup.json';
 export const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
+
+const sharedScratchDatabase = createTestScratchDatabase();
 
 export function ignoreProgress() {}
 
@@ -41,7 +42,7 @@ export async function createPopulatedDevice(reelName = 'Reel A', photoBytes = PH
   await insertPlan(database, [{ lengthM: 20 }]);
   await database.write(async (transaction) => {
     await saveTemplate(transaction, { name: 'Std 500', properties: REEL_A_MEASUREMENT.properties });
-    const update = { reelId: reel.id, details: { location: 'Van 1' } };
+    const update = { reelId: reel.id, details: { location: 'Van 1', reference: 'DR-1' } };
     await updateReels(transaction, [update], await createBatch(transaction, 'import'));
     await setMinimum(transaction, CABLE_TYPE, 100_000);
     await updateSettings(transaction, { theme: 'dark', lastUnits: { width: 'cm' } });
@@ -54,16 +55,16 @@ export async function createBackupBytes({ database, files }) {
   return files.sharedFiles.at(-1).bytes;
 }
 
-export async function validateBytes(bytes) {
-  const backup = await openBackup(createMemoryFile('backup.zip', bytes));
-  await validateBackup(backup, ignoreProgress);
-  return backup;
+/** The result is valid until the next file is staged. */
+export function stageBytes(bytes, scratchDatabase = sharedScratchDatabase) {
+  const file = createMemoryFile('backup.zip', bytes);
+  return stageBackup(scratchDatabase, file, { validatesRows: true, onProgress: ignoreProgress });
 }
 
 /** Returns the reason of the `BackupError`, or null for a valid backup. */
 export async function getRejectionReason(bytes) {
   try {
-    await validateBytes(bytes);
+    await stageBytes(bytes);
     return null;
   } catch (error) {
     if (!error.reason) throw error;
@@ -71,13 +72,20 @@ export async function getRejectionReason(bytes) {
   }
 }
 
-export async function restoreBytes({ database, files }, bytes) {
-  await restoreBackup(database, files, await validateBytes(bytes), ignoreProgress);
+export function restoreStagedBackup({ database, files }, backup) {
+  return restoreBackup(database, files, backup, ignoreProgress);
+}
+
+export async function restoreBytes(device, bytes) {
+  await restoreStagedBackup(device, await stageBytes(bytes));
 }
 
 export async function restoreSnapshot({ database, files }) {
   const { fileName } = await database.read(currentSnapshot.read);
-  const backup = await openBackup(await files.snapshots.open(fileName));
+  const backup = await stageBackup(sharedScratchDatabase, await files.snapshots.open(fileName), {
+    validatesRows: false,
+    onProgress: ignoreProgress,
+  });
   await restoreBackup(database, files, backup, ignoreProgress);
 }
 

@@ -7,6 +7,7 @@ export interface TestConnection extends SqlConnection {
   /** Makes one statement fail, after `statementCount` more have succeeded. Null disarms it. */
   failAfter: (statementCount: number | null) => void;
   exportBytes: () => Uint8Array;
+  close: () => void;
 }
 
 /** An in-memory SQLite connection, optionally loaded from the bytes of a database file. */
@@ -33,7 +34,26 @@ export async function createTestConnection(bytes?: Uint8Array): Promise<TestConn
       remainingCount = statementCount;
     },
     exportBytes: () => sqlite.export(),
+    close: () => sqlite.close(),
   };
+}
+
+/** All sql.js databases are files of one in-memory file system, so one can attach another. */
+export function createTestScratchDatabase() {
+  const scratchDatabase = {
+    /** Null while no scratch database exists. */
+    connection: null as TestConnection | null,
+    async create() {
+      await scratchDatabase.remove();
+      scratchDatabase.connection = await createTestConnection();
+      return scratchDatabase.connection;
+    },
+    async remove() {
+      scratchDatabase.connection?.close();
+      scratchDatabase.connection = null;
+    },
+  };
+  return scratchDatabase;
 }
 
 export type TestDatabase = Database & { connection: TestConnection };

@@ -6,7 +6,7 @@ import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
 import { seedDatabase } from '../dev/seed';
 import { createStandInBilling } from '../dev/stand-in-billing';
-import { createTestDatabase } from './database';
+import { createTestDatabase, createTestScratchDatabase } from './database';
 import { createMemoryFileService } from './memory-file-service';
 import { waitForIdle } from './screen-actions';
 
@@ -19,6 +19,8 @@ export async function renderApp({
   billing = createStandInBilling({ plan }),
   files = createMemoryFileService(),
   database: providedDatabase = null,
+  scratchDatabase = createTestScratchDatabase(),
+  openDatabase = null,
   seed = null,
   settings = null,
   window = {},
@@ -27,12 +29,17 @@ export async function renderApp({
   if (seed) await seedDatabase(database, seed);
   if (settings) await database.write((transaction) => updateSettings(transaction, settings));
   Dimensions.set({ window: { ...PHONE_WINDOW, ...window } });
-  const services = { openDatabase: async () => database, files, billing };
+  const services = {
+    openDatabase: openDatabase ?? (async () => database),
+    scratchDatabase,
+    files,
+    billing,
+  };
   renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });
   await screen.findAllByRole('heading');
   await waitForIdle();
-  return { database, files, billing };
+  return { database, scratchDatabase, files, billing };
 }

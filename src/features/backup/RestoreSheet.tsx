@@ -17,7 +17,7 @@ interface RestoreSheetProps {
   deviceCounts: ContentCounts;
   snapshot: Snapshot | null;
   onConfirm: (restore: PendingRestore) => unknown;
-  onClosed: () => void;
+  onClosed: (isConfirmed: boolean) => void;
 }
 
 /** Shows what a backup holds and what it will replace, and asks for confirmation. */
@@ -30,8 +30,8 @@ export function RestoreSheet({
 }: RestoreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useLocale();
-  const sheet = useSheet(onClosed);
   const isConfirmedRef = useRef(false);
+  const sheet = useSheet(() => onClosed(isConfirmedRef.current));
   const { kind, backup } = restore;
 
   async function confirmRestore(): Promise<void> {

@@ -1,5 +1,6 @@
 // These functions never reject: a file that remains is removed at a later start.
 import type { Database } from '@/utils/database/database';
+import type { ScratchDatabase } from '@/utils/database/scratch-database';
 import { type FileService, type FileStore, removeFiles } from '@/utils/files/file-service';
 
 import { currentSnapshot } from './snapshot';
@@ -15,6 +16,10 @@ export async function clearStore(store: FileStore, retainedFileName?: string): P
   } catch (error) {
     logCleanupFailure(error);
   }
+}
+
+export function removeScratchDatabase(scratchDatabase: ScratchDatabase): Promise<void> {
+  return scratchDatabase.remove().catch(logCleanupFailure);
 }
 
 /** Removes earlier exports, and the snapshot of an interrupted restore. Call at startup. */

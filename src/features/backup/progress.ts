@@ -18,6 +18,11 @@ function calculateCost({ rowCount = 0, photoByteCount = 0 }: Partial<Workload>):
   return rowCount * ROW_COST_BYTES + photoByteCount;
 }
 
+/** Returns the share of the time for `workload` that its rows take. */
+export function getRowFraction(workload: Workload): number {
+  return calculateCost({ rowCount: workload.rowCount }) / Math.max(1, calculateCost(workload));
+}
+
 /** Each report also yields to the event loop, because file access on a device is synchronous. */
 export function trackProgress(workload: Workload, onProgress: ProgressListener): AdvanceProgress {
   const totalCost = Math.max(1, calculateCost(workload));

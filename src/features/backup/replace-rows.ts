@@ -1,20 +1,10 @@
-import type { Transaction } from '@/utils/database/database';
+import { reserveReelNumbers } from '@/features/ledger/reel-numbers';
+import type { Database, Transaction } from '@/utils/database/database';
 import { reels } from '@/utils/database/schema/reels';
 
-import { getTableManifest } from './format/manifest';
-import type { Backup } from './format/open-backup';
-import { insertBatch } from './format/row-batches';
 import { BACKUP_TABLES } from './format/tables';
-import type { AdvanceProgress } from './progress';
-
-/** Drops the secondary indexes and returns the statements that create them again. */
-async function dropIndexes(transaction: Transaction): Promise<string[]> {
-  const indexes = await transaction.execute(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL ORDER BY rowid",
-  );
-  for (const [name] of indexes) await transaction.execute(`DROP INDEX "${name}"`);
-  return indexes.map(([, sql]) => String(sql));
-}
+import { dropIndexes } from './indexes';
+import type { ProgressListener } from './progress';
 
 /** Discards the photo file names that came from the archive, so that none is used as a path. */
 async function replacePhotoNames(
@@ -29,22 +19,34 @@ async function replacePhotoNames(
   );
 }
 
+/** Copies every table from the database at `sourcePath`. Call `detachSource` after the transaction. */
 export async function replaceRows(
   transaction: Transaction,
-  backup: Backup,
+  sourcePath: string,
   photoNamesByReelId: Map<string, string>,
-  advanceProgress: AdvanceProgress,
+  onProgress: ProgressListener,
 ): Promise<void> {
-  // Building an index once is faster than updating it for each row.
+  // Stores the highest number of the replaced reels on the device, so that no new reel gets one.
+  await reserveReelNumbers(transaction, 0);
   const indexStatements = await dropIndexes(transaction);
+  await transaction.execute('ATTACH ? AS source', [sourcePath]);
   for (const { definition } of [...BACKUP_TABLES].reverse()) await transaction.delete(definition);
-  for (const table of BACKUP_TABLES) {
-    const { columns } = getTableManifest(backup.manifest, table.name);
-    await backup.readBatches(table.name, async (batch) => {
-      await insertBatch(transaction, table, columns, batch);
-      await advanceProgress({ rowCount: batch.rowCount });
-    });
+  for (const { name, columns } of BACKUP_TABLES) {
+    const columnList = columns.map((column) => `"${column.name}"`).join(',');
+    await transaction.execute(
+      `INSERT INTO main."${name}" (${columnList})
+      SELECT ${columnList} FROM source."${name}" ORDER BY rowid`,
+    );
   }
   await replacePhotoNames(transaction, photoNamesByReelId);
-  for (const statement of indexStatements) await transaction.execute(statement);
+  for (const [index, statement] of indexStatements.entries()) {
+    await transaction.execute(statement);
+    onProgress((index + 1) / indexStatements.length);
+  }
+}
+
+/** SQLite cannot detach a database inside the transaction that read it. */
+export async function detachSource(database: Database): Promise<void> {
+  // The statement fails when the transaction ended before it attached the source.
+  await database.read((session) => session.execute('DETACH source')).catch(() => undefined);
 }

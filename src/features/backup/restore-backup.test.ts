@@ -1,23 +1,22 @@
+import { entitlementCache } from '@/features/premium/entitlement';
+import { removeUnreferencedPhotos } from '@/features/reels/photos/photo-files';
 import {
   createBackupBytes,
   createPopulatedDevice,
   editArchive,
   editLastRow,
-  ignoreProgress,
   insertPhotoReel,
+  PHOTO_BYTES,
   readUserData,
   restoreBytes,
   restoreSnapshot,
-  validateBytes,
+  restoreStagedBackup,
+  stageBytes,
 } from '@test/backup';
 import { dumpDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 
-import { entitlementCache } from '@/features/premium/entitlement';
-import { removeUnreferencedPhotos } from '@/features/reels/photos/photo-files';
-
 import { removeStaleFiles } from './cleanup';
-import { restoreBackup } from './restore-backup';
 
 const GENERATED_PHOTO_NAME = expect.stringMatching(/^[0-9a-f-]{36}\.jpg$/);
 
@@ -25,11 +24,14 @@ let source;
 let bytes;
 let target;
 
-beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+beforeAll(async () => {
   source = await createPopulatedDevice('Source reel');
   await insertPhotoReel(source, 'Second source reel');
   bytes = await createBackupBytes(source);
+});
+
+beforeEach(async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   target = await createPopulatedDevice('Target reel', Uint8Array.of(9, 9, 9));
 });
 
@@ -98,21 +100,21 @@ async function runStartupCleanup() {
 
 describe('a failure', () => {
   beforeEach(async () => {
-    await restoreBytes(
-      target,
-      await createBackupBytes(await createPopulatedDevice('Earlier reel')),
-    );
+    await restoreBytes(target, await createBackupBytes(target));
   });
 
   test('of any SQL statement leaves the rows, the photos and the snapshot unchanged', async () => {
-    await expectAtomic(target.database, () => restoreBytes(target, bytes), readTargetState);
+    const backup = await stageBytes(bytes);
+
+    await expectAtomic(target.database, () => restoreStagedBackup(target, backup), readTargetState);
   });
 
   test('of any file operation leaves the rows, the photos and the snapshot unchanged', async () => {
     const initialState = await readTargetState();
+    const backup = await stageBytes(bytes);
 
     for (let callIndex = 0; ; callIndex += 1) {
-      const error = await restoreBytes(injectFileFailure(callIndex), bytes).catch(
+      const error = await restoreStagedBackup(injectFileFailure(callIndex), backup).catch(
         (reason) => reason,
       );
       if (!error) break;
@@ -125,11 +127,11 @@ describe('a failure', () => {
 
   test('caused by a file that changed after validation leaves everything unchanged', async () => {
     const initialState = await readTargetState();
-    const backup = await validateBytes(bytes);
-    const lastTableEntry = 'tables/planned_cuts/0.json';
-    bytes[Buffer.from(bytes).indexOf(lastTableEntry) + lastTableEntry.length + 10] ^= 0xff;
+    const changingBytes = bytes.slice();
+    const backup = await stageBytes(changingBytes);
+    changingBytes[Buffer.from(bytes).lastIndexOf(PHOTO_BYTES)] ^= 0xff;
 
-    const restore = restoreBackup(target.database, target.files, backup, ignoreProgress);
+    const restore = restoreStagedBackup(target, backup);
 
     await expect(restore).rejects.toMatchObject({ reason: 'corrupt' });
     expect(await readTargetState()).toEqual(initialState);
@@ -137,12 +139,8 @@ describe('a failure', () => {
 
   test('that ends the process before the commit is cleaned up at startup', async () => {
     const initialState = await readTargetState();
-    const readBatches = () => Promise.reject(new Error('Interrupted'));
-    const backup = { ...(await validateBytes(bytes)), readBatches };
-    const { database, files } = disableCleanup();
-    await expect(restoreBackup(database, files, backup, ignoreProgress)).rejects.toThrow(
-      'Interrupted',
-    );
+    const backup = { ...(await stageBytes(bytes)), databasePath: ':memory:' };
+    await expect(restoreStagedBackup(disableCleanup(), backup)).rejects.toThrow('no such table');
     expect(await target.files.photos.list()).toHaveLength(3);
 
     await runStartupCleanup();
@@ -202,9 +200,10 @@ test('a photo file name in a row is replaced by a generated name', async () => {
 });
 
 test('a photo file name without a photo in the archive is cleared', async () => {
-  await source.files.photos.remove('Source reel.jpg');
+  await insertPhotoReel(target, 'Second target reel');
+  await target.files.photos.remove('Target reel.jpg');
 
-  await restoreBytes(target, await createBackupBytes(source));
+  await restoreBytes(target, await createBackupBytes(target));
 
   expect(await readPhotoNames()).toEqual([null, GENERATED_PHOTO_NAME]);
 });

@@ -4,16 +4,18 @@ import { type FileService, type FileStore, removeFiles } from '@/utils/files/fil
 import { createId } from '@/utils/ids';
 
 import { clearStore } from './cleanup';
-import type { Backup, BackupPhoto } from './format/open-backup';
+import type { BackupPhoto } from './format/open-backup';
 import { writeBackup } from './format/write-backup';
 import {
   type AdvanceProgress,
+  getRowFraction,
   type ProgressListener,
   scaleProgress,
   trackProgress,
 } from './progress';
-import { replaceRows } from './replace-rows';
+import { detachSource, replaceRows } from './replace-rows';
 import { currentSnapshot } from './snapshot';
+import type { StagedBackup } from './stage-backup';
 
 const SNAPSHOT_FRACTION = 0.3;
 
@@ -41,15 +43,17 @@ async function stagePhoto(
 export async function restoreBackup(
   database: Database,
   files: FileService,
-  backup: Backup,
+  backup: StagedBackup,
   onProgress: ProgressListener,
 ): Promise<void> {
   const snapshot = { fileName: `${createId()}.zip`, createdAt: Date.now() };
   const stagedNamesByReelId = new Map<string, string>();
+  const photosEndFraction = 1 - (1 - SNAPSHOT_FRACTION) * getRowFraction(backup.workload);
   const advanceProgress = trackProgress(
-    backup.workload,
-    scaleProgress(onProgress, SNAPSHOT_FRACTION, 1),
+    { ...backup.workload, rowCount: 0 },
+    scaleProgress(onProgress, SNAPSHOT_FRACTION, photosEndFraction),
   );
+  const onRowProgress = scaleProgress(onProgress, photosEndFraction, 1);
   let replacedPhotoNames: string[];
 
   try {
@@ -66,7 +70,7 @@ export async function restoreBackup(
         stagedNamesByReelId.set(photo.reelId, fileName);
         await stagePhoto(photo, files.photos, fileName, advanceProgress);
       }
-      await replaceRows(transaction, backup, stagedNamesByReelId, advanceProgress);
+      await replaceRows(transaction, backup.databasePath, stagedNamesByReelId, onRowProgress);
       await currentSnapshot.write(transaction, snapshot);
       return [...replacedPhotos.filesByReelId.values()].map(({ name }) => name);
     });
@@ -74,6 +78,8 @@ export async function restoreBackup(
     await removeFiles(files.photos, stagedNamesByReelId.values());
     await removeFiles(files.snapshots, [snapshot.fileName]);
     throw error;
+  } finally {
+    await detachSource(database);
   }
 
   await removeFiles(files.photos, replacedPhotoNames);

@@ -8,7 +8,7 @@ import {
   createPopulatedDevice,
   ignoreProgress,
   insertPhotoReel,
-  validateBytes,
+  stageBytes,
 } from '@test/backup';
 import { insertUse } from '@test/reels';
 
@@ -27,7 +27,7 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 async function countContents(bytes) {
-  return countBackupContents((await validateBytes(bytes)).manifest);
+  return countBackupContents((await stageBytes(bytes)).manifest);
 }
 
 test('the shared file is named after the local time', async () => {

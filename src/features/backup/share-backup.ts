@@ -6,11 +6,13 @@ import { type FileService, removeFiles, type ShareDestination } from '@/utils/fi
 
 import { clearStore } from './cleanup';
 import { openBackup } from './format/open-backup';
-import { validateBackup } from './format/validate-backup';
+import { verifyEntries } from './format/verify-entries';
 import { writeBackup } from './format/write-backup';
 import { type ProgressListener, scaleProgress } from './progress';
+import { validateData } from './validation/validate-data';
 
-const WRITTEN_FRACTION = 0.7;
+const VALIDATED_FRACTION = 0.25;
+const WRITTEN_FRACTION = 0.75;
 
 interface ShareBackupOptions {
   destination?: ShareDestination;
@@ -24,7 +26,7 @@ async function recordBackupTime(database: Database, backupTime: number): Promise
     .catch((error: unknown) => console.warn('Backup was sent, but its time was not saved', error));
 }
 
-/** Writes a backup, validates it as a restore would, and sends it to `destination`. */
+/** Validates the data as a restore would, writes a backup, reads it back and sends it. */
 export async function shareBackup(
   database: Database,
   files: FileService,
@@ -36,17 +38,18 @@ export async function shareBackup(
   // An export outlives its share sheet, because the receiving app may read it later.
   await clearStore(files.exports);
   try {
-    const photos = await database.read((session) =>
-      writeBackup(session, {
+    const photos = await database.read(async (session) => {
+      await validateData(session, scaleProgress(onProgress, 0, VALIDATED_FRACTION));
+      return writeBackup(session, {
         photoStore: files.photos,
         outputStore: files.exports,
         fileName,
         compressesRows: true,
-        onProgress: scaleProgress(onProgress, 0, WRITTEN_FRACTION),
-      }),
-    );
+        onProgress: scaleProgress(onProgress, VALIDATED_FRACTION, WRITTEN_FRACTION),
+      });
+    });
     const backup = await openBackup(await files.exports.open(fileName));
-    await validateBackup(backup, scaleProgress(onProgress, WRITTEN_FRACTION, 1));
+    await verifyEntries(backup, scaleProgress(onProgress, WRITTEN_FRACTION, 1));
     onProgress(1);
     await files.shareExport(fileName, {
       mimeType: 'application/zip',

@@ -1,4 +1,10 @@
-import { createBackupBytes, createDevice, ignoreProgress, insertPhotoReel } from '@test/backup';
+import {
+  createBackupBytes,
+  createDevice,
+  ignoreProgress,
+  insertPhotoReel,
+  stageBytes,
+} from '@test/backup';
 import { createMemoryFile } from '@test/memory-file-service';
 
 import { openBackup } from './format/open-backup';
@@ -54,7 +60,8 @@ test('a restore writes each chunk of a photo before it reads the next', async ()
   const bytes = await createBackupBytes(await createDeviceWithLargePhotos());
   const { database, files } = await createDevice();
   const monitor = monitorBuffering(files.photos);
-  const backup = await openBackup(monitor.wrapInput(createMemoryFile('backup.zip', bytes)));
+  const { photos } = await openBackup(monitor.wrapInput(createMemoryFile('backup.zip', bytes)));
+  const backup = { ...(await stageBytes(bytes)), photos };
 
   await restoreBackup(database, files, backup, ignoreProgress);
 

@@ -2,20 +2,21 @@ import { useState } from 'react';
 
 import { playSavedHaptic } from '@/components/controls/haptics';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
+import { useScratchDatabase } from '@/utils/database/scratch-database';
 import type { ShareDestination } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 
-import { type Backup, openBackup } from './format/open-backup';
-import { validateBackup } from './format/validate-backup';
+import { removeScratchDatabase } from './cleanup';
 import { restoreBackup } from './restore-backup';
 import { shareBackup } from './share-backup';
 import type { Snapshot } from './snapshot';
+import { stageBackup, type StagedBackup } from './stage-backup';
 import { type OperationState, useOperation } from './use-operation';
 
 /** A restore that awaits the user's confirmation. */
 export interface PendingRestore {
   kind: 'restore' | 'takeBack';
-  backup: Backup;
+  backup: StagedBackup;
 }
 
 export interface BackupActions {
@@ -24,13 +25,14 @@ export interface BackupActions {
   startBackup: (destination: ShareDestination) => Promise<void>;
   previewPickedFile: () => Promise<void>;
   previewSnapshot: (snapshot: Snapshot) => Promise<void>;
-  closePreview: () => void;
+  closePreview: (isConfirmed: boolean) => void;
   startRestore: (restore: PendingRestore) => Promise<void>;
 }
 
 export function useBackupActions(): BackupActions {
   const database = useDatabase();
   const files = useFileService();
+  const scratchDatabase = useScratchDatabase();
   const { state, runOperation } = useOperation();
   const [pendingRestore, setPendingRestore] = useState<PendingRestore | null>(null);
 
@@ -52,21 +54,32 @@ export function useBackupActions(): BackupActions {
       runOperation('restore', 'checking', async (onProgress) => {
         const file = await files.pickFile(() => onProgress(0));
         if (!file) return;
-        const backup = await openBackup(file);
-        await validateBackup(backup, onProgress);
+        const backup = await stageBackup(scratchDatabase, file, {
+          validatesRows: true,
+          onProgress,
+        });
         setPendingRestore({ kind: 'restore', backup });
       }),
-    // A snapshot's rows are not validated: whatever was on this device can always return to it.
     previewSnapshot: ({ fileName }) =>
-      runOperation('takeBack', 'checking', async () => {
-        const backup = await openBackup(await files.snapshots.open(fileName));
+      runOperation('takeBack', 'checking', async (onProgress) => {
+        onProgress(0);
+        const file = await files.snapshots.open(fileName);
+        const backup = await stageBackup(scratchDatabase, file, {
+          validatesRows: false,
+          onProgress,
+        });
         setPendingRestore({ kind: 'takeBack', backup });
       }),
-    closePreview: () => setPendingRestore(null),
+    closePreview(isConfirmed) {
+      setPendingRestore(null);
+      if (!isConfirmed) void removeScratchDatabase(scratchDatabase);
+    },
     startRestore: ({ kind, backup }) =>
       runOperation(kind, 'restoring', async (onProgress, onOutcome) => {
         onProgress(0);
-        await restoreBackup(database, files, backup, onProgress);
+        await restoreBackup(database, files, backup, onProgress).finally(() =>
+          removeScratchDatabase(scratchDatabase),
+        );
         playSavedHaptic();
         onOutcome({ status: 'restored' });
       }),

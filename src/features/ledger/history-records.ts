@@ -14,8 +14,8 @@ import { normalizeText } from '@/utils/text-fields';
 import type { Entry, EntryInputs } from './entries';
 import { applyEntry, EMPTY_STATE, replayHistory } from './replay';
 
-const LENGTH_KEYS = ['deltaMm', 'lengthBeforeMm', 'lengthAfterMm'] as const;
-const ENTRY_COLUMNS = {
+export const LENGTH_KEYS = ['deltaMm', 'lengthBeforeMm', 'lengthAfterMm'] as const;
+export const ENTRY_COLUMNS = {
   sequence: movements.sequence,
   position: movements.position,
   type: movements.type,

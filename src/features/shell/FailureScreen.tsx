@@ -1,14 +1,10 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/layout/EmptyState';
-import { createThemedStyles, SPACING } from '@/components/theme';
-import { DEFAULT_SETTINGS } from '@/features/settings/settings';
-import { SettingsProvider } from '@/features/settings/SettingsProvider';
+
+import { StandaloneScreen } from './StandaloneScreen';
 
 const MESSAGE_KEYS = {
   database: { title: 'common.database.failedTitle', message: 'common.database.failedMessage' },
@@ -23,40 +19,21 @@ interface FailureScreenProps {
 
 function FailureMessage({ cause, onRetry }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const retryAction = { label: t('common.retry'), variant: 'primary', onPress: onRetry } as const;
   return (
-    <SafeAreaView role="main" style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={TriangleAlert}
-          title={t(MESSAGE_KEYS[cause].title)}
-          message={t(MESSAGE_KEYS[cause].message)}
-          action={cause === 'newerDatabase' ? undefined : retryAction}
-        />
-      </ScrollView>
-    </SafeAreaView>
+    <EmptyState
+      icon={TriangleAlert}
+      title={t(MESSAGE_KEYS[cause].title)}
+      message={t(MESSAGE_KEYS[cause].message)}
+      action={cause === 'newerDatabase' ? undefined : retryAction}
+    />
   );
 }
 
-/** Replaces the whole app. It uses the device's theme and language, as settings may be unreadable. */
 export function FailureScreen(props: FailureScreenProps): ReactNode {
-  useEffect(() => hideSplashScreen(), []);
   return (
-    <SettingsProvider settings={DEFAULT_SETTINGS}>
+    <StandaloneScreen>
       <FailureMessage {...props} />
-    </SettingsProvider>
+    </StandaloneScreen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 520,
-    padding: SPACING.lg,
-  },
-}));

@@ -13,6 +13,7 @@ import { NewerDatabaseError } from '@/utils/database/migrate';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
 import { FailureScreen } from './FailureScreen';
+import { MigrationScreen } from './MigrationScreen';
 import { Navigator } from './Navigator';
 import { type StartupData, useStartup } from './use-startup';
 
@@ -39,6 +40,8 @@ export function RootLayout(): ReactNode {
   switch (state.status) {
     case 'loading':
       return null;
+    case 'migrating':
+      return <MigrationScreen fraction={state.fraction} />;
     case 'failed':
       return (
         <FailureScreen

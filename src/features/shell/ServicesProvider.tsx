@@ -3,13 +3,16 @@ import { createContext, type ReactNode } from 'react';
 import { LayoutProvider } from '@/components/layout/LayoutProvider';
 import { type BillingService, BillingServiceContext } from '@/features/premium/billing-service';
 import type { Database } from '@/utils/database/database';
+import type { MigrationListener } from '@/utils/database/migrate';
+import { type ScratchDatabase, ScratchDatabaseContext } from '@/utils/database/scratch-database';
 import type { FileService } from '@/utils/files/file-service';
 import { FileServiceContext } from '@/utils/files/file-service-context';
 import { useRequiredContext } from '@/utils/required-context';
 
 /** Everything that an entry point hands to the app. */
 export interface Services {
-  openDatabase: () => Promise<Database>;
+  openDatabase: (onProgress: MigrationListener) => Promise<Database>;
+  scratchDatabase: ScratchDatabase;
   files: FileService;
   /** Null in a build without billing. */
   billing: BillingService | null;
@@ -27,7 +30,9 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
     <ServicesContext value={services}>
       <BillingServiceContext value={services.billing}>
         <FileServiceContext value={services.files}>
-          <LayoutProvider>{children}</LayoutProvider>
+          <ScratchDatabaseContext value={services.scratchDatabase}>
+            <LayoutProvider>{children}</LayoutProvider>
+          </ScratchDatabaseContext>
         </FileServiceContext>
       </BillingServiceContext>
     </ServicesContext>

@@ -5,12 +5,16 @@ import { FONTS } from '@/components/theme';
 import { type CachedEntitlement, entitlementCache } from '@/features/premium/entitlement';
 import { readSettings } from '@/features/settings/settings';
 import type { Database } from '@/utils/database/database';
+import type { MigrationListener } from '@/utils/database/migrate';
 import type { Settings } from '@/utils/database/schema/settings';
 
 import boldFont from '../../../assets/fonts/Barlow-Bold.ttf';
 import regularFont from '../../../assets/fonts/Barlow-Medium.ttf';
 import numberFont from '../../../assets/fonts/BarlowSemiCondensed-Bold.ttf';
 import { type Services, useServices } from './ServicesProvider';
+
+/** The splash screen covers a migration that ends sooner than this. */
+const PROGRESS_DELAY_MS = 500;
 
 export interface StartupData {
   database: Database;
@@ -20,6 +24,7 @@ export interface StartupData {
 
 type StartupState =
   | { status: 'loading' }
+  | { status: 'migrating'; fraction: number }
   | { status: 'ready'; data: StartupData }
   | { status: 'failed'; error: unknown };
 
@@ -35,9 +40,21 @@ async function loadFonts(): Promise<void> {
   }
 }
 
-async function loadData({ openDatabase }: Services): Promise<StartupState> {
+/** Returns a listener that drops the reports within `PROGRESS_DELAY_MS` of the first one. */
+function delayProgress(onProgress: MigrationListener): MigrationListener {
+  let startTime: number | null = null;
+  return (fraction) => {
+    startTime ??= performance.now();
+    if (performance.now() - startTime >= PROGRESS_DELAY_MS) onProgress(fraction);
+  };
+}
+
+async function loadData(
+  { openDatabase }: Services,
+  onProgress: MigrationListener,
+): Promise<StartupState> {
   try {
-    const database = await openDatabase();
+    const database = await openDatabase(delayProgress(onProgress));
     const settings = await database.read(readSettings);
     const entitlement = await database.read(entitlementCache.read);
     return { status: 'ready', data: { database, settings, entitlement } };
@@ -54,8 +71,14 @@ export function useStartup(): { state: StartupState; retryStartup: () => void } 
   const isLoading = state.status === 'loading';
 
   useEffect(() => {
-    if (isLoading)
-      void Promise.all([loadData(services), loadFonts()]).then(([result]) => setState(result));
+    if (!isLoading) return;
+    const fontsPromise = loadFonts();
+    // Text that is mounted before its font has loaded keeps the system font.
+    const showState = (nextState: StartupState): void =>
+      void fontsPromise.then(() => setState(nextState));
+    void loadData(services, (fraction) => showState({ status: 'migrating', fraction })).then(
+      showState,
+    );
   }, [isLoading, services]);
 
   return { state, retryStartup: () => setState({ status: 'loading' }) };

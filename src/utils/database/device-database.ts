@@ -1,12 +1,14 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from './connection';
 import { type Database, openDatabase } from './database';
+import type { MigrationListener } from './migrate';
+import type { ScratchDatabase } from './scratch-database';
 
 const DATABASE_NAME = 'cabletally.db';
+const SCRATCH_DATABASE_NAME = 'cabletally-scratch.db';
 
-async function openExpoConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
     async execute(sql, parameters = []) {
       const statement = await database.prepareAsync(sql);
@@ -24,20 +26,42 @@ async function openExpoConnection(): Promise<SqlConnection> {
 
 let connection: SqlConnection | null = null;
 let databasePromise: Promise<Database> | null = null;
+let latestListener: MigrationListener | undefined;
+let scratchHandle: SQLiteDatabase | null = null;
 
 async function initializeDatabase(): Promise<Database> {
-  connection ??= await openExpoConnection();
-  return openDatabase(connection);
+  connection ??= createConnection(await openDatabaseAsync(DATABASE_NAME));
+  return openDatabase(connection, (fraction) => latestListener?.(fraction));
 }
 
 /**
  * Returns the one database of the process. A call after a failure retries on the same connection.
  * On Android all wrappers of a file share a native connection, which closes when any is collected.
  */
-export function openDeviceDatabase(): Promise<Database> {
+export function openDeviceDatabase(onProgress?: MigrationListener): Promise<Database> {
+  latestListener = onProgress;
   databasePromise ??= initializeDatabase().catch((error: unknown) => {
     databasePromise = null;
     throw error;
   });
   return databasePromise;
 }
+
+function openScratchHandle(): Promise<SQLiteDatabase> {
+  return openDatabaseAsync(SCRATCH_DATABASE_NAME, { useNewConnection: true });
+}
+
+export const deviceScratchDatabase: ScratchDatabase = {
+  async create() {
+    await deviceScratchDatabase.remove();
+    scratchHandle = await openScratchHandle();
+    return createConnection(scratchHandle);
+  },
+  async remove() {
+    // deleteDatabaseAsync rejects unless the file exists and is closed. Opening creates it.
+    const handle = scratchHandle ?? (await openScratchHandle());
+    scratchHandle = null;
+    await handle.closeAsync();
+    await deleteDatabaseAsync(SCRATCH_DATABASE_NAME);
+  },
+};

@@ -26,15 +26,17 @@ export async function readSchemaVersion(connection: SqlConnection): Promise<numb
   return schemaVersion;
 }
 
-async function assertForeignKeys(connection: SqlConnection): Promise<void> {
-  const [violation] = await connection.execute('PRAGMA foreign_key_check');
-  if (!violation) return;
+/** Describes the first row that refers to a missing row, or returns null. */
+export async function findForeignKeyViolation(connection: SqlConnection): Promise<string | null> {
+  const [violation] = await connection.execute('SELECT * FROM pragma_foreign_key_check LIMIT 1');
+  if (!violation) return null;
   const [tableName, rowId, parentName] = violation;
-  throw new Error(`Row ${rowId} of table ${tableName} refers to a missing row of ${parentName}`);
+  return `FOREIGN KEY constraint failed: row ${rowId} of ${tableName} has no row in ${parentName}`;
 }
 
 interface MigrationOptions {
   targetVersion?: number;
+  /** Never called for a new database. */
   onProgress?: MigrationListener;
 }
 
@@ -44,14 +46,21 @@ interface MigrationOptions {
  */
 export async function migrateDatabase(
   connection: SqlConnection,
-  { targetVersion = SCHEMA_VERSION, onProgress = () => undefined }: MigrationOptions = {},
+  { targetVersion = SCHEMA_VERSION, onProgress }: MigrationOptions = {},
 ): Promise<void> {
-  const pendingMigrations = MIGRATIONS.slice(await readSchemaVersion(connection), targetVersion);
+  const schemaVersion = await readSchemaVersion(connection);
+  const pendingMigrations = MIGRATIONS.slice(schemaVersion, targetVersion);
   if (pendingMigrations.length === 0) return;
+
+  function reportProgress(fraction: number): void {
+    if (schemaVersion > 0) onProgress?.(fraction);
+  }
+
   await connection.execute('PRAGMA foreign_keys = OFF');
   await runTransaction(connection, async () => {
-    for (const runMigration of pendingMigrations) await runMigration(connection, onProgress);
-    await assertForeignKeys(connection);
+    for (const runMigration of pendingMigrations) await runMigration(connection, reportProgress);
+    const violation = await findForeignKeyViolation(connection);
+    if (violation) throw new Error(violation);
     await connection.execute(`PRAGMA user_version = ${targetVersion}`);
   });
 }

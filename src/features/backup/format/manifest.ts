@@ -3,14 +3,22 @@ import * as v from 'valibot';
 import { SCHEMA_VERSION } from '@/utils/database/migrate';
 
 import { BackupError } from '../backup-error';
-import { COUNT_SCHEMA, TIMESTAMP_SCHEMA } from './column-schemas';
-import { parseJson } from './parse-json';
 
 export const MANIFEST_ENTRY_NAME = 'cabletally-backup.json';
 
 /** `formatVersion` covers the layout of the archive, and `schemaVersion` its tables and columns. */
 export const CURRENT_VERSIONS = { formatVersion: 1, schemaVersion: SCHEMA_VERSION };
 
+/** `Date` represents no later time, and formatting one throws. */
+export const MAX_TIMESTAMP = 8.64e15;
+export const TIMESTAMP_SCHEMA = v.pipe(
+  v.number(),
+  v.minValue(-MAX_TIMESTAMP),
+  v.maxValue(MAX_TIMESTAMP),
+  v.integer(),
+);
+
+const COUNT_SCHEMA = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const VERSION_SCHEMA = v.pipe(COUNT_SCHEMA, v.minValue(1));
 const NEWER_MANIFEST_SCHEMA = v.union([
   v.object({ formatVersion: v.pipe(v.number(), v.gtValue(CURRENT_VERSIONS.formatVersion)) }),
@@ -26,6 +34,14 @@ const MANIFEST_SCHEMA = v.object({
 });
 
 export type Manifest = v.InferOutput<typeof MANIFEST_SCHEMA>;
+
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new BackupError('corrupt', `Manifest is not JSON: ${String(error)}`);
+  }
+}
 
 export function parseManifest(json: string): Manifest {
   const value = parseJson(json);

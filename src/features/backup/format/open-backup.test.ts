@@ -1,3 +1,5 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
 import {
   createBackupBytes,
   createPopulatedDevice,
@@ -7,7 +9,6 @@ import {
   MANIFEST_NAME,
 } from '@test/backup';
 import { createMemoryFile } from '@test/memory-file-service';
-import { strToU8, zipSync } from 'fflate';
 
 import { openBackup } from './open-backup';
 
@@ -106,6 +107,12 @@ test.each([
   expect(await getRejectionReason(editJsonEntry(bytes, MANIFEST_NAME, editManifest))).toBe(
     'corrupt',
   );
+});
+
+test('an archive with two unpacked backups is reported as foreign', async () => {
+  const entries = unzipSync(bytes);
+
+  expect(await getRejectionReason(zipSync({ monday: entries, friday: entries }))).toBe('foreign');
 });
 
 test('a file over 2 GB is rejected without a read', async () => {

@@ -31,10 +31,27 @@ export interface Backup {
   readBatches: (tableName: string, onBatch: BatchListener) => Promise<void>;
 }
 
+/**
+ * Returns the entries beside the manifest, named relative to it, or null without a single manifest.
+ * A backup that was unpacked and zipped again has them inside a directory.
+ */
+function findBackupEntries(entries: ZipEntry[]): ZipEntry[] | null {
+  if (entries.some(({ name }) => name === MANIFEST_ENTRY_NAME)) return entries;
+  const [manifestEntry, ...otherEntries] = entries.filter(({ name }) =>
+    name.endsWith(`/${MANIFEST_ENTRY_NAME}`),
+  );
+  if (!manifestEntry || otherEntries.length > 0) return null;
+  const prefix = manifestEntry.name.slice(0, -MANIFEST_ENTRY_NAME.length);
+  return entries
+    .filter(({ name }) => name.startsWith(prefix))
+    .map((entry) => ({ ...entry, name: entry.name.slice(prefix.length) }));
+}
+
 /** The manifest is the first entry, which identifies a backup even when the rest is unreadable. */
 async function listBackupEntries(file: ReadableFile): Promise<ZipEntry[]> {
   const entries = await readZipDirectory(file);
-  if (entries?.some(({ name }) => name === MANIFEST_ENTRY_NAME)) return entries;
+  const backupEntries = entries && findBackupEntries(entries);
+  if (backupEntries) return backupEntries;
   if (!(await startsWithEntry(file, MANIFEST_ENTRY_NAME))) {
     throw new BackupError('foreign', `File "${file.name}" has no ${MANIFEST_ENTRY_NAME}`);
   }
@@ -43,7 +60,7 @@ async function listBackupEntries(file: ReadableFile): Promise<ZipEntry[]> {
     : new BackupError('truncated', `File "${file.name}" has no end record`);
 }
 
-/** Reads only the central directory and the manifest. `validateBackup` checks the rest. */
+/** Reads only the central directory and the manifest. `stageBackup` checks the rest. */
 export async function openBackup(file: ReadableFile): Promise<Backup> {
   assertArchiveSize(file.size);
   const entries = await listBackupEntries(file);

@@ -2,7 +2,8 @@
 // times faster than passing each value.
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Session, Transaction } from '@/utils/database/database';
+import type { SqlConnection } from '@/utils/database/connection';
+import type { Session } from '@/utils/database/database';
 
 import type { BackupTable } from './tables';
 
@@ -16,10 +17,12 @@ export interface RowBatch {
 
 export type BatchListener = (batch: RowBatch, batchIndex: number) => Promise<void>;
 
-function buildJsonExpression({ name, columnType }: SQLiteColumn): string {
+export function buildJsonExpression({ name, columnType }: SQLiteColumn): string {
   switch (columnType) {
     case 'SQLiteTextJson':
-      return `json("${name}")`;
+      // Only an object is embedded. An embedded string would be read back without its quotes.
+      return `CASE WHEN "${name}" IS NOT NULL AND "${name}" LIKE '{%'
+        THEN json("${name}") ELSE "${name}" END`;
     case 'SQLiteBoolean':
       return `json(CASE "${name}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
     case 'SQLiteReal':
@@ -54,21 +57,25 @@ export async function selectBatches(
   }
 }
 
-/** `columnNames` gives the order of the values in each row of `batch`. */
+/**
+ * Inserts the rows of `json` that have one value for each of `columnNames`, and returns their count.
+ * The names become SQL, so they must have been checked against the schema.
+ */
 export async function insertBatch(
-  transaction: Transaction,
-  table: BackupTable,
+  connection: SqlConnection,
+  tableName: string,
   columnNames: string[],
-  batch: RowBatch,
-): Promise<void> {
-  const targets = table.columns.map((column) => `"${column.name}"`);
-  const sources = table.columns.map(
-    (column) => `json_extract(row_values, '$[${columnNames.indexOf(column.name)}]')`,
-  );
+  json: string,
+): Promise<number> {
+  const targets = columnNames.map((name) => `"${name}"`);
+  const sources = columnNames.map((_, index) => `json_extract(row_values, '$[${index}]')`);
   // MATERIALIZED parses each row once, and not once for each column.
-  await transaction.execute(
+  await connection.execute(
     `WITH batch (row_values) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
-    INSERT INTO "${table.name}" (${targets.join(',')}) SELECT ${sources.join(',')} FROM batch`,
-    [batch.json],
+    INSERT INTO "${tableName}" (${targets.join(',')}) SELECT ${sources.join(',')} FROM batch
+    WHERE json_array_length(row_values) = ${columnNames.length}`,
+    [json],
   );
+  const [insertedCount] = (await connection.execute('SELECT changes()')).flat();
+  return Number(insertedCount);
 }

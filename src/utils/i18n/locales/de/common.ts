@@ -55,6 +55,10 @@ export const common: Translation<typeof english> = {
     failedTitle: 'Ihre Trommeln konnten nicht geöffnet werden',
     failedMessage:
       'Nichts wurde geändert oder gelöscht. Schließen Sie andere Kopien von Cabletally, prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+    migrationTitle: 'Update wird abgeschlossen',
+    migrationMessage:
+      'Das geschieht nur einmal. Trommeln und Verlauf bleiben erhalten, auch wenn die App geschlossen wird.',
+    migrationProgress: 'Verlauf wird aktualisiert',
     newerTitle: 'Cabletally aktualisieren',
     newerMessage:
       'Ihre Trommeln wurden mit einer neueren Version gespeichert. Sie sind unverändert und öffnen sich nach dem Update.',

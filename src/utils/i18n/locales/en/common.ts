@@ -52,6 +52,10 @@ export const common = {
     failedTitle: 'Your reels could not be opened',
     failedMessage:
       'Nothing was changed or deleted. Close any other copy of Cabletally, check that the device has free space, then try again.',
+    migrationTitle: 'Finishing the update',
+    migrationMessage:
+      'This happens once. Your reels and their history are safe, even if you close the app.',
+    migrationProgress: 'Updating your history',
     newerTitle: 'Update Cabletally',
     newerMessage:
       'Your reels were saved by a newer version of the app. They are untouched, and will open after the update.',

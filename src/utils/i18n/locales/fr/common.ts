@@ -55,6 +55,10 @@ export const common: Translation<typeof english> = {
     failedTitle: 'Impossible d’ouvrir vos tourets',
     failedMessage:
       'Rien n’a été modifié ni supprimé. Fermez toute autre copie de Cabletally, vérifiez l’espace libre de l’appareil, puis réessayez.',
+    migrationTitle: 'Finalisation de la mise à jour',
+    migrationMessage:
+      'Cela n’arrive qu’une fois. Vos tourets et leur historique sont conservés, même si vous fermez l’application.',
+    migrationProgress: 'Mise à jour de l’historique',
     newerTitle: 'Mettez Cabletally à jour',
     newerMessage:
       'Vos tourets ont été enregistrés par une version plus récente. Ils sont intacts et s’ouvriront après la mise à jour.',
