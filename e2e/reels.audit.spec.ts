@@ -1,11 +1,4 @@
-import {
-  confirmSheet,
-  getButton,
-  getField,
-  pressButton,
-  pressKeys,
-  selectRadio,
-} from './support/app';
+import { confirmSheet, getField, pressButton, pressKeys, selectRadio } from './support/app';
 import { defineAudit } from './support/audit';
 
 defineAudit('Home, the reel list and the reel form', async ({ page, openPath, auditScreen, t }) => {
@@ -48,24 +41,6 @@ defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) 
   await pressButton(page, t('reels.actions.copies'));
   await pressKeys(page, '3');
   await auditScreen('sheet-copies');
-  await confirmSheet(page, t('common.close'));
-
-  await pressButton(page, t('reels.actions.use'));
-  await pressKeys(page, '32');
-  await auditScreen('sheet-use');
-  await pressButton(page, t('reels.use.addDetails'));
-  await auditScreen('sheet-use-job');
-  await pressButton(page, t('reels.use.byMark'));
-  await pressKeys(page, '9950');
-  await getField(page, t('reels.marks.now')).fill('0030');
-  await auditScreen('sheet-use-marks');
-  await confirmSheet(page, t('common.confirm'));
-  await auditScreen('reel-toast');
-
-  await getButton(page, new RegExp(`^${t('movements.types.used')}, `))
-    .first()
-    .click();
-  await auditScreen('sheet-use-details');
   await confirmSheet(page, t('common.close'));
 
   await pressButton(page, t('common.edit'));

@@ -49,8 +49,6 @@ defineAudit('Stock and the pull', async ({ page, openPath, auditScreen, t }) => 
   await pressButton(page, t('stock.pull.next', { count: 2 }));
   await getField(page, t('stock.pull.length')).fill('100');
   await auditScreen('pull-length');
-  await pressButton(page, t('reels.use.addDetails'));
-  await auditScreen('pull-job');
   await pressButton(page, t('common.confirm'));
   await auditScreen('pull-overuse');
 });

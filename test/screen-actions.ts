@@ -99,3 +99,10 @@ export async function setFilter(filterName: string, optionName: Name) {
   await pressButton(new RegExp(`^${filterName}: `));
   await pressControl('radio', optionName);
 }
+
+/** Types a job in the job picker of the open sheet. */
+export async function enterJob(job: string) {
+  await pressButton(/^Job: /);
+  await fillFields({ Job: job });
+  await pressButton('Done');
+}

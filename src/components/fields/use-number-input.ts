@@ -69,14 +69,15 @@ export interface NumberInput {
   >;
 }
 
-/** The state of one `NumberField`. */
+/** The state of one `NumberField`. It follows `initialValue` until the user types. */
 export function useNumberInput(
   validateValue: NumberValidator,
   initialValue: number | null = null,
 ): NumberInput {
   const { formatInput } = useLocale();
   const readNumber = useNumberReader();
-  const [text, setText] = useState(initialValue === null ? '' : formatInput(initialValue));
+  const [typedText, setText] = useState<string | null>(null);
+  const text = typedText ?? (initialValue === null ? '' : formatInput(initialValue));
   const [isRequired, setIsRequired] = useState(false);
   const { value, error, choices } = readNumber(text, validateValue, isRequired);
   return {

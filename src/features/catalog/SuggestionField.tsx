@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
-import { useDatabaseQuery } from '@/utils/database/use-database-query';
-import { matchesSearch } from '@/utils/text';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
-import { listNames, type NameKind } from './names';
+import type { NameKind } from './names';
+import { useMatchingNames } from './use-matching-names';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -17,12 +16,8 @@ interface SuggestionFieldProps extends Omit<TextFieldProps, 'label' | 'suggestio
 /** A cable type, location or job field that suggests the values entered earlier. */
 export function SuggestionField({ field, ...fieldProps }: SuggestionFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { data: names = [] } = useDatabaseQuery(['names', field], (session) =>
-    listNames(session, field),
-  );
-  const suggestions = names
-    .map(({ name }) => name)
-    .filter((name) => name !== fieldProps.value && matchesSearch(name, fieldProps.value))
+  const suggestions = useMatchingNames(field, fieldProps.value)
+    .filter((name) => name !== fieldProps.value)
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return (

@@ -11,6 +11,7 @@ import { normalizeText } from '@/utils/text-fields';
 
 export const NAME_TABLES = { cableType: cableTypes, location: locations, job: jobs };
 export type NameKind = keyof typeof NAME_TABLES;
+export const NAME_KINDS = Object.keys(NAME_TABLES) as NameKind[];
 
 /** In a filter, matches the rows that have no name. No record has this id. */
 export const NO_NAME_ID = 0;

@@ -44,6 +44,17 @@ export async function createBatch(transaction: Transaction, type: BatchType): Pr
   return id;
 }
 
+export async function findUndoableBatch(
+  session: Session,
+  batchId: number,
+): Promise<{ id: number; type: BatchType } | null> {
+  const [batch] = await session
+    .select({ id: batches.id, type: batches.type })
+    .from(batches)
+    .where(and(eq(batches.id, batchId), isNull(batches.undoneAt)));
+  return batch ?? null;
+}
+
 async function planDeletions(
   session: Session,
   batchId: number,

@@ -22,6 +22,12 @@ const ORIGINAL_KEYS = ['enteredMm', 'marks', 'occurredAt', 'job', 'note'] as con
 
 export type NamedMovement = Movement & { job: string | null };
 
+/** The selection that gives a `NamedMovement`. */
+export const MOVEMENT_COLUMNS = {
+  ...getTableColumns(movements),
+  job: selectName('job', movements.jobId),
+};
+
 export interface MovementEdit extends Revision {
   job?: string | null;
   note?: string | null;
@@ -29,7 +35,7 @@ export interface MovementEdit extends Revision {
 
 export async function getMovement(session: Session, sequence: number): Promise<NamedMovement> {
   const [movement] = await session
-    .select({ ...getTableColumns(movements), job: selectName('job', movements.jobId) })
+    .select(MOVEMENT_COLUMNS)
     .from(movements)
     .where(eq(movements.sequence, sequence));
   if (!movement) throw new Error(`Movement ${sequence} does not exist`);

@@ -131,6 +131,18 @@ export function readHistory(session: Session, reelId: string): Promise<Entry[]> 
     .orderBy(movements.position);
 }
 
+export async function readHistories(
+  session: Session,
+  reelIds: string[],
+): Promise<Map<string, Entry[]>> {
+  const rows = await session
+    .select({ ...ENTRY_COLUMNS, reelId: movements.reelId })
+    .from(movements)
+    .where(isInList(movements.reelId, reelIds))
+    .orderBy(movements.reelId, movements.position);
+  return groupByKey(rows, ({ reelId }) => reelId);
+}
+
 /**
  * Stores the result of `reviseHistory` for each reel, which may be a deleted one, and replays it.
  * `reviseHistory` must return each entry that it leaves unchanged as the same object.
@@ -140,17 +152,12 @@ export async function rewriteHistories(
   reelIds: string[],
   reviseHistory: (history: Entry[]) => Entry[],
 ): Promise<void> {
-  const rows = await transaction
-    .select({ ...ENTRY_COLUMNS, reelId: movements.reelId })
-    .from(movements)
-    .where(isInList(movements.reelId, reelIds))
-    .orderBy(movements.reelId, movements.position);
-  const storedEntries = new Set<Entry>(rows);
   const revisedEntries: Entry[] = [];
   const shiftedEntries: Entry[] = [];
   const reelStates: Partial<ReelRecord>[] = [];
 
-  for (const [id, storedHistory] of groupByKey(rows, ({ reelId }) => reelId)) {
+  for (const [id, storedHistory] of await readHistories(transaction, reelIds)) {
+    const storedEntries = new Set(storedHistory);
     const history = reviseHistory(storedHistory);
     const { state, entries } = replayHistory(history);
     reelStates.push({ ...state, id, updatedAt: Date.now() });

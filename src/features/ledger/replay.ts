@@ -55,12 +55,14 @@ function clampLengthMm(lengthMm: number): number {
   return Math.min(MAX_LENGTH_MM, Math.max(0, roundLengthMm(lengthMm)));
 }
 
+/** A measured starting length already lacks the cable that was used before it. */
+export function isAlreadyCounted(state: LedgerState, { precedesCreation }: DatedInputs): boolean {
+  return precedesCreation && !isTypedMethod(state.method);
+}
+
 function applyUse(state: LedgerState, use: DatedInputs): Step {
-  const { enteredMm, lengthUnit, marks, ignoresReelMark, precedesCreation } = use;
-  // A measured starting length already lacks the cable that was used before it.
-  if (precedesCreation && !isTypedMethod(state.method)) {
-    return createStep(state, state, state.currentLengthMm);
-  }
+  const { enteredMm, lengthUnit, marks, ignoresReelMark } = use;
+  if (isAlreadyCounted(state, use)) return createStep(state, state, state.currentLengthMm);
   const gapMm = marks && !ignoresReelMark ? findMarkGapMm(state, marks) : 0;
   const startMm = gapMm ? clampLengthMm(state.currentLengthMm - gapMm) : state.currentLengthMm;
   const { remainingMm } = getUseOutcome(startMm, enteredMm ?? 0, lengthUnit ?? 'm');
@@ -141,8 +143,11 @@ export function applyEntry(state: LedgerState, entry: DatedInputs): Step {
 }
 
 /** Returns the final state, and `history` with the lengths of each standing entry updated. */
-export function replayHistory(history: readonly Entry[]): { state: LedgerState; entries: Entry[] } {
-  let state = EMPTY_STATE;
+export function replayHistory(
+  history: readonly Entry[],
+  initialState = EMPTY_STATE,
+): { state: LedgerState; entries: Entry[] } {
+  let state = initialState;
   const entries = history.map((entry) => {
     if (entry.removedAt !== null) return entry;
     const step = applyEntry(state, entry);

@@ -69,7 +69,7 @@ function reviseTypedLength(entry: Entry, lengthMm: number): Entry {
   };
 }
 
-function reviseAmount(entry: Entry, amount: UseAmount): Entry {
+export function reviseAmount(entry: Entry, amount: UseAmount): Entry {
   if (entry.type !== 'used') return reviseTypedLength(entry, amount.lengthMm);
   return { ...entry, ...buildUseInputs(amount) };
 }

@@ -30,12 +30,19 @@ const MAX_TEXT_SCALE = 1.4;
 interface DayPickerProps {
   /** The highlighted days. The picker opens on the month of the first one. */
   range: DateRange;
+  /** Later days are not offered. */
+  lastDay?: number;
   onSelect: (day: number) => void;
   /** Shown above the month's name, or beside it on a phone in landscape. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function DayPicker({ range, onSelect, children }: DayPickerProps): ReactNode {
+export function DayPicker({
+  range,
+  lastDay = Infinity,
+  onSelect,
+  children,
+}: DayPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMonth, formatWeekday } = useLocale();
   const styles = useStyles();
@@ -79,7 +86,7 @@ export function DayPicker({ range, onSelect, children }: DayPickerProps): ReactN
   return (
     <View>
       <View style={isLandscape ? styles.row : styles.column}>
-        <View style={isLandscape && styles.flexible}>{children}</View>
+        {children ? <View style={isLandscape && styles.flexible}>{children}</View> : null}
         <View style={[styles.row, isLandscape && styles.flexible]}>
           <IconButton
             label={t('movements.dates.previousMonth')}
@@ -94,12 +101,15 @@ export function DayPicker({ range, onSelect, children }: DayPickerProps): ReactN
           <IconButton
             label={t('movements.dates.nextMonth')}
             icon={ChevronRight}
+            isDisabled={month.to > lastDay}
             onPress={() => setMonth(shiftRange(month, 1))}
           />
         </View>
       </View>
       <View style={[styles.grid, { minHeight: rowCount * rowHeight }]}>
-        {listDays(month).map(renderDay)}
+        {listDays(month)
+          .filter((day) => day <= lastDay)
+          .map(renderDay)}
       </View>
     </View>
   );

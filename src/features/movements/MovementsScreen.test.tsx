@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 test('the first row is the newest movement', () => {
   expect(getHistoryLabels()[0]).toMatch(
-    /^Used, Box 2, Today .*:20.* · Mill Lane, −71\.0\sm, 234\.0\sm left$/,
+    /^Used, Box 2, Mill Lane, .*:20.*, −71\.0\sm, 234\.0\sm left, Today$/,
   );
 });
 
@@ -48,11 +48,12 @@ test('custom dates include their last day and step by their own length', async (
   expect(getHistoryLabels()).toHaveLength(4);
 });
 
-test('an undone movement stays listed and is marked', async () => {
+test('a removed movement stays listed and is marked', async () => {
   await pressButton(/^Used, Box 1, /);
-  await pressButton('Undo');
+  await pressButton(/^Used, Mill Lane/);
+  await pressButton('Remove this use');
   await pressButton('Back');
-  expect(getButton(/^Used, Box 1, .*Undone/)).toBeOnTheScreen();
+  expect(getButton(/^Used, Box 1, .*Removed/)).toBeOnTheScreen();
 });
 
 test('a row of a deleted reel says so and offers its history', async () => {

@@ -21,16 +21,20 @@ import { type DateRangeParams, parseDateRange } from './filters/date-range';
 import { DateRangeControl } from './filters/DateRangeControl';
 import { JobFilter, ReelFilter, TypeFilter } from './filters/filters';
 import { useJobSelection } from './filters/use-job-selection';
-import { MovementRow } from './MovementRow';
+import { getRowPlacement, MovementRow, type RowPlacement } from './history/MovementRow';
 import { type ListedMovement, listMovements } from './queries';
 
-interface LogRowProps {
+interface LogRowProps extends RowPlacement {
   movement: ListedMovement;
   onFilterByReel: (reel: PickerOption<string>) => void;
 }
 
 /** Opens the movement's reel. For a deleted reel, it offers that reel's history instead. */
-const LogRow = memo(function LogRow({ movement, onFilterByReel }: LogRowProps): ReactNode {
+const LogRow = memo(function LogRow({
+  movement,
+  onFilterByReel,
+  ...placement
+}: LogRowProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const { reelId, reelName, isReelDeleted } = movement;
@@ -49,8 +53,8 @@ const LogRow = memo(function LogRow({ movement, onFilterByReel }: LogRowProps): 
   return (
     <MovementRow
       movement={movement}
-      showsReelName
-      isReelDeleted={isReelDeleted}
+      {...placement}
+      reelLabel={isReelDeleted ? `${reelName} (${t('movements.row.deletedReel')})` : reelName}
       onPress={isReelDeleted ? reportDeletedReel : () => router.navigate(`/reels/${reelId}`)}
     />
   );
@@ -114,7 +118,14 @@ export function MovementsScreen(): ReactNode {
           <List
             data={movements}
             resetKey={JSON.stringify(filter)}
-            renderItem={({ item }) => <LogRow movement={item} onFilterByReel={setReel} />}
+            renderItem={({ item, index }) => (
+              <LogRow
+                movement={item}
+                {...getRowPlacement(movements, index)}
+                onFilterByReel={setReel}
+              />
+            )}
+            ItemSeparatorComponent={null}
             onEndReached={pages.loadNextPage}
             ListHeaderComponent={isWide ? null : filters}
             ListEmptyComponent={emptyState}

@@ -1,7 +1,7 @@
-import { and, desc, getTableColumns, gte, lt, lte, max, min, type SQL, sql } from 'drizzle-orm';
+import { and, desc, gte, lt, lte, max, min, type SQL, sql } from 'drizzle-orm';
 
-import { NO_NAME_ID, selectName } from '@/features/catalog/names';
-import type { NamedMovement } from '@/features/ledger/corrections';
+import { NO_NAME_ID } from '@/features/catalog/names';
+import { MOVEMENT_COLUMNS, type NamedMovement } from '@/features/ledger/corrections';
 import type { Session } from '@/utils/database/database';
 import { PAGE_SIZE } from '@/utils/database/paging';
 import { type Movement, movements, type MovementType } from '@/utils/database/schema/movements';
@@ -64,8 +64,7 @@ export async function listMovements(
   const { first, last } = await findPositionBounds(session, dateRange);
   return session
     .select({
-      ...getTableColumns(movements),
-      job: selectName('job', movements.jobId),
+      ...MOVEMENT_COLUMNS,
       isReelDeleted: sql`NOT EXISTS (SELECT 1 FROM reels WHERE id = reel_id)`.mapWith(Boolean),
     })
     .from(movements)

@@ -4,6 +4,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,6 +58,12 @@ function DataSection(): ReactNode {
 
   return (
     <Section title={t('settings.sections.data')}>
+      <ListRow
+        icon={Tags}
+        title={t('names.title')}
+        subtitle={t('names.subtitle')}
+        onPress={() => router.navigate('/names')}
+      />
       <ListRow
         icon={DatabaseBackup}
         title={t('settings.backup.title')}

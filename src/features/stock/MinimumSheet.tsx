@@ -6,9 +6,8 @@ import { Text } from '@/components/display/Text';
 import { NumberField } from '@/components/fields/NumberField';
 import { useLengthInput } from '@/components/fields/use-number-input';
 import { Sheet } from '@/components/overlays/Sheet';
+import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
-import { useSave } from '@/components/use-save';
-import type { Transaction } from '@/utils/database/database';
 
 import { setMinimum } from './minimums';
 
@@ -25,15 +24,8 @@ export function MinimumSheet({
 }: EditedMinimum & { onClosed: () => void }): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
-  const save = useSave();
+  const saveAndClose = useSaveAndClose(sheet);
   const input = useLengthInput({ initialMm: minimumMm });
-
-  async function saveAndClose(
-    mutation: (transaction: Transaction) => Promise<void>,
-  ): Promise<void> {
-    const { isSaved } = await save(mutation);
-    if (isSaved) await sheet.close();
-  }
 
   async function submitMinimum(): Promise<void> {
     const lengthMm = input.value;

@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ListIcon from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,8 @@ import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
+import type { Name } from '@/features/catalog/names';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import type { EditedMinimum } from './MinimumSheet';
@@ -25,6 +28,7 @@ interface StockDetailProps {
   stock: CableTypeStock;
   /** The active location filter. */
   locationId: number | null;
+  onRename: (cableType: Name) => void;
   onEditMinimum: (minimum: EditedMinimum) => void;
 }
 
@@ -36,12 +40,14 @@ interface StockDetailContentProps extends StockDetailProps {
 function StockDetailContent({
   stock,
   locationId,
+  onRename,
   onEditMinimum,
   runAction,
 }: StockDetailContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { cableType, cableTypeId, minimum, groups } = stock;
+  const { isLocked } = usePremiumGate();
   const hasReels = stock.reelCount > 0;
 
   function showReels(id: number | null): void {
@@ -81,6 +87,14 @@ function StockDetailContent({
           onPress={() =>
             runAction(() => onEditMinimum({ cableType, minimumMm: minimum?.minimumMm ?? null }))
           }
+        />
+      )}
+      {cableType !== null && (
+        <Button
+          icon={Pencil}
+          label={t('names.rename')}
+          isLocked={isLocked}
+          onPress={() => runAction(() => onRename({ id: cableTypeId, name: cableType }))}
         />
       )}
       {locationId === null && groups.some(({ location }) => location !== null) && (

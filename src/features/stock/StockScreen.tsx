@@ -13,6 +13,8 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import type { PickerOption } from '@/components/overlays/PickerSheet';
 import { SPACING } from '@/components/theme';
+import type { Name } from '@/features/catalog/names';
+import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { FilterControl } from '@/features/movements/filters/FilterControl';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
@@ -31,6 +33,7 @@ import { StockRow } from './StockRow';
 function StockOverview({ stock }: { stock: Stock }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const openRenameSheet = useOpenRenameSheet();
   const [location, setLocation] = useState<PickerOption<number> | null>(null);
   const [selectedId, setSelectedId] = useState<number | null>(null);
   const [isDetailSheetOpen, setIsDetailSheetOpen] = useState(false);
@@ -70,7 +73,11 @@ function StockOverview({ stock }: { stock: Stock }): ReactNode {
       <StockBarLegend hasMinimum={cableTypes.some((type) => getMarkerMm(type) !== null)} />
     </Row>
   );
-  const detailProps = { locationId, onEditMinimum: setEditedMinimum };
+  const detailProps = {
+    locationId,
+    onEditMinimum: setEditedMinimum,
+    onRename: (cableType: Name) => openRenameSheet('cableType', cableType),
+  };
 
   return (
     <View style={styles.panes}>

@@ -1,7 +1,7 @@
 // Writes the settings and the runs of the open plan. None of these functions changes a reel.
 import { eq } from 'drizzle-orm';
 
-import { type NameKind, resolveNameId } from '@/features/catalog/names';
+import { NAME_KINDS, type NameKind, resolveNameId } from '@/features/catalog/names';
 import type { Transaction } from '@/utils/database/database';
 import { cutPlans, cutRuns, plannedReels } from '@/utils/database/schema/cut-plan';
 
@@ -23,7 +23,7 @@ async function ensurePlanRow(transaction: Transaction): Promise<void> {
 export async function updatePlan(transaction: Transaction, changes: PlanChanges): Promise<void> {
   const { slackPercent, slackMm, plannedAt } = changes;
   const columns: Partial<typeof cutPlans.$inferInsert> = { slackPercent, slackMm, plannedAt };
-  for (const kind of ['cableType', 'location', 'job'] as const) {
+  for (const kind of NAME_KINDS) {
     if (changes[kind] === undefined) continue;
     columns[`${kind}Id`] = await resolveNameId(transaction, kind, changes[kind]);
   }

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
-export function NoteField(props: Pick<TextFieldProps, 'value' | 'onChangeText'>): ReactNode {
+export function NoteField(
+  props: Pick<TextFieldProps, 'value' | 'onChangeText' | 'autoFocus'>,
+): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField

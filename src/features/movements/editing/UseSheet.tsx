@@ -1,160 +1,107 @@
-import Hash from 'lucide-react-native/icons/hash';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Tag from 'lucide-react-native/icons/tag';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
-import { RevealButton } from '@/components/controls/RevealButton';
-import { LiveRegion } from '@/components/display/LiveRegion';
-import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
-import { NumberField } from '@/components/fields/NumberField';
-import { useLengthInput } from '@/components/fields/use-number-input';
-import { Row } from '@/components/layout/Row';
-import { useConfirm } from '@/components/overlays/Confirm';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
-import { SuggestionField } from '@/features/catalog/SuggestionField';
+import type { NamedMovement } from '@/features/ledger/corrections';
 import { recordUse } from '@/features/ledger/ledger';
-import { getUseOutcome } from '@/features/ledger/remaining-length';
+import { getNewUseContext, previewUse } from '@/features/ledger/preview';
+import { getReel } from '@/features/ledger/reel-records';
+import type { Session } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { MarkFields } from './MarkFields';
-import { NoteField } from './NoteField';
-import { useMarkInput } from './use-mark-input';
+import { useDayFormat } from '../use-day-format';
+import { UsePreview } from './previews';
+import { findLastUse, findTodaysJob } from './recent-uses';
+import { useAmountInput } from './use-amount-input';
+import { useConfirmOveruse } from './use-confirm-overuse';
+import { useEntryDetails } from './use-entry-details';
 import { useSaveMovement } from './use-save-movement';
+import { UseFields } from './UseFields';
 
-interface UsePreviewProps {
+interface UseSheetData {
   reel: Reel;
-  usedMm: number | null;
-  isByMarks: boolean;
+  lastUse: NamedMovement | null;
+  todaysJob: string | null;
 }
 
-function UsePreview({
-  reel: { name, currentLengthMm },
-  usedMm,
-  isByMarks,
-}: UsePreviewProps): ReactNode {
+export async function readUseSheetData(session: Session, reelId: string): Promise<UseSheetData> {
+  return {
+    reel: await getReel(session, reelId),
+    lastUse: await findLastUse(session, reelId),
+    todaysJob: await findTodaysJob(session),
+  };
+}
+
+function LastUse({ use }: { use: NamedMovement }): ReactNode {
   const { t } = useTranslation();
-  const { lengthUnit, formatLength } = useLengthFormat();
-  if (usedMm === null)
-    return (
-      <Text color="muted">
-        {t('reels.current', { name, length: formatLength(currentLengthMm) })}
-      </Text>
-    );
-
-  const { remainingMm, exceedsLength } = getUseOutcome(currentLengthMm, usedMm, lengthUnit);
-  const used = formatLength(usedMm);
-  if (exceedsLength)
-    return (
-      <Notice
-        tone="error"
-        message={t('reels.use.exceeds', { used, length: formatLength(currentLengthMm) })}
-      />
-    );
-
-  const message = t(isByMarks ? 'reels.use.usesAndLeaves' : 'reels.use.leaves', {
-    name,
-    used,
-    length: formatLength(remainingMm),
-  });
+  const { formatLength } = useLengthFormat();
+  const { formatDay, formatMovementTime } = useDayFormat();
+  const time = [formatDay(use.occurredAt), formatMovementTime(use)].filter(Boolean).join(' ');
+  const details = [formatLength(use.enteredMm ?? 0), time, use.job].filter(Boolean).join(' · ');
   return (
-    <LiveRegion message={message}>
-      <Text variant="strong">{message}</Text>
-    </LiveRegion>
+    <Text variant="caption" color="muted">
+      {t('movements.edit.lastUse', { details })}
+    </Text>
   );
 }
 
-export function UseSheet({ reel, onClosed }: { reel: Reel; onClosed: () => void }): ReactNode {
+export function UseSheet({
+  reel,
+  lastUse,
+  todaysJob,
+  onClosed,
+}: UseSheetData & { onClosed: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { lengthUnit, formatLength } = useLengthFormat();
+  const { formatLength } = useLengthFormat();
   const sheet = useSheet(onClosed);
-  const confirm = useConfirm();
+  const confirmOveruse = useConfirmOveruse();
   const saveMovement = useSaveMovement(sheet);
-  const length = useLengthInput();
-  const marks = useMarkInput(reel);
-  const [isByMarks, setIsByMarks] = useState(false);
-  const [hasDetails, setHasDetails] = useState(false);
-  const [job, setJob] = useState('');
-  const [note, setNote] = useState('');
-  const usedMm = isByMarks ? (marks.use?.lengthMm ?? null) : length.value;
+  const details = useEntryDetails({ job: todaysJob });
+  const { job, note, dateChoice } = details;
+  const context = useMemo(
+    () => getNewUseContext(reel, dateChoice?.historiesByReelId.get(reel.id), dateChoice?.date),
+    [dateChoice, reel],
+  );
+  const input = useAmountInput(context.stateBefore, null);
+  const { amount } = input;
+  const effect = amount && previewUse(context, amount);
 
   async function submitUse(): Promise<void> {
-    if (usedMm === null) {
-      (isByMarks ? [marks.startMark, marks.endMark] : [length]).forEach((input) =>
-        input.markRequired(),
-      );
-      return;
-    }
-    if (getUseOutcome(reel.currentLengthMm, usedMm, lengthUnit).exceedsLength) {
-      const isConfirmed = await confirm({
-        title: t('reels.use.overuseTitle'),
-        message: t('reels.use.overuseMessage', {
-          name: reel.name,
-          used: formatLength(usedMm),
-          length: formatLength(reel.currentLengthMm),
-        }),
-        confirmLabel: t('common.confirm'),
-      });
-      if (!isConfirmed) return;
-    }
-    const use = {
-      lengthMm: usedMm,
-      lengthUnit,
-      marks: isByMarks ? marks.use?.marks : null,
-      job,
-      note,
-    };
+    if (!amount || !effect) return input.markRequired();
+    if (!(await confirmOveruse(reel.name, amount.lengthMm, effect))) return;
+    const use = { ...amount, job, note, date: dateChoice?.date };
     await saveMovement((transaction) => recordUse(transaction, reel.id, use));
   }
 
-  const preview = <UsePreview reel={reel} usedMm={usedMm} isByMarks={isByMarks} />;
+  function renderPreview(): ReactNode {
+    if (!amount || !effect) {
+      const length = formatLength(reel.currentLengthMm);
+      return <Text color="muted">{t('reels.current', { name: reel.name, length })}</Text>;
+    }
+    const message = t(amount.marks ? 'reels.use.usesAndLeaves' : 'reels.use.leaves', {
+      name: reel.name,
+      used: formatLength(amount.lengthMm),
+      length: formatLength(effect.finalLengthMm),
+    });
+    return <UsePreview effect={effect} usedMm={amount.lengthMm} message={message} />;
+  }
+
   return (
     <Sheet
       controller={sheet}
       title={t('reels.actions.use')}
-      hasSingleField={!isByMarks}
-      hasInput={!length.isEmpty || !marks.endMark.isEmpty}
-      hasUnsavedText={job !== '' || note !== ''}
+      hasSingleField={!input.isByMarks}
+      hasInput={input.hasInput}
+      hasUnsavedText={details.hasUnsavedText}
       onConfirm={submitUse}
     >
-      {isByMarks ? (
-        <MarkFields marks={marks} hasStoredMark={reel.jacketMark !== null}>
-          {preview}
-        </MarkFields>
-      ) : (
-        <NumberField label={t('reels.use.length')} {...length.fieldProps} isLarge autoFocus>
-          {preview}
-        </NumberField>
-      )}
-      {hasDetails && (
-        <>
-          <SuggestionField field="job" value={job} onChangeText={setJob} alwaysSuggests />
-          <NoteField value={note} onChangeText={setNote} />
-        </>
-      )}
-      <Row>
-        {!hasDetails && (
-          <RevealButton
-            label={t('reels.use.addDetails')}
-            icon={Tag}
-            onPress={() => setHasDetails(true)}
-            style={styles.option}
-          />
-        )}
-        <Button
-          label={t(isByMarks ? 'reels.use.byLength' : 'reels.use.byMark')}
-          icon={isByMarks ? Ruler : Hash}
-          onPress={() => setIsByMarks(!isByMarks)}
-          style={styles.option}
-        />
-      </Row>
+      <UseFields reelId={reel.id} input={input} details={details}>
+        {renderPreview()}
+        {lastUse && <LastUse use={lastUse} />}
+      </UseFields>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ option: { flexGrow: 1, maxWidth: '100%' } });

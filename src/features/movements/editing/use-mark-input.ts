@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type NumberInput, useNumberInput } from '@/components/fields/use-number-input';
 import type { UseAmount } from '@/features/ledger/entries';
+import { findMarkGapMm } from '@/features/ledger/reel-mark';
 import {
   getCapacityMm,
   listMarkSpans,
@@ -11,7 +12,7 @@ import {
   selectMarkSpan,
 } from '@/features/measure/jacket-marks';
 import { useFieldValidators } from '@/features/measure/use-field-validators';
-import type { Reel } from '@/utils/database/schema/reels';
+import type { JacketMark, LedgerState } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
 
@@ -28,15 +29,26 @@ export interface MarkInput {
   use: Pick<UseAmount, 'lengthMm' | 'marks'> | null;
 }
 
-/** Derives a used length from the jacket marks before and after a cut. */
-export function useMarkInput(reel: Reel): MarkInput {
+/** Returns `value` as a mark, with the reel's direction if it can be on the same cable. */
+function createStartMark(reel: LedgerState, value: number, unit: LengthUnit): JacketMark {
+  const direction = reel.jacketMark?.direction ?? null;
+  const isRelated =
+    direction !== null &&
+    findMarkGapMm(reel, { start: value, end: value, unit, direction }) !== null;
+  return { value, unit, direction: isRelated ? direction : null };
+}
+
+/** Derives a used length from the jacket marks before and after a cut. `reel` precedes the cut. */
+export function useMarkInput(reel: LedgerState, savedUse: UseAmount | null): MarkInput {
   const { t } = useTranslation();
   const { lengthUnit, formatLength } = useLengthFormat();
   const validateMark = useFieldValidators()('outerMark');
-  const storedMark = reel.jacketMark;
-  const startMark = useNumberInput(validateMark, storedMark?.value);
-  const endMark = useNumberInput(validateMark);
-  const [unit, setUnit] = useState(storedMark?.unit ?? lengthUnit);
+  const savedMarks = savedUse?.marks;
+  const startMark = useNumberInput(validateMark, savedMarks?.start ?? reel.jacketMark?.value);
+  const endMark = useNumberInput(validateMark, savedMarks?.end);
+  const [unit, setUnit] = useState(
+    (savedMarks ?? reel.jacketMark ?? reel.innerMark)?.unit ?? lengthUnit,
+  );
   // A choice between two readings holds only for the marks that it was made for.
   const marksKey = `${startMark.value} ${endMark.value}`;
   const [choices, setChoices] = useState<Record<string, MarkDirection>>({});
@@ -45,8 +57,12 @@ export function useMarkInput(reel: Reel): MarkInput {
   function readMarks(): Pick<MarkInput, 'spans' | 'error' | 'use'> {
     const noResult = { spans: [], error: null, use: null };
     if (startMark.value === null || endMark.value === null) return noResult;
-    const isStoredMark = storedMark?.value === startMark.value && storedMark.unit === unit;
-    const start = isStoredMark ? storedMark : { value: startMark.value, unit, direction: null };
+    const isUnchanged =
+      savedMarks?.start === startMark.value &&
+      savedMarks.end === endMark.value &&
+      savedMarks.unit === unit;
+    if (isUnchanged) return { ...noResult, use: savedUse };
+    const start = createStartMark(reel, startMark.value, unit);
     const spans = listMarkSpans(start, endMark.value, getCapacityMm(reel));
     if (spans.length === 0 && start.direction)
       return { ...noResult, error: t(`reels.marks.${start.direction}`) };

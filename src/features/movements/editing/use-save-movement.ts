@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SheetController } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
+import { setMovementRemoved } from '@/features/ledger/corrections';
 import type { Transaction } from '@/utils/database/database';
 import type { Movement } from '@/utils/database/schema/movements';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -25,7 +26,7 @@ export function useSaveMovement(
       type !== 'used' || enteredMm === null
         ? t('reels.lengthSet', { name, length: formatLength(lengthAfterMm) })
         : t('reels.use.done', { name, length: formatLength(enteredMm) });
-    showUndoToast(message, result.value);
+    showUndoToast(message, (transaction) => setMovementRemoved(transaction, result.value, true));
     await sheet.close();
   };
 }

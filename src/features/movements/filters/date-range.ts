@@ -34,6 +34,10 @@ export function createDayRange(timestamp: number, otherTimestamp = timestamp): D
   };
 }
 
+export function createLastSevenDaysRange(now: number): DateRange {
+  return createDayRange(addDays(now, -6).getTime(), now);
+}
+
 export function createMonthRange(timestamp: number): DateRange {
   return {
     from: startOfMonth(timestamp).getTime(),
@@ -53,7 +57,7 @@ export function getPresetRange(preset: DatePreset, now = Date.now()): DateRange 
     case 'today':
       return createDayRange(now);
     case 'lastSevenDays':
-      return createDayRange(addDays(now, -6).getTime(), now);
+      return createLastSevenDaysRange(now);
     case 'thisMonth':
       return createMonthRange(now);
     case 'lastMonth':

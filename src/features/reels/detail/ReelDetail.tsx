@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +9,9 @@ import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
 import { markReelViewed } from '@/features/ledger/reel-records';
-import { UseDetailsSheet } from '@/features/movements/editing/UseDetailsSheet';
-import { MovementRow } from '@/features/movements/MovementRow';
+import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-sheet';
+import { getRowPlacement, MovementRow } from '@/features/movements/history/MovementRow';
 import { listMovements } from '@/features/movements/queries';
-import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useDatabasePages } from '@/utils/database/use-database-query';
 
@@ -20,10 +19,6 @@ import { MissingReel } from '../MissingReel';
 import { useReel } from '../use-reel';
 import { ReelActions } from './ReelActions';
 import { ReelSummary } from './ReelSummary';
-
-function isStandingUse({ type, removedAt }: NamedMovement): boolean {
-  return type === 'used' && removedAt === null;
-}
 
 /** Waits until the reel is on screen, so that the write does not delay the screen's queries. */
 function useMarkViewed(reelId: string, isLoaded: boolean): void {
@@ -39,12 +34,7 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
 /** A reel's length and actions, above its history. */
 export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
   const { t } = useTranslation();
-  const { runPremium } = usePremiumGate();
-  const [editedUse, setEditedUse] = useState<NamedMovement | null>(null);
-  const editUse = useCallback(
-    (movement: NamedMovement) => runPremium(() => setEditedUse(movement)),
-    [runPremium],
-  );
+  const openEntrySheet = useOpenEntrySheet();
   const reelQuery = useReel(reelId);
   const history = useDatabasePages<NamedMovement>(['history', reelId], (session, lastRow) =>
     listMovements(session, { reelId }, lastRow),
@@ -52,7 +42,6 @@ export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
   useMarkViewed(reelId, history.data !== undefined);
 
   const reel = reelQuery.data;
-  const hasUses = history.data?.some(isStandingUse);
   const header = useMemo(
     () =>
       reel && (
@@ -60,43 +49,40 @@ export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
           <ReelSummary reel={reel} />
           <ReelActions reel={reel} />
           <Section title={t('reels.detail.history')}>
-            {hasUses && (
-              <Text variant="caption" color="muted">
-                {t('reels.detail.historyHint')}
-              </Text>
-            )}
+            <Text variant="caption" color="muted">
+              {t('reels.detail.historyHint')}
+            </Text>
           </Section>
         </View>
       ),
-    [hasUses, reel, t],
+    [reel, t],
   );
 
+  const movements = history.data ?? [];
   return (
-    <>
-      <QueryView query={reelQuery}>
-        {() =>
-          header ? (
-            <List
-              data={history.data}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => (
-                <MovementRow
-                  movement={item}
-
-                  onPress={isStandingUse(item) ? editUse : undefined}
-                />
-              )}
-              onEndReached={history.loadNextPage}
-              ListHeaderComponent={header}
-              ListFooterComponent={<QueryView query={history}>{() => null}</QueryView>}
-            />
-          ) : (
-            <MissingReel />
-          )
-        }
-      </QueryView>
-      {editedUse && <UseDetailsSheet movement={editedUse} onClosed={() => setEditedUse(null)} />}
-    </>
+    <QueryView query={reelQuery}>
+      {() =>
+        header ? (
+          <List
+            data={movements}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => (
+              <MovementRow
+                movement={item}
+                {...getRowPlacement(movements, index)}
+                onPress={openEntrySheet}
+              />
+            )}
+            onEndReached={history.loadNextPage}
+            ItemSeparatorComponent={null}
+            ListHeaderComponent={header}
+            ListFooterComponent={<QueryView query={history}>{() => null}</QueryView>}
+          />
+        ) : (
+          <MissingReel />
+        )
+      }
+    </QueryView>
   );
 }
 

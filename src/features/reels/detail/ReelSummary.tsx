@@ -25,7 +25,7 @@ function useSourceLines(reel: Reel): string[] {
   const { t } = useTranslation();
   const { formatDate, formatInput } = useLocale();
   const formatRange = useRangeFormat();
-  const { currentLengthMm, jacketMark, fillCoefficient } = reel;
+  const { currentLengthMm, jacketMark, innerMark, fillCoefficient } = reel;
   const date = formatDate(reel.measuredAt);
   const range =
     currentLengthMm > 0 ? `, ${formatRange(getLengthRange(currentLengthMm, reel))}` : '';
@@ -38,6 +38,10 @@ function useSourceLines(reel: Reel): string[] {
   if (jacketMark)
     lines.push(
       t('reels.detail.mark', { mark: formatInput(jacketMark.value), unit: jacketMark.unit }),
+    );
+  if (innerMark)
+    lines.push(
+      t('reels.detail.innerMark', { mark: formatInput(innerMark.value), unit: innerMark.unit }),
     );
   if (reel.isCalibrated && fillCoefficient)
     lines.push(t('reels.detail.calibrated', { coefficient: formatInput(fillCoefficient, 3) }));

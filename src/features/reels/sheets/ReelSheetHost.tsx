@@ -1,12 +1,9 @@
 import { createContext, type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/overlays/Toast';
+import { useRead } from '@/components/use-read';
 import { getReel } from '@/features/ledger/reel-records';
-import { UseSheet } from '@/features/movements/editing/UseSheet';
+import { readUseSheetData, UseSheet } from '@/features/movements/editing/UseSheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
-import { useDatabase } from '@/utils/database/DatabaseProvider';
-import type { Reel } from '@/utils/database/schema/reels';
 import { useRequiredContext } from '@/utils/required-context';
 
 import { CopiesSheet } from './CopiesSheet';
@@ -15,10 +12,9 @@ import { LengthNeededSheet } from './LengthNeededSheet';
 import { MenuSheet } from './MenuSheet';
 import { PhotoSheet } from './PhotoSheet';
 import { RemeasureSheet } from './RemeasureSheet';
-import type { OpenReelSheet, ReelSheetName, ReelSheetProps } from './sheet-props';
+import type { OpenReelSheet, ReelSheetProps } from './sheet-props';
 
 const SHEETS = {
-  use: { Component: UseSheet, isPremium: true },
   correct: { Component: CorrectSheet, isPremium: true },
   remeasure: { Component: RemeasureSheet, isPremium: true },
   copies: { Component: CopiesSheet, isPremium: true },
@@ -26,6 +22,8 @@ const SHEETS = {
   menu: { Component: MenuSheet, isPremium: false },
   photo: { Component: PhotoSheet, isPremium: false },
 };
+
+type HostedProps = Omit<ReelSheetProps, 'reel'>;
 
 const OpenReelSheetContext = createContext<OpenReelSheet | null>(null);
 
@@ -35,41 +33,39 @@ interface ReelSheetHostProps extends Pick<ReelSheetProps, 'onDeleted'> {
 
 /** Renders a screen's reel sheet outside its list, whose rows are recycled. */
 export function ReelSheetHost({ onDeleted, children }: ReelSheetHostProps): ReactNode {
-  const { t } = useTranslation();
-  const database = useDatabase();
-  const showToast = useToast();
+  const read = useRead();
   const { runPremium } = usePremiumGate();
-  const [current, setCurrent] = useState<{ name: ReelSheetName; reel: Reel } | null>(null);
+  const [current, setCurrent] = useState<{ render: (props: HostedProps) => ReactNode } | null>(
+    null,
+  );
+
+  // Each sheet reads its reel again, because the caller's row is stale until the next refetch.
   const openSheet = useCallback<OpenReelSheet>(
     (name, { id }) => {
-      // The caller's row is stale until the refetch after a write has finished.
-      async function showSheet(): Promise<void> {
-        try {
-          setCurrent({ name, reel: await database.read((session) => getReel(session, id)) });
-        } catch (error) {
-          console.warn(`Reading reel ${id} failed`, error);
-          showToast({ message: t('common.loadFailed'), isError: true });
-        }
+      async function showUseSheet(): Promise<void> {
+        const data = await read((session) => readUseSheetData(session, id));
+        if (data)
+          setCurrent({ render: ({ onClosed }) => <UseSheet {...data} onClosed={onClosed} /> });
       }
 
-      if (SHEETS[name].isPremium) runPremium(showSheet);
+      if (name === 'use') return runPremium(showUseSheet);
+      const { Component, isPremium } = SHEETS[name];
+
+      async function showSheet(): Promise<void> {
+        const reel = await read((session) => getReel(session, id));
+        if (reel) setCurrent({ render: (props) => <Component reel={reel} {...props} /> });
+      }
+
+      if (isPremium) runPremium(showSheet);
       else void showSheet();
     },
-    [database, runPremium, showToast, t],
+    [read, runPremium],
   );
-  const CurrentSheet = current && SHEETS[current.name].Component;
 
   return (
     <OpenReelSheetContext value={openSheet}>
       {children}
-      {CurrentSheet && (
-        <CurrentSheet
-          reel={current.reel}
-          onClosed={() => setCurrent(null)}
-          openSheet={openSheet}
-          onDeleted={onDeleted}
-        />
-      )}
+      {current?.render({ onClosed: () => setCurrent(null), openSheet, onDeleted })}
     </OpenReelSheetContext>
   );
 }

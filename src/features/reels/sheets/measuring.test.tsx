@@ -117,36 +117,33 @@ test('Re-measure asks once for the dimensions of a reel of known length', async 
 });
 
 describe('a use from mark 9950 to mark 0030 on a 500 m reel', () => {
-  async function openMarkFields() {
-    await pressButton('I used cable');
-    await pressButton('By mark');
-  }
-
   beforeEach(async () => {
     await renderReel(await insertKnownReel(database, 500));
-    await openMarkFields();
+    await pressButton('I used cable');
+    await pressButton('By mark');
     await fillFields({ 'Mark before': '9950', 'Mark now': '0030' });
     await pressButton('Confirm');
     expectLength('420.0 metres');
   });
 
   test('lets the next use take one mark', async () => {
-    await openMarkFields();
+    await pressButton('I used cable');
     await pressKeys('50');
     await pressButton('Confirm');
     expectLength('400.0 metres');
   });
 
   test('rejects a next mark in the other direction', async () => {
-    await openMarkFields();
+    await pressButton('I used cable');
     await pressKeys('10');
     expectAlert(/count up/);
   });
 
-  test('is outdated by a use without a mark', async () => {
-    await submitSheet('I used cable', { 'Length used': '5' });
-    await openMarkFields();
-    expect(getField('Mark before')).toHaveDisplayValue('');
+  test('has its mark advanced by a use by length', async () => {
+    await pressButton('I used cable');
+    await submitSheet('By length', { 'Length used': '5' });
+    await pressButton('I used cable');
+    expect(getField('Mark before')).toHaveDisplayValue('35');
   });
 });
 

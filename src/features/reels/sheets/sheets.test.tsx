@@ -28,7 +28,6 @@ test('a sheet starts from the stored jacket mark while the screen shows an older
     }),
   );
   await pressButton('I used cable');
-  await pressButton('By mark');
   expect(await screen.findByLabelText('Mark before')).toHaveDisplayValue('150');
 });
 
@@ -40,7 +39,7 @@ test('a shortfall under the displayed precision is not shown as zero', async () 
 });
 
 test.each([
-  [['I used cable', 'Add job or note'], { 'Length used': '71' }],
+  [['I used cable', 'Add note'], { 'Length used': '71' }],
   [['Re-measure'], { 'Outer diameter': '600' }],
 ])('a note typed after %j appears in the history', async (buttonNames, fields) => {
   await renderReel(await insertReelA(database));

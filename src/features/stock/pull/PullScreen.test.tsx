@@ -6,6 +6,7 @@ import { insertKnownReel, reloadReel } from '@test/reels';
 import { renderApp } from '@test/render-app';
 import {
   doubleTapButton,
+  enterJob,
   fillFields,
   getField,
   openPath,
@@ -112,9 +113,10 @@ describe('a pull from the 305 m of Box 1 and the 40 m of Box 3', () => {
   });
 
   test('is followed by one with the same reels and job, and no length', async () => {
-    await submitSheet('Add job or note', { Job: 'Mill Lane' });
+    await enterJob('Mill Lane');
+    await pressButton('Confirm');
     await pressButton('Next: 2 reels');
-    expect(getField('Job')).toHaveDisplayValue('Mill Lane');
+    expect(screen.getByRole('button', { name: 'Job: Mill Lane' })).toBeOnTheScreen();
     expect(getField('Length per reel')).toHaveDisplayValue('');
   });
 });

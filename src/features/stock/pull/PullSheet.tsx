@@ -1,8 +1,6 @@
-import Tag from 'lucide-react-native/icons/tag';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RevealButton } from '@/components/controls/RevealButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { useLengthInput } from '@/components/fields/use-number-input';
 import { QueryView } from '@/components/layout/QueryView';
@@ -10,14 +8,13 @@ import { useConfirm } from '@/components/overlays/Confirm';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
-import { SuggestionField } from '@/features/catalog/SuggestionField';
-import { getUseOutcome } from '@/features/ledger/remaining-length';
-import { NoteField } from '@/features/movements/editing/NoteField';
+import { JobAndDateRow, NoteRow } from '@/features/movements/editing/detail-controls';
+import { useEntryDetails } from '@/features/movements/editing/use-entry-details';
 import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { recordPull } from './pull';
+import { previewPull, recordPull } from './pull';
 import { PullPreview } from './PullPreview';
 import { usePulledReels } from './use-pulled-reels';
 
@@ -44,14 +41,13 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
   const { showUndoToast } = useBatchUndo();
   const reelsQuery = usePulledReels(reelIds);
   const length = useLengthInput({ initialMm: draft.lengthMm });
-  const [job, setJob] = useState(draft.job);
-  const [note, setNote] = useState(draft.note);
-  const [showsDetails, setShowsDetails] = useState(job !== '' || note !== '');
+  const details = useEntryDetails(draft);
+  const { job, note, dateChoice } = details;
   const sheet = useSheet(() => onClosed({ lengthMm: length.value, job, note }));
 
   async function confirmOveruse(reels: Reel[], lengthMm: number): Promise<boolean> {
     const shortReels = reels.filter(
-      ({ currentLengthMm }) => getUseOutcome(currentLengthMm, lengthMm, lengthUnit).exceedsLength,
+      (reel) => previewPull(reel, { lengthMm, lengthUnit }, dateChoice).exceedsLength,
     );
     if (shortReels.length === 0) return true;
     return confirm({
@@ -70,7 +66,7 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
     if (lengthMm === null) return length.markRequired();
     if (!reelsQuery.data || !(await confirmOveruse(reelsQuery.data, lengthMm))) return;
     const result = await save((transaction) =>
-      recordPull(transaction, reelIds, { lengthMm, lengthUnit, job, note }),
+      recordPull(transaction, reelIds, { lengthMm, lengthUnit, job, note, date: dateChoice?.date }),
     );
     if (!result.isSaved) return;
     await sheet.close();
@@ -94,23 +90,17 @@ export function PullSheet({ reelIds, draft, onClosed, onSaved }: PullSheetProps)
           {/* While the sheet closes after a save, the reels already have their new lengths. */}
           {(reels) =>
             !length.fieldProps.error && (
-              <PullPreview reels={reels} lengthMm={sheet.isClosing ? null : length.value} />
+              <PullPreview
+                reels={reels}
+                lengthMm={sheet.isClosing ? null : length.value}
+                dateChoice={dateChoice}
+              />
             )
           }
         </QueryView>
       </NumberField>
-      {showsDetails ? (
-        <>
-          <SuggestionField field="job" value={job} onChangeText={setJob} alwaysSuggests />
-          <NoteField value={note} onChangeText={setNote} />
-        </>
-      ) : (
-        <RevealButton
-          icon={Tag}
-          label={t('reels.use.addDetails')}
-          onPress={() => setShowsDetails(true)}
-        />
-      )}
+      <JobAndDateRow details={details} reelIds={reelIds} />
+      <NoteRow details={details} />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { home } from './de/home';
 import { legal } from './de/legal';
 import { measure } from './de/measure';
 import { movements } from './de/movements';
+import { names } from './de/names';
 import { premium } from './de/premium';
 import { reelForm } from './de/reel-form';
 import { reels } from './de/reels';
@@ -23,6 +24,7 @@ export const de = {
   legal,
   measure,
   movements,
+  names,
   premium,
   reelForm,
   reels,

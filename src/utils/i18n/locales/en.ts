@@ -6,6 +6,7 @@ import { home } from './en/home';
 import { legal } from './en/legal';
 import { measure } from './en/measure';
 import { movements } from './en/movements';
+import { names } from './en/names';
 import { premium } from './en/premium';
 import { reelForm } from './en/reel-form';
 import { reels } from './en/reels';
@@ -23,6 +24,7 @@ export const en = {
   legal,
   measure,
   movements,
+  names,
   premium,
   reelForm,
   reels,

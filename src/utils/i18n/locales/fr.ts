@@ -6,6 +6,7 @@ import { home } from './fr/home';
 import { legal } from './fr/legal';
 import { measure } from './fr/measure';
 import { movements } from './fr/movements';
+import { names } from './fr/names';
 import { premium } from './fr/premium';
 import { reelForm } from './fr/reel-form';
 import { reels } from './fr/reels';
@@ -23,6 +24,7 @@ export const fr = {
   legal,
   measure,
   movements,
+  names,
   premium,
   reelForm,
   reels,

@@ -80,8 +80,8 @@ export const reels: Translation<typeof english> = {
     title: 'Trommel',
     history: 'Verlauf',
     reference: 'Ref. {{reference}}',
-    historyHint: 'Eine Entnahme antippen, um Auftrag oder Notiz zu ändern.',
-    useDetails: 'Auftrag und Notiz',
+    historyHint: 'Zum Ändern oder Entfernen eine Buchung antippen.',
+    innerMark: 'Innere Marke: {{mark}} {{unit}}',
     noCableType: 'Kein Kabeltyp',
     estimated: 'Geschätzt am {{date}}',
     known: 'Länge bekannt seit {{date}}',
@@ -98,7 +98,6 @@ export const reels: Translation<typeof english> = {
     overuseTitle: 'Mehr entnehmen als vorhanden?',
     overuseMessage:
       '{{name}} hat {{length}}. Nach {{used}} ist die Trommel leer, und alles zählt als Verbrauch.',
-    addDetails: 'Auftrag, Notiz',
     byMark: 'Marken',
     byLength: 'Länge',
     done: '{{length}} von {{name}} entnommen',

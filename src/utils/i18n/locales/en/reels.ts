@@ -77,8 +77,8 @@ export const reels = {
     title: 'Reel',
     history: 'History',
     reference: 'Ref. {{reference}}',
-    historyHint: 'Tap a use to change its job or note.',
-    useDetails: 'Job and note',
+    historyHint: 'Tap an entry to edit or remove it.',
+    innerMark: 'Inner mark: {{mark}} {{unit}}',
     noCableType: 'No cable type',
     estimated: 'Estimated on {{date}}',
     known: 'Known length since {{date}}',
@@ -95,7 +95,6 @@ export const reels = {
     overuseTitle: 'Use more than is left?',
     overuseMessage:
       '{{name}} has {{length}}. Using {{used}} leaves it empty, and all of it counts as usage.',
-    addDetails: 'Add job or note',
     byMark: 'By mark',
     byLength: 'By length',
     done: 'Used {{length}} from {{name}}',

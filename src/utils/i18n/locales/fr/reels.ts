@@ -80,8 +80,8 @@ export const reels: Translation<typeof english> = {
     title: 'Touret',
     history: 'Historique',
     reference: 'Réf. {{reference}}',
-    historyHint: 'Touchez un prélèvement pour modifier son chantier ou sa note.',
-    useDetails: 'Chantier et note',
+    historyHint: 'Touchez un mouvement pour le modifier ou le retirer.',
+    innerMark: 'Repère intérieur : {{mark}} {{unit}}',
     noCableType: 'Sans type de câble',
     estimated: 'Estimé le {{date}}',
     known: 'Longueur connue depuis le {{date}}',
@@ -98,7 +98,6 @@ export const reels: Translation<typeof english> = {
     overuseTitle: 'Prélever plus qu’il ne reste ?',
     overuseMessage:
       '{{name}} compte {{length}}. Après {{used}}, il sera vide, et le tout comptera dans la consommation.',
-    addDetails: 'Chantier, note',
     byMark: 'Repères',
     byLength: 'Longueur',
     done: '{{length}} prélevés sur {{name}}',

@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/display/Text';
+import { useSave } from '@/components/use-save';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { isRemovable } from '@/features/ledger/entries';
+import { getEntryContext, previewLengthMm } from '@/features/ledger/preview';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { useBatchUndo } from '../use-batch-undo';
+import { useUndoToast } from '../use-undo';
+import type { EntryEditor } from './use-entry-editor';
+
+/** Removes the entry, or undoes the whole action that it is part of. */
+export function RemovalControls({ editor }: { editor: EntryEditor }): ReactNode {
+  const { movement, reelName: name, history, batch, sheet } = editor;
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const { confirmUndo } = useBatchUndo();
+  const save = useSave();
+  const showUndoToast = useUndoToast();
+  const lengthMm = useMemo(
+    () => previewLengthMm(getEntryContext(history, movement, undefined), null),
+    [history, movement],
+  );
+  const values = { name, length: formatLength(lengthMm) };
+
+  async function removeEntry(): Promise<void> {
+    const { isSaved } = await save((transaction) =>
+      setMovementRemoved(transaction, movement, true),
+    );
+    if (!isSaved) return;
+    showUndoToast(t('reels.lengthSet', values), (transaction) =>
+      setMovementRemoved(transaction, movement, false),
+    );
+    await sheet.close();
+  }
+
+  async function undoAction(batchId: number): Promise<void> {
+    if (await confirmUndo(batchId)) await sheet.close();
+  }
+
+  return (
+    <>
+      {isRemovable(movement) && (
+        <>
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={t(
+              movement.type === 'used' ? 'movements.edit.removeUse' : 'movements.edit.removeEntry',
+            )}
+            onPress={removeEntry}
+          />
+          <Text variant="caption" color="muted" align="center">
+            {t('movements.edit.without', values)}
+          </Text>
+        </>
+      )}
+      {batch && (
+        <Button
+          variant="danger"
+          icon={Undo}
+          label={t(`movements.batch.actions.${batch.type}`)}
+          onPress={() => undoAction(batch.id)}
+        />
+      )}
+    </>
+  );
+}

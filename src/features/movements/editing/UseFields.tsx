@@ -1,0 +1,98 @@
+import Hash from 'lucide-react-native/icons/hash';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { NumberField } from '@/components/fields/NumberField';
+import { Grid } from '@/components/layout/Grid';
+import { MarkSpanChoice } from '@/features/measure/MarkSpanChoice';
+import { UnitSelector } from '@/features/measure/UnitSelector';
+import { LENGTH_UNITS } from '@/utils/units';
+
+import { JobAndDateRow, NoteRow } from './detail-controls';
+import type { AmountInput } from './use-amount-input';
+import type { EntryDetails } from './use-entry-details';
+import type { MarkInput } from './use-mark-input';
+
+function MarkFields({ marks }: { marks: MarkInput }): ReactNode {
+  const { t } = useTranslation();
+  const [hasStartMark] = useState(!marks.startMark.isEmpty);
+  return (
+    <>
+      <Grid>
+        <NumberField
+          label={t('reels.marks.before')}
+          {...marks.startMark.fieldProps}
+          suffix={marks.unit}
+          autoFocus={!hasStartMark}
+        />
+        <NumberField
+          label={t('reels.marks.now')}
+          {...marks.endMark.fieldProps}
+          error={marks.endMark.fieldProps.error ?? marks.error}
+          suffix={marks.unit}
+          autoFocus={hasStartMark}
+        />
+      </Grid>
+      <MarkSpanChoice
+        spans={marks.spans}
+        value={marks.chosenDirection}
+        onChange={marks.chooseDirection}
+      />
+    </>
+  );
+}
+
+interface UseFieldsProps {
+  reelId: string;
+  /** The use that is being edited. */
+  sequence?: number;
+  input: AmountInput;
+  details: EntryDetails;
+  /** The preview. */
+  children: ReactNode;
+}
+
+/** The fields that recording and editing a use share. */
+export function UseFields({
+  reelId,
+  sequence,
+  input,
+  details,
+  children,
+}: UseFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { length, marks, isByMarks, setIsByMarks } = input;
+  return (
+    <>
+      {isByMarks ? (
+        <>
+          <MarkFields marks={marks} />
+          <View>{children}</View>
+        </>
+      ) : (
+        <NumberField label={t('reels.use.length')} {...length.fieldProps} isLarge autoFocus>
+          <View>{children}</View>
+        </NumberField>
+      )}
+      <JobAndDateRow details={details} reelIds={[reelId]} sequence={sequence} />
+      <NoteRow details={details}>
+        <Button
+          label={t(isByMarks ? 'reels.use.byLength' : 'reels.use.byMark')}
+          icon={isByMarks ? Ruler : Hash}
+          onPress={() => setIsByMarks(!isByMarks)}
+        />
+      </NoteRow>
+      {isByMarks && (
+        <UnitSelector
+          fieldLabel={t('reels.marks.before')}
+          units={LENGTH_UNITS}
+          value={marks.unit}
+          onChange={marks.setUnit}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,308 @@
+import { screen } from 'expo-router/testing-library';
+
+import { recordLength } from '@/features/ledger/ledger';
+import { calibrateEstimate } from '@/features/measure/calibration';
+import { createKnownMeasurement } from '@/features/measure/measurement';
+import { recordPull } from '@/features/stock/pull/pull';
+import { createTestDatabase } from '@test/database';
+import {
+  insertKnownReel,
+  insertMarkedReel,
+  insertReelA,
+  insertUse,
+  insertUseByMarks,
+  readJobTotals,
+  REEL_A_MEASUREMENT,
+  reloadReel,
+} from '@test/reels';
+import { renderApp } from '@test/render-app';
+import {
+  enterJob,
+  fillFields,
+  pressButton,
+  pressControl,
+  pressKeys,
+  submitSheet,
+} from '@test/screen-actions';
+import {
+  expectAlert,
+  expectLength,
+  getButton,
+  getHistoryLabels,
+  queryButtons,
+} from '@test/screen-queries';
+
+const [MONDAY, WEDNESDAY, FRIDAY] = [11, 13, 15].map((day) => new Date(2027, 0, day, 10));
+const JOB = { job: 'Mill Lane' };
+
+let database;
+let reel;
+beforeEach(async () => {
+  database = await createTestDatabase();
+  jest.setSystemTime(MONDAY);
+});
+
+function renderReel(options) {
+  jest.setSystemTime(FRIDAY);
+  return renderApp({ database, url: `/reels/${reel.id}`, ...options });
+}
+
+function insertMeasurement(type, measurement) {
+  return database.write((transaction) => recordLength(transaction, reel.id, { type, measurement }));
+}
+
+function expectText(text) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+async function selectDay(name) {
+  await pressButton(/^Date: /);
+  await pressControl('radio', name);
+}
+
+describe('after uses of 210 and 50 m from 500 m on Monday', () => {
+  beforeEach(async () => {
+    reel = await insertKnownReel(database, 500, { name: 'Feeder' });
+    await insertUse(database, reel, 210, JOB);
+    await insertUse(database, reel, 50, JOB);
+    await renderReel();
+  });
+
+  test('an edit previews the new length', async () => {
+    await pressButton(/^Used, .*−210/);
+    await fillFields({ 'Length used': '120' });
+    expectText('Feeder goes from 240.0 to 330.0 m');
+  });
+
+  test('an edited use shows what it was', async () => {
+    await submitSheet(/^Used, .*−210/, { 'Length used': '120' });
+    expectLength('330.0 metres');
+    expect(getHistoryLabels()[1]).toMatch(/Edited, was 210\.0\sm, −120\.0\sm, 380\.0\sm left/);
+  });
+
+  test('an edit above the length of that moment is questioned', async () => {
+    await submitSheet(/^Used, .*−50/, { 'Length used': '300' });
+    expectAlert(/Feeder has 290\.0/);
+  });
+
+  test('a removal previews the new length', async () => {
+    await pressButton(/^Used, .*−210/);
+    expectText('Without it, Feeder has 450.0 m.');
+  });
+
+  test('a new date moves a use in the history', async () => {
+    await pressButton(/^Used, .*−210/);
+    await selectDay('Yesterday');
+    await pressButton('Confirm');
+    expect(getHistoryLabels()[0]).toMatch(/−210\.0\sm, 240\.0\sm left, Yesterday$/);
+  });
+
+  test('the starting length can be edited', async () => {
+    await submitSheet(/^Created, /, { 'Starting length': '305' });
+    expectLength('45.0 metres');
+  });
+
+  test('the use sheet shows the last use', async () => {
+    await pressButton('I used cable');
+    expectText(/^Last use: 50\.0\sm · Mon .* · Mill Lane$/);
+  });
+
+  test("the use sheet does not preselect Monday's job", async () => {
+    await pressButton('I used cable');
+    expect(getButton('Job: No job')).toBeOnTheScreen();
+  });
+
+  test('the job picker offers an earlier job', async () => {
+    await pressButton('I used cable');
+    await pressButton('Job: No job');
+    await submitSheet('Mill Lane', { 'Length used': '5' });
+    expect(await readJobTotals(database)).toEqual({ 'Mill Lane': 265 });
+  });
+
+  test('the calendar offers no future day', async () => {
+    await pressButton('I used cable');
+    await pressButton('Date: Today');
+    await pressButton('An earlier day');
+    expect(queryButtons(/^\w+ (Jan \d+|\d+ Jan)$/)).toHaveLength(15);
+    expect(getButton('Next month')).toBeDisabled();
+  });
+
+  describe('the removed first use', () => {
+    beforeEach(async () => {
+      await pressButton(/^Used, .*−210/);
+      await pressButton('Remove this use');
+    });
+
+    test('stays in the history', () => {
+      expectLength('450.0 metres');
+      expect(getHistoryLabels()[1]).toMatch(/−210\.0\sm, Removed/);
+    });
+
+    test('returns with Undo', async () => {
+      await pressButton('Undo');
+      expectLength('240.0 metres');
+    });
+
+    test('can be put back later', async () => {
+      await pressButton(/^Used, .*Removed/);
+      await pressButton('Put back');
+      expectLength('240.0 metres');
+    });
+  });
+});
+
+describe("today's last job", () => {
+  beforeEach(async () => {
+    reel = await insertKnownReel(database, 500);
+    jest.setSystemTime(FRIDAY);
+    await insertUse(database, await insertKnownReel(database, 100), 10, JOB);
+    await renderReel();
+    await pressButton('I used cable');
+    await pressKeys('5');
+  });
+
+  test('is billed without a further tap', async () => {
+    await pressButton('Confirm');
+    expect(await readJobTotals(database)).toEqual({ 'Mill Lane': 15 });
+  });
+
+  test('is cleared with one tap', async () => {
+    await pressButton('Clear job');
+    await pressButton('Confirm');
+    expect(await readJobTotals(database)).toEqual({ 'Mill Lane': 10, null: 5 });
+  });
+});
+
+describe('on a reel re-measured to 200 m on Wednesday', () => {
+  beforeEach(async () => {
+    reel = await insertReelA(database);
+    jest.setSystemTime(WEDNESDAY);
+    await insertMeasurement('remeasured', { ...REEL_A_MEASUREMENT, lengthMm: 200_000 });
+    await renderReel();
+  });
+
+  async function enterUseOn(dayName) {
+    await pressButton('I used cable');
+    await fillFields({ 'Length used': '30' });
+    await selectDay(dayName);
+  }
+
+  test("the sheet says that Tuesday's use leaves 200 m", async () => {
+    await enterUseOn(/^Tue/);
+    expectText('Leaves 200.0 m on Reel A');
+  });
+
+  test.each([
+    [/^Before/, '200.0 metres'],
+    [/^After/, '170.0 metres'],
+  ])("answering %s for Wednesday's use of 30 m leaves %s", async (answer, expectedLength) => {
+    await enterUseOn(/^Wed/);
+    await pressButton(answer);
+    await pressButton('Confirm');
+    expectLength(expectedLength);
+  });
+
+  test('the measurement can be removed', async () => {
+    await pressButton(/^Re-measured, /);
+    await pressButton('Remove this entry');
+    expectLength('471.0 metres');
+  });
+});
+
+describe('on a reel with marks 500 and 0', () => {
+  beforeEach(async () => {
+    reel = await insertMarkedReel(database, 500, 0);
+  });
+
+  test('typing 460 in the use sheet uses 40 m', async () => {
+    await renderReel();
+    await pressButton('I used cable');
+    await pressKeys('460');
+    await pressButton('Confirm');
+    expect(getHistoryLabels()[0]).toMatch(/Marks 500 to 460\sm, −40\.0\sm, 460\.0\sm left/);
+  });
+
+  test('the preview of a use from 440 shows 60 m as not logged', async () => {
+    await renderReel();
+    await pressButton('I used cable');
+    await fillFields({ 'Mark before': '440', 'Mark now': '400' });
+    expectText('60.0 m before it not logged');
+  });
+
+  test('swapped marks are refused', async () => {
+    await renderReel();
+    await submitSheet('I used cable', { 'Mark before': '400', 'Mark now': '440' });
+    expectAlert(/count down/);
+  });
+
+  test('the history of a use from 440 shows 60 m as not logged', async () => {
+    await insertUseByMarks(database, reel, 440, 400);
+    await renderReel();
+    expect(getHistoryLabels()[0]).toMatch(
+      /60\.0\sm before it not logged, −40\.0\sm, 400\.0\sm left/,
+    );
+  });
+
+  test('the marks of a use can be edited', async () => {
+    await insertUseByMarks(database, reel, 500, 400);
+    await renderReel();
+    await submitSheet(/^Used, /, { 'Mark now': '460' });
+    expectLength('460.0 metres');
+  });
+});
+
+test('editing the job of a use of the displayed length, in feet, leaves exactly 0', async () => {
+  reel = await insertKnownReel(database, 196.24);
+  await insertUse(database, reel, 196.2);
+  await renderReel({ settings: { lengthUnit: 'ft' } });
+  await pressButton(/^Used, /);
+  await enterJob('Dock road');
+  await pressButton('Confirm');
+  expect(await readJobTotals(database)).toEqual({ 'Dock road': 196.2 });
+  expect((await reloadReel(database, reel)).currentLengthMm).toBe(0);
+});
+
+test('the row of a use of 12.25 m adds up, and shows what was entered', async () => {
+  reel = await insertKnownReel(database, 100);
+  await insertUse(database, reel, 12.25);
+  await renderReel();
+  expect(getHistoryLabels()[0]).toMatch(/12\.25\sm entered, −12\.2\sm, 87\.8\sm left/);
+});
+
+test('editing a calibration previews the new coefficient', async () => {
+  reel = await insertReelA(database);
+  await insertMeasurement('corrected', calibrateEstimate(REEL_A_MEASUREMENT, 450_000).measurement);
+  await renderReel();
+  await pressButton(/^Corrected, /);
+  await fillFields({ 'Real length': '480' });
+  expectText(/coefficient.* 0\.8\b/);
+});
+
+test('editing a correction to far more than the reel has held is questioned', async () => {
+  reel = await insertKnownReel(database, 305);
+  await insertMeasurement('corrected', createKnownMeasurement(300_000));
+  await renderReel();
+  await submitSheet(/^Corrected, /, { 'Real length': '30500' });
+  expectAlert(/More than this reel has ever held/);
+});
+
+test('a pull is undone on all its reels from the history of one', async () => {
+  reel = await insertKnownReel(database, 100);
+  const otherReel = await insertKnownReel(database, 200);
+  const use = { lengthMm: 20_000, lengthUnit: 'm' };
+  await database.write((transaction) => recordPull(transaction, [reel.id, otherReel.id], use));
+  await insertUse(database, otherReel, 5);
+  await renderReel();
+  await pressButton(/^Used, /);
+  await pressButton('Undo the whole pull');
+  await pressButton('Undo');
+  expectLength('100.0 metres');
+  expect((await reloadReel(database, otherReel)).currentLengthMm).toBe(195_000);
+});
+
+test('an entry opens the paywall after the subscription has expired', async () => {
+  reel = await insertKnownReel(database, 100);
+  await renderReel({ plan: 'expired' });
+  await pressButton(/^Created, /);
+  expect(getButton('Subscribe')).toBeOnTheScreen();
+});

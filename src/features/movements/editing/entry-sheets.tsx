@@ -1,0 +1,67 @@
+// The sheets of the entries that have no length to edit.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/display/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
+import { setMovementRemoved } from '@/features/ledger/corrections';
+import { isRemovable } from '@/features/ledger/entries';
+import { previewLengthMm } from '@/features/ledger/preview';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { MovementSummary } from '../history/MovementRow';
+import { useDayFormat } from '../use-day-format';
+import { NoteField } from './NoteField';
+import { PreviewText } from './previews';
+import { RemovalControls } from './RemovalControls';
+import { type EntrySheetProps, useEntryEditor } from './use-entry-editor';
+
+/** Shows a measurement, a dimension edit or a duplicate, and edits its note. */
+export function EntryNoteSheet(props: EntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useDayFormat();
+  const editor = useEntryEditor(props);
+  const { movement, context, details } = editor;
+  return (
+    <Sheet
+      controller={editor.sheet}
+      title={formatDay(movement.occurredAt)}
+      hasUnsavedText={details.hasUnsavedText}
+      onConfirm={() => editor.saveEdit(undefined, previewLengthMm(context, context.entry))}
+    >
+      <MovementSummary movement={{ ...movement, note: null }} />
+      {movement.type === 'created' && <Notice message={t('movements.edit.measuredStart')} />}
+      <NoteField value={details.note} onChangeText={details.setNote} />
+      <RemovalControls editor={editor} />
+    </Sheet>
+  );
+}
+
+export function RemovedEntrySheet(props: EntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useDayFormat();
+  const { formatLength } = useLengthFormat();
+  const { movement, reelName: name, context, sheet, describeChange } = useEntryEditor(props);
+  const saveAndClose = useSaveAndClose(sheet);
+  const lengthMm = previewLengthMm(context, context.entry);
+
+  function restoreEntry(): Promise<void> {
+    return saveAndClose(
+      (transaction) => setMovementRemoved(transaction, movement, false),
+      t('reels.lengthSet', { name, length: formatLength(lengthMm) }),
+    );
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={formatDay(movement.occurredAt)}
+      confirmLabel={t('movements.edit.putBack')}
+      onConfirm={isRemovable(movement) ? restoreEntry : undefined}
+    >
+      <MovementSummary movement={movement} />
+      <PreviewText message={describeChange(lengthMm)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,158 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/display/Icon';
+import { Text } from '@/components/display/Text';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
+import type { NamedMovement } from '@/features/ledger/corrections';
+
+import { useDayFormat } from '../use-day-format';
+import { type MovementTexts, useMovementTexts } from './use-movement-texts';
+
+const TYPE_ICONS = {
+  created: Plus,
+  used: Scissors,
+  corrected: CheckCheck,
+  remeasured: Ruler,
+  duplicated: Copy,
+};
+
+interface RowContentProps extends MovementTexts {
+  movement: NamedMovement;
+  /** Follows the type in the title. */
+  subject: string | null;
+}
+
+function RowContent({
+  movement,
+  subject,
+  typeName,
+  detailLines,
+  change,
+  result,
+}: RowContentProps): ReactNode {
+  const { isLargeText } = useLayout();
+  const styles = useStyles();
+  const isRemoved = movement.removedAt !== null;
+  const color = isRemoved ? 'muted' : 'text';
+  return (
+    <>
+      {!isLargeText && <Icon icon={TYPE_ICONS[movement.type]} color={color} />}
+      <View style={!isLargeText && styles.description}>
+        <Text variant="strong" color={color} style={isRemoved && styles.removed}>
+          {subject ? `${typeName} · ${subject}` : typeName}
+        </Text>
+        {detailLines.length > 0 && (
+          <Text variant="caption" color="muted">
+            {detailLines.join('\n')}
+          </Text>
+        )}
+      </View>
+      {result !== null && (
+        <View style={!isLargeText && styles.lengths}>
+          <Text variant="number" size={22} color={color} style={isRemoved && styles.removed}>
+            {change}
+          </Text>
+          <Text
+            variant={isRemoved ? 'captionStrong' : 'caption'}
+            color={isRemoved ? 'text' : 'muted'}
+          >
+            {result}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+/** A movement as in its row, for a sheet. */
+export function MovementSummary({ movement }: { movement: NamedMovement }): ReactNode {
+  const { isLargeText } = useLayout();
+  const styles = useStyles();
+  const texts = useMovementTexts(movement);
+  return (
+    <View accessible style={!isLargeText && styles.columns}>
+      <RowContent movement={movement} subject={movement.job} {...texts} />
+    </View>
+  );
+}
+
+/** Where a row sits in the one card that all the rows of a list form. */
+export interface RowPlacement {
+  isFirst: boolean;
+  isLast: boolean;
+  startsDay: boolean;
+}
+
+export function getRowPlacement(movements: readonly NamedMovement[], index: number): RowPlacement {
+  const [previous, movement] = [movements[index - 1], movements[index]];
+  return {
+    isFirst: index === 0,
+    isLast: index === movements.length - 1,
+    startsDay: !previous || !movement || !isSameDay(previous.occurredAt, movement.occurredAt),
+  };
+}
+
+interface MovementRowProps extends RowPlacement {
+  movement: NamedMovement;
+  /** For a list that mixes reels. */
+  reelLabel?: string;
+  onPress: (movement: NamedMovement) => unknown;
+}
+
+export const MovementRow = memo(function MovementRow({
+  movement,
+  reelLabel,
+  isFirst,
+  isLast,
+  startsDay,
+  onPress,
+}: MovementRowProps): ReactNode {
+  const { isLargeText } = useLayout();
+  const styles = useStyles();
+  const day = useDayFormat().formatDay(movement.occurredAt);
+  const texts = useMovementTexts(movement);
+  const { job } = movement;
+  const subject = reelLabel ?? job;
+  const detailLines = reelLabel && job ? [job, ...texts.detailLines] : texts.detailLines;
+  const labelParts = [texts.typeName, subject, ...detailLines, texts.change, texts.result, day];
+
+  return (
+    <View style={[styles.card, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
+      {!isFirst && <View style={styles.hairline} />}
+      {startsDay && (
+        <Text variant="captionStrong" color="muted" style={styles.day}>
+          {day}
+        </Text>
+      )}
+      <Touchable
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => onPress(movement)}
+        style={[styles.row, !isLargeText && styles.columns]}
+      >
+        <RowContent {...texts} movement={movement} subject={subject} detailLines={detailLines} />
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingHorizontal: SPACING.md, backgroundColor: colors.card },
+  cardTop: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  cardBottom: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  hairline: { height: 1, backgroundColor: colors.sunken },
+  day: { paddingTop: SPACING.md },
+  row: { paddingVertical: SPACING.sm },
+  columns: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
+  description: { flex: 1 },
+  lengths: { alignItems: 'flex-end' },
+  removed: { textDecorationLine: 'line-through' },
+}));
