@@ -5,7 +5,14 @@ import { reopenSuspendedForm } from '@/features/reels/form/resume-form';
 import { removeUnreferencedPhotos } from '@/features/reels/photos/photo-files';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useScratchDatabase } from '@/utils/database/scratch-database';
+import type { FileService } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
+
+const cleanedFileServices = new WeakSet<FileService>();
+
+function logTaskFailure(error: unknown): void {
+  console.warn('A startup task failed', error);
+}
 
 /** Recovers from a process that ended in the middle of something. Needs a mounted navigator. */
 export function useStartupTasks(): void {
@@ -13,11 +20,14 @@ export function useStartupTasks(): void {
   const files = useFileService();
   const scratchDatabase = useScratchDatabase();
   useEffect(() => {
+    reopenSuspendedForm(database).catch(logTaskFailure);
+    // After a root remount the files can be in use, by a restore or by an app they were sent to.
+    if (cleanedFileServices.has(files)) return;
+    cleanedFileServices.add(files);
     Promise.all([
-      reopenSuspendedForm(database),
       removeUnreferencedPhotos(database, files.photos),
       removeStaleFiles(database, files),
       removeScratchDatabase(scratchDatabase),
-    ]).catch((error: unknown) => console.warn('A startup task failed', error));
+    ]).catch(logTaskFailure);
   }, [database, files, scratchDatabase]);
 }
