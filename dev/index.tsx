@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import '@/features/shell/polyfills';
+import './browser.css';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';

@@ -73,9 +73,6 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingTop: LABEL_OVERLAP - 2,
     paddingBottom: SPACING.xs,
-    // The frame draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   suffix: { flexShrink: 0, paddingRight: SPACING.md, paddingBottom: 6 },
 }));
