@@ -29,6 +29,9 @@ function pickFile(name, bytes) {
   return files.pickFile();
 }
 
+// Saving yields to the event loop between chunks.
+beforeEach(() => jest.useRealTimers());
+
 afterEach(() => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
