@@ -1,12 +1,13 @@
+import { rememberCable } from '@/features/catalog/cable-sizes/own-cables';
 import { resolveNames } from '@/features/catalog/names';
 import { buildMeasurementInputs, buildUseInputs } from '@/features/ledger/entries';
 import { type Addition, buildTransition } from '@/features/ledger/history-records';
 import { createDetailsConverter } from '@/features/ledger/reel-details';
 import type { NewReel } from '@/features/ledger/reel-writes';
 import { EMPTY_STATE } from '@/features/ledger/replay';
-import { calculateWoundLengthMm, DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
+import { DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
-import { calculateMargins } from '@/features/measure/range';
+import { recalculateMeasurement } from '@/features/measure/recalculate';
 import { setMinimum } from '@/features/stock/minimums';
 import type { Database, Transaction } from '@/utils/database/database';
 import { insertRows } from '@/utils/database/insert-rows';
@@ -36,18 +37,8 @@ function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
 
 function buildMeasurement({ length }: DemoReel): Measurement {
   if (typeof length === 'number') return createKnownMeasurement(length * 1000);
-  const { cableDiameterMm } = length;
-  const winding = { ...length, cableWidthMm: cableDiameterMm, cableThicknessMm: cableDiameterMm };
-  const lengthMm = calculateWoundLengthMm(winding, DEFAULT_FILL_COEFFICIENT);
-  return {
-    method: 'dimensions',
-    lengthMm,
-    ...calculateMargins(lengthMm, 'm'),
-    properties: { ...length, fillCoefficient: DEFAULT_FILL_COEFFICIENT },
-    readings: {},
-    jacketMark: null,
-    innerMark: null,
-  };
+  const state = { ...EMPTY_STATE, ...length, fillCoefficient: DEFAULT_FILL_COEFFICIENT };
+  return recalculateMeasurement({ ...state, method: 'dimensions' }, 'm') as Measurement;
 }
 
 function buildNewReel(reelIndex: number): NewReel {
@@ -142,6 +133,8 @@ async function insertHistory(transaction: Transaction, seedName: SeedName): Prom
   });
   await insertRows(transaction, reels, reelRows);
   await insertRows(transaction, movements, movementRows);
+  const reelsByCableType = new Map(reelRows.map((reel) => [reel.cableTypeId, reel]));
+  for (const reel of reelsByCableType.values()) await rememberCable(transaction, reel);
 }
 
 /** Fills an empty database. One with a movement or a template is left as it is. */

@@ -1,4 +1,11 @@
-import { confirmSheet, getField, pressButton, selectRadio } from './support/app';
+import {
+  confirmSheet,
+  fillFields,
+  getField,
+  pressButton,
+  pressControl,
+  selectRadio,
+} from './support/app';
 import { defineAudit } from './support/audit';
 
 const METHOD_INPUTS = {
@@ -22,8 +29,37 @@ defineAudit('the calculator’s methods', async ({ page, openPath, auditScreen, 
       await getField(page, t(`measure.fields.${field}`)).fill(text);
     await auditScreen(`calculator-${method}`);
   }
-  await getField(page, t('measure.lengthNeeded')).fill('95');
+});
+
+defineAudit('the ways to narrow a range', async ({ page, openPath, auditScreen, t }) => {
+  await openPath('/calculator?plan=premium&seed=demo');
+  await fillFields(page, {
+    'Core diameter': '400',
+    'Outer diameter': '440',
+    Width: '500',
+    'Cable diameter': '20',
+  });
+  await auditScreen('calculator-last-layer');
+  await fillFields(page, { 'Outer diameter': '800', 'Length needed': '520' });
   await auditScreen('calculator-needed');
+  await pressButton(page, t('measure.steps.topLayer'));
+  await auditScreen('top-layer');
+  await pressControl(page.getByRole('radio', { name: '1/2' }));
+
+  await pressButton(page, t('measure.acrossTurns.title'));
+  await fillFields(page, { 'Distance across': '86' });
+  await auditScreen('across-turns');
+  await confirmSheet(page);
+  await pressButton(page, t('measure.cablePicker.title'));
+  await auditScreen('cable-picker');
+  await pressButton(page, /^6242Y/);
+  await auditScreen('cable-picker-sizes');
+  await pressButton(page, t('measure.cablePicker.allFamilies'));
+  await fillFields(page, { Search: 'nym 3x1.5' });
+  await confirmSheet(page, /^NYM-J 3x1\.5/);
+  await auditScreen('calculator-result');
+  await pressButton(page, t('calculator.saveAsReel'));
+  await auditScreen('reel-form-picked-cable');
 });
 
 defineAudit('the template screens', async ({ page, openPath, auditScreen, t }) => {

@@ -46,4 +46,6 @@ defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) 
   await pressButton(page, t('common.edit'));
   await getField(page, t('measure.fields.outerDiameter')).fill('600');
   await auditScreen('reel-edit');
+  await pressButton(page, t('common.save'));
+  await auditScreen('reel-edit-question');
 });

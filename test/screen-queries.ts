@@ -28,6 +28,11 @@ export function expectLength(spokenLength: string) {
   expect(screen.getByRole('status', { name: spokenLength })).toBeOnTheScreen();
 }
 
+/** Expects the range bar, by the end of its spoken name, for example `374 to 509 m`. */
+export function expectRange(rangeText: string) {
+  expect(screen.getByRole('img', { name: `Estimate, likely ${rangeText}` })).toBeOnTheScreen();
+}
+
 export function expectAlert(name: Name) {
   expect(screen.getByRole('alert', { name })).toBeOnTheScreen();
 }

@@ -19,6 +19,10 @@ export const LENGTH_FRACTION_DIGITS = 1;
 
 const MM_PER_UNIT: Record<Unit, number> = { mm: 1, cm: 10, m: 1000, in: 25.4, ft: 304.8 };
 
+export function isImperialUnit(unit: Unit): boolean {
+  return unit === 'in' || unit === 'ft';
+}
+
 export function convertToMm(value: number, unit: Unit): number {
   return removeFloatNoise(value * MM_PER_UNIT[unit]);
 }

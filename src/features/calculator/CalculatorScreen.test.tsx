@@ -3,7 +3,7 @@ import { screen, within } from 'expo-router/testing-library';
 import { REEL_A_FIELDS } from '@test/reel-fields';
 import { renderApp } from '@test/render-app';
 import { fillFields, focusField, pressButton, pressKeys, selectRadio } from '@test/screen-actions';
-import { expectAlert, expectLength } from '@test/screen-queries';
+import { expectAlert, expectLength, expectRange } from '@test/screen-queries';
 
 function expectNoResult() {
   expect(screen.getByRole('status')).toHaveTextContent('—');
@@ -19,7 +19,7 @@ describe('with metres', () => {
 
   test('the result comes with its likely range', async () => {
     await fillFields(REEL_A_FIELDS);
-    expect(screen.getByText(/Estimate, likely 400 to 500 m/)).toBeOnTheScreen();
+    expectRange('374 to 509 m');
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,20 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
 import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { useLengthInput } from '@/components/fields/use-number-input';
 import { Screen } from '@/components/layout/Screen';
-import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
-import { createDraft } from '@/features/measure/draft';
+import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalog-measure-form';
+import { parseDraft } from '@/features/measure/draft';
 import { usesCableSize } from '@/features/measure/fields';
 import { LengthNeededField } from '@/features/measure/LengthNeededField';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { MethodSelector } from '@/features/measure/MethodSelector';
 import { getLengthRange } from '@/features/measure/range';
-import { type MeasureForm, useMeasureForm } from '@/features/measure/use-measure-form';
+import { TopLayerRow } from '@/features/measure/result/RangeHint';
+import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
-import { useSettings } from '@/features/settings/SettingsProvider';
-import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
 
+import { ImperialUnitsOffer } from './ImperialUnitsOffer';
 import { PinnedResult, UnpinnedResult } from './ResultCard';
 
 interface SaveAsReelButtonProps {
@@ -55,35 +56,32 @@ function SaveAsReelButton({ form, position }: SaveAsReelButtonProps): ReactNode 
 
 export function CalculatorScreen(): ReactNode {
   const { t } = useTranslation();
-  const settings = useSettings();
-  const form = useMeasureForm({
-    createInitialDraft: () => createDraft(settings),
-    onUnitChange: useRememberUnit(),
+  const { measure: templateDraft } = useLocalSearchParams();
+  const form = useCatalogMeasureForm({
+    createInitialDraft: (emptyDraft) => parseDraft(templateDraft) ?? emptyDraft,
   });
+  const needed = useLengthInput();
   const { draft, actions, measurement } = form;
 
   return (
     <Screen
       title={t('calculator.title')}
-      pinned={<PinnedResult form={form} />}
-      aside={<UnpinnedResult form={form} />}
+      pinned={<PinnedResult form={form} neededMm={needed.value} />}
+      aside={<UnpinnedResult form={form} neededMm={needed.value} />}
       hidesAsideForKeypad
       trailing={usesCableSize(draft.method) && <ApplyTemplateButton form={form} isInTitleBar />}
       footer={measurement && <SaveAsReelButton form={form} position="footer" />}
       hidesFooterForKeypad
     >
+      <ImperialUnitsOffer form={form} onAccepted={() => needed.fieldProps.onChangeText('')} />
       <MethodSelector method={draft.method} actions={actions} />
-      <MeasureFields
-        form={form}
-        autoFocusField={'cableWidth' in draft.entries ? undefined : 'cableWidth'}
-      />
+      <MeasureFields form={form} />
       <LengthNeededField
+        needed={needed}
         range={measurement && getLengthRange(measurement.lengthMm, measurement)}
         onFocus={() => actions.setActiveField(null)}
       />
-      {usesCableSize(draft.method) && (
-        <CableShapeSelector isFlat={draft.isFlat} actions={actions} />
-      )}
+      <TopLayerRow form={form} />
       <Notice message={t(`measure.hints.${draft.method}`)} />
       <SaveAsReelButton form={form} position="content" />
     </Screen>

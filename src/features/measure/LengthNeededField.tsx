@@ -1,6 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,19 +6,14 @@ import { Icon } from '@/components/display/Icon';
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Text } from '@/components/display/Text';
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
-import { useLengthInput } from '@/components/fields/use-number-input';
+import type { NumberInput } from '@/components/fields/use-number-input';
 import { Row } from '@/components/layout/Row';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { roundLengthMm } from '@/utils/units';
 
 import { getVerdict, type LengthRange } from './range';
+import { VERDICT_STYLES } from './result/result-styles';
 import { roundForDisplay } from './round-for-display';
-
-const VERDICT_STYLES = {
-  enough: { icon: CircleCheck, color: 'good' },
-  tight: { icon: TriangleAlert, color: 'text' },
-  short: { icon: CircleX, color: 'danger' },
-} as const;
 
 function VerdictMessage({ neededMm, range }: { neededMm: number; range: LengthRange }): ReactNode {
   const { t } = useTranslation();
@@ -63,14 +55,18 @@ interface LengthNeededFieldProps extends Pick<
   NumberFieldProps,
   'isLarge' | 'autoFocus' | 'onFocus'
 > {
+  needed: NumberInput;
   /** Null while there is no length to compare with. */
   range: LengthRange | null;
 }
 
 /** Answers Enough, Tight or Short for the length that the user needs. */
-export function LengthNeededField({ range, ...fieldProps }: LengthNeededFieldProps): ReactNode {
+export function LengthNeededField({
+  needed,
+  range,
+  ...fieldProps
+}: LengthNeededFieldProps): ReactNode {
   const { t } = useTranslation();
-  const needed = useLengthInput();
   return (
     <NumberField
       label={t('measure.lengthNeeded')}

@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Notice } from '@/components/display/Notice';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import type { MarkDirection, MarkSpan } from './jacket-marks';
+import { type MarkDirection, type MarkSpan, selectMarkSpan } from './jacket-marks';
 
 interface MarkSpanChoiceProps {
   spans: MarkSpan[];
@@ -13,21 +13,26 @@ interface MarkSpanChoiceProps {
   onChange: (direction: MarkDirection) => void;
 }
 
-/** Asks which reading is right. Renders nothing unless there are two. */
+/** Offers both readings of two marks. Renders nothing unless there are two. */
 export function MarkSpanChoice({ spans, value, onChange }: MarkSpanChoiceProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   if (spans.length < 2) return null;
+  const selectedSpan = selectMarkSpan(spans, value);
   return (
     <>
-      <Notice tone={value === null ? 'error' : 'info'} message={t('measure.markQuestion')} />
+      {selectedSpan ? (
+        <Notice message={t('measure.markAlternative')} />
+      ) : (
+        <Notice tone="error" message={t('measure.markQuestion')} />
+      )}
       <SegmentedControl
         label={t('measure.markReading')}
         options={spans.map(({ direction, lengthMm }) => ({
           value: direction,
           label: formatLength(lengthMm),
         }))}
-        value={value}
+        value={selectedSpan?.direction ?? null}
         onChange={onChange}
       />
     </>

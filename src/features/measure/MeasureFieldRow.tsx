@@ -1,30 +1,88 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { NumberField } from '@/components/fields/NumberField';
+import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
 import { useLengthFormat } from '@/utils/i18n/length-format';
-import { DIMENSION_UNITS, LENGTH_UNITS, type LengthUnit, type Unit } from '@/utils/units';
+import {
+  DIMENSION_UNITS,
+  isImperialUnit,
+  LENGTH_UNITS,
+  type LengthUnit,
+  type Unit,
+} from '@/utils/units';
 
 import { isDimensionField, type MeasureField } from './fields';
 import { UnitSelector } from './UnitSelector';
-import type { MeasureActions } from './use-measure-form';
+import type { MeasureActions } from './use-measure-state';
 
-interface MeasureFieldRowProps {
+interface FieldUnitSelectorProps {
   field: MeasureField;
-  text: string;
   /** The selected unit of a dimension. */
   unit?: Unit;
   markUnit: LengthUnit;
-  suffix?: string;
-  error: string | null;
-  isSubmitted: boolean;
-  choices?: string[];
-  offersTurns: boolean;
-  autoFocus: boolean;
+  isEmpty: boolean;
+  /** No other number field has had the focus since this one. */
+  isLastFocused: boolean;
   actions: MeasureActions;
-  children: ReactNode;
+}
+
+const FieldUnitSelector = memo(function FieldUnitSelector({
+  field,
+  unit,
+  markUnit,
+  isEmpty,
+  isLastFocused,
+  actions,
+}: FieldUnitSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const { lengthUnit } = useLengthFormat();
+  const { isKeypadVisible } = useFieldScope();
+  const fieldLabel = t(`measure.fields.${field}`);
+
+  // The digits that follow a tap on a unit belong to that unit's field.
+  function focusOwnField(): void {
+    if (isKeypadVisible ? !isLastFocused : isEmpty) actions.focusField(field);
+  }
+
+  if (field === 'outerMark') {
+    return (
+      <UnitSelector
+        fieldLabel={fieldLabel}
+        units={LENGTH_UNITS}
+        value={markUnit}
+        onChange={(nextUnit) => {
+          actions.setMarkUnit(nextUnit);
+          focusOwnField();
+        }}
+      />
+    );
+  }
+  if (!unit || !isDimensionField(field)) return null;
+  return (
+    <UnitSelector
+      fieldLabel={fieldLabel}
+      units={DIMENSION_UNITS[lengthUnit]}
+      value={unit}
+      onChange={(nextUnit) => {
+        actions.setUnit(field, nextUnit);
+        focusOwnField();
+      }}
+    />
+  );
+});
+
+interface MeasureFieldRowProps
+  extends
+    Omit<FieldUnitSelectorProps, 'isEmpty'>,
+    Pick<
+      NumberFieldProps,
+      'suffix' | 'error' | 'isSubmitted' | 'isRequired' | 'choices' | 'autoFocus' | 'children'
+    > {
+  text: string;
+  offersTurns: boolean;
 }
 
 export const MeasureFieldRow = memo(function MeasureFieldRow({
@@ -32,53 +90,40 @@ export const MeasureFieldRow = memo(function MeasureFieldRow({
   text,
   unit,
   markUnit,
+  isLastFocused,
   offersTurns,
   actions,
   ...fieldProps
 }: MeasureFieldRowProps): ReactNode {
   const { t } = useTranslation();
-  const { lengthUnit } = useLengthFormat();
-  const label = t(`measure.fields.${field}`);
 
-  const unitSelector = useMemo(() => {
-    if (field === 'outerMark') {
-      return (
-        <UnitSelector
-          fieldLabel={label}
-          units={LENGTH_UNITS}
-          value={markUnit}
-          onChange={(nextUnit) => actions.updateDraft({ markUnit: nextUnit })}
-        />
-      );
-    }
-    if (!unit || !isDimensionField(field)) return null;
-    return (
-      <UnitSelector
-        fieldLabel={label}
-        units={DIMENSION_UNITS[lengthUnit]}
-        value={unit}
-        onChange={(nextUnit) => actions.setUnit(field, nextUnit)}
-      />
-    );
-  }, [actions, field, label, lengthUnit, markUnit, unit]);
+  function switchToTurns(): void {
+    actions.setMethod('turns');
+    actions.requestFocus();
+  }
 
   return (
     <NumberField
       ref={(input) => actions.registerInput(field, input)}
-      label={label}
+      label={t(`measure.fields.${field}`)}
       value={text}
       onChangeText={(nextText) => actions.setText(field, nextText)}
       onFocus={() => actions.setActiveField(field)}
-      hasFractions={unit === 'in' || unit === 'ft'}
+      hasFractions={unit !== undefined && isImperialUnit(unit)}
       isSkippedByNext={field === 'fillCoefficient'}
-      accessory={unitSelector}
+      accessory={
+        <FieldUnitSelector
+          field={field}
+          unit={unit}
+          markUnit={markUnit}
+          isEmpty={text === ''}
+          isLastFocused={isLastFocused}
+          actions={actions}
+        />
+      }
       errorAction={
         offersTurns && (
-          <Button
-            label={t('measure.countTurns')}
-            icon={RotateCw}
-            onPress={() => actions.updateDraft({ method: 'turns' })}
-          />
+          <Button label={t('measure.countTurns')} icon={RotateCw} onPress={switchToTurns} />
         )
       }
       {...fieldProps}

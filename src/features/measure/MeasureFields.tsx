@@ -1,19 +1,26 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/display/Notice';
+import { useFieldScope } from '@/components/fields/keypad/FieldScope';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { MAX_LENGTH_MM } from '@/utils/units';
 
+import { CableControls } from './CableControls';
 import { getFieldUnit } from './draft';
-import { isDimensionField, type MeasureField } from './fields';
+import { hasEntry } from './draft-changes';
+import { isCableField, isDimensionField, type MeasureField } from './fields';
 import { MarkSpanChoice } from './MarkSpanChoice';
 import { MeasureFieldRow } from './MeasureFieldRow';
+import { MeasureSheets } from './sheets/MeasureSheets';
 import type { MeasureForm } from './use-measure-form';
 
 interface MeasureFieldsProps {
   form: MeasureForm;
   /** Defaults to all fields of the form's method. */
   fields?: MeasureField[];
+  /** Defaults to those that the form's method requires. */
+  requiredFields?: MeasureField[];
   autoFocusField?: MeasureField;
   /** False where the method cannot change, so that no error offers to count turns. */
   canChangeMethod?: boolean;
@@ -21,16 +28,46 @@ interface MeasureFieldsProps {
   children?: ReactNode;
 }
 
+/** Returns the message of an error that involves several fields. */
+function useSharedError({ conflict, isTooLong, draft, readField }: MeasureForm): string | null {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  if (isTooLong) return t('measure.errors.tooLong', { maximum: formatLength(MAX_LENGTH_MM) });
+  if (!conflict) return null;
+  const formatEntry = (field: 'width' | 'coreDiameter'): string =>
+    `${readField(field).text}\u00a0${draft.units[field]}`;
+  return t(`measure.errors.${conflict.code}`, {
+    width: formatEntry('width'),
+    core: formatEntry('coreDiameter'),
+  });
+}
+
+/** The fields of a form and the sheets that they open. Render it once for each form. */
 export function MeasureFields({
   form,
   fields = form.fields,
+  requiredFields = form.requiredFields,
   autoFocusField,
   canChangeMethod = true,
   children,
 }: MeasureFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { lengthUnit, formatLength } = useLengthFormat();
-  const { draft, actions, conflict, activeField } = form;
+  const { lengthUnit } = useLengthFormat();
+  const { finishEditing } = useFieldScope();
+  const sharedError = useSharedError(form);
+  const { draft, actions, conflict, activeField, focusRequest } = form;
+
+  const onFocusRequest = useEffectEvent((candidates: readonly MeasureField[]) => {
+    const emptyField = fields.find(
+      (field) =>
+        candidates.includes(field) && requiredFields.includes(field) && !hasEntry(draft, field),
+    );
+    if (emptyField) actions.focusField(emptyField);
+    else finishEditing();
+  });
+  useEffect(() => {
+    if (focusRequest) onFocusRequest(focusRequest.fields);
+  }, [focusRequest]);
 
   // An error that involves several fields appears under the one being edited, which is in view.
   const involvedFields = conflict
@@ -38,42 +75,74 @@ export function MeasureFields({
     : fields;
   const sharedErrorField =
     involvedFields.find((field) => field === activeField) ?? involvedFields[0] ?? fields[0];
+  const lastCableField = fields.findLast((field) => isCableField(field) || field === 'cableWeight');
 
-  function getSharedError(): string | null {
-    if (conflict) return t(`measure.errors.${conflict.code}`);
-    return form.isTooLong
-      ? t('measure.errors.tooLong', { maximum: formatLength(MAX_LENGTH_MM) })
-      : null;
-  }
-
-  const markSpanChoice = (
-    <MarkSpanChoice
-      spans={form.markSpans}
-      value={draft.markDirection}
-      onChange={(markDirection) => actions.updateDraft({ markDirection })}
-    />
+  const lastFieldContent = (
+    <>
+      <MarkSpanChoice
+        spans={form.markSpans}
+        value={draft.markDirection}
+        onChange={(markDirection) =>
+          actions.updateDraft((current) => ({ ...current, markDirection }))
+        }
+      />
+      {children}
+    </>
   );
 
-  return fields.map((field) => {
-    const { text, error, choices } = form.readField(field);
+  function renderField(field: MeasureField): ReactNode {
+    const { text, error: ownError, choices } = form.readField(field);
     const hasSharedError = field === sharedErrorField;
-    return (
-      <MeasureFieldRow
-        key={field}
-        field={field}
-        text={text}
-        unit={isDimensionField(field) ? draft.units[field] : undefined}
-        markUnit={draft.markUnit}
-        suffix={isDimensionField(field) ? undefined : getFieldUnit(draft, field, lengthUnit).symbol}
-        error={error ?? (hasSharedError ? getSharedError() : null)}
-        isSubmitted={form.isSubmitted}
-        choices={choices}
-        offersTurns={canChangeMethod && hasSharedError && conflict?.code === 'lastLayer'}
-        autoFocus={field === autoFocusField}
-        actions={actions}
-      >
-        {field === fields.at(-1) ? (children ?? markSpanChoice) : null}
-      </MeasureFieldRow>
+    const error = ownError ?? (hasSharedError ? sharedError : null);
+    const cableControls = field === lastCableField && (
+      <CableControls isFlat={draft.isFlat} usesSize={isCableField(field)} actions={actions} />
     );
-  });
+    // A small phone has room to keep either the error or the controls in view with the field.
+    const controlsInView = !error && cableControls;
+    return (
+      <Fragment key={field}>
+        <MeasureFieldRow
+          field={field}
+          text={text}
+          unit={isDimensionField(field) ? draft.units[field] : undefined}
+          markUnit={draft.markUnit}
+          suffix={
+            isDimensionField(field) ? undefined : getFieldUnit(draft, field, lengthUnit).symbol
+          }
+          error={error}
+          isSubmitted={form.isSubmitted}
+          isRequired={requiredFields.includes(field)}
+          isLastFocused={field === activeField}
+          choices={choices}
+          offersTurns={canChangeMethod && hasSharedError && conflict?.code === 'lastLayer'}
+          autoFocus={field === autoFocusField}
+          actions={actions}
+        >
+          {field === fields.at(-1) ? (
+            <>
+              {controlsInView}
+              {lastFieldContent}
+            </>
+          ) : (
+            controlsInView
+          )}
+        </MeasureFieldRow>
+        {!controlsInView && cableControls}
+        {cableControls && draft.pickedCable && (
+          <Notice
+            message={t(`measure.pickedCable.${draft.pickedCable.source}`, {
+              name: draft.pickedCable.name,
+            })}
+          />
+        )}
+      </Fragment>
+    );
+  }
+
+  return (
+    <>
+      {fields.map(renderField)}
+      <MeasureSheets form={form} />
+    </>
+  );
 }

@@ -7,9 +7,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { useFieldScope } from '@/components/fields/keypad/FieldScope';
 
 import type { InputMethod } from './fields';
-import type { MeasureActions } from './use-measure-form';
+import type { MeasureActions } from './use-measure-state';
 
 const METHODS = [
   { value: 'dimensions', icon: Ruler },
@@ -29,6 +30,13 @@ export const MethodSelector = memo(function MethodSelector({
   actions,
 }: MethodSelectorProps): ReactNode {
   const { t } = useTranslation();
+  const { isKeypadVisible } = useFieldScope();
+
+  function changeMethod(nextMethod: InputMethod): void {
+    actions.setMethod(nextMethod);
+    if (isKeypadVisible) actions.requestFocus();
+  }
+
   return (
     <SegmentedControl<InputMethod>
       label={t('measure.method')}
@@ -37,7 +45,7 @@ export const MethodSelector = memo(function MethodSelector({
         label: t(`measure.methods.${option.value}`),
       }))}
       value={method}
-      onChange={(nextMethod) => actions.updateDraft({ method: nextMethod })}
+      onChange={changeMethod}
     />
   );
 });

@@ -1,13 +1,19 @@
-import type { ReactNode } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { useLayout } from '@/components/layout/LayoutProvider';
-import { MIN_TARGET_SIZE } from '@/components/theme';
+import { useControlFill } from '@/components/surface';
+import { MIN_TARGET_SIZE, RADIUS } from '@/components/theme';
 import type { Unit } from '@/utils/units';
 
 /** The widest label, `mm`, with its padding. */
 const LABEL_WIDTH = 38;
+/** More cells do not fit beside a field on a phone. */
+const MAX_CELL_COUNT = 3;
 
 interface UnitSelectorProps<Value> {
   fieldLabel: string;
@@ -16,6 +22,7 @@ interface UnitSelectorProps<Value> {
   onChange: (unit: Value) => void;
 }
 
+/** Of more than three units it shows inches, the selected unit or feet, and a button for the rest. */
 export function UnitSelector<Value extends Unit>({
   fieldLabel,
   units,
@@ -24,15 +31,41 @@ export function UnitSelector<Value extends Unit>({
 }: UnitSelectorProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useLayout();
+  const fill = useControlFill();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = units.length > MAX_CELL_COUNT && !isExpanded;
+  const collapsedUnits: Unit[] = ['in', value === 'in' ? 'ft' : value];
+  const visibleUnits = isCollapsed ? units.filter((unit) => collapsedUnits.includes(unit)) : units;
   // Without a flex basis, Yoga measures the selector at full width and wraps it under its field.
-  const optionWidth = Math.max(MIN_TARGET_SIZE, LABEL_WIDTH * fontScale);
+  const cellWidth = Math.max(MIN_TARGET_SIZE, LABEL_WIDTH * fontScale);
+  const flexBasis = cellWidth * (isCollapsed ? MAX_CELL_COUNT : units.length);
+
+  function selectUnit(unit: Value): void {
+    setIsExpanded(false);
+    onChange(unit);
+  }
+
   return (
-    <SegmentedControl
-      label={t('measure.unitOf', { field: fieldLabel })}
-      options={units.map((unit) => ({ value: unit, label: unit }))}
-      value={value}
-      onChange={onChange}
-      style={{ flexGrow: 1, flexBasis: units.length * optionWidth }}
-    />
+    <View style={[styles.selector, fill, { flexBasis }]}>
+      <SegmentedControl
+        label={t('measure.unitOf', { field: fieldLabel })}
+        options={visibleUnits.map((unit) => ({ value: unit, label: unit }))}
+        value={value}
+        onChange={selectUnit}
+        style={styles.units}
+      />
+      {isCollapsed && (
+        <IconButton
+          label={t('measure.moreUnits', { field: fieldLabel })}
+          icon={Ellipsis}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  selector: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', borderRadius: RADIUS },
+  units: { flex: 1 },
+});

@@ -112,15 +112,15 @@ describe('calibration', () => {
     const reel = calibrateEstimate(estimate, 540_000).measurement.properties;
 
     test('a typed coefficient does not raise the low end', () => {
-      expect(getLowEndM(measureReel('dimensions', values))).toBe(400);
+      expect(getLowEndM(measureReel('dimensions', values))).toBe(374);
     });
 
     test('a calibrated coefficient raises the low end', () => {
-      expect(getLowEndM(measureReel('dimensions', values, { reel }))).toBe(459);
+      expect(getLowEndM(measureReel('dimensions', values, { reel }))).toBe(432);
     });
 
     test('a calibrated coefficient counts as typed after the width changes', () => {
-      expect(getLowEndM(measureReel('dimensions', { ...values, width: 1000 }, { reel }))).toBe(800);
+      expect(getLowEndM(measureReel('dimensions', { ...values, width: 1000 }, { reel }))).toBe(749);
     });
   });
 });

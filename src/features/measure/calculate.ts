@@ -1,27 +1,57 @@
 import type { LedgerState } from '@/utils/database/schema/reels';
 import type { LengthUnit } from '@/utils/units';
 
+import { inferToleranceMm } from './cable-tolerance';
 import { keepsCalibration } from './calibration';
 import { getWinding } from './conflicts';
 import type { MeasureDraft } from './draft';
-import { convertToProperties, type FieldValues, getRequiredFields } from './fields';
 import {
-  calculateTurnsLengthMm,
-  calculateWeighedLengthMm,
-  calculateWoundLengthMm,
-} from './formulas';
+  type CableTolerances,
+  convertToProperties,
+  type FieldValues,
+  getRequiredFields,
+} from './fields';
+import { calculateTurnsLengthMm, calculateWeighedLengthMm } from './formulas';
 import { getCapacityMm, listMarkSpans, type MarkSpan, selectMarkSpan } from './jacket-marks';
 import { createKnownMeasurement, type Measurement } from './measurement';
-import { calculateMargins } from './range';
+import { calculateMargins, convertRangeToMargins } from './range';
+import { estimateWinding, type WindingInput } from './winding-estimate';
 
 export interface MeasureInput extends Pick<
   MeasureDraft,
   'method' | 'isFlat' | 'markUnit' | 'markDirection'
 > {
   values: FieldValues;
+  tolerances?: CableTolerances;
+  topLayerFraction?: number | null;
   lengthUnit: LengthUnit;
   /** The saved reel that is being measured. */
   reel?: LedgerState;
+}
+
+/** `values` must be complete for the Tape or the Rim method. */
+export function getWindingInput({
+  values,
+  tolerances = {},
+  topLayerFraction = null,
+  isFlat,
+  reel,
+}: MeasureInput): WindingInput {
+  const winding = getWinding(values);
+  return {
+    ...winding,
+    fillCoefficient: values.fillCoefficient ?? NaN,
+    isCalibrated:
+      reel !== undefined && keepsCalibration(reel, convertToProperties(values, tolerances)),
+    isFlat,
+    cableWidthToleranceMm:
+      tolerances.cableWidth ?? tolerances.cableDiameter ?? inferToleranceMm(winding.cableWidthMm),
+    cableThicknessToleranceMm:
+      tolerances.cableThickness ??
+      tolerances.cableDiameter ??
+      inferToleranceMm(winding.cableThicknessMm),
+    topLayerFraction,
+  };
 }
 
 /** Lists the possible readings of the cable between the outer and the inner mark. */
@@ -40,23 +70,27 @@ export function listRemainingSpans({
 
 /** Returns null while a value or the choice between two mark readings is missing. */
 export function calculateMeasurement(input: MeasureInput): Measurement | null {
-  const { method, isFlat, lengthUnit, reel } = input;
+  const { method, isFlat, lengthUnit, tolerances = {} } = input;
   if (getRequiredFields(method, isFlat).some((field) => input.values[field] === undefined))
     return null;
   const values = input.values as Required<FieldValues>;
   const winding = getWinding(values);
-  const properties = convertToProperties(values);
+  const properties = convertToProperties(values, tolerances);
 
-  function createEstimate(lengthMm: number, typedFillCoefficient?: number): Measurement {
+  function createEstimate(
+    lengthMm: number,
+    margins = calculateMargins(lengthMm, lengthUnit),
+  ): Measurement {
     return {
       method,
       lengthMm,
-      ...calculateMargins(lengthMm, lengthUnit, typedFillCoefficient),
+      ...margins,
       properties,
       readings: {
         rimGapMm: values.rimGap,
         turnCount: values.turnCount,
         grossWeightKg: values.grossWeight,
+        topLayerFraction: input.topLayerFraction ?? undefined,
       },
       jacketMark: null,
       innerMark: null,
@@ -66,10 +100,9 @@ export function calculateMeasurement(input: MeasureInput): Measurement | null {
   switch (method) {
     case 'dimensions':
     case 'rim': {
-      const isCalibrated = reel !== undefined && keepsCalibration(reel, properties);
-      const lengthMm = calculateWoundLengthMm(winding, values.fillCoefficient);
+      const { lengthMm, ...range } = estimateWinding(getWindingInput(input));
       return {
-        ...createEstimate(lengthMm, isCalibrated ? undefined : values.fillCoefficient),
+        ...createEstimate(lengthMm, convertRangeToMargins(lengthMm, range, lengthUnit)),
         properties: { ...properties, outerDiameterMm: winding.outerDiameterMm },
       };
     }

@@ -5,6 +5,8 @@ import { calculateOuterDiameterMm, type Winding } from './formulas';
 
 /** A partly wound second layer can still be counted. */
 const MAX_COUNTED_LAYERS = 2;
+/** When a cable up to this size does not fit its reel, the reel's dimension is the likely error. */
+const MAX_COMMON_CABLE_SIZE_MM = 70;
 
 /** Values that are valid one by one and impossible together. */
 export interface Conflict {
@@ -13,7 +15,11 @@ export interface Conflict {
     | 'gapPastCore'
     | 'outerNotAboveCore'
     | 'outerAboveFlange'
+    | 'widthTooSmall'
     | 'cableWiderThanReel'
+    | 'coreTooSmall'
+    | 'cableThickerThanCore'
+    | 'flangeTooSmall'
     | 'lastLayer'
     | 'tooManyTurns'
     | 'emptyAboveGross';
@@ -41,7 +47,7 @@ export function getWinding(values: FieldValues): Winding {
 }
 
 /** Checks each rule as soon as the values that it involves are present. */
-export function findConflict(values: FieldValues, storedWidthMm = NaN): Conflict | null {
+export function findConflict(values: FieldValues): Conflict | null {
   const { coreDiameterMm, outerDiameterMm, widthMm, cableWidthMm, cableThicknessMm } =
     getWinding(values);
   const { flangeDiameter = NaN, turnCount = NaN, grossWeight = NaN, emptyWeight = NaN } = values;
@@ -59,16 +65,33 @@ export function findConflict(values: FieldValues, storedWidthMm = NaN): Conflict
     return { code: 'outerAboveFlange', fields: ['outerDiameter', 'flangeDiameter'] };
   }
   if (cableWidthMm >= widthMm) {
-    return { code: 'cableWiderThanReel', fields: ['cableDiameter', 'cableWidth', 'width'] };
+    return cableWidthMm <= MAX_COMMON_CABLE_SIZE_MM
+      ? { code: 'widthTooSmall', fields: ['width'] }
+      : { code: 'cableWiderThanReel', fields: ['cableDiameter', 'cableWidth', 'width'] };
   }
-  if (removeFloatNoise(coreDiameterMm + 2 * cableThicknessMm) >= outerDiameterMm) {
+  if (cableThicknessMm >= coreDiameterMm) {
+    return cableThicknessMm <= MAX_COMMON_CABLE_SIZE_MM
+      ? { code: 'coreTooSmall', fields: ['coreDiameter', 'cableDiameter', 'cableThickness'] }
+      : {
+          code: 'cableThickerThanCore',
+          fields: ['cableDiameter', 'cableThickness', 'coreDiameter'],
+        };
+  }
+  const firstLayerDiameterMm = removeFloatNoise(coreDiameterMm + 2 * cableThicknessMm);
+  if (firstLayerDiameterMm >= flangeDiameter) {
+    return {
+      code: 'flangeTooSmall',
+      fields: ['flangeDiameter', 'cableDiameter', 'cableThickness', 'coreDiameter'],
+    };
+  }
+  if (firstLayerDiameterMm >= outerDiameterMm) {
     return {
       code: 'lastLayer',
       fields: ['cableDiameter', 'cableThickness', 'outerDiameter', 'rimGap', 'coreDiameter'],
     };
   }
-  if (turnCount * cableWidthMm > MAX_COUNTED_LAYERS * storedWidthMm) {
-    return { code: 'tooManyTurns', fields: ['turnCount'] };
+  if (turnCount * cableWidthMm > MAX_COUNTED_LAYERS * widthMm) {
+    return { code: 'tooManyTurns', fields: ['turnCount', 'cableDiameter', 'cableWidth', 'width'] };
   }
   if (emptyWeight > grossWeight) {
     return { code: 'emptyAboveGross', fields: ['emptyWeight', 'grossWeight'] };

@@ -1,12 +1,12 @@
-import type { ReelProperties } from '@/utils/database/schema/reels';
+import type { MeasureMethod, ReelProperties } from '@/utils/database/schema/reels';
+
+export const CABLE_FIELDS = ['cableDiameter', 'cableWidth', 'cableThickness'] as const;
 
 export const DIMENSION_FIELDS = [
   'coreDiameter',
   'outerDiameter',
   'width',
-  'cableDiameter',
-  'cableWidth',
-  'cableThickness',
+  ...CABLE_FIELDS,
   'flangeDiameter',
   'rimGap',
 ] as const;
@@ -26,12 +26,16 @@ export const MEASURE_FIELDS = [
 /** The methods that take input from a form. */
 export const INPUT_METHODS = ['dimensions', 'rim', 'turns', 'marks', 'weight', 'known'] as const;
 
+export type CableField = (typeof CABLE_FIELDS)[number];
 export type DimensionField = (typeof DIMENSION_FIELDS)[number];
 export type MeasureField = (typeof MEASURE_FIELDS)[number];
 export type InputMethod = (typeof INPUT_METHODS)[number];
 
 /** The valid fields of a form, in base units: mm, kg and kg/km. */
 export type FieldValues = Partial<Record<MeasureField, number>>;
+
+/** The tolerance of each cable size in millimetres. Absent when it was not recorded. */
+export type CableTolerances = Partial<Record<CableField, number>>;
 
 /** The fields that a reel or a template stores, and the column of each. */
 export const STORED_FIELDS = [
@@ -47,17 +51,26 @@ export const STORED_FIELDS = [
   ['cableWeight', 'cableWeightKgPerKm'],
 ] as const satisfies readonly (readonly [MeasureField, keyof ReelProperties])[];
 
+export function isCableField(field: MeasureField): field is CableField {
+  return CABLE_FIELDS.some((cableField) => cableField === field);
+}
+
 export function isDimensionField(field: MeasureField): field is DimensionField {
   return DIMENSION_FIELDS.some((dimensionField) => dimensionField === field);
 }
 
 /** True for the methods that use the winding formula, and therefore a fill coefficient. */
-export function isWindingMethod(method: InputMethod): boolean {
+export function isWindingMethod(method: MeasureMethod): boolean {
   return method === 'dimensions' || method === 'rim';
 }
 
-export function usesCableSize(method: InputMethod): boolean {
+export function usesCableSize(method: MeasureMethod): method is 'dimensions' | 'rim' | 'turns' {
   return isWindingMethod(method) || method === 'turns';
+}
+
+/** Returns the cable's size along the reel's axis, which adjacent turns add up. */
+export function getAxialCableField(isFlat: boolean): CableField {
+  return isFlat ? 'cableWidth' : 'cableDiameter';
 }
 
 /** Returns the fields that a method needs, in display order. */
@@ -87,14 +100,28 @@ export function getRequiredFields(method: InputMethod, isFlat: boolean): Measure
 }
 
 /** Maps field values to reel columns. The size of one cable shape clears that of the other. */
-export function convertToProperties(values: FieldValues): Partial<ReelProperties> {
-  const hasCableSize =
-    (values.cableDiameter ?? values.cableWidth ?? values.cableThickness) !== undefined;
-  const properties: Partial<ReelProperties> = hasCableSize
-    ? { cableDiameterMm: null, cableWidthMm: null, cableThicknessMm: null }
-    : {};
+export function convertToProperties(
+  values: FieldValues,
+  tolerances: CableTolerances,
+): Partial<ReelProperties> {
+  const properties: Partial<ReelProperties> = {};
+  if (CABLE_FIELDS.some((field) => values[field] !== undefined)) {
+    for (const field of CABLE_FIELDS) {
+      properties[`${field}Mm`] = null;
+      properties[`${field}ToleranceMm`] = tolerances[field] ?? null;
+    }
+  }
   for (const [field, column] of STORED_FIELDS) {
     if (values[field] !== undefined) properties[column] = values[field];
   }
   return properties;
+}
+
+export function getStoredTolerances(properties: Partial<ReelProperties>): CableTolerances {
+  const tolerances: CableTolerances = {};
+  for (const field of CABLE_FIELDS) {
+    const toleranceMm = properties[`${field}ToleranceMm`];
+    if (typeof toleranceMm === 'number') tolerances[field] = toleranceMm;
+  }
+  return tolerances;
 }

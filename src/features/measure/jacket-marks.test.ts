@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getCapacityMm, listMarkSpans } from './jacket-marks';
+import { getCapacityMm, listMarkSpans, selectMarkSpan } from './jacket-marks';
 
 function listLengthsM(value, endValue, { capacityM = null, direction = null, unit = 'm' } = {}) {
   return listMarkSpans({ value, unit, direction }, endValue, capacityM && capacityM * 1000).map(
@@ -18,11 +18,24 @@ test.each([
   ['a reel that holds both readings', 1000, 5500, { capacityM: 6000 }, [4500, 5500]],
   ['a known direction', 1000, 5500, { capacityM: 6000, direction: 'descending' }, [5500]],
   ['a mark against the known direction', 500, 520, { capacityM: 500, direction: 'descending' }, []],
+  ['marks half a cycle apart', 5000, 0, {}, [5000]],
   ['five-digit marks, which do not roll over', 10_030, 950, {}, [9080]],
   ['a span longer than the reel', 100, 700, { capacityM: 500 }, [600]],
 ])('%s', (_title, startValue, endValue, options, expectedLengthsM) => {
   expect(listLengthsM(startValue, endValue, options)).toEqual(expectedLengthsM);
 });
+
+test.each([
+  [4016, 0, null, 4_016_000],
+  [4016, 0, 'ascending', 5_984_000],
+  [9950, 30, null, undefined],
+])(
+  'marks %d and %d with the chosen direction %s select %s mm',
+  (value, endValue, direction, expectedMm) => {
+    const spans = listMarkSpans({ value, unit: 'm', direction: null }, endValue, null);
+    expect(selectMarkSpan(spans, direction)?.lengthMm).toBe(expectedMm);
+  },
+);
 
 test('on a reel under 5,000 m, the only reading is the true length', () => {
   fc.assert(

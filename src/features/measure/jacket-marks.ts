@@ -21,7 +21,7 @@ export interface MarkSpan {
 
 /**
  * Lists the possible readings of the cable from `start` to the mark `endValue`.
- * With two readings the user must choose. With none, `endValue` contradicts `start.direction`.
+ * The reading without a rollover is first. With none, `endValue` contradicts `start.direction`.
  */
 export function listMarkSpans(
   start: JacketMark,
@@ -45,17 +45,23 @@ export function listMarkSpans(
     capacityMm !== null && lengthMm <= capacityMm;
   const isPlausible = ({ lengthMm, isRollover }: MarkSpan): boolean =>
     !isRollover || lengthMm <= convertToMm(MAX_PLAUSIBLE_ROLLOVER, start.unit);
-  return spans
+  const possibleSpans = spans
     .filter(spans.some(isWithinCapacity) ? isWithinCapacity : isPlausible)
     .filter(({ direction }) => start.direction === null || direction === start.direction);
+  // Half a cycle apart, both readings are the same length.
+  return 2 * difference === ROLLOVER_MODULUS ? possibleSpans.slice(0, 1) : possibleSpans;
 }
 
-/** Returns the only reading, or the one that the user chose, or null. */
+/** Returns the chosen reading, or else the first. Null when a shorter rollover reading needs a choice. */
 export function selectMarkSpan(
   spans: MarkSpan[],
   chosenDirection: MarkDirection | null,
 ): MarkSpan | null {
-  return spans.find(({ direction }) => spans.length === 1 || direction === chosenDirection) ?? null;
+  const chosenSpan = spans.find(({ direction }) => direction === chosenDirection);
+  if (chosenSpan) return chosenSpan;
+  const [firstSpan = null, rolloverSpan] = spans;
+  const needsChoice = firstSpan && rolloverSpan && rolloverSpan.lengthMm < firstSpan.lengthMm;
+  return needsChoice ? null : firstSpan;
 }
 
 /** Returns an upper bound of the reel's length, from the greatest length in its history. */

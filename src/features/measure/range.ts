@@ -1,11 +1,8 @@
 import { removeFloatNoise } from '@/utils/rounding';
 import { convertFromMm, convertToMm, type LengthUnit, roundLengthMm } from '@/utils/units';
 
-import { DEFAULT_FILL_COEFFICIENT } from './formulas';
-
-// Published coefficients for neat winding span 0.67 to 0.83, around the default of 0.785.
-const LOW_FACTOR = 0.85;
-const HIGH_FACTOR = 1.06;
+/** Published coefficients for neat winding span 0.67 to 0.83, around the default of 0.785. */
+export const WINDING_ERROR = { below: 0.15, above: 0.06 };
 /** A range that ends at or below this many length units is rounded to tenths. */
 const WHOLE_UNIT_THRESHOLD = 10;
 
@@ -14,6 +11,8 @@ export interface Margins {
   marginBelowMm: number;
   marginAboveMm: number;
 }
+
+export type LengthWithMargins = Margins & { lengthMm: number };
 
 export interface LengthRange {
   lowMm: number;
@@ -43,25 +42,28 @@ export function roundRangeOutward(
   };
 }
 
-/**
- * Returns the margins of an estimate, with both ends rounded outward in `lengthUnit`.
- * A `typedFillCoefficient` above the default does not raise the low end.
- */
-export function calculateMargins(
+/** Returns the margins of an estimate, with both ends of `range` rounded outward in `lengthUnit`. */
+export function convertRangeToMargins(
   estimateMm: number,
+  range: LengthRange,
   lengthUnit: LengthUnit,
-  typedFillCoefficient = DEFAULT_FILL_COEFFICIENT,
 ): Margins {
   const lengthMm = roundLengthMm(estimateMm);
-  const lowFactor = LOW_FACTOR * Math.min(1, DEFAULT_FILL_COEFFICIENT / typedFillCoefficient);
-  const { low, high } = roundRangeOutward(
-    { lowMm: lengthMm * lowFactor, highMm: lengthMm * HIGH_FACTOR },
-    lengthUnit,
-  );
+  const { low, high } = roundRangeOutward(range, lengthUnit);
   return {
     marginBelowMm: roundLengthMm(lengthMm - convertToMm(low, lengthUnit)),
     marginAboveMm: roundLengthMm(convertToMm(high, lengthUnit) - lengthMm),
   };
+}
+
+/** Returns the fixed margins of the Turns and Weight methods. */
+export function calculateMargins(estimateMm: number, lengthUnit: LengthUnit): Margins {
+  const lengthMm = roundLengthMm(estimateMm);
+  const range = {
+    lowMm: lengthMm * (1 - WINDING_ERROR.below),
+    highMm: lengthMm * (1 + WINDING_ERROR.above),
+  };
+  return convertRangeToMargins(lengthMm, range, lengthUnit);
 }
 
 /** Applies an estimate's margins to the length that remains of it. */

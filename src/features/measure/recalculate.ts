@@ -2,7 +2,13 @@ import type { LedgerState } from '@/utils/database/schema/reels';
 import type { LengthUnit } from '@/utils/units';
 
 import { calculateMeasurement } from './calculate';
-import { type FieldValues, getRequiredFields, STORED_FIELDS } from './fields';
+import {
+  type FieldValues,
+  getRequiredFields,
+  getStoredTolerances,
+  STORED_FIELDS,
+  usesCableSize,
+} from './fields';
 import type { Measurement } from './measurement';
 
 /**
@@ -14,7 +20,7 @@ export function recalculateMeasurement(
   lengthUnit: LengthUnit,
 ): Measurement | null {
   const { method, readings } = reel;
-  if (method !== 'dimensions' && method !== 'rim' && method !== 'turns') return null;
+  if (!usesCableSize(method)) return null;
 
   const storedValues: FieldValues = { rimGap: readings.rimGapMm, turnCount: readings.turnCount };
   for (const [field, column] of STORED_FIELDS) storedValues[field] = reel[column] ?? undefined;
@@ -26,6 +32,8 @@ export function recalculateMeasurement(
     method,
     isFlat,
     values,
+    tolerances: getStoredTolerances(reel),
+    topLayerFraction: readings.topLayerFraction,
     lengthUnit,
     reel,
     markUnit: lengthUnit,

@@ -19,6 +19,7 @@ const MAX_WEIGHT_KG = 50_000;
 /** Maximums are in base units. */
 const FIELD_LIMITS = {
   dimension: { maximum: MAX_DIMENSION_MM, allowsZero: false },
+  rimGap: { maximum: MAX_DIMENSION_MM, allowsZero: true },
   turnCount: { maximum: 2000, allowsZero: false },
   outerMark: { maximum: MAX_MARK, allowsZero: true },
   innerMark: { maximum: MAX_MARK, allowsZero: true },
@@ -50,7 +51,8 @@ export function useFieldValidators(): (field: MeasureField, unit?: FieldUnit) =>
   return (field, { factor, symbol = '' } = { factor: 1 }) => {
     if (field === 'fillCoefficient') return validateFillCoefficient;
     if (field === 'knownLength') return validateLength;
-    const { maximum, allowsZero } = FIELD_LIMITS[isDimensionField(field) ? 'dimension' : field];
+    const limitName = isDimensionField(field) && field !== 'rimGap' ? 'dimension' : field;
+    const { maximum, allowsZero } = FIELD_LIMITS[limitName];
     return (value) => {
       if (value === 0 && !allowsZero) return t('common.number.notPositive');
       if (removeFloatNoise(value * factor) <= maximum) return null;

@@ -1,56 +1,51 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { type NumberReading, useNumberReader } from '@/components/fields/use-number-input';
-import type { Reel } from '@/utils/database/schema/reels';
-import { useLengthFormat } from '@/utils/i18n/length-format';
-import { useLocale } from '@/utils/i18n/LocaleProvider';
-import { removeFloatNoise } from '@/utils/rounding';
-import { MAX_LENGTH_MM, type Unit } from '@/utils/units';
+import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
+import type { Settings } from '@/utils/database/schema/settings';
+import { MAX_LENGTH_MM } from '@/utils/units';
 
-import { calculateMeasurement, listRemainingSpans } from './calculate';
+import type { CableChoices } from './cable-choices';
+import { DEFAULT_ACROSS_TURN_COUNT, getAcrossTurnsToleranceMm } from './cable-tolerance';
+import { calculateMeasurement, getWindingInput, listRemainingSpans } from './calculate';
+import { calibrateEstimate, type Calibration, keepsCalibration } from './calibration';
 import { type Conflict, findConflict } from './conflicts';
-import { getFieldUnit, type MeasureDraft, setDraftText } from './draft';
+import { createDraft, type MeasureDraft } from './draft';
 import {
-  type DimensionField,
+  convertToProperties,
   type FieldValues,
+  getAxialCableField,
   getRequiredFields,
   isWindingMethod,
   type MeasureField,
 } from './fields';
 import type { MarkSpan } from './jacket-marks';
 import type { Measurement } from './measurement';
-import { useFieldValidators } from './use-field-validators';
+import { type FieldReading, useDraftReader } from './use-draft-reader';
+import { type MeasureState, type UnitListener, useMeasureState } from './use-measure-state';
+import { findNarrowingStep, type NarrowingStep } from './winding-estimate';
 
-const FILLED_FRACTION_DIGITS = 3;
-
-interface MeasureFormOptions {
-  createInitialDraft: () => MeasureDraft;
+export interface MeasureFormOptions {
+  settings: Settings;
+  cableChoices: CableChoices;
+  /** Receives an empty draft with the user's units and default fill coefficient. */
+  createInitialDraft: (emptyDraft: MeasureDraft) => MeasureDraft;
   /** Must keep its identity between renders. */
-  onUnitChange: (field: DimensionField, unit: Unit) => void;
+  onUnitChange: UnitListener;
+  /** The saved reel that is being measured or edited. */
   reel?: Reel;
+  /** The true length for a calibration. When it is undefined, the `knownLength` field gives it. */
+  calibrationLengthMm?: number | null;
 }
 
-/** These keep their identity between renders, so a key press re-renders only its own field. */
-export interface MeasureActions {
-  setText: (field: MeasureField, text: string) => void;
-  setUnit: (field: DimensionField, unit: Unit) => void;
-  updateDraft: (changes: Partial<MeasureDraft>) => void;
-  setActiveField: (field: MeasureField | null) => void;
-  registerInput: (field: MeasureField, input: { focus: () => void } | null) => void;
-  focusField: (field: MeasureField) => void;
-}
-
-export interface MeasureForm {
-  draft: MeasureDraft;
-  actions: MeasureActions;
-  /** The method's fields, followed by the optional ones that have an entry. */
+export interface MeasureForm extends MeasureState {
+  cableChoices: CableChoices;
+  requiredFields: MeasureField[];
+  /** The required fields and the optional ones that have an entry, in display order. */
   fields: MeasureField[];
-  activeField: MeasureField | null;
-  /** The user has changed a value since the form opened. */
-  isEdited: boolean;
-  /** Returns a field's text, its error, and its value in base units. */
-  readField: (field: MeasureField) => NumberReading & { text: string };
+  readField: (field: MeasureField) => FieldReading;
   values: FieldValues;
+  /** `values` as the columns of a reel or a template. */
+  properties: Partial<ReelProperties>;
   conflict: Conflict | null;
   /** The first field with a wrong value. */
   errorField: MeasureField | undefined;
@@ -58,111 +53,111 @@ export interface MeasureForm {
   markSpans: MarkSpan[];
   /** The result exceeds the longest storable length. */
   isTooLong: boolean;
+  /** The user chose to calibrate, and the method has a fill coefficient. */
+  isCalibrating: boolean;
+  /** Null unless `isCalibrating` is true and the input is complete. */
+  calibration: Calibration | null;
+  /** The input differs from the values for which `reel` was calibrated. */
+  endsCalibration: boolean;
   /** Null while the input is incomplete or has any error. */
   measurement: Measurement | null;
+  narrowingStep: NarrowingStep | null;
   /** Flags empty `requiredFields`, focuses the first problem, and returns true when there is none. */
   validateFields: (requiredFields?: MeasureField[]) => boolean;
 }
 
+/** A value from another method stays in view where it limits what this method accepts. */
 function getOptionalFields({ method, entries }: MeasureDraft): MeasureField[] {
-  if (!isWindingMethod(method)) return [];
-  const fields: MeasureField[] =
-    method === 'rim' ? ['knownLength'] : ['flangeDiameter', 'knownLength'];
-  return fields.filter((field) => field in entries);
+  if (method === 'dimensions' && 'flangeDiameter' in entries) return ['flangeDiameter'];
+  if (method === 'turns' && 'width' in entries) return ['width'];
+  return [];
 }
 
 export function useMeasureForm({
+  settings,
+  cableChoices,
   createInitialDraft,
   onUnitChange,
   reel,
+  calibrationLengthMm,
 }: MeasureFormOptions): MeasureForm {
-  const { formatInput } = useLocale();
-  const { lengthUnit } = useLengthFormat();
-  const readNumber = useNumberReader();
-  const getValidator = useFieldValidators();
-  const [initialDraft] = useState(createInitialDraft);
-  const [draft, setDraft] = useState(initialDraft);
-  const [activeField, setActiveField] = useState<MeasureField | null>(null);
+  const state = useMeasureState(() => createInitialDraft(createDraft(settings)), onUnitChange);
   const [flaggedFields, setFlaggedFields] = useState<MeasureField[]>([]);
-  const [inputs] = useState(() => new Map<MeasureField, { focus: () => void } | null>());
+  const { readField, readFields } = useDraftReader(flaggedFields);
+  const { method, isFlat, entries, units, pickedCable } = state.draft;
 
-  const actions = useMemo<MeasureActions>(
-    () => ({
-      setText: (field, text) => setDraft((current) => setDraftText(current, field, text)),
-      setUnit(field, unit) {
-        setDraft((current) => ({ ...current, units: { ...current.units, [field]: unit } }));
-        onUnitChange(field, unit);
-      },
-      updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
-      setActiveField,
-      registerInput: (field, input) => void inputs.set(field, input),
-      focusField: (field) => inputs.get(field)?.focus(),
-    }),
-    [inputs, onUnitChange],
-  );
+  const isCalibrating = state.draft.isCalibrating && isWindingMethod(method);
+  const methodFields = getRequiredFields(method, isFlat);
+  const calibrationFields: MeasureField[] =
+    isCalibrating && calibrationLengthMm === undefined ? ['knownLength'] : [];
+  const requiredFields = [...methodFields, ...calibrationFields];
+  const fields = [...methodFields, ...getOptionalFields(state.draft), ...calibrationFields];
 
-  function readField(field: MeasureField): NumberReading & { text: string } {
-    const entry = draft.entries[field] ?? '';
-    const unit = getFieldUnit(draft, field, lengthUnit);
-    const validateValue = getValidator(field, unit);
-    if (typeof entry === 'number') {
-      // A larger unit needs more decimals to show the same precision.
-      const fractionDigits = FILLED_FRACTION_DIGITS + Math.floor(Math.log10(unit.factor));
-      const error = validateValue(entry / unit.factor);
-      return {
-        text: formatInput(entry / unit.factor, fractionDigits),
-        value: error ? null : entry,
-        error,
-      };
-    }
-    const { value, ...reading } = readNumber(entry, validateValue, flaggedFields.includes(field));
-    return {
-      ...reading,
-      text: entry,
-      value: value === null ? null : removeFloatNoise(value * unit.factor),
-    };
-  }
+  // A calibrated coefficient does not outlive the dimensions from which it was derived.
+  const endsCalibration =
+    reel?.isCalibrated === true &&
+    !keepsCalibration(reel, convertToProperties(readFields(state.draft, fields).values, {}));
+  const draft =
+    endsCalibration && entries.fillCoefficient === reel.fillCoefficient
+      ? {
+          ...state.draft,
+          entries: { ...entries, fillCoefficient: settings.defaultFillCoefficient },
+        }
+      : state.draft;
 
-  const methodFields = getRequiredFields(draft.method, draft.isFlat);
-  const fields = [...methodFields, ...getOptionalFields(draft)];
-  const values: FieldValues = {};
-  const invalidFields: MeasureField[] = [];
-  for (const field of fields) {
-    const { value, error } = readField(field);
-    if (value !== null) values[field] = value;
-    if (error !== null) invalidFields.push(field);
-  }
-
-  const input = { ...draft, values, lengthUnit, reel };
-  const conflict = findConflict(values, reel?.widthMm ?? undefined);
+  const { values, tolerances, invalidFields } = readFields(draft, fields);
+  // Every method stores the weight of a picked cable.
+  if (pickedCable && typeof entries.cableWeight === 'number')
+    values.cableWeight = entries.cableWeight;
+  const input = { ...draft, values, tolerances, lengthUnit: settings.lengthUnit, reel };
+  const conflict = findConflict(values);
   const result = conflict || invalidFields.length > 0 ? null : calculateMeasurement(input);
   const isTooLong = result !== null && result.lengthMm > MAX_LENGTH_MM;
+  const estimate = isTooLong ? null : result;
+  const trueLengthMm = calibrationLengthMm ?? values.knownLength;
+  const calibration =
+    isCalibrating && estimate && trueLengthMm !== undefined
+      ? calibrateEstimate(estimate, trueLengthMm)
+      : null;
+  const errorFields = [...invalidFields, ...(conflict?.fields ?? [])];
+  if (calibration?.measurement === null) errorFields.push('knownLength');
+  const markSpans = listRemainingSpans(input);
 
-  function validateFields(requiredFields = methodFields): boolean {
-    setFlaggedFields(requiredFields);
-    const missingFields = requiredFields.filter((field) => values[field] === undefined);
-    const problemFields = [...missingFields, ...invalidFields, ...(conflict?.fields ?? [])];
-    const firstVisibleField = problemFields.find((field) => inputs.get(field));
-    if (firstVisibleField) actions.focusField(firstVisibleField);
-    return problemFields.length === 0 && !isTooLong;
+  function findStep(): NarrowingStep | null {
+    if (!estimate || !isWindingMethod(method) || isCalibrating) return null;
+    const unit = units[getAxialCableField(isFlat)];
+    const toleranceMm = getAcrossTurnsToleranceMm(DEFAULT_ACROSS_TURN_COUNT, unit);
+    return findNarrowingStep(getWindingInput(input), toleranceMm);
+  }
+
+  function validateFields(checkedFields = requiredFields): boolean {
+    setFlaggedFields(checkedFields);
+    const missingFields = checkedFields.filter((field) => values[field] === undefined);
+    // The choice between two readings is under the inner mark.
+    if (markSpans.length > 1 && !result) missingFields.push('innerMark');
+    state.actions.focusField(...missingFields, ...errorFields);
+    return missingFields.length === 0 && errorFields.length === 0 && !isTooLong;
   }
 
   return {
+    ...state,
     draft,
-    actions,
+    cableChoices,
+    requiredFields,
     fields,
-    activeField,
-    isEdited: draft.entries !== initialDraft.entries,
-    readField,
+    readField: (field) => readField(draft, field),
     values,
+    properties: convertToProperties(values, tolerances),
     conflict,
-    errorField: [...invalidFields, ...(conflict?.fields ?? [])].find((field) =>
-      fields.includes(field),
-    ),
+    errorField: errorFields.find((field) => fields.includes(field)),
     isSubmitted: flaggedFields.length > 0,
-    markSpans: listRemainingSpans(input),
+    markSpans,
     isTooLong,
-    measurement: isTooLong ? null : result,
+    isCalibrating,
+    calibration,
+    endsCalibration,
+    measurement: isCalibrating ? (calibration?.measurement ?? null) : estimate,
+    narrowingStep: findStep(),
     validateFields,
   };
 }

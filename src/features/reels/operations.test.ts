@@ -28,7 +28,8 @@ function applyEdit(edit) {
   return editReel({ database, photos }, reel, {
     details: { name: 'Edited' },
     properties: {},
-    estimate: null,
+    recalculation: null,
+    updatesPastUses: false,
     ...edit,
   });
 }
@@ -71,7 +72,16 @@ describe('with a failure at each statement', () => {
   test.each([
     ['create', () => addReel({ database, photos }, NEW_REEL, PICKED_PHOTO)],
     ['edit', () => applyEdit({ photo: PICKED_PHOTO, properties: { widthMm: 600 } })],
-    ['edit with a new estimate', () => applyEdit({ photo: null, estimate: REEL_A_MEASUREMENT })],
+    ...[true, false].map((isRemeasure) => [
+      `edit with a recalculation whose isRemeasure is ${isRemeasure}`,
+      () =>
+        applyEdit({
+          details: { name: 'Edited', cableType: 'Riser' },
+          photo: null,
+          recalculation: { measurement: REEL_A_MEASUREMENT, isRemeasure },
+          updatesPastUses: true,
+        }),
+    ]),
     ['numbered copies', () => copyReel({ database, photos }, reel, ['#2', '#3'])],
     ['delete', () => deleteReel({ database, photos }, reel)],
     ['use', () => insertUse(database, reel, 5)],

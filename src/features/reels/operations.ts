@@ -1,18 +1,20 @@
 // The changes to a reel that span the database and the photo files.
+import { rememberCable } from '@/features/catalog/cable-sizes/own-cables';
+import { replaceLastMeasurement, updatePastCableType } from '@/features/ledger/corrections';
 import { recordLength, recordProperties } from '@/features/ledger/ledger';
 import type { ReelDetails } from '@/features/ledger/reel-details';
-import { deleteReelRecord } from '@/features/ledger/reel-records';
+import { deleteReelRecord, getReel } from '@/features/ledger/reel-records';
 import {
   createReel,
   duplicateReel,
   type NewReel,
   updateReelDetails,
 } from '@/features/ledger/reel-writes';
-import type { Measurement } from '@/features/measure/measurement';
-import type { Database } from '@/utils/database/database';
+import type { Database, Transaction } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
 import { type FileStore, removeFiles } from '@/utils/files/file-service';
 
+import type { Recalculation } from './form/dimension-edit';
 import { type Photo, writeWithPhotoCopies } from './photos/photo-files';
 
 interface ReelStorage {
@@ -20,12 +22,14 @@ interface ReelStorage {
   photos: FileStore;
 }
 
-interface ReelEdit {
+export interface ReelEdit {
   details: ReelDetails;
   photo: Photo | null;
   properties: Partial<ReelProperties>;
-  /** Replaces the tracked length. Null keeps it. */
-  estimate: Measurement | null;
+  /** Null keeps the tracked length. */
+  recalculation: Recalculation | null;
+  /** The reel's past uses get its new cable type. */
+  updatesPastUses: boolean;
 }
 
 export function addReel(
@@ -34,16 +38,39 @@ export function addReel(
   photo: Photo | null,
 ): Promise<Reel> {
   return writeWithPhotoCopies(photos, photo, 1, ([photoFileName]) =>
-    database.write((transaction) =>
-      createReel(transaction, { details: { ...details, photoFileName }, measurement }),
-    ),
+    database.write(async (transaction) => {
+      const reel = await createReel(transaction, {
+        details: { ...details, photoFileName },
+        measurement,
+      });
+      await rememberCable(transaction, reel);
+      return reel;
+    }),
   );
+}
+
+async function writeDimensions(
+  transaction: Transaction,
+  reelId: string,
+  properties: Partial<ReelProperties>,
+  recalculation: Recalculation | null,
+): Promise<void> {
+  if (recalculation?.isRemeasure) {
+    const { measurement } = recalculation;
+    await recordLength(transaction, reelId, {
+      type: 'remeasured',
+      measurement: { ...measurement, properties: { ...properties, ...measurement.properties } },
+    });
+    return;
+  }
+  await recordProperties(transaction, reelId, properties);
+  if (recalculation) await replaceLastMeasurement(transaction, reelId, recalculation.measurement);
 }
 
 export async function editReel(
   { database, photos }: ReelStorage,
   reel: Reel,
-  { details, photo, properties, estimate }: ReelEdit,
+  { details, photo, properties, recalculation, updatesPastUses }: ReelEdit,
 ): Promise<void> {
   const keepsPhoto = photo !== null && 'fileName' in photo;
   await writeWithPhotoCopies(photos, keepsPhoto ? null : photo, 1, ([photoFileName = null]) =>
@@ -53,12 +80,9 @@ export async function editReel(
         reel.id,
         keepsPhoto ? details : { ...details, photoFileName },
       );
-      if (estimate) {
-        const measurement = { ...estimate, properties };
-        await recordLength(transaction, reel.id, { type: 'remeasured', measurement });
-      } else {
-        await recordProperties(transaction, reel.id, properties);
-      }
+      if (updatesPastUses) await updatePastCableType(transaction, reel.id, reel.cableTypeId);
+      await writeDimensions(transaction, reel.id, properties, recalculation);
+      await rememberCable(transaction, await getReel(transaction, reel.id), reel);
     }),
   );
   if (!keepsPhoto) await removeFiles(photos, [reel.photoFileName]);

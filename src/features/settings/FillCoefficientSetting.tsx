@@ -15,11 +15,16 @@ import { useSettings, useUpdateSettings } from './SettingsProvider';
 
 interface Draft {
   text: string;
-  /** The stored coefficient before the first key press. */
-  initialValue: number;
+  /** The coefficient that stands while `text` is invalid. */
+  fallbackValue: number;
+  /** The last key press deleted a character, so `text` may be only a step to another value. */
+  isShortened: boolean;
 }
 
-/** Saves while the user types. Invalid text restores the initial value: `1.2` does not leave `1`. */
+/**
+ * Saves while the user types. Invalid text restores the last complete value, so `1.2` does not
+ * leave 1, and `7` after `0.7` leaves 0.7.
+ */
 export function FillCoefficientSetting(): ReactNode {
   const { t } = useTranslation();
   const { formatInput } = useLocale();
@@ -33,14 +38,21 @@ export function FillCoefficientSetting(): ReactNode {
   if (draft && !isFocused) setDraft(null);
 
   const text = draft?.text ?? formatInput(defaultFillCoefficient);
-  const initialValue = draft?.initialValue ?? defaultFillCoefficient;
-  const { error, choices } = readNumber(text, validateCoefficient, false);
+  const fallbackValue = draft?.fallbackValue ?? defaultFillCoefficient;
+  const { value, error, choices } = readNumber(text, validateCoefficient, false);
   const standardValue = formatInput(DEFAULT_FILL_COEFFICIENT);
 
   function changeText(nextText: string): void {
-    setDraft({ text: nextText, initialValue });
-    const { value } = readNumber(nextText, validateCoefficient, false);
-    void updateSettings({ defaultFillCoefficient: value ?? initialValue });
+    // A typed value is complete once the user replaces or deletes it, instead of extending it.
+    const isComplete = !draft?.isShortened && !nextText.startsWith(text);
+    const nextFallbackValue = isComplete ? (value ?? fallbackValue) : fallbackValue;
+    setDraft({
+      text: nextText,
+      fallbackValue: nextFallbackValue,
+      isShortened: nextText === text.slice(0, -1),
+    });
+    const nextValue = readNumber(nextText, validateCoefficient, false).value;
+    void updateSettings({ defaultFillCoefficient: nextValue ?? nextFallbackValue });
   }
 
   function resetCoefficient(): void {
@@ -54,6 +66,7 @@ export function FillCoefficientSetting(): ReactNode {
         label={t('settings.fillCoefficient.label')}
         value={text}
         onChangeText={changeText}
+        onFocus={() => setDraft(draft && { ...draft, fallbackValue: value ?? fallbackValue })}
         error={error}
         choices={choices}
       />

@@ -1,7 +1,14 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@test/render-app';
-import { focusField, getField, pressButton, pressKeys, selectRadio } from '@test/screen-actions';
+import {
+  fillFields,
+  focusField,
+  getField,
+  pressButton,
+  pressKeys,
+  selectRadio,
+} from '@test/screen-actions';
 import { expectAlert } from '@test/screen-queries';
 
 import { lastBackupTime } from './last-backup';
@@ -28,6 +35,16 @@ test('inches and feet are default units only with Feet', async () => {
 
 describe('the default fill coefficient', () => {
   const LABEL = 'Default fill coefficient';
+
+  test.each([
+    [['0.7', '7'], 0.7],
+    [['0', '0.', '0.7', '0.', '0', '', '7'], 0.7],
+    [['0.78', '0.7', '0.', '0', '', '7'], 0.785],
+  ])('after the texts %j is %d', async (texts, expectedCoefficient) => {
+    const { database } = await renderApp({ url: '/settings' });
+    for (const text of texts) await fillFields({ [LABEL]: text });
+    expect((await database.read(readSettings)).defaultFillCoefficient).toBe(expectedCoefficient);
+  });
 
   test('shows the range for 1.2, and does not store it, even in part', async () => {
     const { database } = await renderApp({ url: '/settings' });

@@ -1,12 +1,11 @@
 import { useCallback } from 'react';
 
-import type { DimensionField } from '@/features/measure/fields';
-import type { Unit } from '@/utils/units';
+import type { UnitListener } from '@/features/measure/use-measure-state';
 
 import { useUpdateSettings } from './SettingsProvider';
 
-/** Returns a function that stores the unit selected for a dimension field. */
-export function useRememberUnit(): (field: DimensionField, unit: Unit) => void {
+/** Returns a function that stores the unit selected for a field. */
+export function useRememberUnit(): UnitListener {
   const updateSettings = useUpdateSettings();
   return useCallback(
     (field, unit) => void updateSettings({ lastUnits: { [field]: unit } }),

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { TitleBarButton } from '@/components/controls/TitleBarButton';
 import { QueryView } from '@/components/layout/QueryView';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
-import { fillDraft } from '@/features/measure/draft';
+import { applyTemplate, mergeTemplate } from '@/features/measure/draft-changes';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
@@ -20,6 +20,8 @@ import { useTemplates } from './use-templates';
 interface ApplyTemplateButtonProps {
   form: MeasureForm;
   isInTitleBar?: boolean;
+  /** The form describes a saved reel, whose readings the template does not replace. */
+  isSavedReel?: boolean;
   onApplied?: (template: Template) => void;
 }
 
@@ -27,6 +29,7 @@ interface ApplyTemplateButtonProps {
 export function ApplyTemplateButton({
   form,
   isInTitleBar,
+  isSavedReel,
   onApplied,
 }: ApplyTemplateButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -34,10 +37,20 @@ export function ApplyTemplateButton({
   const formatProperties = usePropertiesFormat(useSettings().defaultUnit);
   const query = useTemplates();
   const [isOpen, setIsOpen] = useState(false);
+  const isAppliedRef = useRef(false);
 
-  function applyTemplate(template: Template): void {
-    form.actions.updateDraft(fillDraft(form.draft, template));
+  function selectTemplate(template: Template): void {
+    isAppliedRef.current = true;
+    form.actions.updateDraft((draft) =>
+      (isSavedReel ? mergeTemplate : applyTemplate)(draft, template),
+    );
     onApplied?.(template);
+  }
+
+  function handleClosed(): void {
+    setIsOpen(false);
+    if (isAppliedRef.current) form.actions.requestFocus();
+    isAppliedRef.current = false;
   }
 
   function openTemplateForm(): void {
@@ -65,8 +78,8 @@ export function ApplyTemplateButton({
             label: template.name,
             description: formatProperties(template),
           }))}
-          onSelect={applyTemplate}
-          onClosed={() => setIsOpen(false)}
+          onSelect={selectTemplate}
+          onClosed={handleClosed}
         >
           <QueryView query={query}>
             {(templates) =>

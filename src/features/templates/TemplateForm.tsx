@@ -7,15 +7,11 @@ import { TextField } from '@/components/fields/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { useSave } from '@/components/use-save';
-import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
+import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalog-measure-form';
 import { DiagramCard } from '@/features/measure/diagram/DiagramCard';
-import { createDraft, fillDraft } from '@/features/measure/draft';
-import { convertToProperties, getRequiredFields } from '@/features/measure/fields';
+import { fillDraft } from '@/features/measure/draft-changes';
 import { MeasureFields } from '@/features/measure/MeasureFields';
-import { useMeasureForm } from '@/features/measure/use-measure-form';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
-import { useSettings } from '@/features/settings/SettingsProvider';
-import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import type { Template } from '@/utils/database/schema/templates';
 import { navigateBack } from '@/utils/navigation';
 
@@ -28,21 +24,17 @@ interface TemplateFormProps {
 
 export function TemplateForm({ title, template }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
-  const settings = useSettings();
   const { runPremium } = usePremiumGate();
   const save = useSave();
   const nameRef = useRef<{ focus: () => void }>(null);
   const initialName = template?.name ?? '';
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const form = useMeasureForm({
-    createInitialDraft: () => fillDraft(createDraft(settings), template ?? {}),
-    onUnitChange: useRememberUnit(),
+  const form = useCatalogMeasureForm({
+    createInitialDraft: (emptyDraft) => fillDraft(emptyDraft, template ?? {}),
   });
   const releaseGuard = useDiscardGuard(name !== initialName || form.isEdited);
-  const requiredFields = getRequiredFields('dimensions', form.draft.isFlat).filter(
-    (field) => field !== 'outerDiameter',
-  );
+  const requiredFields = form.requiredFields.filter((field) => field !== 'outerDiameter');
   const isNameMissing = name.trim() === '';
 
   async function submitForm(): Promise<void> {
@@ -50,7 +42,7 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
     const areFieldsValid = form.validateFields(requiredFields);
     if (isNameMissing) nameRef.current?.focus();
     if (isNameMissing || !areFieldsValid) return;
-    const input = { id: template?.id, name, properties: convertToProperties(form.values) };
+    const input = { id: template?.id, name, properties: form.properties };
     const { isSaved } = await save((transaction) => saveTemplate(transaction, input));
     if (!isSaved) return;
     releaseGuard();
@@ -76,7 +68,6 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
       />
       <MeasureFields form={form} fields={[...requiredFields, 'flangeDiameter']} />
       <Notice message={t('templates.flangeHint')} />
-      <CableShapeSelector isFlat={form.draft.isFlat} actions={form.actions} />
     </Screen>
   );
 }

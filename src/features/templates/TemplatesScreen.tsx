@@ -13,6 +13,8 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useSave } from '@/components/use-save';
+import { createDraft } from '@/features/measure/draft';
+import { applyTemplate } from '@/features/measure/draft-changes';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useSettings } from '@/features/settings/SettingsProvider';
@@ -25,10 +27,18 @@ import { useTemplates } from './use-templates';
 function TemplateRow({ template }: { template: Template }): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
-  const formatProperties = usePropertiesFormat(useSettings().defaultUnit);
+  const settings = useSettings();
+  const formatProperties = usePropertiesFormat(settings.defaultUnit);
   const confirm = useConfirm();
   const save = useSave({ isIdempotent: true });
   const { id, name } = template;
+
+  /** A free user can apply a template, and cannot edit it. */
+  function openTemplate(): void {
+    if (!isLocked) return router.navigate(`/templates/${id}`);
+    const measure = JSON.stringify(applyTemplate(createDraft(settings), template));
+    router.navigate({ pathname: '/calculator', params: { measure } });
+  }
 
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await confirm({
@@ -43,12 +53,7 @@ function TemplateRow({ template }: { template: Template }): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <ListRow
-          title={name}
-          subtitle={formatProperties(template)}
-          isLocked={isLocked}
-          onPress={() => runPremium(() => router.navigate(`/templates/${id}`))}
-        />
+        <ListRow title={name} subtitle={formatProperties(template)} onPress={openTemplate} />
       </View>
       <IconButton
         label={t('templates.deleteNamed', { name })}

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { getCableSize } from '@/features/measure/cable-choices';
 import type { Session, Transaction } from '@/utils/database/database';
 import type { ReelProperties } from '@/utils/database/schema/reels';
 import { type Template, templates } from '@/utils/database/schema/templates';
@@ -35,9 +36,7 @@ export async function saveTemplate(
     coreDiameterMm,
     widthMm,
     fillCoefficient,
-    cableDiameterMm: properties.cableDiameterMm ?? null,
-    cableWidthMm: properties.cableWidthMm ?? null,
-    cableThicknessMm: properties.cableThicknessMm ?? null,
+    ...getCableSize(properties),
     flangeDiameterMm: properties.flangeDiameterMm ?? null,
   };
   await transaction

@@ -1,9 +1,5 @@
 import { createContext, useContext } from 'react';
 
-import { useLayout } from '../../layout/LayoutProvider';
-
-const MIN_UNLIMITED_HEIGHT = 340;
-
 /** Provided by `InputDock`. */
 export const HeightAboveKeypadContext = createContext(Infinity);
 
@@ -13,10 +9,4 @@ export const HeightAboveKeypadContext = createContext(Infinity);
  */
 export function useHeightAboveKeypad(): number {
   return useContext(HeightAboveKeypadContext);
-}
-
-/** Returns true while drawings and hints must give their space to the result and the field. */
-export function useHasLimitedSpace(): boolean {
-  const { fontScale } = useLayout();
-  return useHeightAboveKeypad() < MIN_UNLIMITED_HEIGHT * fontScale;
 }

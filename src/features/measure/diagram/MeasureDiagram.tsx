@@ -9,13 +9,15 @@ import { findNearestCallout, type Scene, type Size } from './scene';
 import { SceneView } from './SceneView';
 import { buildDimensionsScene, buildRimScene, buildTurnsScene } from './side-scenes';
 
-function buildScene({ draft: { method, isFlat }, values }: MeasureForm, size: Size): Scene {
+function buildScene({ draft, values }: MeasureForm, size: Size): Scene {
+  const { method, isFlat } = draft;
+  const topLayerFraction = draft.topLayerFraction ?? 1;
   if (method === 'marks') return buildMarksScene(size);
   if (method === 'weight') return buildWeightScene(size);
   const layout = calculateReelLayout(values, isFlat, size);
-  if (method === 'rim') return buildRimScene(layout, isFlat);
+  if (method === 'rim') return buildRimScene(layout, isFlat, topLayerFraction);
   if (method === 'turns') return buildTurnsScene(layout, isFlat, values.turnCount);
-  return buildDimensionsScene(layout, isFlat);
+  return buildDimensionsScene(layout, isFlat, topLayerFraction);
 }
 
 interface MeasureDiagramProps {

@@ -7,7 +7,7 @@ import { FONTS, useColors } from '@/components/theme';
 
 import type { MeasureField } from '../fields';
 import { Highlight } from './Highlight';
-import type { Callout, Scene, Shape, Size } from './scene';
+import { type Callout, hasRoomForLabels, type Scene, type Shape, type Size } from './scene';
 
 const LABEL_FONT_SIZE = 15;
 const LABEL_LINE_HEIGHT = 17;
@@ -76,7 +76,7 @@ export function SceneView({ scene, activeField, width, height }: SceneViewProps)
         <Svg width={width} height={height}>
           {scene.foreground.map(renderShape)}
           {scene.callouts.map(renderArrow)}
-          {scene.callouts.map(renderLabel)}
+          {hasRoomForLabels({ width, height }) && scene.callouts.map(renderLabel)}
         </Svg>
       </View>
     </View>

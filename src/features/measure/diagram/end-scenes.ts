@@ -3,6 +3,7 @@ import {
   buildCirclePath,
   buildRectPath,
   type Callout,
+  hasRoomForLabels,
   type Point,
   type Scene,
   type Shape,
@@ -41,15 +42,16 @@ function buildCable(start: Point, length: number): Shape {
 }
 
 export function buildMarksScene({ width, height }: Size): Scene {
-  const radius = Math.min(height / 2 - 4, width / 2 - 88);
+  const overhang = hasRoomForLabels({ width, height }) ? 88 : 44;
+  const radius = Math.min(height / 2 - 4, width / 2 - overhang);
   const center = { x: width / 2, y: height / 2 };
-  const tailLength = radius + 80;
+  const tailLength = radius + overhang - 4;
   const outerMark = {
-    x: center.x + radius + 44,
+    x: center.x + radius + overhang / 2,
     y: center.y - radius * 0.82 + CABLE_THICKNESS / 2,
   };
   const innerMark = {
-    x: center.x - radius - 44,
+    x: center.x - radius - overhang / 2,
     y: center.y + radius * 0.34 + CABLE_THICKNESS / 2,
   };
 

@@ -1,15 +1,16 @@
 import { getWinding } from '../conflicts';
 import type { FieldValues } from '../fields';
-import type { Size } from './scene';
+import { hasRoomForLabels, type Size } from './scene';
 
 export const FLANGE_THICKNESS = 8;
 
-const TOP_MARGIN = 30;
 const BOTTOM_MARGIN = 4;
-const LEFT_MARGIN = 76;
-const RIGHT_MARGIN = 100;
-// Minimum drawn sizes, which keep every dimension visible and labelled at any proportions.
-const MIN_WIDTH = 76;
+/** The margins around the winding, and its least width. */
+const FRAMES = {
+  labelled: { top: 30, left: 76, right: 100, minWidth: 76 },
+  plain: { top: 16, left: 50, right: 32, minWidth: 36 },
+};
+// Minimum drawn sizes, which keep every dimension visible at any proportions.
 const MIN_CORE_RADIUS = 12;
 const MIN_WINDING_DEPTH = 8;
 const MIN_RIM_GAP = 7;
@@ -18,6 +19,7 @@ const MAX_TURNS_ACROSS = 20;
 
 /** A reel in cross-section, in screen points. */
 export interface ReelLayout {
+  hasLabels: boolean;
   left: number;
   width: number;
   centerY: number;
@@ -42,10 +44,12 @@ export function calculateReelLayout(values: FieldValues, isFlat: boolean, size: 
   const flangeMm = Math.max(values.flangeDiameter ?? outerMm * 1.2, outerMm);
   const widthMm = winding.widthMm || outerMm;
 
-  const flangeRadius = (size.height - TOP_MARGIN - BOTTOM_MARGIN) / 2;
+  const hasLabels = hasRoomForLabels(size);
+  const frame = hasLabels ? FRAMES.labelled : FRAMES.plain;
+  const flangeRadius = (size.height - frame.top - BOTTOM_MARGIN) / 2;
   const scale = (2 * flangeRadius) / flangeMm;
-  const maxWidth = size.width - LEFT_MARGIN - RIGHT_MARGIN;
-  const width = clampValue(widthMm * scale, MIN_WIDTH, Math.max(MIN_WIDTH, maxWidth));
+  const maxWidth = size.width - frame.left - frame.right;
+  const width = clampValue(widthMm * scale, frame.minWidth, Math.max(frame.minWidth, maxWidth));
   const outerRadius = clampValue(
     (outerMm * scale) / 2,
     MIN_CORE_RADIUS + MIN_WINDING_DEPTH,
@@ -67,9 +71,10 @@ export function calculateReelLayout(values: FieldValues, isFlat: boolean, size: 
     : 1;
 
   return {
-    left: LEFT_MARGIN + (maxWidth - width) / 2,
+    hasLabels,
+    left: frame.left + (maxWidth - width) / 2,
     width,
-    centerY: TOP_MARGIN + flangeRadius,
+    centerY: frame.top + flangeRadius,
     flangeRadius,
     outerRadius,
     coreRadius,

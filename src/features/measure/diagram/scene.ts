@@ -58,6 +58,12 @@ export interface Scene {
 const HIGHLIGHT_THICKNESS = 16;
 const HIGHLIGHT_OVERHANG = 4;
 const MAX_ARROWHEAD_LENGTH = 7;
+const FLAT_CORNER_RADIUS = 3;
+const MIN_LABELLED_WIDTH = 252;
+
+export function hasRoomForLabels({ width }: Size): boolean {
+  return width >= MIN_LABELLED_WIDTH;
+}
 
 export function buildRectPath({ x, y, width, height }: Box, cornerRadius = 0): string {
   const radius = Math.min(cornerRadius, width / 2, height / 2);
@@ -75,6 +81,16 @@ export function buildCirclePath({ x, y }: Point, radius: number): string {
     { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius },
     radius,
   );
+}
+
+/** A row of `turnCount` adjacent turns, from `firstTurn` to the right. */
+export function buildTurnsPath(firstTurn: Box, turnCount: number, isFlat: boolean): string {
+  return Array.from({ length: turnCount }, (_, index) =>
+    buildRectPath(
+      { ...firstTurn, x: firstTurn.x + index * firstTurn.width },
+      isFlat ? FLAT_CORNER_RADIUS : Infinity,
+    ),
+  ).join('');
 }
 
 /** A double-headed arrow that starts at `start` and runs right or down. */

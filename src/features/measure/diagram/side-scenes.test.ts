@@ -13,6 +13,15 @@ test('the drawing follows the entered proportions', () => {
   expect(layout.width / (2 * layout.outerRadius)).toBeCloseTo(500 / 800);
 });
 
+test('a partial top layer is drawn with fewer turns', () => {
+  const layout = calculateReelLayout({}, false, { width: 480, height: 320 });
+  const countTurns = (fraction) =>
+    buildDimensionsScene(layout, false, fraction)
+      .background.find(({ fill }) => fill === 'cable')
+      .path.split('M').length;
+  expect(countTurns(0.5)).toBeLessThan(countTurns(1));
+});
+
 test('partial and impossible values give finite paths', () => {
   const dimension = fc.double({ min: 0.001, max: 5000, noNaN: true });
   const values = fc.record(
@@ -21,12 +30,18 @@ test('partial and impossible values give finite paths', () => {
   );
   const sceneBuilder = fc.constantFrom(buildDimensionsScene, buildRimScene, buildTurnsScene);
   fc.assert(
-    fc.property(values, fc.boolean(), sceneBuilder, (fieldValues, isFlat, buildScene) => {
-      const scene = buildScene(
-        calculateReelLayout(fieldValues, isFlat, { width: 280, height: 104 }),
-        isFlat,
-      );
-      expect(JSON.stringify(scene)).not.toMatch(/NaN|Infinity|null/);
-    }),
+    fc.property(
+      values,
+      fc.boolean(),
+      sceneBuilder,
+      fc.constantFrom(140, 280),
+      (fieldValues, isFlat, buildScene, width) => {
+        const scene = buildScene(
+          calculateReelLayout(fieldValues, isFlat, { width, height: 104 }),
+          isFlat,
+        );
+        expect(JSON.stringify(scene)).not.toMatch(/NaN|Infinity|null/);
+      },
+    ),
   );
 });

@@ -1,11 +1,18 @@
 // The drawings that show the reel from the side: tape, rim and turns.
+import { getAxialCableField } from '../fields';
 import { FLANGE_THICKNESS, type ReelLayout } from './reel-layout';
-import { buildArrow, buildRectPath, type Callout, type Scene, type Shape } from './scene';
+import {
+  buildArrow,
+  buildRectPath,
+  buildTurnsPath,
+  type Callout,
+  type Scene,
+  type Shape,
+} from './scene';
 
 const ARROW_OFFSET = 14;
 const LABEL_OFFSET = 12;
-const CABLE_SAMPLE_SIZE = 26;
-const FLAT_CORNER_RADIUS = 3;
+const CABLE_SAMPLES = { labelled: { width: 26, gap: 24 }, plain: { width: 17, gap: 7 } };
 
 type Label = NonNullable<Callout['label']>['name'];
 
@@ -36,34 +43,35 @@ function buildDrum({ left, width, centerY, flangeRadius, coreRadius }: ReelLayou
   ];
 }
 
-function buildWinding(layout: ReelLayout, isFlat: boolean): Shape {
+function buildWinding(layout: ReelLayout, isFlat: boolean, topLayerFraction: number): Shape {
   const { left, width, centerY, outerRadius, coreRadius, turnWidth, turnHeight } = layout;
   const columnCount = Math.round(width / turnWidth);
   const rowCount = Math.round((outerRadius - coreRadius) / turnHeight);
   const cell = { width: width / columnCount, height: (outerRadius - coreRadius) / rowCount };
   let path = '';
-  for (const top of [centerY - outerRadius, centerY + coreRadius]) {
-    for (let row = 0; row < rowCount; row += 1) {
-      for (let column = 0; column < columnCount; column += 1) {
-        const box = { x: left + column * cell.width, y: top + row * cell.height, ...cell };
-        path += buildRectPath(box, isFlat ? FLAT_CORNER_RADIUS : Infinity);
-      }
+  for (let row = 0; row < rowCount; row += 1) {
+    const turnCount =
+      row === 0 ? Math.max(1, Math.round(columnCount * topLayerFraction)) : columnCount;
+    const radius = outerRadius - row * cell.height;
+    for (const y of [centerY - radius, centerY + radius - cell.height]) {
+      path += buildTurnsPath({ x: left, y, ...cell }, turnCount, isFlat);
     }
   }
   return { path, fill: 'cable', stroke: 'card', strokeWidth: 0.6 };
 }
 
 /** The enlarged cross-section of the cable, left of the reel. */
-function buildCableSample({ left, centerY }: ReelLayout, isFlat: boolean): Scene {
-  const x = left - FLANGE_THICKNESS - 24 - CABLE_SAMPLE_SIZE;
+function buildCableSample({ left, centerY, hasLabels }: ReelLayout, isFlat: boolean): Scene {
+  const { width, gap } = hasLabels ? CABLE_SAMPLES.labelled : CABLE_SAMPLES.plain;
+  const x = left - FLANGE_THICKNESS - gap - width;
   const bottom = centerY + 8;
-  const height = isFlat ? CABLE_SAMPLE_SIZE * 0.55 : CABLE_SAMPLE_SIZE;
-  const box = { x, y: bottom - height, width: CABLE_SAMPLE_SIZE, height };
+  const height = isFlat ? width * 0.55 : width;
+  const box = { x, y: bottom - height, width, height };
   const callouts: Callout[] = [
     {
-      field: isFlat ? 'cableWidth' : 'cableDiameter',
-      ...buildArrow('horizontal', { x, y: bottom + 8 }, CABLE_SAMPLE_SIZE),
-      label: { name: 'cable', x: x + CABLE_SAMPLE_SIZE / 2, y: bottom + 23, anchor: 'middle' },
+      field: getAxialCableField(isFlat),
+      ...buildArrow('horizontal', { x, y: bottom + 8 }, width),
+      label: { name: 'cable', x: x + width / 2, y: bottom + 23, anchor: 'middle' },
     },
   ];
   if (isFlat)
@@ -124,7 +132,7 @@ function mergeScenes(...scenes: Partial<Scene>[]): Scene {
   };
 }
 
-function buildWoundReel(layout: ReelLayout, isFlat: boolean): Scene {
+function buildWoundReel(layout: ReelLayout, isFlat: boolean, topLayerFraction: number): Scene {
   const { left, width, centerY, coreRadius } = layout;
   const coreArrowX = left + width / 2 - 22;
   const coreCallout: Callout = {
@@ -134,27 +142,31 @@ function buildWoundReel(layout: ReelLayout, isFlat: boolean): Scene {
   };
   return mergeScenes(
     {
-      background: [...buildDrum(layout), buildWinding(layout, isFlat)],
+      background: [...buildDrum(layout), buildWinding(layout, isFlat, topLayerFraction)],
       callouts: [coreCallout, buildTopCallout(layout, 'width', 'width', width)],
     },
     buildCableSample(layout, isFlat),
   );
 }
 
-export function buildDimensionsScene(layout: ReelLayout, isFlat: boolean): Scene {
+export function buildDimensionsScene(
+  layout: ReelLayout,
+  isFlat: boolean,
+  topLayerFraction = 1,
+): Scene {
   return mergeScenes(
-    buildWoundReel(layout, isFlat),
+    buildWoundReel(layout, isFlat, topLayerFraction),
     buildDiameter(layout, 'outerDiameter', 'outer', layout.outerRadius),
   );
 }
 
-export function buildRimScene(layout: ReelLayout, isFlat: boolean): Scene {
+export function buildRimScene(layout: ReelLayout, isFlat: boolean, topLayerFraction = 1): Scene {
   const { left, width, centerY, flangeRadius, outerRadius } = layout;
   const x = left - FLANGE_THICKNESS - ARROW_OFFSET;
   const rimY = centerY - flangeRadius;
   const gap = flangeRadius - outerRadius;
   return mergeScenes(
-    buildWoundReel(layout, isFlat),
+    buildWoundReel(layout, isFlat, topLayerFraction),
     buildDiameter(layout, 'flangeDiameter', 'flange', flangeRadius),
     {
       background: [
@@ -179,12 +191,8 @@ export function buildTurnsScene(layout: ReelLayout, isFlat: boolean, turnCount =
   const { left, width, centerY, coreRadius, turnWidth, turnHeight } = layout;
   const drawnCount = Math.min(Math.ceil(turnCount), Math.floor(width / turnWidth));
   const radius = coreRadius + turnHeight;
-  const path = Array.from({ length: drawnCount }, (_, index) =>
-    buildRectPath(
-      { x: left + index * turnWidth, y: centerY - radius, width: turnWidth, height: 2 * radius },
-      isFlat ? FLAT_CORNER_RADIUS : Infinity,
-    ),
-  ).join('');
+  const firstTurn = { x: left, y: centerY - radius, width: turnWidth, height: 2 * radius };
+  const path = buildTurnsPath(firstTurn, drawnCount, isFlat);
   return mergeScenes(
     {
       background: [...buildDrum(layout), { path, fill: 'cable', stroke: 'card' }],

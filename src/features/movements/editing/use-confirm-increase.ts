@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/overlays/Confirm';
 import { getCapacityMm } from '@/features/measure/jacket-marks';
 import type { Measurement } from '@/features/measure/measurement';
-import { getLengthRange } from '@/features/measure/range';
+import { isEstimate, WINDING_ERROR } from '@/features/measure/range';
 import type { LedgerState } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
@@ -19,7 +19,9 @@ export function useConfirmIncrease(): (
   const { formatLength } = useLengthFormat();
   const confirm = useConfirm();
   return async (reel, measurement) => {
-    if (getLengthRange(measurement.lengthMm, measurement).lowMm <= getCapacityMm(reel)) return true;
+    // The low end of a wide range would hide a mistake, so only the winding error is allowed for.
+    const errorFraction = isEstimate(measurement) ? WINDING_ERROR.below : 0;
+    if (measurement.lengthMm * (1 - errorFraction) <= getCapacityMm(reel)) return true;
     return confirm({
       title: t('reels.remeasure.increaseTitle'),
       message: t('reels.remeasure.increaseMessage', {

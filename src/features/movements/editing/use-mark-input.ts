@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type NumberInput, useNumberInput } from '@/components/fields/use-number-input';
 import type { UseAmount } from '@/features/ledger/entries';
 import { findMarkGapMm } from '@/features/ledger/reel-mark';
+import { getMarkUnit } from '@/features/measure/draft';
 import {
   getCapacityMm,
   listMarkSpans,
@@ -12,6 +13,8 @@ import {
   selectMarkSpan,
 } from '@/features/measure/jacket-marks';
 import { useFieldValidators } from '@/features/measure/use-field-validators';
+import { useSettings } from '@/features/settings/SettingsProvider';
+import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import type { JacketMark, LedgerState } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
@@ -41,13 +44,15 @@ function createStartMark(reel: LedgerState, value: number, unit: LengthUnit): Ja
 /** Derives a used length from the jacket marks before and after a cut. `reel` precedes the cut. */
 export function useMarkInput(reel: LedgerState, savedUse: UseAmount | null): MarkInput {
   const { t } = useTranslation();
-  const { lengthUnit, formatLength } = useLengthFormat();
+  const { formatLength } = useLengthFormat();
+  const settings = useSettings();
+  const rememberUnit = useRememberUnit();
   const validateMark = useFieldValidators()('outerMark');
   const savedMarks = savedUse?.marks;
   const startMark = useNumberInput(validateMark, savedMarks?.start ?? reel.jacketMark?.value);
   const endMark = useNumberInput(validateMark, savedMarks?.end);
   const [unit, setUnit] = useState(
-    (savedMarks ?? reel.jacketMark ?? reel.innerMark)?.unit ?? lengthUnit,
+    (savedMarks ?? reel.jacketMark ?? reel.innerMark)?.unit ?? getMarkUnit(settings),
   );
   // A choice between two readings holds only for the marks that it was made for.
   const marksKey = `${startMark.value} ${endMark.value}`;
@@ -83,7 +88,10 @@ export function useMarkInput(reel: LedgerState, savedUse: UseAmount | null): Mar
     startMark,
     endMark,
     unit,
-    setUnit,
+    setUnit(nextUnit) {
+      setUnit(nextUnit);
+      rememberUnit('outerMark', nextUnit);
+    },
     chosenDirection,
     chooseDirection: (direction) => setChoices({ [marksKey]: direction }),
     ...readMarks(),

@@ -1,89 +1,78 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Notice } from '@/components/display/Notice';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { Section } from '@/components/layout/Section';
-import { SPACING } from '@/components/theme';
-import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
-import { keepsCalibration } from '@/features/measure/calibration';
+import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalog-measure-form';
 import { DiagramCard } from '@/features/measure/diagram/DiagramCard';
-import { createDraft, fillDraft } from '@/features/measure/draft';
-import { getRequiredFields } from '@/features/measure/fields';
+import type { MeasureDraft } from '@/features/measure/draft';
+import { fillDraftFromReel } from '@/features/measure/draft-changes';
+import { usesCableSize } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
-import { useMeasureForm } from '@/features/measure/use-measure-form';
 import { useSettings } from '@/features/settings/SettingsProvider';
-import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
-import type { Database } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { navigateBack } from '@/utils/navigation';
 
 import { editReel } from '../operations';
-import { getDimensionEdit } from './dimension-edit';
+import { getDimensionEdit, getRequiredEditFields, getRimGapMm } from './dimension-edit';
 import type { DetailsDraft, ReelFormDraft } from './form-draft';
-import { ReelForm } from './ReelForm';
+import { ReelForm, type SaveOperation } from './ReelForm';
+import { useEditQuestions } from './use-edit-questions';
 
 interface EditReelFormProps {
   reel: Reel;
   suspendedDraft: ReelFormDraft | null;
 }
 
+function createEditDraft(emptyDraft: MeasureDraft, reel: Reel): MeasureDraft {
+  const draft = fillDraftFromReel(emptyDraft, reel);
+  if (reel.method !== 'rim') return draft;
+  return {
+    ...draft,
+    method: 'rim',
+    entries: { ...draft.entries, rimGap: getRimGapMm(reel) ?? '' },
+  };
+}
+
 export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { isLargeText } = useLayout();
-  const settings = useSettings();
+  const { defaultFillCoefficient } = useSettings();
   const { photos } = useFileService();
-  const form = useMeasureForm({
-    createInitialDraft: () => suspendedDraft?.measure ?? fillDraft(createDraft(settings), reel),
-    onUnitChange: useRememberUnit(),
+  const { askQuestions, questionSheet } = useEditQuestions(reel);
+  const form = useCatalogMeasureForm({
+    createInitialDraft: (emptyDraft) =>
+      suspendedDraft?.measure ?? createEditDraft(emptyDraft, reel),
     reel,
   });
-  const [prefersEstimate, setPrefersEstimate] = useState(false);
-  const { properties, isChanged, hasCurrentDiameter } = getDimensionEdit(
-    reel,
-    form.draft,
-    form.values,
-  );
-  const offeredEstimate = isChanged && hasCurrentDiameter ? form.measurement : null;
-  const estimate = prefersEstimate ? offeredEstimate : null;
-  const trackedLength = formatLength(reel.currentLengthMm);
+  const requiredFields = getRequiredEditFields(reel, form.draft);
+  // Untouched dimensions are not validated, so that they never block a change of name.
+  const isTouched = form.isEdited || suspendedDraft !== null;
 
-  function prepareSave({
+  async function prepareSave({
     photo,
     ...details
-  }: DetailsDraft): ((database: Database) => Promise<void>) | null {
-    if (!form.validateFields([])) return null;
+  }: DetailsDraft): Promise<SaveOperation<void> | null> {
+    const edit = isTouched ? getDimensionEdit(reel, form, defaultFillCoefficient) : null;
+    const answers = await askQuestions(edit, details.cableType);
+    if (!answers) return null;
     return (database) =>
-      editReel({ database, photos }, reel, { details, photo, properties, estimate });
+      editReel({ database, photos }, reel, {
+        details,
+        photo,
+        properties: edit?.changes ?? {},
+        ...answers,
+      });
   }
 
   // Pinned, so that Save is never in view without it. Large text leaves no room for that.
-  const consequences = (
-    <View style={styles.consequences}>
-      {reel.isCalibrated && !keepsCalibration(reel, properties) && (
-        <Notice tone="error" message={t('reelForm.endsCalibration')} />
-      )}
-      {offeredEstimate && (
-        <SegmentedControl
-          label={t('reelForm.length')}
-          options={[
-            { value: 'tracked', label: t('reelForm.keepLength', { length: trackedLength }) },
-            {
-              value: 'estimate',
-              label: t('reelForm.useEstimate', { length: formatLength(offeredEstimate.lengthMm) }),
-            },
-          ]}
-          value={prefersEstimate ? 'estimate' : 'tracked'}
-          onChange={(choice) => setPrefersEstimate(choice === 'estimate')}
-        />
-      )}
-    </View>
+  const calibrationNotice = form.endsCalibration && (
+    <Notice tone="error" message={t('reelForm.endsCalibration')} />
   );
 
   return (
@@ -92,33 +81,36 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
       reel={reel}
       suspendedDraft={suspendedDraft}
       measureForm={form}
-      lengthMm={estimate?.lengthMm ?? reel.currentLengthMm}
-      pinned={isChanged && !isLargeText && consequences}
+      length={{ ...reel, lengthMm: reel.currentLengthMm }}
+      pinned={!isLargeText && calibrationNotice}
+      validateMeasurements={() => !isTouched || form.validateFields(requiredFields)}
       prepareSave={prepareSave}
       onSaved={navigateBack}
     >
       {(changeDetails) => (
         <>
           <Section title={t('reelForm.dimensions')} />
-          <DiagramCard form={form} maxHeight={150} />
+          <DiagramCard form={form} />
           <MeasureFields
             form={form}
-            fields={[...getRequiredFields('dimensions', form.draft.isFlat), 'flangeDiameter']}
+            fields={[...new Set([...form.fields, 'flangeDiameter' as const])]}
+            requiredFields={requiredFields}
             canChangeMethod={false}
           />
-          {isChanged && isLargeText && consequences}
-          {!offeredEstimate && (
-            <Notice message={t('reelForm.lengthStays', { length: trackedLength })} />
+          {isLargeText && calibrationNotice}
+          {!usesCableSize(reel.method) && (
+            <Notice
+              message={t('reelForm.lengthStays', { length: formatLength(reel.currentLengthMm) })}
+            />
           )}
-          <CableShapeSelector isFlat={form.draft.isFlat} actions={form.actions} />
           <ApplyTemplateButton
             form={form}
+            isSavedReel
             onApplied={({ id }) => changeDetails({ templateId: id })}
           />
+          {questionSheet}
         </>
       )}
     </ReelForm>
   );
 }
-
-const styles = StyleSheet.create({ consequences: { gap: SPACING.sm } });

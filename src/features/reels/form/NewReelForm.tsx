@@ -2,29 +2,25 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/controls/ListRow';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Notice } from '@/components/display/Notice';
 import { Section } from '@/components/layout/Section';
-import { CableShapeSelector } from '@/features/measure/CableShapeSelector';
-import { calibrateEstimate } from '@/features/measure/calibration';
+import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalog-measure-form';
+import { CalibrationCheckbox } from '@/features/measure/CalibrationCheckbox';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { DiagramCard } from '@/features/measure/diagram/DiagramCard';
-import { createDraft, parseDraft } from '@/features/measure/draft';
-import { isWindingMethod, type MeasureField, usesCableSize } from '@/features/measure/fields';
+import { parseDraft } from '@/features/measure/draft';
+import { isWindingMethod, usesCableSize } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { MethodSelector } from '@/features/measure/MethodSelector';
-import { useMeasureForm } from '@/features/measure/use-measure-form';
-import { useSettings } from '@/features/settings/SettingsProvider';
-import { useRememberUnit } from '@/features/settings/use-remember-unit';
+import { RangeHint, TopLayerRow } from '@/features/measure/result/RangeHint';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
-import type { Database } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
 
 import { addReel } from '../operations';
 import type { DetailsDraft, ReelFormDraft } from './form-draft';
-import { ReelForm } from './ReelForm';
+import { ReelForm, type SaveOperation } from './ReelForm';
 
 const LENGTH_SOURCES = ['dimensions', 'known'] as const;
 
@@ -35,41 +31,23 @@ export function NewReelForm({
 }): ReactNode {
   const { t } = useTranslation();
   const { measure: calculatorDraft } = useLocalSearchParams();
-  const settings = useSettings();
   const { photos } = useFileService();
-  const form = useMeasureForm({
-    createInitialDraft: () =>
-      suspendedDraft?.measure ?? parseDraft(calculatorDraft) ?? createDraft(settings),
-    onUnitChange: useRememberUnit(),
+  const form = useCatalogMeasureForm({
+    createInitialDraft: (emptyDraft) =>
+      suspendedDraft?.measure ?? parseDraft(calculatorDraft) ?? emptyDraft,
   });
-  const { draft, actions, values } = form;
+  const { draft, actions, measurement } = form;
   const { method } = draft;
 
-  const isCalibrating = isWindingMethod(method) && 'knownLength' in draft.entries;
-  const calibration =
-    isCalibrating && form.measurement && values.knownLength !== undefined
-      ? calibrateEstimate(form.measurement, values.knownLength)
-      : null;
-  const measurement = calibration ? calibration.measurement : form.measurement;
-  const isMethodField = (field: MeasureField): boolean => !isCalibrating || field !== 'knownLength';
-
-  function toggleCalibration(): void {
-    const { knownLength, ...otherEntries } = draft.entries;
-    actions.updateDraft({
-      entries: isCalibrating ? otherEntries : { ...otherEntries, knownLength: '' },
-    });
+  function changeSource(source: (typeof LENGTH_SOURCES)[number]): void {
+    actions.setMethod(source);
+    actions.requestFocus(['knownLength']);
   }
 
-  function prepareSave({
-    photo,
-    ...details
-  }: DetailsDraft): ((database: Database) => Promise<Reel>) | null {
-    if (!form.validateFields()) return null;
-    if (measurement)
-      return (database) => addReel({ database, photos }, { details, measurement }, photo);
-    // What remains open is a failed calibration or the choice between two mark readings.
-    actions.focusField(isCalibrating ? 'knownLength' : 'innerMark');
-    return null;
+  function prepareSave({ photo, ...details }: DetailsDraft): SaveOperation<Reel> | null {
+    return (
+      measurement && ((database) => addReel({ database, photos }, { details, measurement }, photo))
+    );
   }
 
   return (
@@ -77,7 +55,8 @@ export function NewReelForm({
       title={t('reelForm.newTitle')}
       suspendedDraft={suspendedDraft}
       measureForm={form}
-      lengthMm={measurement?.lengthMm ?? null}
+      length={measurement}
+      validateMeasurements={() => form.validateFields()}
       prepareSave={prepareSave}
       onSaved={({ id }) => router.replace(`/reels/${id}`)}
     >
@@ -91,12 +70,12 @@ export function NewReelForm({
               label: t(`reelForm.sources.${value}`),
             }))}
             value={method === 'known' ? 'known' : 'dimensions'}
-            onChange={(source) => actions.updateDraft({ method: source })}
+            onChange={changeSource}
           />
           {method !== 'known' && (
             <>
               <MethodSelector method={method} actions={actions} />
-              <DiagramCard form={form} maxHeight={150} />
+              <DiagramCard form={form} />
             </>
           )}
           {usesCableSize(method) && (
@@ -105,31 +84,19 @@ export function NewReelForm({
               onApplied={({ id }) => changeDetails({ templateId: id })}
             />
           )}
-          <MeasureFields
-            form={form}
-            fields={form.fields.filter(isMethodField)}
-            autoFocusField="knownLength"
-          />
-          {usesCableSize(method) && <CableShapeSelector isFlat={draft.isFlat} actions={actions} />}
+          <MeasureFields form={form}>
+            <CalibrationNotice calibration={form.calibration} />
+          </MeasureFields>
           {isWindingMethod(method) && (
-            <ListRow
-              role="checkbox"
+            <CalibrationCheckbox
+              form={form}
               title={t('reelForm.calibrate')}
               subtitle={t('reelForm.calibrateHint')}
-              isChecked={isCalibrating}
-              onPress={toggleCalibration}
+              revealedFields={['knownLength']}
             />
           )}
-          {isCalibrating && (
-            <MeasureFields
-              form={form}
-              fields={['knownLength']}
-              autoFocusField="knownLength"
-              canChangeMethod={false}
-            >
-              <CalibrationNotice calibration={calibration} />
-            </MeasureFields>
-          )}
+          <RangeHint form={form} />
+          <TopLayerRow form={form} />
           <Notice message={t(`measure.hints.${method}`)} />
         </>
       )}

@@ -1,39 +1,41 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
-import { LengthText } from '@/components/display/LengthText';
-import { LiveRegion } from '@/components/display/LiveRegion';
 import { TextField } from '@/components/fields/TextField';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useToast } from '@/components/overlays/Toast';
 import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
-import { SPACING } from '@/components/theme';
 import { useSaveOperation } from '@/components/use-save';
 import { SuggestionField } from '@/features/catalog/SuggestionField';
+import type { LengthWithMargins } from '@/features/measure/range';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Database } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
-import { useLengthFormat } from '@/utils/i18n/length-format';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
-import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
+import { CableTypeField } from './CableTypeField';
+import type { DetailsDraft, ReelFormDraft } from './form-draft';
 import { PhotoField } from './PhotoField';
+import { SaveFooter } from './SaveFooter';
+import { useDetailsDraft } from './use-details-draft';
 import { usePhotoPicker } from './use-photo-picker';
+
+export type SaveOperation<Result> = (database: Database) => Promise<Result>;
 
 interface ReelFormProps<Result> {
   title: string;
   reel?: Reel;
   suspendedDraft: ReelFormDraft | null;
   measureForm: MeasureForm;
-  /** The length that the reel will have. */
-  lengthMm: number | null;
+  /** Shown beside Save. */
+  length: LengthWithMargins | null;
   pinned?: ReactNode;
-  /** Validates the measurements, and returns the write to run or null. */
-  prepareSave: (details: DetailsDraft) => ((database: Database) => Promise<Result>) | null;
+  validateMeasurements: () => boolean;
+  /** Returns the write to run, or null when the user cancels a question. */
+  prepareSave: (
+    details: DetailsDraft,
+  ) => SaveOperation<Result> | null | Promise<SaveOperation<Result> | null>;
   onSaved: (result: Result) => void;
   /** Renders the measurement section. */
   children: (changeDetails: (changes: Partial<DetailsDraft>) => void) => ReactNode;
@@ -45,20 +47,19 @@ export function ReelForm<Result>({
   reel,
   suspendedDraft,
   measureForm,
-  lengthMm,
+  length,
   pinned,
+  validateMeasurements,
   prepareSave,
   onSaved,
   children,
 }: ReelFormProps<Result>): ReactNode {
   const { t } = useTranslation();
-  const { formatSpokenLength } = useLengthFormat();
   const { runPremium } = usePremiumGate();
   const saveOperation = useSaveOperation();
   const showToast = useToast();
   const nameRef = useRef<{ focus: () => void }>(null);
-  const [savedDetails] = useState(() => createDetailsDraft(reel));
-  const [details, setDetails] = useState(suspendedDraft?.details ?? savedDetails);
+  const { details, changeDetails, isEdited } = useDetailsDraft(measureForm, reel, suspendedDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaveDeferred, setIsSaveDeferred] = useState(false);
   const photoPicker = usePhotoPicker(
@@ -66,26 +67,22 @@ export function ReelForm<Result>({
     (photo) => changeDetails({ photo }),
   );
   const isPhotoPending = photoPicker.status === 'picking';
-  const releaseGuard = useDiscardGuard(
-    details !== savedDetails || measureForm.isEdited || isPhotoPending,
-  );
+  const releaseGuard = useDiscardGuard(isEdited || measureForm.isEdited || isPhotoPending);
   const isNameMissing = details.name.trim() === '';
 
-  function changeDetails(changes: Partial<DetailsDraft>): void {
-    setDetails((current) => ({ ...current, ...changes }));
+  async function saveReel(): Promise<void> {
+    const operation = await prepareSave(details);
+    const result = operation && (await saveOperation(operation));
+    if (!result?.isSaved) return;
+    releaseGuard();
+    onSaved(result.value);
   }
 
   function submitForm(): void {
     setIsSubmitted(true);
-    const operation = prepareSave(details);
+    const areMeasurementsValid = validateMeasurements();
     if (isNameMissing) nameRef.current?.focus();
-    if (isNameMissing || !operation) return;
-    runPremium(async () => {
-      const result = await saveOperation(operation);
-      if (!result.isSaved) return;
-      releaseGuard();
-      onSaved(result.value);
-    });
+    else if (areMeasurementsValid) runPremium(saveReel);
   }
 
   const submitDeferredSave = useEffectEvent(() => {
@@ -118,8 +115,8 @@ export function ReelForm<Result>({
         maxLength={MAX_TEXT_LENGTHS.reference}
         autoCapitalize="characters"
       />
-      <SuggestionField
-        field="cableType"
+      <CableTypeField
+        form={measureForm}
         value={details.cableType}
         onChangeText={(cableType) => changeDetails({ cableType })}
       />
@@ -136,20 +133,11 @@ export function ReelForm<Result>({
     </>
   );
   const footer = (
-    <Row style={styles.footer}>
-      {lengthMm !== null && (
-        <LiveRegion message={formatSpokenLength(lengthMm)}>
-          <LengthText lengthMm={lengthMm} size={40} maxScale={1} />
-        </LiveRegion>
-      )}
-      <Button
-        label={t('common.save')}
-        variant="primary"
-        isBusy={isSaveDeferred}
-        onPress={isPhotoPending ? () => setIsSaveDeferred(true) : submitForm}
-        style={styles.saveButton}
-      />
-    </Row>
+    <SaveFooter
+      length={length}
+      isBusy={isSaveDeferred}
+      onPress={isPhotoPending ? () => setIsSaveDeferred(true) : submitForm}
+    />
   );
 
   return (
@@ -158,8 +146,3 @@ export function ReelForm<Result>({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { columnGap: SPACING.lg, rowGap: 0 },
-  saveButton: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { restoreDraft } from '@/features/measure/draft';
 import type { Database } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 
@@ -18,12 +19,13 @@ async function takeSuspendedDraft(
   database: Database,
   reelId: string | null,
 ): Promise<ReelFormDraft | null> {
-  const draft = await database.read(suspendedReelForm.read);
-  if (draft?.reelId !== reelId) return null;
+  const storedDraft = await database.read(suspendedReelForm.read);
+  if (storedDraft?.reelId !== reelId) return null;
   const result = await recoverPendingPhoto().catch((error: unknown) =>
     console.warn('Recovering the pending photo failed', error),
   );
   await database.write(suspendedReelForm.clear);
+  const draft = { ...storedDraft, measure: restoreDraft(storedDraft.measure) };
   if (result?.status !== 'picked') return draft;
   return { ...draft, details: { ...draft.details, photo: { uri: result.uri } } };
 }

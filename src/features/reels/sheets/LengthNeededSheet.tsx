@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/display/Text';
+import { useLengthInput } from '@/components/fields/use-number-input';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { LengthNeededField } from '@/features/measure/LengthNeededField';
@@ -16,6 +17,7 @@ export function LengthNeededSheet({ reel, onClosed }: ReelSheetProps): ReactNode
   const { formatLength } = useLengthFormat();
   const formatRange = useRangeFormat();
   const sheet = useSheet(onClosed);
+  const needed = useLengthInput();
   const range = getLengthRange(reel.currentLengthMm, reel);
   return (
     <Sheet controller={sheet} title={t('reels.actions.lengthNeeded')} hasSingleField>
@@ -23,7 +25,7 @@ export function LengthNeededSheet({ reel, onClosed }: ReelSheetProps): ReactNode
         {t('reels.current', { name: reel.name, length: formatLength(reel.currentLengthMm) })}
         {isEstimate(reel) && `, ${formatRange(range)}`}
       </Text>
-      <LengthNeededField range={range} isLarge autoFocus />
+      <LengthNeededField needed={needed} range={range} isLarge autoFocus />
     </Sheet>
   );
 }

@@ -5,5 +5,7 @@ export const calculator: Translation<typeof english> = {
   title: 'Rechner',
   disclaimer: 'Die echte Länge hängt von der Wicklung ab.',
   readingDisclaimer: 'Nur so genau wie die Eingaben.',
+  useImperial: 'Fuß und Zoll verwenden',
+  keepMetric: 'Metrische Einheiten behalten',
   saveAsReel: 'Als Trommel speichern',
 };

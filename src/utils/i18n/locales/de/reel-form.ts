@@ -14,10 +14,25 @@ export const reelForm: Translation<typeof english> = {
   calibrate: 'Mit bekannter Länge kalibrieren',
   calibrateHint: 'Für eine neue Trommel mit Etikett',
   endsCalibration: 'Diese Änderung beendet die Kalibrierung.',
-  keepLength: '{{length}} behalten',
-  useEstimate: 'Schätzung {{length}}',
-  lengthStays:
-    'Die Länge bleibt {{length}}. Eine neue Schätzung braucht alle Maße und den heutigen Außendurchmesser.',
+  lengthStays: 'Die Länge bleibt {{length}}, da sie nicht aus diesen Maßen stammt.',
+  similarTypes: 'Ist es einer Ihrer Kabeltypen? Wählen Sie ihn, damit der Bestand zusammenbleibt.',
+  recalculate: {
+    title: 'Länge neu berechnen?',
+    redo: 'Die letzte Messung wird mit den neuen Werten wiederholt, abzüglich der Entnahmen seitdem.',
+    remeasure: 'Das gilt als jetzige Nachmessung. Es werden keine Entnahmen abgezogen.',
+    yes: 'Neu berechnen: {{length}}',
+    no: '{{length}} behalten',
+  },
+  pastUses: {
+    title: 'Auch frühere Entnahmen ändern?',
+    message_one:
+      '{{count}} Entnahme dieser Trommel ist als {{before}} gebucht. Soll sie als {{after}} zählen?',
+    message_other:
+      '{{count}} Entnahmen dieser Trommel sind als {{before}} gebucht. Sollen sie als {{after}} zählen?',
+    noType: '„Kein Kabeltyp“',
+    yes: 'Frühere Entnahmen ändern',
+    no: 'Erst ab jetzt',
+  },
   photo: {
     take: 'Foto machen',
     choose: 'Foto wählen',

@@ -11,10 +11,26 @@ export const reelForm = {
   calibrate: 'Calibrate with a known length',
   calibrateHint: 'For a new drum with its label',
   endsCalibration: 'This change ends the reel’s calibration.',
-  keepLength: 'Keep {{length}}',
-  useEstimate: 'New estimate {{length}}',
-  lengthStays:
-    'The length stays {{length}}. A new estimate needs every dimension and today’s outer diameter.',
+  lengthStays: 'The length stays {{length}}, because it does not come from these dimensions.',
+  similarTypes: 'Is it one of your cable types? Choose it to keep the stock together.',
+  recalculate: {
+    title: 'Recalculate the length?',
+    redo: 'Recalculating redoes the last measurement with the new figures, and takes off what was used since.',
+    remeasure:
+      'Recalculating counts as a re-measure made now, so nothing that was used comes off it.',
+    yes: 'Recalculate to {{length}}',
+    no: 'Keep {{length}}',
+  },
+  pastUses: {
+    title: 'Change past uses too?',
+    message_one:
+      '{{count}} use of this reel is recorded as {{before}}. Should it count as {{after}}?',
+    message_other:
+      '{{count}} uses of this reel are recorded as {{before}}. Should they count as {{after}}?',
+    noType: '“No cable type”',
+    yes: 'Change past uses',
+    no: 'Only from now on',
+  },
   photo: {
     take: 'Take photo',
     choose: 'Choose photo',
