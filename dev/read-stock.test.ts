@@ -7,10 +7,10 @@ const directory = mkdtempSync(join(tmpdir(), 'read-stock-'));
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function runReadStock(content) {
+function runReadStock(content, ...flags) {
   const path = join(directory, 'stock.csv');
   writeFileSync(path, content);
-  return spawnSync(process.execPath, ['--import', 'tsx', 'dev/read-stock.ts', path], {
+  return spawnSync(process.execPath, ['--import', 'tsx', 'dev/read-stock.ts', path, ...flags], {
     encoding: 'utf8',
   });
 }
@@ -26,5 +26,23 @@ test('prints a bad row and exits with status 1', () => {
     status: 1,
     stdout: '',
     stderr: expect.stringContaining('Line 2: Length: “lots”'),
+  });
+});
+
+describe('with two plausible length columns', () => {
+  const CONTENT = 'Name,Colour,Length (m),Stock\nRiser,Red,100,2';
+
+  test('prints the question and exits with status 1', () => {
+    expect(runReadStock(CONTENT)).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringContaining('1. Stock × Length (m): 2 × 100\n  2. Stock: 2'),
+    });
+  });
+
+  test('prints one entry for each reel once it is answered', () => {
+    const entry = { name: 'Riser', color: 'red', lengthMm: 100_000 };
+    const { stdout } = runReadStock(CONTENT, '--length-column', '1');
+    expect(JSON.parse(stdout)).toMatchObject([entry, entry]);
   });
 });

@@ -8,6 +8,14 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // expo-router's test library substitutes this mock, which lacks APIs that the bottom sheet calls.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// A phone has no Buffer. Where there is one, this package takes Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return encoding;
+});
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));

@@ -1,9 +1,11 @@
 import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import { getCsvDialect } from '@/features/spreadsheets/export/csv-format';
 import { shareCsv } from '@/features/spreadsheets/export/share-csv';
-import { applyImport, selectChanges } from '@/features/spreadsheets/import/apply-import';
+import { applyImport } from '@/features/spreadsheets/import/apply-import';
 import { planImport } from '@/features/spreadsheets/import/plan-import';
+import { isSelectedByDefault } from '@/features/spreadsheets/import/reel-changes';
 import { readSavedStock } from '@/features/spreadsheets/import/saved-reels';
+import { createReadOptions } from '@/features/spreadsheets/read/read-options';
 import { readStockFile } from '@/features/spreadsheets/read/read-stock-file';
 import { parseStockRows } from '@/features/spreadsheets/read/stock-rows';
 import { reels } from '@/utils/database/schema/reels';
@@ -16,23 +18,32 @@ export function readContent(content) {
   return readStockFile(createMemoryFile('stock', new Uint8Array(Buffer.from(content))));
 }
 
-export async function parseContent(content, options = {}) {
-  const { defaultSheet } = await readContent(content);
-  return parseStockRows(defaultSheet, {
-    columns: defaultSheet.matchedColumns,
-    assumedUnit: 'm',
-    decimalMark: null,
-    ...options,
-  });
+/** `columns` replaces the matched columns of the first sheet. */
+export async function parseContent(content, { columns = null, ...options } = {}) {
+  const file = await readContent(content);
+  const columnsByLayout = new Map(columns ? [[file.sheets[0].layout, columns]] : []);
+  return parseStockRows({ ...createReadOptions(file, 'm'), columnsByLayout, ...options });
 }
 
-export async function planContent(database, content, lengthUnit = 'm') {
-  return planImport(await parseContent(content), await database.read(readSavedStock), lengthUnit);
+export async function parseLengthsM(content, options = {}) {
+  const { rows } = await parseContent(content, options);
+  return rows.map(({ measurement }) => measurement && measurement.lengthMm / 1000);
 }
 
-export async function importContent(database, content, selectedReelIds = []) {
-  const changes = selectChanges(await planContent(database, content), new Set(selectedReelIds));
-  await database.write((transaction) => applyImport(transaction, changes));
+export async function planContent(database, content, nameMatchAnswer = null) {
+  const savedStock = await database.read(readSavedStock);
+  return planImport(await parseContent(content), savedStock, { lengthUnit: 'm', nameMatchAnswer });
+}
+
+/** Applies the changes that start selected, or all of them. Returns the batch id. */
+export async function importContent(
+  database,
+  content,
+  { selectsAll = false, nameMatchAnswer = null } = {},
+) {
+  const plan = await planContent(database, content, nameMatchAnswer);
+  const changes = selectsAll ? plan.changes : plan.changes.filter(isSelectedByDefault);
+  return database.write((transaction) => applyImport(transaction, { ...plan, changes }));
 }
 
 export function listAllReels(database) {

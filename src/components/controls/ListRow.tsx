@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -20,6 +21,8 @@ interface ListRowProps {
   role?: 'button' | 'radio' | 'checkbox';
   /** For a button, shows that its filter is applied. */
   isChecked?: boolean;
+  /** For a button that shows or hides the content below it. */
+  isExpanded?: boolean;
   isLocked?: boolean;
   isDanger?: boolean;
   isDisabled?: boolean;
@@ -33,6 +36,7 @@ export function ListRow({
   icon,
   role = 'button',
   isChecked = false,
+  isExpanded,
   isLocked,
   isDanger,
   isDisabled,
@@ -42,6 +46,7 @@ export function ListRow({
   const { isLargeText } = useLayout();
   const styles = useStyles();
   const fill = useRowFill();
+  const chevron = isExpanded ? ChevronDown : ChevronRight;
   const isInverted = role === 'button' && isChecked;
   const regularColor = isDanger ? 'danger' : 'text';
   const color = isInverted ? 'background' : regularColor;
@@ -53,6 +58,7 @@ export function ListRow({
       label={subtitle ? `${title}, ${subtitle}` : title}
       accessibilityHint={isLocked ? t('common.locked') : undefined}
       aria-checked={role === 'button' ? undefined : isChecked}
+      aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.row, fill, isInverted && styles.inverted]}
@@ -69,7 +75,7 @@ export function ListRow({
         ) : null}
       </View>
       {role === 'button' || isLocked ? (
-        <Icon icon={isLocked ? Lock : ChevronRight} color={detailColor} />
+        <Icon icon={isLocked ? Lock : chevron} color={detailColor} />
       ) : (
         <CheckMark shape={role} isChecked={isChecked} />
       )}

@@ -17,6 +17,7 @@ import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
 import { ExportCard } from './export/ExportCard';
 import { useExport } from './export/use-export';
+import { UndoImportButton } from './import/UndoImportButton';
 
 function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
           isLocked={isLocked}
           onPress={() => runPremium(() => router.navigate('/import'))}
         />
+        <UndoImportButton />
       </FileCard>
     </Section>
   );

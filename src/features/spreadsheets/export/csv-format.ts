@@ -4,11 +4,10 @@ import Papa from 'papaparse';
 import type { AppLocale } from '@/utils/i18n/locale';
 import type { DecimalMark } from '@/utils/parse-number';
 import { roundHalfUp } from '@/utils/rounding';
+import { escapeCellText } from '@/utils/spreadsheet/cell-text';
 
-import { escapeCellText } from '../cell-text';
-
-/** Resolves the stored 0.01 mm, in metres and in feet. */
-const MAX_FRACTION_DIGITS = 5;
+/** With three, `12.125` could be read as 12125. */
+const MAX_FRACTION_DIGITS = 2;
 const LINE_END = '\r\n';
 /** Regions whose list separator is the semicolon although their decimal mark is the point. */
 const SEMICOLON_REGION_PATTERN = /-(CH|LI)$/;
@@ -26,11 +25,8 @@ export function getCsvDialect({ decimalMark, languageTag }: AppLocale): CsvDiale
   return { delimiter: usesSemicolon ? ';' : ',', decimalMark };
 }
 
-/** Pads three decimals to four, because `12.125` could be read as 12125. */
 function formatNumber(value: number, decimalMark: DecimalMark): string {
-  return String(roundHalfUp(value, MAX_FRACTION_DIGITS))
-    .replace(/\.\d{3}$/, '$&0')
-    .replace('.', decimalMark);
+  return String(roundHalfUp(value, MAX_FRACTION_DIGITS)).replace('.', decimalMark);
 }
 
 function formatCell(cell: ExportCell, decimalMark: DecimalMark): string {

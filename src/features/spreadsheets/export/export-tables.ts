@@ -11,6 +11,7 @@ import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { convertFromMm, type LengthUnit } from '@/utils/units';
 
+import { REEL_CHANGED_AT } from '../last-change';
 import type { ExportCell } from './csv-format';
 
 const MOVEMENTS_PER_PAGE = 2000;
@@ -47,10 +48,18 @@ const reelTable: ExportTable = {
     t('spreadsheets.headers.updatedAt'),
     t('spreadsheets.fields.archived'),
     t('spreadsheets.fields.id'),
+    // The import would read `Reel number` as a reference.
+    t('spreadsheets.headers.number'),
+    t('spreadsheets.fields.color'),
+    t('spreadsheets.fields.note'),
   ],
   async readPage(session, { t, lengthUnit }) {
     const yesLabel = t('spreadsheets.yes');
-    const rows = await session.select(REEL_COLUMNS).from(reels).orderBy(reels.nameKey, reels.id);
+    const colorLabels = t('reels.colors', { returnObjects: true });
+    const rows = await session
+      .select({ ...REEL_COLUMNS, updatedAt: REEL_CHANGED_AT })
+      .from(reels)
+      .orderBy(reels.nameKey, reels.number);
     return rows.map((reel) => [
       reel.name,
       reel.reference,
@@ -62,6 +71,9 @@ const reelTable: ExportTable = {
       new Date(reel.updatedAt),
       reel.archivedAt === null ? null : yesLabel,
       reel.id,
+      reel.number,
+      reel.color && colorLabels[reel.color],
+      reel.note,
     ]);
   },
 };

@@ -1,79 +1,93 @@
+import Columns from 'lucide-react-native/icons/columns-3';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
 import { Notice } from '@/components/display/Notice';
+import { ColumnPicker } from '@/components/import/ColumnPicker';
 import { Grid } from '@/components/layout/Grid';
-import { Section } from '@/components/layout/Section';
-import { type PickerOption, PickerSheet } from '@/components/overlays/PickerSheet';
 
-import { DETAIL_FIELDS, EXPORT_FIELDS, type Field } from '../read/columns';
-import { formatCell } from '../read/stock-rows';
-import { getCell } from '../read/table';
-import { shortenCellText } from './error-messages';
+import {
+  DETAIL_FIELDS,
+  type Field,
+  FIELDS,
+  hasLengthSource,
+  setColumn,
+  WORKSHEET_NAME_INDEX,
+} from '../read/fields';
+import { getColumns } from '../read/read-options';
+import type { StockLayout } from '../read/read-stock-file';
+import { formatSourceLabel } from './length-source-format';
+import { formatLayoutName } from './name-format';
 import type { ImportDraft } from './use-import-draft';
 
-const MAIN_FIELDS = [...DETAIL_FIELDS, 'length'] as const;
-const REQUIRED_FIELDS = ['name', 'length'] as const;
-const SAMPLE_ROW_COUNT = 3;
+const MAIN_FIELDS: Field[] = [...DETAIL_FIELDS, 'length'];
 
-/** Shows which column each field is read from, and lets the user choose another. */
-export function ColumnMatches({ draft }: { draft: ImportDraft }): ReactNode {
+interface ColumnMatchesProps {
+  draft: ImportDraft;
+  layout: StockLayout;
+}
+
+/** Shows which column each field is read from. It starts collapsed unless one is missing. */
+export function ColumnMatches({ draft, layout }: ColumnMatchesProps): ReactNode {
   const { t } = useTranslation();
-  const [editedField, setEditedField] = useState<Field | null>(null);
-  const { sheet, options } = draft;
-  const fields = [
-    ...MAIN_FIELDS,
-    ...EXPORT_FIELDS.filter((field) => field in sheet.matchedColumns),
-  ];
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+  const [showsAllFields, setShowsAllFields] = useState(false);
+  const columns = getColumns(draft.options, layout);
+  const lacksName = (columns.name ?? columns.cableType ?? columns.reference) === undefined;
+  const lacksLength = !hasLengthSource(columns);
+  const isExpanded = isExpandedByUser ?? (lacksName || lacksLength);
+  const fields = FIELDS.filter(
+    (field) =>
+      showsAllFields ||
+      MAIN_FIELDS.includes(field) ||
+      (columns[field] ?? layout.matchedColumns[field]) !== undefined,
+  );
+  const isWorkbook = draft.file.sheets.some(({ worksheetName }) => worksheetName !== null);
+  const worksheetOption = {
+    value: WORKSHEET_NAME_INDEX,
+    label: t('spreadsheets.columns.worksheetName'),
+  };
+  const title = [t('spreadsheets.columns.title'), formatLayoutName(layout, draft, t)];
+  const source = formatSourceLabel(columns, layout, t);
 
-  function getColumnLabel(columnIndex: number | undefined): string {
-    if (columnIndex === undefined) return t('spreadsheets.columns.none');
-    const header = shortenCellText(sheet.headers[columnIndex] ?? '');
-    return header || t('spreadsheets.columns.unnamed', { number: columnIndex + 1 });
-  }
-
-  function listColumnOptions(): PickerOption<number | null>[] {
-    const sampleRows = sheet.rows.slice(0, SAMPLE_ROW_COUNT);
-    const columnOptions = sheet.headers.map((_, columnIndex) => ({
-      value: columnIndex,
-      label: getColumnLabel(columnIndex),
-      description: sampleRows
-        .map((row) => shortenCellText(formatCell(getCell(row, columnIndex))))
-        .filter((text) => text !== '')
-        .join(' · '),
-    }));
-    return [...columnOptions, { value: null, label: getColumnLabel(undefined) }];
+  function changeColumn(field: Field, columnIndex: number | undefined): void {
+    setIsExpandedByUser(true);
+    draft.setColumns(layout, setColumn(columns, field, columnIndex));
   }
 
   return (
-    <Section title={t('spreadsheets.columns.title')}>
-      {REQUIRED_FIELDS.filter((field) => options.columns[field] === undefined).map((field) => (
-        <Notice key={field} tone="error" message={t(`spreadsheets.columns.missing.${field}`)} />
-      ))}
-      <Grid minCellWidth={160}>
-        {fields.map((field) => (
-          <ListRow
-            key={field}
-            title={t(`spreadsheets.fields.${field}`)}
-            subtitle={getColumnLabel(options.columns[field])}
-            onPress={() => setEditedField(field)}
-          />
-        ))}
-      </Grid>
-      {editedField && (
-        <PickerSheet
-          title={t(`spreadsheets.fields.${editedField}`)}
-          options={listColumnOptions()}
-          value={options.columns[editedField] ?? null}
-          onSelect={(columnIndex) =>
-            draft.updateOptions({
-              columns: { ...options.columns, [editedField]: columnIndex ?? undefined },
-            })
-          }
-          onClosed={() => setEditedField(null)}
-        />
+    <>
+      {lacksName && <Notice tone="error" message={t('spreadsheets.columns.missing.name')} />}
+      {lacksLength && layout.lengthOptions.length === 0 && (
+        <Notice tone="error" message={t('spreadsheets.columns.missing.length')} />
       )}
-    </Section>
+      <ListRow
+        icon={Columns}
+        title={title.filter(Boolean).join(' · ')}
+        subtitle={source && t('spreadsheets.columns.summary', { source })}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpandedByUser(!isExpanded)}
+      />
+      {isExpanded && (
+        <Grid minCellWidth={160}>
+          {fields.map((field) => (
+            <ColumnPicker
+              key={field}
+              fieldLabel={t(`spreadsheets.fields.${field}`)}
+              headers={layout.headers}
+              sampleRows={layout.sampleRows}
+              extraOptions={field === 'location' && isWorkbook ? [worksheetOption] : []}
+              columnIndex={columns[field]}
+              onChange={(columnIndex) => changeColumn(field, columnIndex)}
+            />
+          ))}
+        </Grid>
+      )}
+      {isExpanded && !showsAllFields && (
+        <Button label={t('spreadsheets.columns.showAll')} onPress={() => setShowsAllFields(true)} />
+      )}
+    </>
   );
 }

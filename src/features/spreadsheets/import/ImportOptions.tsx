@@ -1,76 +1,82 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { Notice } from '@/components/display/Notice';
-import { FileCard } from '@/components/layout/FileCard';
-import { PickerSheet } from '@/components/overlays/PickerSheet';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { Grid } from '@/components/layout/Grid';
+import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 
-import type { StockFile } from '../read/read-stock-file';
+import { listLayouts } from '../read/read-options';
+import type { StockSheet } from '../read/read-stock-file';
 import { ColumnMatches } from './ColumnMatches';
-import { countRows, ImportCounts } from './ImportCounts';
-import { NumberQuestions } from './NumberQuestions';
+import { ImportCounts } from './ImportCounts';
+import { ImportQuestions } from './ImportQuestions';
+import { formatSheetName } from './name-format';
+import { describeOmissions } from './omissions';
 import type { ImportDraft } from './use-import-draft';
 
-interface ImportOptionsProps {
-  file: StockFile;
+interface DraftProps {
   draft: ImportDraft;
 }
 
-function PlanSummary({ draft }: { draft: ImportDraft }): ReactNode {
+function PlanSummary({ draft }: DraftProps): ReactNode {
   const { t } = useTranslation();
-  const counts = countRows(draft);
-  const { skippedTotalCount } = draft.stock;
-  const differenceCount = draft.plan.lengthDifferences.length;
-  const isUpToDate = counts.added + counts.updated + counts.skipped + differenceCount === 0;
+  const { additions, changes, problems, matchCount } = draft.plan;
+  const isUpToDate = matchCount > 0 && additions.length + changes.length + problems.length === 0;
   return (
-    <>
-      <ImportCounts counts={counts} stage="planned" />
+    <Card>
+      <Text variant="strong">{draft.file.name}</Text>
+      <ImportCounts draft={draft} stage="planned" />
       {isUpToDate && <Notice tone="good" message={t('spreadsheets.preview.upToDate')} />}
-      {differenceCount > 0 && (
-        <Notice message={t('spreadsheets.preview.differences', { count: differenceCount })} />
-      )}
-      {skippedTotalCount > 0 && (
-        <Notice message={t('spreadsheets.preview.totals', { count: skippedTotalCount })} />
-      )}
-    </>
+      {describeOmissions(draft, t).map((message) => (
+        <Notice key={message} message={message} />
+      ))}
+    </Card>
+  );
+}
+
+function WorksheetSelection({ draft }: DraftProps): ReactNode {
+  const { t } = useTranslation();
+  const { file, options } = draft;
+
+  function toggleSheet(toggledSheet: StockSheet): void {
+    const sheets = file.sheets.filter((sheet) =>
+      sheet === toggledSheet ? !options.sheets.includes(sheet) : options.sheets.includes(sheet),
+    );
+    draft.updateOptions({ sheets });
+  }
+
+  return (
+    <Section title={t('spreadsheets.preview.worksheets')}>
+      <Grid>
+        {file.sheets.map((sheet, index) => (
+          <ListRow
+            key={index}
+            role="checkbox"
+            title={formatSheetName(sheet, file, t)}
+            isChecked={options.sheets.includes(sheet)}
+            onPress={() => toggleSheet(sheet)}
+          />
+        ))}
+      </Grid>
+    </Section>
   );
 }
 
 /** The summary of the import, and every choice about how the file is read. */
-export function ImportOptions({ file, draft }: ImportOptionsProps): ReactNode {
-  const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+export function ImportOptions({ draft }: DraftProps): ReactNode {
   return (
     <View style={styles.options}>
-      <NumberQuestions draft={draft} />
-      <FileCard
-        icon={FileSpreadsheet}
-        title={file.name}
-        description={t('spreadsheets.preview.notSaved')}
-      >
-        {!draft.needsDecimalMark && <PlanSummary draft={draft} />}
-      </FileCard>
-      {file.sheets.length > 1 && (
-        <ListRow
-          title={t('spreadsheets.preview.worksheet')}
-          subtitle={draft.sheet.name}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
-      <ColumnMatches draft={draft} />
-      {isPickerOpen && (
-        <PickerSheet
-          title={t('spreadsheets.preview.worksheet')}
-          options={file.sheets.map((sheet) => ({ value: sheet, label: sheet.name }))}
-          value={draft.sheet}
-          onSelect={draft.selectSheet}
-          onClosed={() => setIsPickerOpen(false)}
-        />
-      )}
+      <ImportQuestions draft={draft} />
+      {!draft.needsAnswer && <PlanSummary draft={draft} />}
+      {draft.file.sheets.length > 1 && <WorksheetSelection draft={draft} />}
+      {listLayouts(draft.options).map((layout) => (
+        <ColumnMatches key={layout.headers.join('\n')} draft={draft} layout={layout} />
+      ))}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
@@ -15,8 +15,8 @@ import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
 import type { StockFile } from '../read/read-stock-file';
 import { applyImport } from './apply-import';
-import { countRows, type RowCounts } from './ImportCounts';
 import { ImportOptions } from './ImportOptions';
+import type { FinishedImport } from './ImportResult';
 import { PreviewList } from './PreviewList';
 import type { SavedStock } from './saved-reels';
 import { useImportDraft } from './use-import-draft';
@@ -25,7 +25,7 @@ interface ImportPreviewProps {
   file: StockFile;
   savedStock: SavedStock;
   onChooseFile: () => unknown;
-  onImported: (counts: RowCounts) => void;
+  onImported: (finishedImport: FinishedImport) => void;
 }
 
 export function ImportPreview({
@@ -40,22 +40,23 @@ export function ImportPreview({
   const save = useSave();
   const draft = useImportDraft(file, savedStock);
   const [progress, setProgress] = useState<number | null>(null);
-  const counts = countRows(draft);
-  useDiscardGuard(draft.selectedReelIds.size > 0 && progress === null);
+  const { additions } = draft.plan;
+  useDiscardGuard(draft.isSelectionEdited && progress === null);
 
   async function confirmImport(): Promise<void> {
-    const { isSaved } = await save((transaction) =>
-      applyImport(transaction, draft.changes, setProgress),
+    const changes = [...draft.selectedChanges];
+    const result = await save((transaction) =>
+      applyImport(transaction, { additions, changes }, setProgress),
     );
-    if (isSaved) onImported(counts);
+    if (result.isSaved) onImported({ batchId: result.value, draft });
     else setProgress(null);
   }
 
-  const options = <ImportOptions file={file} draft={draft} />;
+  const options = <ImportOptions draft={draft} />;
   const placeholder = (
     <EmptyState
       icon={ListIcon}
-      title={t(`spreadsheets.preview.${draft.needsDecimalMark ? 'awaitingAnswer' : 'noChanges'}`)}
+      title={t(`spreadsheets.preview.${draft.needsAnswer ? 'awaitingAnswer' : 'noChanges'}`)}
     />
   );
   const confirmButton = (
@@ -64,7 +65,7 @@ export function ImportPreview({
       size="large"
       label={t('common.confirm')}
       isLocked={isLocked}
-      isDisabled={draft.needsDecimalMark || counts.added + counts.updated === 0}
+      isDisabled={draft.needsAnswer || additions.length + draft.selectedChanges.size === 0}
       onPress={() => runPremium(confirmImport)}
     />
   );
@@ -87,7 +88,7 @@ export function ImportPreview({
         progress === null ? (
           confirmButton
         ) : (
-          <ProgressBar label={t('spreadsheets.import.saving')} fraction={progress} />
+          <TaskProgressBar label={t('spreadsheets.import.saving')} fraction={progress} />
         )
       }
     >

@@ -2,7 +2,13 @@ import { screen } from 'expo-router/testing-library';
 
 import { createMemoryFile } from '@test/memory-file-service';
 import { renderApp } from '@test/render-app';
-import { doubleTapButton, pressButton, pressControl, selectRadio } from '@test/screen-actions';
+import {
+  doubleTapButton,
+  openPath,
+  pressButton,
+  pressControl,
+  selectRadio,
+} from '@test/screen-actions';
 import { expectAlert, getButton } from '@test/screen-queries';
 import { listAllReels } from '@test/spreadsheets';
 import { createWorkbook } from '@test/workbook';
@@ -101,25 +107,90 @@ describe('into an empty database', () => {
     expect(screen.getByText('304.8 m')).toBeOnTheScreen();
   });
 
+  test('the column matches are collapsed, and the unread columns are listed', async () => {
+    await chooseFile('Name,Supplier,Length (m)\nRiser,Acme,500');
+    expect(screen.getByText('Columns left out: Supplier')).toBeOnTheScreen();
+    expect(getButton(/^Columns/)).toBeCollapsed();
+  });
+
   test('a column match can be changed', async () => {
-    await chooseFile('Name,Length (m),Counted (ft)\nRiser,500,100');
-    await pressButton('Length, Length (m)');
-    await pressControl('radio', /^Counted/);
+    await chooseFile('Name,Length (ft),Counted (m)\nRiser,100,20');
+    await pressButton(/^Columns/);
+    await pressButton('Length, Counted (m)');
+    await pressControl('radio', /^Length \(ft\)/);
     expect(screen.getByText('30.5 m')).toBeOnTheScreen();
   });
 
-  test('another worksheet of a workbook can be chosen', async () => {
+  test('two plausible length columns are asked about', async () => {
+    await chooseFile('Name,March (m),April (m)\nRiser,400,90\nTrunk,50,45');
+    expect(getButton('Confirm')).toBeDisabled();
+    await selectRadio('Which is the length left on each reel?', 'April (m), 90 · 45');
+    expect(screen.getByText('90.0 m')).toBeOnTheScreen();
+  });
+
+  test('only ticked worksheets are imported', async () => {
     const header = ['Name', 'Length (m)'];
     const sheets = { Van: [header, ['Riser', 5]], Store: [header, ['Trunk', 7.5]] };
     await chooseFile(createWorkbook(sheets), 'stock.xlsx');
-    await pressButton('Worksheet, Van');
-    await pressControl('radio', 'Store');
-    expect(screen.getByText('7.5 m')).toBeOnTheScreen();
+    await pressControl('checkbox', 'Van');
+    await pressButton('Confirm');
+    expect(await listLengthsM()).toEqual([['Trunk', 7.5]]);
   });
 
-  test('a file that is not UTF-8 gets instructions', async () => {
-    await chooseFile(Buffer.from('Nom;Longueur\nCâble;5', 'latin1'));
-    expectAlert(/choose Save As, then “CSV UTF-8”/);
+  test.each([
+    ['The same reels', 2],
+    ['A new delivery', 3],
+  ])('rows that match only by name can be "%s"', async (answer, reelCount) => {
+    await chooseFile('Name,Part no,Qty,Length (m)\nCat6,P-1,1,305');
+    await pressButton('Confirm');
+    await chooseFile('Name,Part no,Qty,Length (m)\nCat6,P-1,2,305');
+    expect(getButton('Confirm')).toBeDisabled();
+    await selectRadio('The same reels, or a new delivery?', answer);
+    await pressButton('Confirm');
+    expect(await listLengthsM()).toHaveLength(reelCount);
+  });
+
+  test('a changed detail can be unticked', async () => {
+    await chooseFile(STOCK_CSV);
+    await pressButton('Confirm');
+    await chooseFile(STOCK_CSV.replace('Riser,00731,Van 4', 'Mains,00731,Yard'));
+    await pressControl('checkbox', /Name: Mains \(was Riser\)/);
+    await pressButton('Confirm');
+    expect((await listAllReels(app.database))[0]).toMatchObject({
+      name: 'Riser',
+      location: 'Yard',
+    });
+  });
+
+  test('the result says what was left out', async () => {
+    await chooseFile(`${STOCK_CSV}Spur,S-1,Store,lots\nTotal,,,200.5`);
+    await pressButton('Confirm');
+    expect(screen.getByText('1 total row left out')).toBeOnTheScreen();
+    expect(screen.getByText(/“lots” is not a length/)).toBeOnTheScreen();
+  });
+
+  test('the import can be undone from its result', async () => {
+    await chooseFile(STOCK_CSV);
+    await pressButton('Confirm');
+    await pressButton('Undo this import');
+    await pressButton('Undo');
+    expect(await listLengthsM()).toEqual([]);
+    expect(getButton('Confirm')).toBeEnabled();
+  });
+
+  test('the import can be undone later', async () => {
+    await chooseFile(STOCK_CSV);
+    await pressButton('Confirm');
+    await openPath('/spreadsheets');
+    await pressButton('Undo an import');
+    await pressButton(/, 2 reels$/);
+    await pressButton('Undo');
+    expect(await listLengthsM()).toEqual([]);
+  });
+
+  test('an .xls file gets instructions', async () => {
+    await chooseFile(Buffer.from('d0cf11e0a1b11ae100000000', 'hex'));
+    expectAlert(/save it as “Excel Workbook/);
   });
 
   test('the preview of 2,000 rows is virtualised', async () => {

@@ -1,27 +1,23 @@
-import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/controls/Button';
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Text } from '@/components/display/Text';
+import { type ImportFileState, useImportFile } from '@/components/import/use-import-file';
 import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { FileCard } from '@/components/layout/FileCard';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
-import type { StockFile } from '../read/read-stock-file';
-import { ImportCounts, type RowCounts } from './ImportCounts';
+import { readStockFile, type StockFile } from '../read/read-stock-file';
 import { ImportPreview } from './ImportPreview';
+import { type FinishedImport, ImportResult } from './ImportResult';
 import { readSavedStock } from './saved-reels';
-import { type StockFileState, useStockFile } from './use-stock-file';
 
 const GUIDE_TOPICS = ['columns', 'savedReels'] as const;
 
@@ -29,7 +25,10 @@ interface StepProps {
   onChooseFile: () => unknown;
 }
 
-function FileStep({ state, onChooseFile }: StepProps & { state: StockFileState }): ReactNode {
+function FileStep({
+  state,
+  onChooseFile,
+}: StepProps & { state: ImportFileState<StockFile> }): ReactNode {
   const { t } = useTranslation();
   const action = { variant: 'primary', icon: FolderOpen, onPress: onChooseFile } as const;
   const isReading = state.status === 'reading';
@@ -69,42 +68,22 @@ function FileStep({ state, onChooseFile }: StepProps & { state: StockFileState }
   );
 }
 
-function ResultStep({
-  fileName,
-  counts,
-  onChooseFile,
-}: StepProps & { fileName: string; counts: RowCounts }): ReactNode {
-  const { t } = useTranslation();
-  const title = t('spreadsheets.import.done');
-  return (
-    <Screen title={t('spreadsheets.import.title')}>
-      <LiveRegion role="alert" message={title}>
-        <FileCard icon={CircleCheck} title={title} description={fileName}>
-          <ImportCounts counts={counts} stage="done" />
-        </FileCard>
-      </LiveRegion>
-      <Button
-        variant="primary"
-        size="large"
-        label={t('spreadsheets.import.showReels')}
-        onPress={() => router.dismissTo('/reels')}
-      />
-      <Button
-        icon={FolderOpen}
-        label={t('spreadsheets.import.chooseAnother')}
-        onPress={onChooseFile}
-      />
-    </Screen>
-  );
-}
-
 function FileImport({ file, onChooseFile }: StepProps & { file: StockFile }): ReactNode {
   const { t } = useTranslation();
-  const [counts, setCounts] = useState<RowCounts | null>(null);
-  const query = useDatabaseQuery(['import', 'savedStock'], readSavedStock, { enabled: !counts });
+  const [finishedImport, setFinishedImport] = useState<FinishedImport | null>(null);
+  const query = useDatabaseQuery(['import', 'savedStock'], readSavedStock, {
+    enabled: !finishedImport,
+  });
 
-  if (counts)
-    return <ResultStep fileName={file.name} counts={counts} onChooseFile={onChooseFile} />;
+  if (finishedImport) {
+    return (
+      <ImportResult
+        {...finishedImport}
+        onChooseFile={onChooseFile}
+        onUndone={() => setFinishedImport(null)}
+      />
+    );
+  }
   if (!query.isSuccess) {
     return (
       <Screen title={t('spreadsheets.import.title')}>
@@ -117,14 +96,14 @@ function FileImport({ file, onChooseFile }: StepProps & { file: StockFile }): Re
       file={file}
       savedStock={query.data}
       onChooseFile={onChooseFile}
-      onImported={setCounts}
+      onImported={setFinishedImport}
     />
   );
 }
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { state, chooseFile } = useStockFile();
+  const { state, chooseFile } = useImportFile(readStockFile);
   return (
     <PremiumRoute title={t('spreadsheets.import.title')}>
       {state.status === 'loaded' ? (

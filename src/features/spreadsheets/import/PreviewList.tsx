@@ -5,40 +5,76 @@ import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
 import { List } from '@/components/layout/List';
 import { Section } from '@/components/layout/Section';
+import type { NewReel } from '@/features/ledger/reel-writes';
+import { groupByKey } from '@/utils/group-by-key';
 
+import type { RowProblem } from '../read/row-problem';
 import type { ImportPlan } from './plan-import';
-import { AdditionRow, DetailUpdateRow, LengthDifferenceRow, ProblemRow } from './PreviewRows';
+import { AdditionRow, ChangeRow, ProblemRow } from './PreviewRows';
+import type { ReelChange } from './reel-changes';
 import type { ImportDraft } from './use-import-draft';
 
-/** The sections that need the user's attention are first. */
-const SECTIONS = ['problems', 'lengthDifferences', 'detailUpdates', 'additions'] as const;
-type SectionName = (typeof SECTIONS)[number];
+const CHANGE_SECTIONS = ['lengthChanges', 'detailChanges', 'outdatedChanges'] as const;
+type ChangeSection = (typeof CHANGE_SECTIONS)[number];
 
 type PreviewItem =
-  | { type: 'heading'; value: SectionName }
-  | { [Name in SectionName]: { type: Name; value: ImportPlan[Name][number] } }[SectionName];
+  | { type: 'heading'; section: 'problems' | 'additions' }
+  | { type: 'changeHeading'; section: ChangeSection; changes: ReelChange[] }
+  | { type: 'problem'; problem: RowProblem }
+  | { type: 'change'; change: ReelChange }
+  | { type: 'addition'; addition: NewReel };
 
-function listPreviewItems(plan: ImportPlan): PreviewItem[] {
-  return SECTIONS.filter((name) => plan[name].length > 0).flatMap((name): PreviewItem[] => [
-    { type: 'heading', value: name },
-    ...plan[name].map((value) => ({ type: name, value }) as PreviewItem),
-  ]);
+function getChangeSection({ field, isOutdated }: ReelChange): ChangeSection {
+  if (field === 'length') return 'lengthChanges';
+  return isOutdated ? 'outdatedChanges' : 'detailChanges';
 }
 
-function LengthSelectionControls({ draft }: { draft: ImportDraft }): ReactNode {
+function buildSection(heading: PreviewItem, items: PreviewItem[]): PreviewItem[] {
+  return items.length > 0 ? [heading, ...items] : [];
+}
+
+/** The sections that need the user's attention are first. */
+function listPreviewItems(plan: ImportPlan): PreviewItem[] {
+  const changesBySection = groupByKey(plan.changes, getChangeSection);
+  return [
+    buildSection(
+      { type: 'heading', section: 'problems' },
+      plan.problems.map((problem) => ({ type: 'problem', problem })),
+    ),
+    ...CHANGE_SECTIONS.map((section) => {
+      const changes = changesBySection.get(section) ?? [];
+      return buildSection(
+        { type: 'changeHeading', section, changes },
+        changes.map((change) => ({ type: 'change', change })),
+      );
+    }),
+    buildSection(
+      { type: 'heading', section: 'additions' },
+      plan.additions.map((addition) => ({ type: 'addition', addition })),
+    ),
+  ].flat();
+}
+
+interface ChangeHeadingProps {
+  draft: ImportDraft;
+  section: ChangeSection;
+  changes: ReelChange[];
+}
+
+function ChangeHeading({ draft, section, changes }: ChangeHeadingProps): ReactNode {
   const { t } = useTranslation();
-  const reelIds = draft.plan.lengthDifferences.map(({ reel }) => reel.id);
-  const isAllSelected = reelIds.every((reelId) => draft.selectedReelIds.has(reelId));
+  const isAllSelected = changes.every((change) => draft.selectedChanges.has(change));
   return (
-    <>
-      <Notice message={t('spreadsheets.preview.lengthHint')} />
-      {reelIds.length > 1 && (
+    <Section title={t(`spreadsheets.preview.sections.${section}`)}>
+      {section === 'lengthChanges' && <Notice message={t('spreadsheets.preview.lengthHint')} />}
+      {section === 'outdatedChanges' && <Notice message={t('spreadsheets.preview.outdatedHint')} />}
+      {changes.length > 1 && (
         <Button
           label={t(`spreadsheets.preview.${isAllSelected ? 'deselectAll' : 'selectAll'}`)}
-          onPress={() => draft.setLengthsSelected(reelIds, !isAllSelected)}
+          onPress={() => draft.setChangesSelected(changes, !isAllSelected)}
         />
       )}
-    </>
+    </Section>
   );
 }
 
@@ -52,34 +88,27 @@ interface PreviewListProps {
 /** Lists every row that is rejected, added or changed. */
 export function PreviewList({ draft, header, placeholder }: PreviewListProps): ReactNode {
   const { t } = useTranslation();
-  const { plan, needsDecimalMark, selectedReelIds } = draft;
-  const items = useMemo(
-    () => (needsDecimalMark ? [] : listPreviewItems(plan)),
-    [plan, needsDecimalMark],
-  );
+  const { plan, needsAnswer } = draft;
+  const items = useMemo(() => (needsAnswer ? [] : listPreviewItems(plan)), [plan, needsAnswer]);
 
-  function renderItem({ item: { type, value } }: { item: PreviewItem }): ReactElement {
-    switch (type) {
+  function renderItem({ item }: { item: PreviewItem }): ReactElement {
+    switch (item.type) {
       case 'heading':
+        return <Section title={t(`spreadsheets.preview.sections.${item.section}`)} />;
+      case 'changeHeading':
+        return <ChangeHeading draft={draft} section={item.section} changes={item.changes} />;
+      case 'problem':
+        return <ProblemRow problem={item.problem} />;
+      case 'change':
         return (
-          <Section title={t(`spreadsheets.preview.sections.${value}`)}>
-            {value === 'lengthDifferences' && <LengthSelectionControls draft={draft} />}
-          </Section>
-        );
-      case 'problems':
-        return <ProblemRow problem={value} />;
-      case 'lengthDifferences':
-        return (
-          <LengthDifferenceRow
-            difference={value}
-            isSelected={selectedReelIds.has(value.reel.id)}
-            onChange={(isSelected) => draft.setLengthsSelected([value.reel.id], isSelected)}
+          <ChangeRow
+            change={item.change}
+            isSelected={draft.selectedChanges.has(item.change)}
+            onChange={(isSelected) => draft.setChangesSelected([item.change], isSelected)}
           />
         );
-      case 'detailUpdates':
-        return <DetailUpdateRow update={value} />;
-      case 'additions':
-        return <AdditionRow addition={value} />;
+      case 'addition':
+        return <AdditionRow addition={item.addition} />;
     }
   }
 

@@ -8,14 +8,14 @@ import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
+import type { NewReel } from '@/features/ledger/reel-writes';
 import { isEstimate } from '@/features/measure/range';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
-import { DETAIL_FIELDS } from '../read/columns';
 import type { RowProblem } from '../read/row-problem';
-import { formatRowProblem } from './error-messages';
-import type { Addition, DetailUpdate, LengthDifference } from './plan-import';
+import { formatProblem, formatRowPosition } from './problem-messages';
+import type { ReelChange } from './reel-changes';
 
 export function ProblemRow({ problem }: { problem: RowProblem }): ReactNode {
   const { t } = useTranslation();
@@ -24,21 +24,23 @@ export function ProblemRow({ problem }: { problem: RowProblem }): ReactNode {
   return (
     <Card accessible style={styles.card}>
       <Text variant="strong" color="danger">
-        {t('spreadsheets.preview.line', { line: problem.line })}
+        {formatRowPosition(problem, t)}
       </Text>
-      <Text size={16}>{formatRowProblem(problem, lengthUnit, { t, formatNumber })}</Text>
+      <Text size={16}>{formatProblem(problem, lengthUnit, { t, formatNumber })}</Text>
     </Card>
   );
 }
 
-export function AdditionRow({ addition }: { addition: Addition }): ReactNode {
+export function AdditionRow({ addition }: { addition: NewReel }): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const { details, measurement, isArchived } = addition;
   const subtitle = [
     details.reference,
-    details.cableType,
+    details.cableType !== details.name && details.cableType,
+    details.color && t(`reels.colors.${details.color}`),
     details.location,
+    details.note,
     isEstimate(measurement) && t('spreadsheets.preview.estimate'),
     isArchived && t('spreadsheets.fields.archived'),
   ]
@@ -59,47 +61,42 @@ export function AdditionRow({ addition }: { addition: Addition }): ReactNode {
   );
 }
 
-export function DetailUpdateRow({ update }: { update: DetailUpdate }): ReactNode {
+function useChangeDescription({ field, row, reel }: ReelChange): string {
   const { t } = useTranslation();
-  const { reel, details } = update;
-  return (
-    <Card accessible style={styles.card}>
-      <Text variant="strong">{reel.name}</Text>
-      {DETAIL_FIELDS.filter((field) => field in details).map((field) => (
-        <Text key={field} variant="caption" color="muted">
-          {t(`spreadsheets.preview.${reel[field] === null ? 'valueSet' : 'valueChanged'}`, {
-            field: t(`spreadsheets.fields.${field}`),
-            saved: reel[field] ?? '',
-            imported: details[field] ?? '',
-          })}
-        </Text>
-      ))}
-    </Card>
-  );
+  const { formatLength } = useLengthFormat();
+  if (field === 'length') {
+    return t('spreadsheets.preview.lengthDifference', {
+      saved: formatLength(reel.currentLengthMm),
+      imported: formatLength(row.measurement?.lengthMm ?? 0),
+    });
+  }
+  const [saved, imported] = [{ ...reel, isArchived: reel.archivedAt !== null }, row].map((item) => {
+    if (field === 'archived') return t(`spreadsheets.${item.isArchived ? 'yes' : 'no'}`);
+    return field === 'color' ? item.color && t(`reels.colors.${item.color}`) : item[field];
+  });
+  return t(`spreadsheets.preview.${saved ? 'valueChanged' : 'valueSet'}`, {
+    field: t(`spreadsheets.fields.${field}`),
+    saved: saved ?? '',
+    imported: imported ?? '',
+  });
 }
 
-interface LengthDifferenceRowProps {
-  difference: LengthDifference;
+interface ChangeRowProps {
+  change: ReelChange;
   isSelected: boolean;
   onChange: (isSelected: boolean) => void;
 }
 
-export function LengthDifferenceRow({
-  difference: { reel, measurement },
-  isSelected,
-  onChange,
-}: LengthDifferenceRowProps): ReactNode {
+export function ChangeRow({ change, isSelected, onChange }: ChangeRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatLength } = useLengthFormat();
-  const archivedLabel = reel.archivedAt !== null && t('spreadsheets.fields.archived');
+  const description = useChangeDescription(change);
+  const { name, reference, location, archivedAt } = change.reel;
+  const archivedLabel = archivedAt !== null && t('spreadsheets.fields.archived');
   return (
     <ListRow
       role="checkbox"
-      title={[reel.name, reel.reference, archivedLabel].filter(Boolean).join(' · ')}
-      subtitle={t('spreadsheets.preview.lengthDifference', {
-        saved: formatLength(reel.currentLengthMm),
-        imported: formatLength(measurement.lengthMm),
-      })}
+      title={[name, reference, location, archivedLabel].filter(Boolean).join(' · ')}
+      subtitle={description}
       isChecked={isSelected}
       onPress={() => onChange(!isSelected)}
     />

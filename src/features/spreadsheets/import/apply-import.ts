@@ -1,49 +1,42 @@
+import { createBatch } from '@/features/ledger/batches';
 import { createReels, type ReelUpdate, updateReels } from '@/features/ledger/reel-writes';
 import type { Transaction } from '@/utils/database/database';
 
-import type { Addition, ImportPlan } from './plan-import';
+import type { ImportPlan } from './plan-import';
+import type { ReelChange } from './reel-changes';
 
-const BATCH_SIZE = 500;
+const CHUNK_SIZE = 500;
 
-/** What Confirm writes. Each reel has at most one update. */
-export interface ImportChanges {
-  additions: Addition[];
-  updates: ReelUpdate[];
-}
-
-/** Keeps the length differences of `selectedReelIds` only. */
-export function selectChanges(
-  plan: ImportPlan,
-  selectedReelIds: ReadonlySet<string>,
-): ImportChanges {
+/** Merges the changes of each reel into one update. */
+function buildUpdates(changes: ReelChange[]): ReelUpdate[] {
   const updates = new Map<string, ReelUpdate>();
-  for (const { reel, details } of plan.detailUpdates) {
-    updates.set(reel.id, { reelId: reel.id, details, lengthChange: null });
+  for (const { reel, update } of changes) {
+    const earlierUpdate = updates.get(reel.id);
+    const details = { ...earlierUpdate?.details, ...update.details };
+    updates.set(reel.id, { ...earlierUpdate, ...update, reelId: reel.id, details });
   }
-  for (const { reel, measurement } of plan.lengthDifferences) {
-    if (!selectedReelIds.has(reel.id)) continue;
-    updates.set(reel.id, {
-      reelId: reel.id,
-      details: updates.get(reel.id)?.details ?? {},
-      lengthChange: { type: 'corrected', measurement },
-    });
-  }
-  return { additions: plan.additions, updates: [...updates.values()] };
+  return [...updates.values()];
 }
 
-/** `onProgress` receives a fraction from 0 to 1 before each batch. */
+/**
+ * Writes `additions` and `changes` as one batch, and returns its id.
+ * `onProgress` receives a fraction from 0 to 1 before each chunk.
+ */
 export async function applyImport(
   transaction: Transaction,
-  { additions, updates }: ImportChanges,
+  { additions, changes }: Pick<ImportPlan, 'additions' | 'changes'>,
   onProgress?: (fraction: number) => void,
-): Promise<void> {
+): Promise<number> {
+  const batchId = await createBatch(transaction, 'import');
+  const updates = buildUpdates(changes);
   const totalCount = additions.length + updates.length;
-  for (let offset = 0; offset < additions.length; offset += BATCH_SIZE) {
+  for (let offset = 0; offset < additions.length; offset += CHUNK_SIZE) {
     onProgress?.(offset / totalCount);
-    await createReels(transaction, additions.slice(offset, offset + BATCH_SIZE));
+    await createReels(transaction, additions.slice(offset, offset + CHUNK_SIZE), batchId);
   }
-  for (let offset = 0; offset < updates.length; offset += BATCH_SIZE) {
+  for (let offset = 0; offset < updates.length; offset += CHUNK_SIZE) {
     onProgress?.((additions.length + offset) / totalCount);
-    await updateReels(transaction, updates.slice(offset, offset + BATCH_SIZE));
+    await updateReels(transaction, updates.slice(offset, offset + CHUNK_SIZE), batchId);
   }
+  return batchId;
 }

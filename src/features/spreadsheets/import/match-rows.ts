@@ -1,128 +1,128 @@
 import { groupByKey } from '@/utils/group-by-key';
-import { foldText } from '@/utils/text';
+import { createGroupKey, foldText } from '@/utils/text';
+import { getDisplayedLengthMm } from '@/utils/units';
 
-import { normalizeCellText } from '../cell-text';
-import type { RowProblem } from '../read/row-problem';
+import { findReelName } from '../read/row-details';
+import { createRowProblem, type RowProblem } from '../read/row-problem';
 import type { StockRow } from '../read/stock-rows';
+import { type MatchKeys, pairByName } from './pair-by-name';
 import type { SavedReel } from './saved-reels';
 
-interface Matches {
-  pairs: { row: StockRow; reel: SavedReel }[];
-  unmatchedRows: StockRow[];
-  problems: RowProblem[];
+export interface Matches {
+  /** The rows that an id or a reel's own reference identifies. */
+  identifiedReels: Map<StockRow, SavedReel>;
+  /** The rows that may be saved reels or a new delivery. */
+  reelsByName: Map<StockRow, SavedReel>;
+  problems: Map<StockRow, RowProblem>;
 }
 
-/** The id, and the folded name and reference. Each is `''` when absent. */
-interface Keys {
-  id: string;
-  name: string;
-  reference: string;
-}
+type Keyed<Item> = MatchKeys & { item: Item };
 
-interface Candidate<Item> extends Keys {
-  item: Item;
-}
-
-/** A row and a reel match when their keys are equal. An empty key matches nothing. */
-interface MatchRule {
-  getRowKey: (row: Keys) => string;
-  getReelKey: (reel: Keys) => string;
-}
-
-function getFullKey({ reference, name }: Keys): string {
-  return reference && name ? `${reference}\n${name}` : '';
-}
-
-/** Returns `00731` as Excel saves it after reading it as a number. */
+/** A spreadsheet program saves `00731` as `731`. */
 function removeLeadingZeros(reference: string): string {
   return reference.replace(/^0+(?=\d+$)/, '');
 }
 
-/** In order of precedence. Each rule sees only the rows and reels that earlier rules left. */
-const MATCH_RULES: MatchRule[] = [
-  { getRowKey: ({ id }) => id, getReelKey: ({ id }) => id },
-  // Duplicated reels share a reference and differ in name.
-  { getRowKey: getFullKey, getReelKey: getFullKey },
-  { getRowKey: ({ reference }) => reference, getReelKey: ({ reference }) => reference },
-  {
-    getRowKey: getFullKey,
-    getReelKey: (reel) => getFullKey({ ...reel, reference: removeLeadingZeros(reel.reference) }),
-  },
-  // By name, when the row or the reel has no reference.
-  { getRowKey: (row) => (row.reference ? '' : row.name), getReelKey: ({ name }) => name },
-  { getRowKey: ({ name }) => name, getReelKey: (reel) => (reel.reference ? '' : reel.name) },
-];
-
-function createCandidate<Item extends StockRow | SavedReel>(item: Item): Candidate<Item> {
+function createKeys<Item extends StockRow | SavedReel>(
+  item: Item,
+  name: string | null,
+  color: string | null,
+  lengthMm: number | undefined,
+): Keyed<Item> {
   return {
     item,
-    id: item.id ?? '',
-    name: foldText(normalizeCellText(item.name ?? '')),
-    reference: foldText(normalizeCellText(item.reference ?? '')),
+    name: createGroupKey(name),
+    reference: removeLeadingZeros(foldText(item.reference ?? '')),
+    cableType: createGroupKey(item.cableType),
+    location: createGroupKey(item.location),
+    color: color ?? '',
+    note: item.note ?? '',
+    lengthMm: getDisplayedLengthMm(lengthMm ?? 0, 'm'),
   };
 }
 
-function groupByNonEmptyKey<Item>(
-  items: Iterable<Item>,
-  getKey: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const groups = groupByKey(items, getKey);
-  groups.delete('');
-  return groups;
+/** Pairs each row and reel whose non-empty key no other row and no other reel has. */
+function pairByUniqueKey(
+  rows: Keyed<StockRow>[],
+  reels: Keyed<SavedReel>[],
+  getKey: (keys: Keyed<StockRow | SavedReel>) => string,
+): [Keyed<StockRow>, Keyed<SavedReel>][] {
+  const reelGroups = groupByKey(reels, getKey);
+  return [...groupByKey(rows, getKey)].flatMap(([key, [row, otherRow]]) => {
+    const [reel, otherReel] = reelGroups.get(key) ?? [];
+    return key !== '' && reel && !otherRow && !otherReel ? [[row, reel]] : [];
+  });
 }
 
-function hasReferenceConflict(row: Keys, reel: Keys): boolean {
-  if (row.reference === '' || reel.reference === '') return false;
-  return row.reference !== reel.reference && row.reference !== removeLeadingZeros(reel.reference);
-}
-
-/** Pairs each row with at most one reel, and each reel with at most one row, in linear time. */
-export function matchRows(stockRows: StockRow[], savedReels: SavedReel[]): Matches {
-  const pendingRows = new Set(stockRows.map(createCandidate));
-  const pendingReels = new Set(savedReels.map(createCandidate));
-  const pairs: Matches['pairs'] = [];
-  const problems: RowProblem[] = [];
-
-  function rejectRepeatedRow(row: Candidate<StockRow>, otherRow: Candidate<StockRow>): void {
-    problems.push({ line: row.item.line, code: 'sameReel', otherLine: otherRow.item.line });
-    pendingRows.delete(row);
-  }
-
-  function pairRow(row: Candidate<StockRow>, reel: Candidate<SavedReel>): void {
-    if (hasReferenceConflict(row, reel)) {
-      const savedReference = reel.item.reference ?? '';
-      problems.push({ line: row.item.line, code: 'referenceConflict', savedReference });
+function matchIds(rows: Keyed<StockRow>[], reels: Keyed<SavedReel>[], matches: Matches): void {
+  const reelsById = new Map(reels.map((reel) => [reel.item.id, reel]));
+  for (const [id, [row, ...laterRows]] of groupByKey(rows, ({ item }) => item.id)) {
+    if (id === null) continue;
+    const { worksheetName, line } = row.item;
+    for (const { item } of laterRows) {
+      const problem = { code: 'sameReel', otherRow: { worksheetName, line } } as const;
+      matches.problems.set(item, createRowProblem(item, problem));
+    }
+    const reel = reelsById.get(id);
+    if (!reel) continue;
+    // A copied row that kept its id must not overwrite the original.
+    if (row.reference && reel.reference && row.reference !== reel.reference) {
+      const problem = {
+        code: 'referenceConflict',
+        savedReference: reel.item.reference ?? '',
+      } as const;
+      matches.problems.set(row.item, createRowProblem(row.item, problem));
     } else {
-      pairs.push({ row: row.item, reel: reel.item });
-      pendingReels.delete(reel);
+      matches.identifiedReels.set(row.item, reel.item);
     }
   }
+}
 
-  for (const [firstRow, ...laterRows] of groupByNonEmptyKey(pendingRows, ({ id }) => id).values()) {
-    for (const row of laterRows) rejectRepeatedRow(row, firstRow);
+function matchReferences(
+  rows: Keyed<StockRow>[],
+  reels: Keyed<SavedReel>[],
+  matches: Matches,
+): void {
+  const { identifiedReels, problems } = matches;
+  const takenReels = new Set(identifiedReels.values());
+  const pairs = [
+    ...pairByUniqueKey(rows, reels, ({ item }) => foldText(item.reference ?? '')),
+    // Without its leading zeros, a reference needs the name to agree too.
+    ...pairByUniqueKey(rows, reels, ({ reference }) => reference).filter(
+      ([row, reel]) => row.name === reel.name,
+    ),
+  ];
+  for (const [row, reel] of pairs) {
+    const isTaken =
+      identifiedReels.has(row.item) || problems.has(row.item) || takenReels.has(reel.item);
+    const hasOtherColor = row.color !== '' && reel.color !== '' && row.color !== reel.color;
+    if (isTaken || hasOtherColor || row.item.hasProductReference) continue;
+    identifiedReels.set(row.item, reel.item);
+    takenReels.add(reel.item);
   }
-  for (const rows of groupByNonEmptyKey(pendingRows, getFullKey).values()) {
-    const keptRow = rows.find(({ id }) => id !== '') ?? rows[0];
-    for (const row of rows) if (row !== keptRow && row.id === '') rejectRepeatedRow(row, keptRow);
-  }
+}
 
-  for (const { getRowKey, getReelKey } of MATCH_RULES) {
-    const reelGroups = groupByNonEmptyKey(pendingReels, getReelKey);
-    for (const [key, rows] of groupByNonEmptyKey(pendingRows, getRowKey)) {
-      const reels = reelGroups.get(key);
-      if (!reels) continue;
-      const [firstRow, secondRow] = rows;
-      for (const row of rows) {
-        pendingRows.delete(row);
-        if (reels.length > 1) {
-          problems.push({ line: row.item.line, code: 'severalReels', reelCount: reels.length });
-        } else if (secondRow) {
-          rejectRepeatedRow(row, row === firstRow ? secondRow : firstRow);
-        } else {
-          pairRow(row, reels[0]);
-        }
-      }
-    }
-  }
-  return { pairs, problems, unmatchedRows: [...pendingRows].map(({ item }) => item) };
+/** Pairs each row with at most one reel, and each reel with at most one row. */
+export function matchRows(stockRows: StockRow[], savedReels: SavedReel[]): Matches {
+  const rows = stockRows.map((row) =>
+    createKeys(row, findReelName(row), row.color ?? row.unknownColor, row.measurement?.lengthMm),
+  );
+  const reels = savedReels.map((reel) =>
+    createKeys(reel, reel.name, reel.color, reel.currentLengthMm),
+  );
+  const matches: Matches = {
+    identifiedReels: new Map(),
+    reelsByName: new Map(),
+    problems: new Map(),
+  };
+  matchIds(rows, reels, matches);
+  matchReferences(rows, reels, matches);
+
+  const takenReels = new Set(matches.identifiedReels.values());
+  const namePairs = pairByName(
+    rows.filter(({ item }) => !matches.identifiedReels.has(item) && !matches.problems.has(item)),
+    reels.filter(({ item }) => !takenReels.has(item) && item.archivedAt === null),
+  );
+  for (const [row, reel] of namePairs) matches.reelsByName.set(row.item, reel.item);
+  return matches;
 }

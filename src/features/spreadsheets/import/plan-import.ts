@@ -1,114 +1,92 @@
 import { validate as isUuid } from 'uuid';
 
-import type { ReelDetails } from '@/features/ledger/reel-details';
-import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
-import { getDisplayedLengthMm, type LengthUnit } from '@/utils/units';
+import type { NewReel } from '@/features/ledger/reel-writes';
+import type { LengthUnit } from '@/utils/units';
 
-import { normalizeCellText } from '../cell-text';
-import { DETAIL_FIELDS, type DetailField } from '../read/columns';
-import type { RowProblem } from '../read/row-problem';
+import { findReelName } from '../read/row-details';
+import { createRowProblem, type RowProblem } from '../read/row-problem';
 import type { ParsedStock, StockRow } from '../read/stock-rows';
 import { matchRows } from './match-rows';
-import type { SavedReel, SavedStock } from './saved-reels';
+import { listReelChanges, type ReelChange } from './reel-changes';
+import type { SavedStock } from './saved-reels';
 
-export interface Addition {
-  /** The exported id, so that a later import matches the reel. */
-  id: string | undefined;
-  details: Required<Pick<ReelDetails, DetailField>>;
-  measurement: Measurement;
-  isArchived: boolean;
-}
+export const NAME_MATCH_ANSWERS = ['sameReels', 'newDelivery'] as const;
+export type NameMatchAnswer = (typeof NAME_MATCH_ANSWERS)[number];
 
-export interface DetailUpdate {
-  reel: SavedReel;
-  details: Partial<Record<DetailField, string>>;
-}
-
-/** A length that differs from the saved one. It is written only if the user selects it. */
-export interface LengthDifference {
-  reel: SavedReel;
-  measurement: Measurement;
+export interface PlanOptions {
+  lengthUnit: LengthUnit;
+  /** While it is null, the plan leaves out the rows that match only by name. */
+  nameMatchAnswer: NameMatchAnswer | null;
 }
 
 export interface ImportPlan {
-  additions: Addition[];
-  detailUpdates: DetailUpdate[];
-  lengthDifferences: LengthDifference[];
+  additions: NewReel[];
+  changes: ReelChange[];
   problems: RowProblem[];
+  /** The number of rows that stand for a saved reel, changed or not. */
+  matchCount: number;
+  /** The name of each saved reel that a row matches only by name. */
+  nameMatches: string[];
 }
 
-function createMeasurement(lengthMm: number, row: StockRow): Measurement {
-  const { marginBelowMm, marginAboveMm } = row;
-  return { ...createKnownMeasurement(lengthMm, 'import'), marginBelowMm, marginAboveMm };
-}
-
-/** A blank cell changes nothing. A saved reference keeps its case and its leading zeros. */
-function findDetailUpdate(row: StockRow, reel: SavedReel): DetailUpdate | null {
-  const details: DetailUpdate['details'] = {};
-  for (const field of DETAIL_FIELDS) {
-    const text = row[field];
-    if (text === null || (field === 'reference' && reel.reference !== null)) continue;
-    if (text !== normalizeCellText(reel[field] ?? '')) details[field] = text;
+function buildAddition(row: StockRow): NewReel | RowProblem {
+  const { id, reference, cableType, location, color, note, measurement } = row;
+  const name = findReelName(row);
+  if (name === null || measurement === null) {
+    return createRowProblem(row, {
+      code: 'missingValue',
+      field: name === null ? 'name' : 'length',
+    });
   }
-  return Object.keys(details).length > 0 ? { reel, details } : null;
+  return {
+    // The exported id is kept, so that a later import matches the reel.
+    id: id !== null && isUuid(id) ? id : undefined,
+    details: { name, reference, cableType, location, color, note },
+    measurement,
+    isArchived: row.isArchived ?? false,
+  };
 }
 
-/** Lengths that are displayed alike count as equal, because a spreadsheet may round them. */
-function findLengthDifference(
-  row: StockRow,
-  reel: SavedReel,
-  lengthUnit: LengthUnit,
-): LengthDifference | null {
-  if (row.lengthMm === null) return null;
-  const isEqual =
-    getDisplayedLengthMm(row.lengthMm, lengthUnit) ===
-    getDisplayedLengthMm(reel.currentLengthMm, lengthUnit);
-  return isEqual ? null : { reel, measurement: createMeasurement(row.lengthMm, row) };
+function compareProblems(first: RowProblem, second: RowProblem): number {
+  if (first.worksheetName === second.worksheetName) return first.line - second.line;
+  return (first.worksheetName ?? '') < (second.worksheetName ?? '') ? -1 : 1;
 }
 
 /** Works out what an import would change. It writes nothing. */
 export function planImport(
   stock: ParsedStock,
   savedStock: SavedStock,
-  lengthUnit: LengthUnit,
+  { lengthUnit, nameMatchAnswer }: PlanOptions,
 ): ImportPlan {
   const deletedReelIds = new Set(savedStock.deletedReelIds);
   const isDeleted = ({ id }: StockRow): boolean => id !== null && deletedReelIds.has(id);
-  const deletionProblems = stock.rows
-    .filter(isDeleted)
-    .map(({ line }): RowProblem => ({ line, code: 'deletedReel' }));
-  const { pairs, unmatchedRows, problems } = matchRows(
-    stock.rows.filter((row) => !isDeleted(row)),
-    savedStock.reels,
-  );
+  const rows = stock.rows.filter((row) => !isDeleted(row));
+  const { identifiedReels, reelsByName, problems } = matchRows(rows, savedStock.reels);
   const plan: ImportPlan = {
     additions: [],
-    detailUpdates: [],
-    lengthDifferences: [],
-    problems: [...stock.problems, ...deletionProblems, ...problems],
+    changes: [],
+    problems: [
+      ...stock.problems,
+      ...stock.rows.filter(isDeleted).map((row) => createRowProblem(row, { code: 'deletedReel' })),
+      ...problems.values(),
+    ],
+    matchCount: 0,
+    nameMatches: [...reelsByName.values()].map(({ name }) => name),
   };
 
-  for (const row of unmatchedRows) {
-    const { line, name, reference, cableType, location, lengthMm } = row;
-    if (name === null || lengthMm === null) {
-      plan.problems.push({ line, code: 'missingValue', field: name === null ? 'name' : 'length' });
+  for (const row of rows) {
+    if (problems.has(row) || (reelsByName.has(row) && nameMatchAnswer === null)) continue;
+    const reel =
+      identifiedReels.get(row) ?? (nameMatchAnswer === 'sameReels' ? reelsByName.get(row) : null);
+    if (reel) {
+      plan.matchCount += 1;
+      plan.changes.push(...listReelChanges(row, reel, lengthUnit));
       continue;
     }
-    plan.additions.push({
-      id: row.id !== null && isUuid(row.id) ? row.id : undefined,
-      details: { name, reference, cableType, location },
-      measurement: createMeasurement(lengthMm, row),
-      isArchived: row.isArchived,
-    });
+    const addition = buildAddition(row);
+    if ('code' in addition) plan.problems.push(addition);
+    else plan.additions.push(addition);
   }
-
-  for (const { row, reel } of pairs.sort((first, second) => first.row.line - second.row.line)) {
-    const detailUpdate = findDetailUpdate(row, reel);
-    const lengthDifference = findLengthDifference(row, reel, lengthUnit);
-    if (detailUpdate) plan.detailUpdates.push(detailUpdate);
-    if (lengthDifference) plan.lengthDifferences.push(lengthDifference);
-  }
-
-  plan.problems.sort((first, second) => first.line - second.line);
+  plan.problems.sort(compareProblems);
   return plan;
 }

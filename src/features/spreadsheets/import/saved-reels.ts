@@ -5,9 +5,24 @@ import type { Session } from '@/utils/database/database';
 import { movements } from '@/utils/database/schema/movements';
 import { type Reel, reels } from '@/utils/database/schema/reels';
 
-import type { DetailField } from '../read/columns';
+import { REEL_CHANGED_AT } from '../last-change';
 
-export type SavedReel = Pick<Reel, 'id' | DetailField | 'currentLengthMm' | 'archivedAt'>;
+const SAVED_REEL_COLUMNS = {
+  id: reels.id,
+  name: reels.name,
+  reference: reels.reference,
+  cableType: REEL_COLUMNS.cableType,
+  location: REEL_COLUMNS.location,
+  color: reels.color,
+  note: reels.note,
+  currentLengthMm: reels.currentLengthMm,
+  marginBelowMm: reels.marginBelowMm,
+  marginAboveMm: reels.marginAboveMm,
+  archivedAt: reels.archivedAt,
+  updatedAt: REEL_CHANGED_AT,
+};
+
+export type SavedReel = Pick<Reel, keyof typeof SAVED_REEL_COLUMNS>;
 
 export interface SavedStock {
   /** Every reel that a row can match, archived ones included. */
@@ -16,14 +31,11 @@ export interface SavedStock {
 }
 
 export async function readSavedStock(session: Session): Promise<SavedStock> {
-  const { id, name, reference, cableType, location, currentLengthMm, archivedAt } = REEL_COLUMNS;
-  const savedReels = await session
-    .select({ id, name, reference, cableType, location, currentLengthMm, archivedAt })
-    .from(reels);
+  const savedReels = await session.select(SAVED_REEL_COLUMNS).from(reels).orderBy(reels.number);
   const deletedReels = await session
     .select({ reelId: movements.reelId })
     .from(movements)
-    .leftJoin(reels, eq(id, movements.reelId))
-    .where(and(eq(movements.type, 'created'), isNull(id)));
+    .leftJoin(reels, eq(reels.id, movements.reelId))
+    .where(and(eq(movements.type, 'created'), isNull(reels.id)));
   return { reels: savedReels, deletedReelIds: deletedReels.map(({ reelId }) => reelId) };
 }

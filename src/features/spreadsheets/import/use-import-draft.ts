@@ -1,76 +1,96 @@
 import { useMemo, useState } from 'react';
 
 import { useLengthFormat } from '@/utils/i18n/length-format';
-import type { LengthUnit } from '@/utils/units';
 
-import type { StockFile } from '../read/read-stock-file';
-import { type ParsedStock, parseStockRows, type ReadOptions } from '../read/stock-rows';
-import type { StockSheet } from '../read/stock-sheet';
-import { type ImportChanges, selectChanges } from './apply-import';
-import { type ImportPlan, planImport } from './plan-import';
+import type { StockColumns } from '../read/fields';
+import {
+  createReadOptions,
+  getColumns,
+  listUnansweredLayouts,
+  type ReadOptions,
+} from '../read/read-options';
+import type { StockFile, StockLayout } from '../read/read-stock-file';
+import { type ParsedStock, parseStockRows } from '../read/stock-rows';
+import { type ImportPlan, type NameMatchAnswer, planImport } from './plan-import';
+import { isSelectedByDefault, type ReelChange } from './reel-changes';
 import type { SavedStock } from './saved-reels';
 
-interface Choices {
-  sheet: StockSheet;
+export interface ImportDraft {
+  file: StockFile;
   options: ReadOptions;
-  /** The saved reels that take the sheet's length. */
-  selectedReelIds: ReadonlySet<string>;
-}
-
-export interface ImportDraft extends Choices {
+  nameMatchAnswer: NameMatchAnswer | null;
   stock: ParsedStock;
   plan: ImportPlan;
-  changes: ImportChanges;
-  /** True until the user has answered the question about an ambiguous number column. */
-  needsDecimalMark: boolean;
-  selectSheet: (sheet: StockSheet) => void;
-  /** Also clears the selection, because the selected lengths may change. */
+  selectedChanges: ReadonlySet<ReelChange>;
+  /** True once the user has selected or deselected a change. */
+  isSelectionEdited: boolean;
+  /** True while a question about the length column or the decimal mark is open. */
+  needsReadingAnswer: boolean;
+  /** True while any question is open. */
+  needsAnswer: boolean;
+  /** Also resets the selection, because the changes may be other ones. */
   updateOptions: (changes: Partial<ReadOptions>) => void;
-  setLengthsSelected: (reelIds: string[], isSelected: boolean) => void;
-}
-
-function createChoices(sheet: StockSheet, assumedUnit: LengthUnit): Choices {
-  const options = { columns: sheet.matchedColumns, assumedUnit, decimalMark: null };
-  return { sheet, options, selectedReelIds: new Set() };
+  setColumns: (layout: StockLayout, columns: StockColumns) => void;
+  setNameMatchAnswer: (answer: NameMatchAnswer) => void;
+  setChangesSelected: (changes: ReelChange[], isSelected: boolean) => void;
 }
 
 /** Holds the user's choices in the preview, and derives what Confirm would write. */
 export function useImportDraft(file: StockFile, savedStock: SavedStock): ImportDraft {
   const { lengthUnit } = useLengthFormat();
-  const [choices, setChoices] = useState(() => createChoices(file.defaultSheet, lengthUnit));
-  const { sheet, options, selectedReelIds } = choices;
-  const stock = useMemo(() => parseStockRows(sheet, options), [sheet, options]);
+  const [options, setOptions] = useState(() => createReadOptions(file, lengthUnit));
+  const [nameMatchAnswer, setNameMatchAnswer] = useState<NameMatchAnswer | null>(null);
+  const [selectionByKey, setSelectionByKey] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const stock = useMemo(() => parseStockRows(options), [options]);
   const plan = useMemo(
-    () => planImport(stock, savedStock, lengthUnit),
-    [stock, savedStock, lengthUnit],
+    () => planImport(stock, savedStock, { lengthUnit, nameMatchAnswer }),
+    [stock, savedStock, lengthUnit, nameMatchAnswer],
   );
-  const changes = useMemo(() => selectChanges(plan, selectedReelIds), [plan, selectedReelIds]);
+  const selectedChanges = useMemo(
+    () =>
+      new Set(
+        plan.changes.filter(
+          (change) => selectionByKey.get(change.key) ?? isSelectedByDefault(change),
+        ),
+      ),
+    [plan, selectionByKey],
+  );
+  const needsReadingAnswer =
+    listUnansweredLayouts(options).length > 0 ||
+    (stock.ambiguousCell !== null && options.decimalMark === null);
 
-  function setLengthsSelected(reelIds: string[], isSelected: boolean): void {
-    setChoices((current) => {
-      const nextIds = new Set(current.selectedReelIds);
-      for (const reelId of reelIds) {
-        if (isSelected) nextIds.add(reelId);
-        else nextIds.delete(reelId);
-      }
-      return { ...current, selectedReelIds: nextIds };
+  function updateOptions(changes: Partial<ReadOptions>): void {
+    setOptions((current) => ({ ...current, ...changes }));
+    setSelectionByKey(new Map());
+  }
+
+  function setColumns(layout: StockLayout, columns: StockColumns): void {
+    const isSameLengthColumn = columns.length === getColumns(options, layout).length;
+    updateOptions({
+      columnsByLayout: new Map(options.columnsByLayout).set(layout, columns),
+      // The decimal mark was answered for one column, and does not carry over to another.
+      decimalMark: isSameLengthColumn ? options.decimalMark : null,
     });
   }
 
+  function setChangesSelected(changes: ReelChange[], isSelected: boolean): void {
+    const entries = changes.map(({ key }) => [key, isSelected] as const);
+    setSelectionByKey((current) => new Map([...current, ...entries]));
+  }
+
   return {
-    ...choices,
+    file,
+    options,
+    nameMatchAnswer,
     stock,
     plan,
-    changes,
-    needsDecimalMark: stock.ambiguousCell !== null && options.decimalMark === null,
-    selectSheet: (nextSheet) => setChoices(createChoices(nextSheet, lengthUnit)),
-    updateOptions(optionChanges) {
-      // The decimal mark was answered for one column, and does not carry over to another.
-      const lengthColumnIndex = (optionChanges.columns ?? options.columns).length;
-      const decimalMark = lengthColumnIndex === options.columns.length ? options.decimalMark : null;
-      const nextOptions = { ...options, decimalMark, ...optionChanges };
-      setChoices({ sheet, options: nextOptions, selectedReelIds: new Set() });
-    },
-    setLengthsSelected,
+    selectedChanges,
+    isSelectionEdited: selectionByKey.size > 0,
+    needsReadingAnswer,
+    needsAnswer: needsReadingAnswer || (plan.nameMatches.length > 0 && nameMatchAnswer === null),
+    updateOptions,
+    setColumns,
+    setNameMatchAnswer,
+    setChangesSelected,
   };
 }

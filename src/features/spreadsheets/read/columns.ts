@@ -1,93 +1,97 @@
-import { foldText } from '@/utils/text';
+import {
+  CABLE_HEADER_PATTERNS,
+  findPatternField,
+  type Header,
+  matchColumns,
+} from '@/utils/spreadsheet/header';
+import { LENGTH_FIELD_PREFIX } from '@/utils/spreadsheet/header-rows';
+import { parseUnitText, type SheetUnit } from '@/utils/spreadsheet/sheet-units';
+import { isMajority, listColumnTexts, type TableRow } from '@/utils/spreadsheet/table';
 
-import { findUnit, type SheetUnit } from './sheet-units';
-import type { Cell } from './table';
+import type { StockColumns } from './fields';
+import { findLengthKind, parseMarkHeader } from './length-headers';
+import { findSharedUnit } from './number-columns';
 
-export const DETAIL_FIELDS = ['name', 'reference', 'cableType', 'location'] as const;
-export type DetailField = (typeof DETAIL_FIELDS)[number];
+/** The headers of a reference that names a product and not one reel. */
+const PRODUCT_PATTERNS = [
+  /^(sku|mpn|p n|(stock |item |product |part |article )?code|code (article|produit))$/,
+  /^(part|article|art|product|stock|cat|catalog(ue)?|material) (no|nr|number|ref|id)$/,
+  /^(ref|reference|n|no|numero)( d| de)? (article|produit|fournisseur|fabricant)$/,
+  /^(artikel|material|bestell|teile|sach) ?(nr|nummer)$/,
+];
 
-/** The columns that only the app's own export has. */
-export const EXPORT_FIELDS = ['marginBelow', 'marginAbove', 'archived', 'id'] as const;
-
-const FIELDS = [...DETAIL_FIELDS, 'length', ...EXPORT_FIELDS] as const;
-export type Field = (typeof FIELDS)[number];
-
-/** The 0-based column index of each field that has a column. */
-export type ColumnIndexes = Partial<Record<Field, number>>;
-
-// These bound the cost of searching a file that is not a table, such as one long line of JSON.
-const MAX_HEADER_LENGTH = 80;
-const MAX_HEADER_COUNT = 256;
-
-/** English, French and German headers in the form of `Header.key`, in order of preference. */
-const HEADER_PATTERNS: Record<Field, RegExp[]> = {
+/** The headers of every field that takes no part in the choice of the length. */
+const HEADER_PATTERNS = {
+  id: [/^(cabletally id|identifiant cabletally)$/],
   name: [
-    /^((reel |drum )?name|nom( du touret)?|trommelname)$/,
-    /^(label|designation|libelle|bezeichnung)$/,
+    /^((reel |drum |spool )?name|nom( du touret)?|trommelname)$/,
+    /^(label|designation|libelle|(artikel)?bezeichnung|(item|product) name)$/,
     /^(reel|drum|spool|touret|bobine|(kabel)?trommel)$/,
-    /^(item|description|article|artikel|beschreibung)$/,
+    /^((item |product )?description|beschreibung|kurztext)$/,
+    /^(item|product|article|produit|artikel|material)$/,
   ],
   reference: [
-    /^(reel |drum )?(ref|reference|referenz)( no| nr| number| touret)?$/,
-    /^(reel|drum|spool|serial|trommel|serien) ?(id|no|nr|number|nummer)$/,
-    /^(n|no|numero)( de| du)? (touret|serie)$/,
-    /^(id|serial|code|sku|part (no|number)|code article|artikel ?(nr|nummer))$/,
+    /^(reel|drum|spool|serial|(kabel)?trommel|serien) ?(id|no|nr|number|nummer|ref|reference|tag)$/,
+    /^(n|no|num|numero|ref|reference|id)( de| du)? (touret|bobine|serie)$/,
+    /^(ref|reference|referenz)( no| nr| number)?$/,
+    /^(id|serial|reel|drum|spool|touret|bobine|(kabel)?trommel)$/,
+    ...PRODUCT_PATTERNS,
   ],
-  cableType: [
-    /^((cable|wire) ?type|type (of|de) cable|(kabel|leitungs) ?(typ|art))$/,
-    /^(cable|wire|kabel|leitung|type|typ)$/,
-  ],
+  ...CABLE_HEADER_PATTERNS,
   location: [
-    /^((storage )?location|emplacement|lagerort|standort)$/,
-    /^(where|site|van|store|warehouse|lieu|depot|localisation|ort|lager|lagerplatz)$/,
+    /^((storage |stock |current )?location|emplacement|lieu de stockage|lagerort|standort)$/,
+    /^(where|site|van|truck|vehicle|store|warehouse|lieu|depot|localisation|vehicule|camion|magasin)$/,
+    /^(ort|lager|lagerplatz|fahrzeug)$/,
   ],
-  // A remaining length column takes precedence over a delivered length column.
-  length: [
-    /^(?=.*\b(length|longueur|metrage|lange|UNIT)\b).*\b(remaining|left|current|available|restante?s?|actuelle|disponible|verbleibende?|aktuelle)\b/,
-    /^(remaining|left|balance|reste|restant|rest(lange|menge|bestand|meter)?)( UNIT)?$/,
-    /^((cable |reel )?length|longueur( d[eu] cable)?|metrage|(kabel)?(lange|laenge))( UNIT)?$/,
-    // Without a unit, a quantity may be a number of reels.
-    /^((qty|quantity|(in |en )?stock|on hand|qte|quantite|menge|bestand) )?UNIT$/,
+  note: [
+    /^(notes?|comments?|remarks?|remarques?|commentaires?|observations?)$/,
+    /^((bemerkung|anmerkung|notiz)(en)?|kommentare?|hinweise?)$/,
+  ],
+  date: [
+    /^((last |date )?(updated?|modified|changed)|derniere modification|zuletzt geandert)$/,
+    /^((last |date )?(counted|checked)( on)?|(count|stocktake) date|as (of|at))$/,
+    /^((date de |derniere )?mise a jour|date( d)? inventaire|inventurdatum|geandert am|stand)$/,
+    /^(date|datum)$/,
   ],
   marginBelow: [/^(margin below|marge inferieure|toleranz nach unten)( UNIT)?$/],
   marginAbove: [/^(margin above|marge superieure|toleranz nach oben)( UNIT)?$/],
   archived: [/^(archived|archive|archiviert)$/],
-  id: [/^(cabletally id|identifiant cabletally)$/],
 };
 
-interface Header {
-  /** The folded words, followed by `UNIT` when one of them was a unit: `length UNIT`. */
-  key: string;
-  unit: SheetUnit | null;
+const CABLE_UNITS: (SheetUnit | null)[] = ['m', 'ft', 'km', 'yd'];
+const LENGTH_VALUE_PATTERN = /^[\d., ]+(m|ft|['’])$/i;
+
+export function isProductHeader({ key }: Header): boolean {
+  return PRODUCT_PATTERNS.some((pattern) => pattern.test(key));
 }
 
-export function parseHeader(cell: Cell): Header {
-  if (typeof cell !== 'string' || cell.length > MAX_HEADER_LENGTH) return { key: '', unit: null };
-  const words = foldText(cell.replace('#', ' no ')).match(/[^\s()[\].,:;/_°*-]+/g) ?? [];
-  // Before another word, `in` is a preposition and not inches.
-  const units = words.map((word, index) =>
-    word === 'in' && index < words.length - 1 ? null : findUnit(word),
+/** The `FieldFinder` of a stock list. */
+export function findStockField(header: Header): string | null {
+  const field = findPatternField(HEADER_PATTERNS, header);
+  if (field) return field;
+  const kind = findLengthKind(header) ?? parseMarkHeader(header)?.side;
+  return kind && kind !== 'unknown' ? `${LENGTH_FIELD_PREFIX} ${kind}` : null;
+}
+
+/** Finds a unit column by its values. It never overrides a length header that states a unit. */
+function findUnitColumn(headers: Header[], rows: TableRow[], columns: StockColumns): StockColumns {
+  if (findSharedUnit(headers.filter(({ words }) => words.length > 0))) return {};
+  const takenIndexes = Object.values(columns);
+  const isCableUnit = (text: string): boolean => CABLE_UNITS.includes(parseUnitText(text));
+  const unit = headers.findIndex(
+    (_, index) =>
+      !takenIndexes.includes(index) && isMajority(listColumnTexts(rows, index), isCableUnit),
   );
-  const unit = units.find((candidate) => candidate !== null) ?? null;
-  const labelWords = words.filter((word, index) => {
-    const isUnitPreposition = (word === 'in' || word === 'en') && Boolean(units[index + 1]);
-    return !units[index] && !isUnitPreposition;
+  return unit < 0 ? {} : { unit };
+}
+
+/** Matches every field but those of the length source. */
+export function matchDetailColumns(headers: Header[], rows: TableRow[]): StockColumns {
+  const columns = matchColumns(HEADER_PATTERNS, headers, (field, columnIndex) => {
+    const texts = listColumnTexts(rows, columnIndex);
+    // `Size` can be the reel's, as in `305 m`, and `Unit` a vehicle, as in `Truck 4`.
+    if (field === 'size') return !isMajority(texts, (text) => LENGTH_VALUE_PATTERN.test(text));
+    return field !== 'unit' || !isMajority(texts, (text) => /\d/.test(text));
   });
-  return { key: (unit ? [...labelWords, 'UNIT'] : labelWords).join(' '), unit };
-}
-
-export function matchColumns(headerCells: Cell[]): ColumnIndexes {
-  const keys = headerCells.slice(0, MAX_HEADER_COUNT).map((cell) => parseHeader(cell).key);
-  const columnIndexes: ColumnIndexes = {};
-  for (const field of FIELDS) {
-    const columnIndex = HEADER_PATTERNS[field]
-      .map((pattern) => keys.findIndex((key) => pattern.test(key)))
-      .find((index) => index >= 0);
-    if (columnIndex !== undefined) columnIndexes[field] = columnIndex;
-  }
-  return columnIndexes;
-}
-
-export function countMatchedColumns(cells: Cell[]): number {
-  return Object.keys(matchColumns(cells)).length;
+  return { ...findUnitColumn(headers, rows, columns), ...columns };
 }

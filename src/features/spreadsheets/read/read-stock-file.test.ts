@@ -1,4 +1,4 @@
-import { parseContent, readContent } from '@test/spreadsheets';
+import { parseContent, parseLengthsM, readContent } from '@test/spreadsheets';
 
 import { readStockFile } from './read-stock-file';
 
@@ -13,9 +13,15 @@ const EXPECTED_ROWS = [
     reference: '00731',
     cableType: 'NYM-J 3x2.5',
     location: 'Van 4',
-    lengthMm: 12_500,
+    measurement: { lengthMm: 12_500 },
   },
-  { name: 'Trunk', reference: 'T-9', cableType: 'Cat6', location: 'Store', lengthMm: 1_250_500 },
+  {
+    name: 'Trunk',
+    reference: 'T-9',
+    cableType: 'Cat6',
+    location: 'Store',
+    measurement: { lengthMm: 1_250_500 },
+  },
 ];
 
 function createCsv(rowCount) {
@@ -63,14 +69,42 @@ describe('CSV variants', () => {
     },
   );
 
+  test.each([
+    ['Windows-1252', Buffer.from('Nom;Longueur\nC\xe2ble d\x92\x9cuvre;5', 'latin1')],
+    ['UTF-16', Buffer.from('\ufeffNom\tLongueur\r\nCâble d’œuvre\t5', 'utf16le')],
+  ])('decodes %s', async (_, bytes) => {
+    expect((await parseContent(bytes)).rows[0].name).toBe('Câble d’œuvre');
+  });
+
+  test.each([
+    ['labels under a group', 'Nom;Longueur (ft);;Dépôt\n;Livrée;Restante;'],
+    ['a group over labels', ';Length (ft);;\nName;Full;Left;Location'],
+    ['units under labels', 'Name;Geliefert;Rest;Lagerort\n;ft;ft;'],
+  ])('reads a header on two rows with %s', async (_, header) => {
+    expect(await parseContent(`${header}\nRiser;2500;1000;Yard`)).toMatchObject({
+      rows: [{ name: 'Riser', location: 'Yard', measurement: { lengthMm: 304_800 } }],
+      problems: [],
+    });
+  });
+
+  test('does not take a first row without numbers for a header', async () => {
+    const { problems } = await parseContent('Name,Location,Length\nRiser,Store,Full\nTrunk,Yard,5');
+    expect(problems).toMatchObject([{ line: 2, code: 'notNumber' }]);
+  });
+
+  test('reads a second table by its own header', async () => {
+    const content = 'Name,Length (m)\nRiser,100\n\nName,Location,Length (ft)\nTrunk,Yard,1000';
+    expect(await parseLengthsM(content)).toEqual([100, 304.8]);
+  });
+
   test('keeps the first row of a file without a header', async () => {
     const { rows } = await parseContent('Riser,12\nTrunk,30', { columns: { name: 0, length: 1 } });
     expect(rows.map(({ name }) => name)).toEqual(['Riser', 'Trunk']);
   });
 
   test('offers unknown headers for manual matching', async () => {
-    const { defaultSheet } = await readContent('Nombre;Longitud\nRiser;12\nTrunk;30');
-    expect(defaultSheet.headers).toEqual(['Nombre', 'Longitud']);
+    const { sheets } = await readContent('Nombre;Longitud\nRiser;12\nTrunk;30');
+    expect(sheets[0].headers).toEqual(['Nombre', 'Longitud']);
   });
 
   test('counts lines across a sep= line, a blank line and a quoted line break', async () => {
@@ -81,8 +115,10 @@ describe('CSV variants', () => {
 
 describe('rejected files', () => {
   test.each([
-    ['Windows-1252', Buffer.from('Name,Length\nCâble,5', 'latin1'), 'notUtf8'],
-    ['UTF-16', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le'), 'notUtf8'],
+    ['an .xls file', Buffer.from('d0cf11e0a1b11ae100000000', 'hex'), 'unsupportedFormat'],
+    ['10 MB of quotation marks', '"'.repeat(10_000_000), 'lineTooLong'],
+    ['a 10 MB line of short cells', 'a,'.repeat(5_000_000), 'lineTooLong'],
+    ['a value past column ZZ', `${CLEAN_CSV}${','.repeat(702)}x`, 'tooManyColumns'],
     ['an empty file', '', 'empty'],
     ['a header without rows', HEADER, 'empty'],
     ['20,001 rows', createCsv(20_001), 'tooManyRows'],
@@ -91,7 +127,7 @@ describe('rejected files', () => {
   });
 
   test('accepts 20,000 rows', async () => {
-    expect((await readContent(createCsv(20_000))).defaultSheet.rows).toHaveLength(20_000);
+    expect((await readContent(createCsv(20_000))).sheets[0].rows).toHaveLength(20_000);
   });
 
   test('names the line of an unclosed quote', async () => {

@@ -1,13 +1,30 @@
-import type { Field } from './columns';
-import type { LengthErrorCode } from './length-column';
+import type { LengthErrorCode } from '@/utils/spreadsheet/length-column';
+
+import type { Field } from './fields';
+
+export interface RowPosition {
+  /** Null for a CSV file. */
+  worksheetName: string | null;
+  line: number;
+}
 
 /** The reason why one row is not imported. */
-export type RowProblem = { line: number } & (
-  | { code: LengthErrorCode; field: Field; text: string }
+export type Problem =
+  | { code: LengthErrorCode | 'unknownUnit'; field: Field; text: string }
+  | { code: 'invalidCount'; field: Field; text: string; limit: number }
   | { code: 'tooLong'; field: Field; limit: number }
+  | { code: 'tooManyReels'; limit: number }
   | { code: 'missingValue'; field: Field }
-  | { code: 'extraCells' | 'possibleTotal' | 'deletedReel' }
-  | { code: 'severalReels'; reelCount: number }
-  | { code: 'sameReel'; otherLine: number }
-  | { code: 'referenceConflict'; savedReference: string }
-);
+  | { code: 'extraCells' | 'possibleTotal' | 'mergedLength' | 'usedTooLong' | 'markRollover' }
+  | { code: 'deletedReel' }
+  | { code: 'sameReel'; otherRow: RowPosition }
+  | { code: 'referenceConflict'; savedReference: string };
+
+export type RowProblem = RowPosition & Problem;
+
+export function createRowProblem(
+  { worksheetName, line }: RowPosition,
+  problem: Problem,
+): RowProblem {
+  return { worksheetName, line, ...problem };
+}

@@ -1,136 +1,137 @@
-import type { Margins } from '@/features/measure/range';
-import type { DecimalMark } from '@/utils/parse-number';
-import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
-import type { LengthUnit } from '@/utils/units';
-
+import type { Measurement } from '@/features/measure/measurement';
+import { parseCount } from '@/utils/spreadsheet/count-cell';
+import { parseHeader } from '@/utils/spreadsheet/header';
+import type { NumberAmbiguities } from '@/utils/spreadsheet/number-questions';
+import { hasShiftedCells } from '@/utils/spreadsheet/sheet';
 import {
-  type ColumnIndexes,
-  DETAIL_FIELDS,
-  type DetailField,
-  type Field,
-  parseHeader,
-} from './columns';
-import { type LengthColumn, type NumberCell, parseLengthColumn } from './length-column';
-import type { RowProblem } from './row-problem';
-import type { SheetUnit } from './sheet-units';
-import type { StockSheet } from './stock-sheet';
-import { type Cell, getCell, type TableRow } from './table';
-import { classifyRow } from './total-rows';
+  getCell,
+  getCellText,
+  isFilled,
+  MAX_ROW_COUNT,
+  type TableRow,
+} from '@/utils/spreadsheet/table';
+import { roundLengthMm } from '@/utils/units';
 
-const LENGTH_FIELDS = ['length', 'marginBelow', 'marginAbove'] as const;
-type LengthField = (typeof LENGTH_FIELDS)[number];
+import { isProductHeader } from './columns';
+import type { StockColumns } from './fields';
+import { getColumns, type ReadOptions } from './read-options';
+import type { StockSheet } from './read-stock-file';
+import { parseRowDate, type TimeRange } from './row-dates';
+import { parseRowDetails, type RowDetails } from './row-details';
+import { parseRowLengths } from './row-lengths';
+import { createRowProblem, type Problem, type RowPosition, type RowProblem } from './row-problem';
+import { classifyRows } from './total-rows';
 
-const YES_PATTERN = /^(yes|oui|ja|true|vrai|wahr|x|1)$/i;
+const MAX_REELS_PER_ROW = 500;
 
-/** The choices that the user can change in the preview. */
-export interface ReadOptions {
-  columns: ColumnIndexes;
-  /** Applies where neither the header nor the cell states a unit. */
-  assumedUnit: LengthUnit;
-  /** Applies where a column's own values do not settle its decimal mark. */
-  decimalMark: DecimalMark | null;
+/** One reel. A row of the file with a count yields several. */
+export interface StockRow extends RowPosition, RowDetails {
+  /** Null when the row states no length. */
+  measurement: Measurement | null;
+  /** True when the reference is an article or part number. */
+  hasProductReference: boolean;
+  /** The readings of the row's date. Empty when it has none. */
+  dates: TimeRange[];
 }
 
-/** A valid row. Null stands for a blank cell or a missing column. */
-export interface StockRow extends Record<DetailField, string | null>, Margins {
-  line: number;
-  id: string | null;
-  lengthMm: number | null;
-  isArchived: boolean;
-}
-
-export interface ParsedStock {
+export interface ParsedStock extends NumberAmbiguities {
   rows: StockRow[];
   problems: RowProblem[];
-  skippedTotalCount: number;
-  /** Set when a value depends on `ReadOptions.decimalMark`. */
-  ambiguousCell: NumberCell | null;
-  /** True when a value depends on `ReadOptions.assumedUnit`. */
-  isUnitAssumed: boolean;
+  totalRowCount: number;
+  /** The number of rows whose count of reels is 0. */
+  zeroCountRowCount: number;
+  /** The columns that have values and no field. */
+  unusedColumns: { header: string; index: number }[];
 }
 
-export function formatCell(cell: Cell): string {
-  if (!(cell instanceof Date)) return String(cell);
-  // A workbook's dates are read as UTC.
-  return cell.toJSON()?.slice(0, 10) ?? '';
+/** Excludes a remark beside the table, and a prepared row whose formulas show 0. */
+function hasValues(row: TableRow, columns: StockColumns): boolean {
+  return Object.values(columns).some((index) => !/^(0([.,]0+)?)?$/.test(getCellText(row, index)));
 }
 
-/** An unquoted `212,5` in a comma-separated file is two cells, and would read as 212. */
-function hasShiftedCells(row: TableRow, columnCount: number, { length }: ColumnIndexes): boolean {
-  if (row.cells.length <= columnCount) return false;
-  const isLengthSplit = length !== undefined && /^\d/.test(String(getCell(row, length + 1)));
-  return isLengthSplit || row.cells.slice(columnCount).some((cell) => cell !== '');
+function listUnusedColumns(sheet: StockSheet, columns: StockColumns): ParsedStock['unusedColumns'] {
+  const usedIndexes = new Set(Object.values(columns));
+  return sheet.headers
+    .map((header, index) => ({ header, index }))
+    .filter(
+      ({ index }) =>
+        !usedIndexes.has(index) && sheet.rows.some((row) => isFilled(getCell(row, index))),
+    );
 }
 
-function findTextProblem(row: TableRow, columns: ColumnIndexes): RowProblem | null {
-  const { line } = row;
-  for (const field of DETAIL_FIELDS) {
-    const cell = getCell(row, columns[field]);
-    const limit = MAX_TEXT_LENGTHS[field];
-    if (cell instanceof Date) return { line, code: 'date', field, text: formatCell(cell) };
-    if (String(cell).length > limit) return { line, code: 'tooLong', field, limit };
-  }
-  return null;
+function parseReelCount(row: TableRow, columns: StockColumns): number | Problem {
+  const text = getCellText(row, columns.count);
+  const count = text === '' ? 1 : parseCount(text);
+  return count === null || count > MAX_REELS_PER_ROW
+    ? { code: 'invalidCount', field: 'count', text, limit: MAX_REELS_PER_ROW }
+    : count;
 }
 
-export function parseStockRows(sheet: StockSheet, options: ReadOptions): ParsedStock {
-  const { columns, assumedUnit, decimalMark } = options;
-  const tableRows = sheet.rows.filter((row) => classifyRow(row, columns) !== 'total');
+function appendSheet(stock: ParsedStock, sheet: StockSheet, options: ReadOptions): void {
+  const columns = getColumns(options, sheet.layout);
+  const filledRows = sheet.rows.filter((row) => hasValues(row, columns));
+  const kinds = classifyRows(filledRows, columns);
+  const rows = filledRows.filter((_, index) => kinds[index] !== 'total');
+  const possibleTotals = new Set(filledRows.filter((_, index) => kinds[index] === 'possibleTotal'));
+  const lengths = parseRowLengths({ ...sheet, rows }, columns, options);
+  const lengthIndex = columns.length ?? columns.totalLength ?? columns.outerMark;
+  const referenceHeader = parseHeader(sheet.headers[columns.reference ?? -1] ?? '');
+  const hasProductReference = isProductHeader(referenceHeader);
 
-  function findHeaderUnit(field: LengthField): SheetUnit | null {
-    const columnIndex = columns[field];
-    return columnIndex === undefined ? null : parseHeader(sheet.headers[columnIndex] ?? '').unit;
-  }
-
-  function parseColumn(field: LengthField): LengthColumn {
-    const cells = tableRows.map((row) => getCell(row, columns[field]));
-    const unit = findHeaderUnit(field) ?? findHeaderUnit('length') ?? assumedUnit;
-    return parseLengthColumn(cells, { unit, decimalMark });
-  }
-
-  const lengthColumns = {
-    length: parseColumn('length'),
-    marginBelow: parseColumn('marginBelow'),
-    marginAbove: parseColumn('marginAbove'),
-  };
-
-  function parseRow(row: TableRow, rowIndex: number): StockRow | RowProblem {
-    const { line } = row;
-    if (hasShiftedCells(row, sheet.headers.length, columns)) return { line, code: 'extraCells' };
-    if (classifyRow(row, columns) === 'possibleTotal') return { line, code: 'possibleTotal' };
-    const textProblem = findTextProblem(row, columns);
-    if (textProblem) return textProblem;
-
-    const getText = (field: Field): string => formatCell(getCell(row, columns[field]));
-    const lengthsMm: Partial<Record<LengthField, number | null>> = {};
-    for (const field of LENGTH_FIELDS) {
-      const result = lengthColumns[field].results[rowIndex];
-      if (result && 'errorCode' in result) {
-        return { line, code: result.errorCode, field, text: getText(field) };
-      }
-      lengthsMm[field] = result?.lengthMm;
+  function parseRow(row: TableRow, rowIndex: number): StockRow[] | Problem {
+    if (hasShiftedCells(row, sheet, lengthIndex)) return { code: 'extraCells' };
+    if (possibleTotals.has(row)) return { code: 'possibleTotal' };
+    if (row.mergedColumnIndexes?.includes(lengthIndex ?? -1)) return { code: 'mergedLength' };
+    const count = parseReelCount(row, columns);
+    if (typeof count !== 'number') return count;
+    if (stock.rows.length + count > MAX_ROW_COUNT) {
+      return { code: 'tooManyReels', limit: MAX_ROW_COUNT };
     }
-    return {
-      line,
-      id: getText('id') || null,
-      name: getText('name') || null,
-      reference: getText('reference') || null,
-      cableType: getText('cableType') || null,
-      location: getText('location') || null,
-      lengthMm: lengthsMm.length ?? null,
-      marginBelowMm: lengthsMm.marginBelow ?? 0,
-      marginAboveMm: lengthsMm.marginAbove ?? 0,
-      isArchived: YES_PATTERN.test(getText('archived')),
+    const details = parseRowDetails(row, sheet, columns);
+    if ('code' in details) return details;
+    const result = lengths.results[rowIndex] ?? null;
+    if (result && 'code' in result) return result;
+
+    const isShared = getCell(row, columns.length) === '' && columns.totalLength !== undefined;
+    const measurement = result && {
+      ...result,
+      lengthMm: roundLengthMm(isShared ? result.lengthMm / count : result.lengthMm),
     };
+    const dates = parseRowDate(getCell(row, columns.date));
+    return Array.from({ length: count }, (_, index) => ({
+      worksheetName: sheet.worksheetName,
+      line: row.line,
+      ...details,
+      id: index === 0 ? details.id : null,
+      measurement,
+      hasProductReference,
+      dates,
+    }));
   }
 
-  const results = tableRows.map(parseRow);
-  const ambiguousCells = LENGTH_FIELDS.flatMap((field) => lengthColumns[field].ambiguousCell ?? []);
-  return {
-    rows: results.filter((result): result is StockRow => !('code' in result)),
-    problems: results.filter((result) => 'code' in result),
-    skippedTotalCount: sheet.rows.length - tableRows.length,
-    ambiguousCell: ambiguousCells[0] ?? null,
-    isUnitAssumed: findHeaderUnit('length') === null && lengthColumns.length.hasNumberWithoutUnit,
+  rows.forEach((row, rowIndex) => {
+    const position = { worksheetName: sheet.worksheetName, line: row.line };
+    const result = parseRow(row, rowIndex);
+    if ('code' in result) stock.problems.push(createRowProblem(position, result));
+    else if (result.length === 0) stock.zeroCountRowCount += 1;
+    else stock.rows.push(...result);
+  });
+  stock.totalRowCount += filledRows.length - rows.length;
+  stock.unusedColumns.push(...listUnusedColumns(sheet, columns));
+  stock.ambiguousCell ??= lengths.ambiguousCell;
+  stock.isUnitAssumed ||= lengths.isUnitAssumed;
+}
+
+export function parseStockRows(options: ReadOptions): ParsedStock {
+  const stock: ParsedStock = {
+    rows: [],
+    problems: [],
+    totalRowCount: 0,
+    zeroCountRowCount: 0,
+    unusedColumns: [],
+    ambiguousCell: null,
+    isUnitAssumed: false,
   };
+  for (const sheet of options.sheets) appendSheet(stock, sheet, options);
+  return stock;
 }

@@ -4,12 +4,24 @@ import type { spreadsheets as english } from '../en/spreadsheets';
 export const spreadsheets: Translation<typeof english> = {
   title: 'Tabellen',
   yes: 'Ja',
+  no: 'Nein',
   fields: {
     name: 'Name',
     reference: 'Referenz',
     cableType: 'Kabeltyp',
     location: 'Lagerort',
     length: 'Länge',
+    totalLength: 'Länge aller Trommeln',
+    used: 'Verbrauch',
+    count: 'Anzahl Trommeln',
+    innerMark: 'Innere Markierung',
+    outerMark: 'Äußere Markierung',
+    unit: 'Einheit',
+    cores: 'Adern',
+    size: 'Querschnitt',
+    color: 'Farbe',
+    note: 'Notiz',
+    date: 'Datum der Zeile',
     marginBelow: 'Toleranz nach unten',
     marginAbove: 'Toleranz nach oben',
     archived: 'Archiviert',
@@ -17,6 +29,7 @@ export const spreadsheets: Translation<typeof english> = {
   },
   headers: {
     updatedAt: 'Zuletzt geändert',
+    number: 'Nummer',
     date: 'Datum',
     reel: 'Trommel',
     movement: 'Buchung',
@@ -69,14 +82,18 @@ export const spreadsheets: Translation<typeof english> = {
     saving: 'Trommeln werden gespeichert',
     done: 'Import abgeschlossen',
     showReels: 'Trommeln ansehen',
+    undo: 'Import rückgängig machen',
+    undoEarlier: 'Einen Import rückgängig machen',
+    reelCount_one: '{{count}} Trommel',
+    reelCount_other: '{{count}} Trommeln',
     guide: {
       columns: {
-        title: 'Eine Trommel pro Zeile',
-        text: 'Eine neue Trommel braucht Name und Länge. Referenz, Kabeltyp und Lagerort sind optional, die Reihenfolge der Spalten ist beliebig.',
+        title: 'Ihr eigener Aufbau',
+        text: 'Eine Zeile braucht eine Länge oder zwei Metermarkierungen sowie Name, Kabeltyp oder Referenz. Die Reihenfolge der Spalten ist beliebig.',
       },
       savedReels: {
         title: 'Ihre Längen bleiben erhalten',
-        text: 'Vorhandene Trommeln werden an Referenz oder Name erkannt. Ihre Länge ändert sich nur, wo Sie ein Häkchen setzen.',
+        text: 'Eine vorhandene Trommel ändert sich nur, wo ein Häkchen steht, und der ganze Import lässt sich rückgängig machen.',
       },
     },
   },
@@ -98,10 +115,21 @@ export const spreadsheets: Translation<typeof english> = {
     title: 'Spalten',
     none: 'Keine Spalte',
     unnamed: 'Spalte {{number}}',
+    summary: 'Länge: {{source}}',
+    worksheetName: 'Name des Tabellenblatts',
+    showAll: 'Weitere Felder',
     missing: {
       name: 'Um Trommeln anzulegen, wählen Sie die Spalte mit den Namen.',
       length: 'Um Trommeln anzulegen, wählen Sie die Spalte mit den Längen.',
     },
+  },
+  lengthQuestion: 'Was ist die Restlänge je Trommel?',
+  nameMatches: {
+    question: 'Dieselben Trommeln oder eine neue Lieferung?',
+    hint_one: '{{count}} Trommel in der Datei heißt wie eine vorhandene: {{names}}',
+    hint_other: '{{count}} Trommeln in der Datei heißen wie vorhandene: {{names}}',
+    sameReels: 'Dieselben Trommeln',
+    newDelivery: 'Neue Lieferung',
   },
   decimalMark: {
     question: 'Was bedeutet „{{text}}“ in dieser Datei?',
@@ -112,37 +140,58 @@ export const spreadsheets: Translation<typeof english> = {
     m: 'Meter',
     ft: 'Fuß',
   },
+  omissions: {
+    worksheets: 'Ausgelassene Tabellenblätter: {{names}}',
+    columns: 'Ausgelassene Spalten: {{names}}',
+    colors: 'Ausgelassene unbekannte Farben: {{names}}',
+    totalRows_one: '{{count}} Summenzeile ausgelassen',
+    totalRows_other: '{{count}} Summenzeilen ausgelassen',
+    zeroCountRows_one: '{{count}} Zeile mit 0 Trommeln ausgelassen',
+    zeroCountRows_other: '{{count}} Zeilen mit 0 Trommeln ausgelassen',
+    longNotes_one: '{{count}} Notiz auf {{limit}} Zeichen gekürzt',
+    longNotes_other: '{{count}} Notizen auf {{limit}} Zeichen gekürzt',
+    changes_one: '{{count}} Änderung ohne Häkchen ausgelassen',
+    changes_other: '{{count}} Änderungen ohne Häkchen ausgelassen',
+  },
   preview: {
     title: 'Vorschau',
-    notSaved: 'Gespeichert wird erst beim Bestätigen',
-    worksheet: 'Tabellenblatt',
+    worksheets: 'Tabellenblätter',
+    tableFromLine: '{{name}}, ab Zeile {{line}}',
     upToDate: 'Ihre Trommeln stimmen bereits mit dieser Datei überein.',
     noChanges: 'Nichts zu ändern',
     awaitingAnswer: 'Beantworten Sie die Frage, um die Zeilen zu sehen',
-    differences_one:
-      '{{count}} Trommel hat hier eine andere Länge. Zum Korrigieren in der Liste auswählen.',
-    differences_other:
-      '{{count}} Trommeln haben hier eine andere Länge. Zum Korrigieren in der Liste auswählen.',
-    totals_one: '{{count}} Summenzeile wird ausgelassen.',
-    totals_other: '{{count}} Summenzeilen werden ausgelassen.',
     sections: {
       problems: 'Ausgelassene Zeilen',
-      lengthDifferences: 'Abweichende Längen',
-      detailUpdates: 'Geänderte Angaben',
+      lengthChanges: 'Abweichende Längen',
+      detailChanges: 'Geänderte Angaben',
+      outdatedChanges: 'Älter als Ihre Trommeln',
       additions: 'Neue Trommeln',
     },
     line: 'Zeile {{line}}',
+    worksheetLine: 'Zeile {{line}} ({{worksheet}})',
     estimate: 'Schätzung',
     valueSet: '{{field}}: {{imported}}',
     valueChanged: '{{field}}: {{imported}} (bisher {{saved}})',
     lengthDifference: 'Jetzt {{saved}}, in der Datei {{imported}}',
     lengthHint:
       'Mit Häkchen wird die Trommel auf die Länge der Datei korrigiert. Eine alte Datei kann inzwischen entnommenes Kabel enthalten.',
+    outdatedHint:
+      'Diese Trommeln wurden nach dem Datum in der Datei in der App geändert. Wählen Sie nur, was Sie übernehmen möchten.',
     selectAll: 'Alle auswählen',
     deselectAll: 'Auswahl aufheben',
   },
   rowProblems: {
     notNumber: '{{field}}: „{{text}}“ ist keine Länge. Schreiben Sie sie in einfachen Ziffern.',
+    twoNumbers: '{{field}}: „{{text}}“ ist keine einzelne Länge. Tragen Sie nur den Rest ein.',
+    unknownUnit: '{{field}}: „{{text}}“ ist keine Längeneinheit.',
+    invalidCount: '{{field}}: „{{text}}“ muss eine ganze Zahl bis {{limit}} sein.',
+    tooManyReels:
+      'Die Datei hat mehr als {{limit}} Trommeln. Importieren Sie diese Zeile aus einer weiteren Datei.',
+    mergedLength:
+      'Die Länge ist mit der Zeile darüber verbunden. Falls dies eine weitere Trommel ist, geben Sie ihr eine eigene Länge.',
+    usedTooLong: 'Der Verbrauch ist größer als die Länge der Trommel. Prüfen Sie beide Werte.',
+    markRollover:
+      'Die Markierung kann auf diesem Kabel wieder bei 0 begonnen haben. Ergänzen Sie die Länge in einer eigenen Spalte.',
     date: '{{field}}: „{{text}}“ sieht wie ein Datum aus. Ändern Sie das Zellformat und geben Sie den Wert neu ein.',
     outOfRange: '{{field}}: „{{text}}“ muss zwischen 0 und {{maxLength}} {{unit}} liegen.',
     ambiguous: '{{field}}: „{{text}}“ kann ein Dezimal- oder ein Tausenderzeichen enthalten.',
@@ -152,9 +201,7 @@ export const spreadsheets: Translation<typeof english> = {
       'Diese Zeile hat mehr Zellen als die Kopfzeile. Setzen Sie Werte mit Komma oder Semikolon in Anführungszeichen.',
     possibleTotal:
       'Das sieht wie eine Summe aus. Falls es eine Trommel ist, ergänzen Sie Referenz und Kabeltyp.',
-    severalReels:
-      'Diese Zeile passt zu {{reelCount}} gespeicherten Trommeln. Geben Sie jeder eine eigene Referenz.',
-    sameReel: 'Zeile {{otherLine}} betrifft dieselbe Trommel.',
+    sameReel: 'Eine andere Zeile hat dieselbe ID: {{otherRow}}.',
     deletedReel:
       'Diese Trommel wurde in der App gelöscht. Entfernen Sie ihre ID, um sie erneut hinzuzufügen.',
     referenceConflict:
@@ -165,12 +212,16 @@ export const spreadsheets: Translation<typeof english> = {
     tooLarge:
       'Sie ist zu groß. Speichern Sie nur die Bestandsliste als Datei mit höchstens {{megabytes}} MB.',
     tooManyRows: 'Sie hat mehr als {{rowCount}} Zeilen. Teilen Sie sie in kleinere Dateien auf.',
-    notUtf8:
-      'Sie ist kein UTF-8-Text. Wählen Sie in Excel „Speichern unter“ und dann „CSV UTF-8“ oder „Excel-Arbeitsmappe (.xlsx)“.',
+    tooManyColumns:
+      'Zeile {{line}} hat einen Wert hinter Spalte ZZ. Speichern Sie nur die Liste in einer neuen Datei.',
+    lineTooLong:
+      'Zeile {{line}} ist zu lang oder enthält ein Anführungszeichen, das nie geschlossen wird. Korrigieren Sie die Zeile und versuchen Sie es erneut.',
+    unsupportedFormat:
+      'Sie ist keine CSV- oder .xlsx-Datei oder hat ein Kennwort. Speichern Sie sie in Ihrer Tabellenkalkulation als „Excel-Arbeitsmappe (.xlsx)“ oder CSV.',
     invalidQuotes:
       'In Zeile {{line}} steht ein Anführungszeichen falsch. Korrigieren Sie die Zeile und versuchen Sie es erneut.',
     invalidWorkbook:
-      'Sie ist beschädigt oder keine Excel-Arbeitsmappe. Speichern Sie sie erneut als .xlsx oder „CSV UTF-8“.',
+      'Sie ist beschädigt oder keine Excel-Arbeitsmappe. Speichern Sie sie erneut als .xlsx oder CSV.',
     empty: 'Sie enthält keine Trommeln. Nötig sind eine Kopfzeile und dann eine Zeile je Trommel.',
     readFailed:
       'Sie ließ sich nicht öffnen. Speichern Sie eine Kopie auf diesem Gerät und versuchen Sie es erneut.',

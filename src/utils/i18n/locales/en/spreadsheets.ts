@@ -1,12 +1,24 @@
 export const spreadsheets = {
   title: 'Spreadsheets',
   yes: 'Yes',
+  no: 'No',
   fields: {
     name: 'Name',
     reference: 'Reference',
     cableType: 'Cable type',
     location: 'Location',
     length: 'Length',
+    totalLength: 'Length of all reels',
+    used: 'Used',
+    count: 'Number of reels',
+    innerMark: 'Inner mark',
+    outerMark: 'Outer mark',
+    unit: 'Unit',
+    cores: 'Cores',
+    size: 'Size',
+    color: 'Colour',
+    note: 'Note',
+    date: 'Date of the row',
     marginBelow: 'Margin below',
     marginAbove: 'Margin above',
     archived: 'Archived',
@@ -14,6 +26,7 @@ export const spreadsheets = {
   },
   headers: {
     updatedAt: 'Last updated',
+    number: 'Number',
     date: 'Date',
     reel: 'Reel',
     movement: 'Movement',
@@ -65,14 +78,18 @@ export const spreadsheets = {
     saving: 'Saving reels',
     done: 'Import complete',
     showReels: 'See all reels',
+    undo: 'Undo this import',
+    undoEarlier: 'Undo an import',
+    reelCount_one: '{{count}} reel',
+    reelCount_other: '{{count}} reels',
     guide: {
       columns: {
-        title: 'One reel on each row',
-        text: 'A new reel needs a name and a length. Reference, cable type and location are optional, and the columns can be in any order.',
+        title: 'Your own layout',
+        text: 'A row needs a length or two jacket marks, and a name, cable type or reference. The columns can be in any order.',
       },
       savedReels: {
         title: 'Your lengths are safe',
-        text: 'Reels you already have are recognised by reference or name. Their length changes only where you tick it.',
+        text: 'A reel you already have changes only where it is ticked, and you can undo the whole import.',
       },
     },
   },
@@ -94,10 +111,21 @@ export const spreadsheets = {
     title: 'Columns',
     none: 'No column',
     unnamed: 'Column {{number}}',
+    summary: 'Length: {{source}}',
+    worksheetName: 'Worksheet name',
+    showAll: 'More fields',
     missing: {
       name: 'To add reels, choose the column with their names.',
       length: 'To add reels, choose the column with their lengths.',
     },
+  },
+  lengthQuestion: 'Which is the length left on each reel?',
+  nameMatches: {
+    question: 'The same reels, or a new delivery?',
+    hint_one: '{{count}} reel in the file has the name of one you already have: {{names}}',
+    hint_other: '{{count}} reels in the file have the names of ones you already have: {{names}}',
+    sameReels: 'The same reels',
+    newDelivery: 'A new delivery',
   },
   decimalMark: {
     question: 'What does “{{text}}” mean in this file?',
@@ -108,37 +136,57 @@ export const spreadsheets = {
     m: 'Metres',
     ft: 'Feet',
   },
+  omissions: {
+    worksheets: 'Worksheets left out: {{names}}',
+    columns: 'Columns left out: {{names}}',
+    colors: 'Unknown colours left out: {{names}}',
+    totalRows_one: '{{count}} total row left out',
+    totalRows_other: '{{count}} total rows left out',
+    zeroCountRows_one: '{{count}} row with 0 reels left out',
+    zeroCountRows_other: '{{count}} rows with 0 reels left out',
+    longNotes_one: '{{count}} note shortened to {{limit}} characters',
+    longNotes_other: '{{count}} notes shortened to {{limit}} characters',
+    changes_one: '{{count}} unticked change left out',
+    changes_other: '{{count}} unticked changes left out',
+  },
   preview: {
     title: 'Preview',
-    notSaved: 'Nothing is saved until you confirm',
-    worksheet: 'Worksheet',
+    worksheets: 'Worksheets',
+    tableFromLine: '{{name}}, from line {{line}}',
     upToDate: 'Your reels already match this file.',
     noChanges: 'Nothing to change',
     awaitingAnswer: 'Answer the question to see the rows',
-    differences_one:
-      '{{count}} reel has a different length here. Tick it in the list to correct it.',
-    differences_other:
-      '{{count}} reels have a different length here. Tick them in the list to correct them.',
-    totals_one: '{{count}} total row is left out.',
-    totals_other: '{{count}} total rows are left out.',
     sections: {
       problems: 'Rows that will be skipped',
-      lengthDifferences: 'Different lengths',
-      detailUpdates: 'Changed details',
+      lengthChanges: 'Different lengths',
+      detailChanges: 'Changed details',
+      outdatedChanges: 'Older than your reels',
       additions: 'New reels',
     },
     line: 'Line {{line}}',
+    worksheetLine: 'Line {{line}} ({{worksheet}})',
     estimate: 'Estimate',
     valueSet: '{{field}}: {{imported}}',
     valueChanged: '{{field}}: {{imported}} (was {{saved}})',
     lengthDifference: 'Now {{saved}}, in the file {{imported}}',
     lengthHint:
       'Tick a reel to correct it to the file’s length. An old file may list cable that has been used since.',
+    outdatedHint:
+      'These reels changed in the app after the date in the file. Tick only what you want from the file.',
     selectAll: 'Tick all',
     deselectAll: 'Untick all',
   },
   rowProblems: {
     notNumber: '{{field}}: “{{text}}” is not a length. Write it in plain digits.',
+    twoNumbers: '{{field}}: “{{text}}” is not one length. Write only what is left.',
+    unknownUnit: '{{field}}: “{{text}}” is not a unit of length.',
+    invalidCount: '{{field}}: “{{text}}” must be a whole number up to {{limit}}.',
+    tooManyReels: 'The file has more than {{limit}} reels. Import this row from another file.',
+    mergedLength:
+      'The length is merged with the row above. If this is another reel, give it its own length.',
+    usedTooLong: 'More is used than the reel held. Check both lengths.',
+    markRollover:
+      'The marks may have restarted at 0 along this cable. Add the length in a column of its own.',
     date: '{{field}}: “{{text}}” looks like a date. Change the cell’s format and type it again.',
     outOfRange: '{{field}}: “{{text}}” must be from 0 to {{maxLength}} {{unit}}.',
     ambiguous: '{{field}}: “{{text}}” could have a decimal mark or a thousands mark.',
@@ -147,8 +195,7 @@ export const spreadsheets = {
     extraCells:
       'This row has more cells than the header. Put quotes around a value that contains a comma or a semicolon.',
     possibleTotal: 'This looks like a total. If it is a reel, add its reference and cable type.',
-    severalReels: 'This could be any of {{reelCount}} saved reels. Give each its own reference.',
-    sameReel: 'Line {{otherLine}} is about the same reel.',
+    sameReel: 'Another row has the same ID: {{otherRow}}.',
     deletedReel: 'This reel was deleted in the app. Clear its ID to add it again.',
     referenceConflict:
       'This ID belongs to the reel with reference {{savedReference}}. Clear the ID to add a new reel, or change the reference in the app.',
@@ -158,12 +205,15 @@ export const spreadsheets = {
     tooLarge:
       'The file is too large. Save just the stock list as a file of up to {{megabytes}} MB.',
     tooManyRows: 'The file has more than {{rowCount}} rows. Split it into smaller files.',
-    notUtf8:
-      'The file is not UTF-8 text. In Excel, choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+    tooManyColumns: 'Line {{line}} has a value past column ZZ. Save just the list in a new file.',
+    lineTooLong:
+      'Line {{line}} is too long, or has a quotation mark that is never closed. Correct that line and try again.',
+    unsupportedFormat:
+      'This is not a CSV or .xlsx file, or it has a password. In your spreadsheet program, save it as “Excel Workbook (.xlsx)” or CSV.',
     invalidQuotes:
       'A quotation mark on line {{line}} is out of place. Correct that line and try again.',
     invalidWorkbook:
-      'The file is damaged or is not an Excel workbook. Save it again as .xlsx or “CSV UTF-8”.',
+      'The file is damaged or is not an Excel workbook. Save it again as .xlsx or CSV.',
     empty: 'The file lists no reels. It needs a header row, then one row for each reel.',
     readFailed: 'The file could not be opened. Save a copy on this device and try again.',
   },

@@ -4,12 +4,24 @@ import type { spreadsheets as english } from '../en/spreadsheets';
 export const spreadsheets: Translation<typeof english> = {
   title: 'Tableurs',
   yes: 'Oui',
+  no: 'Non',
   fields: {
     name: 'Nom',
     reference: 'Référence',
     cableType: 'Type de câble',
     location: 'Emplacement',
     length: 'Longueur',
+    totalLength: 'Longueur de tous les tourets',
+    used: 'Consommation',
+    count: 'Nombre de tourets',
+    innerMark: 'Marquage intérieur',
+    outerMark: 'Marquage extérieur',
+    unit: 'Unité',
+    cores: 'Conducteurs',
+    size: 'Section',
+    color: 'Couleur',
+    note: 'Note',
+    date: 'Date de la ligne',
     marginBelow: 'Marge inférieure',
     marginAbove: 'Marge supérieure',
     archived: 'Archivé',
@@ -17,6 +29,7 @@ export const spreadsheets: Translation<typeof english> = {
   },
   headers: {
     updatedAt: 'Dernière modification',
+    number: 'Numéro',
     date: 'Date',
     reel: 'Touret',
     movement: 'Mouvement',
@@ -69,14 +82,18 @@ export const spreadsheets: Translation<typeof english> = {
     saving: 'Enregistrement des tourets',
     done: 'Import terminé',
     showReels: 'Voir les tourets',
+    undo: 'Annuler cet import',
+    undoEarlier: 'Annuler un import',
+    reelCount_one: '{{count}} touret',
+    reelCount_other: '{{count}} tourets',
     guide: {
       columns: {
-        title: 'Un touret par ligne',
-        text: 'Un nouveau touret doit avoir un nom et une longueur. La référence, le type de câble et l’emplacement sont facultatifs, et l’ordre des colonnes est libre.',
+        title: 'Votre propre présentation',
+        text: 'Une ligne doit avoir une longueur ou deux marquages métriques, et un nom, un type de câble ou une référence. L’ordre des colonnes est libre.',
       },
       savedReels: {
         title: 'Vos longueurs sont protégées',
-        text: 'Vos tourets existants sont reconnus par leur référence ou leur nom. Leur longueur ne change que si vous la cochez.',
+        text: 'Un touret existant ne change que là où c’est coché, et vous pouvez annuler tout l’import.',
       },
     },
   },
@@ -98,10 +115,21 @@ export const spreadsheets: Translation<typeof english> = {
     title: 'Colonnes',
     none: 'Aucune colonne',
     unnamed: 'Colonne {{number}}',
+    summary: 'Longueur : {{source}}',
+    worksheetName: 'Nom de la feuille',
+    showAll: 'Autres champs',
     missing: {
       name: 'Pour ajouter des tourets, choisissez la colonne des noms.',
       length: 'Pour ajouter des tourets, choisissez la colonne des longueurs.',
     },
+  },
+  lengthQuestion: 'Quelle est la longueur restante de chaque touret ?',
+  nameMatches: {
+    question: 'Les mêmes tourets, ou une nouvelle livraison ?',
+    hint_one: '{{count}} touret du fichier porte le nom d’un des vôtres : {{names}}',
+    hint_other: '{{count}} tourets du fichier portent le nom de certains des vôtres : {{names}}',
+    sameReels: 'Les mêmes tourets',
+    newDelivery: 'Une nouvelle livraison',
   },
   decimalMark: {
     question: 'Que signifie « {{text}} » dans ce fichier ?',
@@ -112,37 +140,59 @@ export const spreadsheets: Translation<typeof english> = {
     m: 'Mètres',
     ft: 'Pieds',
   },
+  omissions: {
+    worksheets: 'Feuilles ignorées : {{names}}',
+    columns: 'Colonnes ignorées : {{names}}',
+    colors: 'Couleurs inconnues ignorées : {{names}}',
+    totalRows_one: '{{count}} ligne de total ignorée',
+    totalRows_other: '{{count}} lignes de total ignorées',
+    zeroCountRows_one: '{{count}} ligne à 0 touret ignorée',
+    zeroCountRows_other: '{{count}} lignes à 0 touret ignorées',
+    longNotes_one: '{{count}} note raccourcie à {{limit}} caractères',
+    longNotes_other: '{{count}} notes raccourcies à {{limit}} caractères',
+    changes_one: '{{count}} modification non cochée ignorée',
+    changes_other: '{{count}} modifications non cochées ignorées',
+  },
   preview: {
     title: 'Aperçu',
-    notSaved: 'Rien n’est enregistré avant de valider',
-    worksheet: 'Feuille',
+    worksheets: 'Feuilles',
+    tableFromLine: '{{name}}, dès la ligne {{line}}',
     upToDate: 'Vos tourets correspondent déjà à ce fichier.',
     noChanges: 'Rien à modifier',
     awaitingAnswer: 'Répondez à la question pour voir les lignes',
-    differences_one:
-      '{{count}} touret a ici une autre longueur. Cochez-le dans la liste pour le corriger.',
-    differences_other:
-      '{{count}} tourets ont ici une autre longueur. Cochez-les dans la liste pour les corriger.',
-    totals_one: '{{count}} ligne de total est ignorée.',
-    totals_other: '{{count}} lignes de total sont ignorées.',
     sections: {
       problems: 'Lignes qui seront ignorées',
-      lengthDifferences: 'Longueurs différentes',
-      detailUpdates: 'Informations modifiées',
+      lengthChanges: 'Longueurs différentes',
+      detailChanges: 'Informations modifiées',
+      outdatedChanges: 'Plus ancien que vos tourets',
       additions: 'Nouveaux tourets',
     },
     line: 'Ligne {{line}}',
+    worksheetLine: 'Ligne {{line}} ({{worksheet}})',
     estimate: 'Estimation',
     valueSet: '{{field}} : {{imported}}',
     valueChanged: '{{field}} : {{imported}} (avant : {{saved}})',
     lengthDifference: 'Actuellement {{saved}}, dans le fichier {{imported}}',
     lengthHint:
       'Cochez un touret pour lui donner la longueur du fichier. Un ancien fichier peut compter du câble prélevé depuis.',
+    outdatedHint:
+      'Ces tourets ont changé dans l’application après la date du fichier. Ne cochez que ce que vous voulez en reprendre.',
     selectAll: 'Tout cocher',
     deselectAll: 'Tout décocher',
   },
   rowProblems: {
     notNumber: '{{field}} : « {{text}} » n’est pas une longueur. Écrivez-la en chiffres simples.',
+    twoNumbers:
+      '{{field}} : « {{text}} » n’est pas une longueur unique. N’écrivez que ce qui reste.',
+    unknownUnit: '{{field}} : « {{text}} » n’est pas une unité de longueur.',
+    invalidCount: '{{field}} : « {{text}} » doit être un nombre entier, {{limit}} au plus.',
+    tooManyReels:
+      'Le fichier compte plus de {{limit}} tourets. Importez cette ligne depuis un autre fichier.',
+    mergedLength:
+      'La longueur est fusionnée avec la ligne du dessus. Si c’est un autre touret, donnez-lui sa propre longueur.',
+    usedTooLong: 'La consommation dépasse la longueur du touret. Vérifiez les deux valeurs.',
+    markRollover:
+      'Le marquage a pu repartir de 0 sur ce câble. Ajoutez la longueur dans sa propre colonne.',
     date: '{{field}} : « {{text}} » ressemble à une date. Changez le format de la cellule et ressaisissez-la.',
     outOfRange: '{{field}} : « {{text}} » doit être compris entre 0 et {{maxLength}} {{unit}}.',
     ambiguous: '{{field}} : « {{text}} » peut avoir un séparateur décimal ou de milliers.',
@@ -152,9 +202,7 @@ export const spreadsheets: Translation<typeof english> = {
       'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets toute valeur contenant une virgule ou un point-virgule.',
     possibleTotal:
       'Cette ligne ressemble à un total. Si c’est un touret, ajoutez sa référence et son type de câble.',
-    severalReels:
-      'Cette ligne peut désigner {{reelCount}} tourets enregistrés. Donnez à chacun sa propre référence.',
-    sameReel: 'La ligne {{otherLine}} concerne le même touret.',
+    sameReel: 'Une autre ligne a le même identifiant : {{otherRow}}.',
     deletedReel:
       'Ce touret a été supprimé dans l’application. Effacez son identifiant pour l’ajouter de nouveau.',
     referenceConflict:
@@ -165,12 +213,16 @@ export const spreadsheets: Translation<typeof english> = {
     tooLarge:
       'Il est trop volumineux. Enregistrez la seule liste de stock dans un fichier de {{megabytes}} Mo au plus.',
     tooManyRows: 'Il compte plus de {{rowCount}} lignes. Divisez-le en plusieurs fichiers.',
-    notUtf8:
-      'Ce n’est pas du texte UTF-8. Dans Excel, choisissez Enregistrer sous, puis « CSV UTF-8 » ou « Classeur Excel (.xlsx) ».',
+    tooManyColumns:
+      'La ligne {{line}} a une valeur après la colonne ZZ. Enregistrez la seule liste dans un nouveau fichier.',
+    lineTooLong:
+      'La ligne {{line}} est trop longue ou contient un guillemet jamais refermé. Corrigez-la et réessayez.',
+    unsupportedFormat:
+      'Ce n’est pas un fichier CSV ou .xlsx, ou il a un mot de passe. Dans votre tableur, enregistrez-le en « Classeur Excel (.xlsx) » ou en CSV.',
     invalidQuotes:
       'Un guillemet est mal placé à la ligne {{line}}. Corrigez cette ligne et réessayez.',
     invalidWorkbook:
-      'Il est endommagé ou n’est pas un classeur Excel. Réenregistrez-le en .xlsx ou en « CSV UTF-8 ».',
+      'Il est endommagé ou n’est pas un classeur Excel. Réenregistrez-le en .xlsx ou en CSV.',
     empty: 'Il ne contient aucun touret. Il faut une ligne d’en-tête, puis une ligne par touret.',
     readFailed: 'Impossible de l’ouvrir. Enregistrez une copie sur cet appareil et réessayez.',
   },

@@ -45,6 +45,13 @@ test.each([
   expect(parseFirstCell([cell])).toEqual({ errorCode: 'date' });
 });
 
+test.each(['40/100', '40 / 100 m', '1 250/2000', '40 of 100', '½'])(
+  'rejects %p as two numbers',
+  (cell) => {
+    expect(parseFirstCell([cell])).toEqual({ errorCode: 'twoNumbers' });
+  },
+);
+
 test.each(['-5', -5, '100001'])('rejects %p as out of range', (cell) => {
   expect(parseFirstCell([cell])).toEqual({ errorCode: 'outOfRange' });
 });

@@ -2,25 +2,27 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { yieldToEventLoop } from '@/utils/delay';
+import type { ReadableFile } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { createId } from '@/utils/ids';
+import { formatFileError } from '@/utils/spreadsheet/messages';
+import { ImportFileError } from '@/utils/spreadsheet/table';
 
-import { readStockFile, type StockFile } from '../read/read-stock-file';
-import { ImportFileError } from '../read/table';
-import { formatFileError } from './error-messages';
-
-export type StockFileState =
+export type ImportFileState<Content> =
   | { status: 'idle' | 'reading' }
   | { status: 'failed'; message: string }
-  | { status: 'loaded'; file: StockFile; fileId: string };
+  | { status: 'loaded'; file: Content; fileId: string };
 
-/** Picks and reads a file. Cancelling the picker keeps the current state. */
-export function useStockFile(): { state: StockFileState; chooseFile: () => Promise<void> } {
+/** Picks a file and passes it to `readFile`. Cancelling the picker keeps the current state. */
+export function useImportFile<Content>(readFile: (file: ReadableFile) => Promise<Content>): {
+  state: ImportFileState<Content>;
+  chooseFile: () => Promise<void>;
+} {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const files = useFileService();
-  const [state, setState] = useState<StockFileState>({ status: 'idle' });
+  const [state, setState] = useState<ImportFileState<Content>>({ status: 'idle' });
   // The document picker rejects a second call while it is open.
   const isChoosingRef = useRef(false);
 
@@ -28,11 +30,10 @@ export function useStockFile(): { state: StockFileState; chooseFile: () => Promi
     if (isChoosingRef.current) return;
     isChoosingRef.current = true;
     try {
-      const pickedFile = await files.pickFile();
+      const pickedFile = await files.pickFile(() => setState({ status: 'reading' }));
       if (!pickedFile) return;
-      setState({ status: 'reading' });
       await yieldToEventLoop();
-      setState({ status: 'loaded', file: await readStockFile(pickedFile), fileId: createId() });
+      setState({ status: 'loaded', file: await readFile(pickedFile), fileId: createId() });
     } catch (error) {
       if (error instanceof ImportFileError) {
         setState({ status: 'failed', message: formatFileError(error, { t, formatNumber }) });

@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+
+import { type MessageContext, shortenCellText } from '@/utils/spreadsheet/messages';
+import { convertFromMm, type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
+
+import type { Problem, RowPosition } from '../read/row-problem';
+
+export function formatRowPosition({ worksheetName, line }: RowPosition, t: TFunction): string {
+  return worksheetName === null
+    ? t('spreadsheets.preview.line', { line })
+    : t('spreadsheets.preview.worksheetLine', { line, worksheet: worksheetName });
+}
+
+export function formatProblem(
+  problem: Problem,
+  lengthUnit: LengthUnit,
+  { t, formatNumber }: MessageContext,
+): string {
+  return t(`spreadsheets.rowProblems.${problem.code}`, {
+    field: 'field' in problem ? t(`spreadsheets.fields.${problem.field}`) : '',
+    text: 'text' in problem ? shortenCellText(problem.text) : '',
+    limit: 'limit' in problem ? formatNumber(problem.limit) : '',
+    otherRow: 'otherRow' in problem ? formatRowPosition(problem.otherRow, t) : '',
+    savedReference: 'savedReference' in problem ? problem.savedReference : '',
+    maxLength: formatNumber(Math.floor(convertFromMm(MAX_LENGTH_MM, lengthUnit))),
+    unit: lengthUnit,
+  });
+}

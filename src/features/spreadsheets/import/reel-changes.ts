@@ -1,0 +1,88 @@
+import type { ReelUpdate } from '@/features/ledger/reel-writes';
+import type { Measurement } from '@/features/measure/measurement';
+import { NO_MARGINS } from '@/features/measure/range';
+import { normalizeCellText } from '@/utils/spreadsheet/cell-text';
+import { ROUNDING_TOLERANCE_MM } from '@/utils/spreadsheet/length-column';
+import { createGroupKey } from '@/utils/text';
+import { getDisplayedLengthMm, type LengthUnit } from '@/utils/units';
+
+import { isDatedBefore } from '../read/row-dates';
+import type { StockRow } from '../read/stock-rows';
+import type { SavedReel } from './saved-reels';
+
+/** Two values are the same when these functions map them to one key. */
+const KEY_FUNCTIONS = {
+  name: normalizeCellText,
+  // A saved reference keeps its case and its leading zeros.
+  reference: (text: string) => text === '',
+  cableType: createGroupKey,
+  location: createGroupKey,
+  color: String,
+  note: normalizeCellText,
+};
+const CHANGEABLE_DETAILS = Object.keys(KEY_FUNCTIONS) as (keyof typeof KEY_FUNCTIONS)[];
+
+/** One difference between a row and its saved reel. It is written only while it is selected. */
+export interface ReelChange {
+  /** Stays the same when the plan is computed again. */
+  key: string;
+  field: (typeof CHANGEABLE_DETAILS)[number] | 'archived' | 'length';
+  row: StockRow;
+  reel: SavedReel;
+  update: Omit<ReelUpdate, 'reelId'>;
+  /** True when the row is dated before the reel's last change. */
+  isOutdated: boolean;
+}
+
+export function isSelectedByDefault({ field, isOutdated }: ReelChange): boolean {
+  return field !== 'length' && !isOutdated;
+}
+
+function isUnedited(rowMm: number, savedMm: number): boolean {
+  return Math.abs(rowMm - savedMm) <= ROUNDING_TOLERANCE_MM;
+}
+
+/** Lengths that are displayed alike count as equal, because a spreadsheet may round them. */
+function isSameLength(rowMm: number, savedMm: number, lengthUnit: LengthUnit): boolean {
+  return (
+    isUnedited(rowMm, savedMm) ||
+    getDisplayedLengthMm(rowMm, lengthUnit) === getDisplayedLengthMm(savedMm, lengthUnit)
+  );
+}
+
+/** An edited length is a known one. Only a newer estimate brings margins of its own. */
+function buildCorrection(measurement: Measurement, row: StockRow, reel: SavedReel): Measurement {
+  const hasSavedMargins =
+    isUnedited(measurement.marginBelowMm, reel.marginBelowMm) &&
+    isUnedited(measurement.marginAboveMm, reel.marginAboveMm);
+  const isNewer = row.dates.length > 0 && row.dates.every(({ from }) => from > reel.updatedAt);
+  return isNewer && !hasSavedMargins ? measurement : { ...measurement, ...NO_MARGINS };
+}
+
+/** A blank cell changes nothing, except in the Archived column. */
+export function listReelChanges(
+  row: StockRow,
+  reel: SavedReel,
+  lengthUnit: LengthUnit,
+): ReelChange[] {
+  const isOutdated = isDatedBefore(row.dates, reel.updatedAt);
+  const changes: ReelChange[] = [];
+  function addChange(field: ReelChange['field'], update: ReelChange['update']): void {
+    changes.push({ key: `${reel.id} ${field}`, field, row, reel, update, isOutdated });
+  }
+
+  for (const field of CHANGEABLE_DETAILS) {
+    const [text, savedText, getKey] = [row[field], reel[field] ?? '', KEY_FUNCTIONS[field]];
+    if (text === null || text === savedText || getKey(text) === getKey(savedText)) continue;
+    addChange(field, { details: { [field]: text } });
+  }
+  const { isArchived, measurement } = row;
+  if (isArchived !== null && isArchived !== (reel.archivedAt !== null)) {
+    addChange('archived', { isArchived });
+  }
+  if (measurement && !isSameLength(measurement.lengthMm, reel.currentLengthMm, lengthUnit)) {
+    const correction = buildCorrection(measurement, row, reel);
+    addChange('length', { lengthChange: { type: 'corrected', measurement: correction } });
+  }
+  return changes;
+}
