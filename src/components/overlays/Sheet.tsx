@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useId, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -25,6 +25,11 @@ import { useConfirmDiscard } from './use-discard-guard';
 import { SHEET_ANIMATION_MS, type SheetController } from './use-sheet';
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+/**
+ * The library's view fills the window, and the panel sits at its bottom. With dynamic sizing, a
+ * rotation changes the window and the content at once, which can leave the sheet off screen.
+ */
+const SNAP_POINTS = ['100%'];
 const MAX_WIDTH = 560;
 const MAX_LANDSCAPE_WIDTH = 760;
 
@@ -106,10 +111,6 @@ export function Sheet({
     width - insets.left - insets.right,
     isShort ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH,
   );
-  const marginStyle = useMemo(
-    () => ({ marginHorizontal: (width - sheetWidth) / 2 }),
-    [width, sheetWidth],
-  );
   const confirmButton = onConfirm && (
     <Button
       label={confirmLabel ?? t('common.confirm')}
@@ -124,7 +125,6 @@ export function Sheet({
     <ModalWindow label={title} onRequestClose={requestClose}>
       <InertContext value={isClosingRef}>
         <GestureHandlerRootView style={styles.root}>
-          <Scrim isPressable={!hasInput} onPress={requestClose} />
           <BottomSheet
             ref={bottomSheetRef}
             // The library's default makes the whole sheet one element for screen readers.
@@ -137,13 +137,16 @@ export function Sheet({
             // A gloved thumb slides while it presses a key, which must not drag the sheet.
             enableContentPanningGesture={false}
             overDragResistanceFactor={0}
-            style={marginStyle}
+            enableDynamicSizing={false}
+            snapPoints={SNAP_POINTS}
           >
-            <BottomSheetView>
+            <View style={[styles.window, { height }]}>
+              <Scrim isPressable={!hasInput} onPress={requestClose} />
               <View
                 onAccessibilityEscape={requestClose}
                 style={[
                   styles.sheet,
+                  { width: sheetWidth },
                   isClosing && styles.inert,
                   isScrollable || confirmRequest ? { maxHeight } : { height: maxHeight },
                 ]}
@@ -174,7 +177,7 @@ export function Sheet({
                   </SheetHost>
                 </View>
               </View>
-            </BottomSheetView>
+            </View>
           </BottomSheet>
         </GestureHandlerRootView>
       </InertContext>
@@ -183,7 +186,8 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  root: { flex: 1 },
+  root: { flex: 1, backgroundColor: colors.scrim },
+  window: { alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
