@@ -8,6 +8,7 @@ import {
 } from './support/app';
 import { defineAudit } from './support/audit';
 import { pressRow } from './support/filters';
+import { scrollToRow } from './support/scroll';
 
 defineAudit('the use sheet', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/?plan=premium&seed=demo');
@@ -40,10 +41,11 @@ defineAudit('the sheets of past entries', async ({ page, openPath, auditScreen, 
   await pressKeys(page, '25');
   await auditScreen('edit-use');
   await confirmSheet(page, t('movements.edit.removeUse'));
-  await auditScreen('history', { row: getButton(page, /^Used, .*Removed/) });
+  await auditScreen('history', { row: getButton(page, /−\d/).first() });
   await pressRow(page, 'Used, .*Removed');
   await auditScreen('removed-entry');
   await confirmSheet(page, t('movements.edit.putBack'));
+  await scrollToRow(page, getButton(page, /^Created, /));
   await pressRow(page, 'Created');
   await auditScreen('edit-starting-length');
 
@@ -66,7 +68,7 @@ defineAudit('the names and their sheet', async ({ page, openPath, auditScreen, t
   await auditScreen('names-empty');
   await openPath('/names?plan=premium&seed=demo');
   await auditScreen('names');
-  await pressRow(page, 'Cat6A');
+  await pressButton(page, 'Cat6A');
   await getField(page, t('reels.fields.cableType')).fill('nym-j 3x2.5');
   await auditScreen('rename');
   await pressButton(page, t('common.confirm'));

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { NumberField } from '@/components/fields/NumberField';
 import { Grid } from '@/components/layout/Grid';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { MarkSpanChoice } from '@/features/measure/MarkSpanChoice';
 import { UnitSelector } from '@/features/measure/UnitSelector';
 import { LENGTH_UNITS } from '@/utils/units';
@@ -16,8 +17,10 @@ import type { AmountInput } from './use-amount-input';
 import type { EntryDetails } from './use-entry-details';
 import type { MarkInput } from './use-mark-input';
 
-function MarkFields({ marks }: { marks: MarkInput }): ReactNode {
+function MarkFields({ marks, children }: { marks: MarkInput; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  // Large text stacks the fields, and the second then keeps the preview in view.
+  const { isLargeText } = useLayout();
   const [hasStartMark] = useState(!marks.startMark.isEmpty);
   return (
     <>
@@ -34,13 +37,16 @@ function MarkFields({ marks }: { marks: MarkInput }): ReactNode {
           error={marks.endMark.fieldProps.error ?? marks.error}
           suffix={marks.unit}
           autoFocus={hasStartMark}
-        />
+        >
+          {isLargeText && children}
+        </NumberField>
       </Grid>
       <MarkSpanChoice
         spans={marks.spans}
         value={marks.chosenDirection}
         onChange={marks.chooseDirection}
       />
+      {!isLargeText && children}
     </>
   );
 }
@@ -68,10 +74,9 @@ export function UseFields({
   return (
     <>
       {isByMarks ? (
-        <>
-          <MarkFields marks={marks} />
+        <MarkFields marks={marks}>
           <View>{children}</View>
-        </>
+        </MarkFields>
       ) : (
         <NumberField label={t('reels.use.length')} {...length.fieldProps} isLarge autoFocus>
           <View>{children}</View>

@@ -1,7 +1,9 @@
+import { isToday } from 'date-fns/isToday';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/display/Text';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import type { NamedMovement } from '@/features/ledger/corrections';
@@ -39,8 +41,9 @@ function LastUse({ use }: { use: NamedMovement }): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { formatDay, formatMovementTime } = useDayFormat();
-  const time = [formatDay(use.occurredAt), formatMovementTime(use)].filter(Boolean).join(' ');
-  const details = [formatLength(use.enteredMm ?? 0), time, use.job].filter(Boolean).join(' · ');
+  const time = isToday(use.occurredAt) ? formatMovementTime(use) : null;
+  const day = [formatDay(use.occurredAt), time].filter(Boolean).join(' ');
+  const details = [formatLength(use.enteredMm ?? 0), day, use.job].filter(Boolean).join(' · ');
   return (
     <Text variant="caption" color="muted">
       {t('movements.edit.lastUse', { details })}
@@ -56,6 +59,7 @@ export function UseSheet({
 }: UseSheetData & { onClosed: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
+  const { isLargeText } = useLayout();
   const sheet = useSheet(onClosed);
   const confirmOveruse = useConfirmOveruse();
   const saveMovement = useSaveMovement(sheet);
@@ -99,6 +103,12 @@ export function UseSheet({
       onConfirm={submitUse}
     >
       <UseFields reelId={reel.id} input={input} details={details}>
+        {/* Large text pushes the job control out of view. */}
+        {isLargeText && !amount && job !== '' && (
+          <Text variant="captionStrong">
+            {t('movements.filters.value', { name: t('reels.fields.job'), value: job })}
+          </Text>
+        )}
         {renderPreview()}
         {lastUse && <LastUse use={lastUse} />}
       </UseFields>
