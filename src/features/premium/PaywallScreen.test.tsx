@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
-import { createTestDatabase } from '@test/database';
+import { createTestDatabase, createTestScratchDatabase } from '@test/database';
 import { createMemoryFileService } from '@test/memory-file-service';
 import { renderApp } from '@test/render-app';
 
@@ -33,6 +33,7 @@ async function openPaywall(billing = createStandInBilling()) {
   const database = await createTestDatabase();
   const services = {
     openDatabase: async () => database,
+    scratchDatabase: createTestScratchDatabase(),
     files: createMemoryFileService(),
     billing,
   };
