@@ -3,39 +3,73 @@ const expoPreset = require('jest-expo/jest-preset');
 // A zone behind UTC makes local-date errors visible.
 process.env.TZ = 'America/New_York';
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 /** These are published as ES modules only. */
 const ESM_PACKAGES = '@exodus/bytes|ensure-string|uuid';
-const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
+
+const SWC_PARSERS = {
+  flow: {
+    syntax: 'flow',
+    jsx: true,
+    all: true,
+    enums: true,
+    components: true,
+    patternMatching: true,
+  },
+  javascript: { syntax: 'ecmascript', jsx: true },
+};
+
 const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
-/** These need none of Babel's plugins under Jest, and Babel takes a minute to compile them. */
-const SWC_PACKAGE_PATTERN =
-  '/node_modules/(@exodus/bytes|ensure-string|expo-router|uuid|react-native-(gesture-handler|reanimated|screens|svg|worklets))/.+\\.js$';
+const baseProject = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  // Reading a global is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup-fast-check.ts'],
+};
+
+/** Without a `parser`, SWC selects one by the file's extension. */
+function createSwcTransformer(platform, parser) {
+  const globals = { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } };
+  const transform = {
+    react: { runtime: 'automatic' },
+    optimizer: { simplify: false, globals },
+    useDefineForClassFields: false,
+  };
+  return ['@swc/jest', { jsc: { parser, transform, target: 'es2022' } }];
+}
 
 function createNativeProject(platform, testPattern) {
-  const globals = { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } };
-  const jsc = {
-    parser: { syntax: 'ecmascript', jsx: true },
-    transform: { react: { runtime: 'automatic' }, optimizer: { simplify: false, globals } },
-  };
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
   return {
+    ...baseProject,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots,
+    testMatch: [testPattern],
     moduleNameMapper: {
-      ...moduleNameMapper,
+      ...baseProject.moduleNameMapper,
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    testMatch: [testPattern],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { [SWC_PACKAGE_PATTERN]: ['@swc/jest', { jsc, sourceMaps: false }] },
+    // Babel compiles the app, as in a release. For the libraries it would need over a minute.
+    transform: {
+      '/node_modules/(react-native|@react-native/virtualized-lists)/.+\\.js$': createSwcTransformer(
+        platform,
+        SWC_PARSERS.flow,
+      ),
+      '/node_modules/(?!@react-native/).+\\.js$': createSwcTransformer(
+        platform,
+        SWC_PARSERS.javascript,
+      ),
+      '/node_modules/.+\\.tsx?$': createSwcTransformer(platform),
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
+    },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ...otherPatterns,
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setup-fast-check.ts', '<rootDir>/test/setup-native.ts'],
+    setupFilesAfterEnv: [...baseProject.setupFilesAfterEnv, '<rootDir>/test/setup-native.ts'],
   };
 }
 
@@ -44,17 +78,13 @@ module.exports = {
   testTimeout: 600_000,
   projects: [
     {
+      ...baseProject,
       displayName: 'logic',
-      roots,
-      moduleNameMapper,
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.[jt]sx?$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }],
       },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
-      // Reading a global is slow in Jest's sandbox, and the cut planner reads this one in its loops.
-      sandboxInjectedGlobals: ['Math'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup-fast-check.ts'],
     },
     createNativeProject('ios', '**/*.test.tsx'),
     createNativeProject('android', '**/*.platform.test.tsx'),

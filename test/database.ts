@@ -59,8 +59,16 @@ export function createTestScratchDatabase() {
 export type TestDatabase = Database & { connection: TestConnection };
 
 export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDatabase> {
-  const connection = await createTestConnection(bytes);
+  const connection = await createTestConnection(bytes ?? (await copyEmptyDatabase()));
   return { ...(await openDatabase(connection)), connection };
+}
+
+let emptyDatabaseBytes: Uint8Array | undefined;
+
+/** Runs the migrations once per test file. A property test opens hundreds of databases. */
+async function copyEmptyDatabase() {
+  emptyDatabaseBytes ??= (await createTestDatabase(new Uint8Array())).connection.exportBytes();
+  return emptyDatabaseBytes.slice();
 }
 
 /** Returns every row of every table, by table name. */
