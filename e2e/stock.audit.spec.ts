@@ -1,4 +1,4 @@
-import { confirmSheet, expect, getField, pressButton } from './support/app';
+import { confirmSheet, expect, getField, pressButton, pressControl } from './support/app';
 import { defineAudit } from './support/audit';
 import { openFilter, pickOption, pressRow } from './support/filters';
 
@@ -43,8 +43,8 @@ defineAudit('Stock and the pull', async ({ page, openPath, auditScreen, t }) => 
   await auditScreen('pull');
   await getField(page, t('common.search')).fill('Cat6A');
   await expect(page.getByRole('checkbox').first()).toContainText('Data pull box');
-  await page.getByRole('checkbox', { name: 'Data pull box' }).click();
-  await page.getByRole('checkbox', { name: 'Data, floor 2' }).click();
+  await pressControl(page.getByRole('checkbox', { name: 'Data pull box' }));
+  await pressControl(page.getByRole('checkbox', { name: 'Data, floor 2' }));
   await auditScreen('pull-selection');
   await pressButton(page, t('stock.pull.next', { count: 2 }));
   await getField(page, t('stock.pull.length')).fill('100');

@@ -14,7 +14,7 @@ async function auditScreen(page: Page, screenName: string, { row }: { row?: Loca
   await waitForIdle(page);
   for (const display of DISPLAYS) {
     const name = `${screenName}.${display.name}`;
-    await applyDisplay(page, display);
+    if (display.name !== PHONE.name) await applyDisplay(page, display);
     if (row) await scrollToRow(page, row);
     const directory = process.env.SCREENSHOT_DIRECTORY;
     if (directory) await page.screenshot({ path: `${directory}/${name}.png` });

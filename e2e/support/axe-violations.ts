@@ -5,7 +5,7 @@ import axe from 'axe-core';
 export async function findAxeViolations(page: Page, ruleIds: string[] | 'all') {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(
-    async (ruleOptions) => {
+    async (runOnly) => {
       function isPartlyScrolledOut(element) {
         const { top, bottom } = element.getBoundingClientRect();
         for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
@@ -20,7 +20,13 @@ export async function findAxeViolations(page: Page, ruleIds: string[] | 'all') {
         elementRef: true,
         resultTypes: ['violations'],
         selectors: false,
-        ...ruleOptions,
+        runOnly,
+        // WCAG's enhanced ratios. Axe's separate rule for them would compute every colour again.
+        checks: {
+          'color-contrast': {
+            options: { contrastRatio: { normal: { expected: 7 }, large: { expected: 4.5 } } },
+          },
+        },
       });
       return violations.flatMap(({ id, nodes }) => {
         // This rule compares a label with only the on-screen words, so it misjudges a cut-off row.
@@ -30,8 +36,6 @@ export async function findAxeViolations(page: Page, ruleIds: string[] | 'all') {
         return node ? [`${id}: ${node.html.slice(0, 200)}`] : [];
       });
     },
-    ruleIds === 'all'
-      ? { rules: { 'color-contrast-enhanced': { enabled: true } } }
-      : { runOnly: ruleIds },
+    ruleIds === 'all' ? undefined : ruleIds,
   );
 }

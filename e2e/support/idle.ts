@@ -6,11 +6,18 @@ import type { Page } from '@playwright/test';
  */
 export function installActivityTracker() {
   const MAX_TIMEOUT_MS = 1000;
-  const activity = (window.activity = { pendingKeys: new Set(), eventCount: 0 });
+  const requestUntrackedFrame = requestAnimationFrame;
+  const pendingTasks = new Map();
+  let hasActivity = false;
 
-  function trackTask(key) {
-    activity.pendingKeys.add(key);
-    activity.eventCount += 1;
+  function startTask(key) {
+    pendingTasks.set(key, Promise.withResolvers());
+    hasActivity = true;
+  }
+
+  function finishTask(key) {
+    pendingTasks.get(key)?.resolve();
+    pendingTasks.delete(key);
   }
 
   function trackScheduler(scheduleName, cancelName) {
@@ -19,54 +26,52 @@ export function installActivityTracker() {
     window[scheduleName] = (callback, delayMs, ...parameters) => {
       if (delayMs > MAX_TIMEOUT_MS) return scheduleTask(() => undefined);
       function runTask(...values) {
-        activity.pendingKeys.delete(`${scheduleName} ${id}`);
+        finishTask(`${scheduleName} ${id}`);
         callback(...values);
       }
       const id = scheduleTask(runTask, delayMs, ...parameters);
-      trackTask(`${scheduleName} ${id}`);
+      startTask(`${scheduleName} ${id}`);
       return id;
     };
     window[cancelName] = (id) => {
-      activity.pendingKeys.delete(`${scheduleName} ${id}`);
+      finishTask(`${scheduleName} ${id}`);
       cancelTask(id);
     };
   }
 
-  new MutationObserver(() => (activity.eventCount += 1)).observe(document, {
+  trackScheduler('setTimeout', 'clearTimeout');
+  trackScheduler('requestAnimationFrame', 'cancelAnimationFrame');
+  new MutationObserver(() => (hasActivity = true)).observe(document, {
     subtree: true,
     childList: true,
     attributes: true,
     characterData: true,
   });
-  trackScheduler('setTimeout', 'clearTimeout');
-  trackScheduler('requestAnimationFrame', 'cancelAnimationFrame');
 
   window.Worker = class extends Worker {
     constructor(...parameters) {
       super(...parameters);
-      this.addEventListener('message', ({ data }) => activity.pendingKeys.delete(`SQL ${data.id}`));
+      this.addEventListener('message', ({ data }) => finishTask(`SQL ${data.id}`));
     }
 
     postMessage(message, ...parameters) {
-      trackTask(`SQL ${message.id}`);
+      startTask(`SQL ${message.id}`);
       super.postMessage(message, ...parameters);
     }
+  };
+
+  window.waitForIdle = async () => {
+    do {
+      hasActivity = false;
+      await Promise.all([...pendingTasks.values()].map(({ promise }) => promise));
+      await new Promise((resolve) => requestUntrackedFrame(resolve));
+      // A background task runs after the frame's layout and after React's scheduled renders.
+      await scheduler.postTask(() => undefined, { priority: 'background' });
+    } while (hasActivity);
   };
 }
 
 /** Waits until the page has no pending query, write, timeout, animation or render. */
 export function waitForIdle(page: Page) {
-  return page.evaluate(async () => {
-    const { activity } = window;
-    let isIdle = false;
-    while (!isIdle) {
-      const hasPendingTasks = activity.pendingKeys.size > 0;
-      const nextFrame = new Promise((resolve) => requestAnimationFrame(resolve));
-      const { eventCount } = activity;
-      await nextFrame;
-      // A background task runs after the frame's layout and after React's scheduled renders.
-      await scheduler.postTask(() => undefined, { priority: 'background' });
-      isIdle = !hasPendingTasks && eventCount === activity.eventCount;
-    }
-  });
+  return page.evaluate(() => window.waitForIdle());
 }
