@@ -57,8 +57,8 @@ test('a photo survives a reload', async ({ page }) => {
 test('a backup restored into an empty install gives the same reel and photo', async ({ page }) => {
   await createReelA(page);
   await recordUse(page, '71');
-  await addPhoto(page);
   const reelPath = new URL(page.url()).pathname;
+  await addPhoto(page);
   const expectedPhoto = await readDisplayedPhoto(page);
   await openApp(page, '/backup');
   const backup = await downloadBackup(page);

@@ -26,11 +26,15 @@ export function installActivityTracker() {
     window[scheduleName] = (callback, delayMs, ...parameters) => {
       if (delayMs > MAX_TIMEOUT_MS) return scheduleTask(() => undefined);
       function runTask(...values) {
-        finishTask(`${scheduleName} ${id}`);
+        if (!pendingTasks.has(key)) return;
+        const traversal = pendingTasks.get('history');
+        if (traversal) return void traversal.promise.then(() => runTask(...values));
+        finishTask(key);
         callback(...values);
       }
       const id = scheduleTask(runTask, delayMs, ...parameters);
-      startTask(`${scheduleName} ${id}`);
+      const key = `${scheduleName} ${id}`;
+      startTask(key);
       return id;
     };
     window[cancelName] = (id) => {
@@ -47,6 +51,13 @@ export function installActivityTracker() {
     attributes: true,
     characterData: true,
   });
+
+  // The router takes a traversal that lasts over 100 ms for the user's, so timeouts wait for it.
+  history.go = (delta) => {
+    startTask('history');
+    History.prototype.go.call(history, delta);
+  };
+  addEventListener('popstate', () => scheduler.postTask(() => finishTask('history')));
 
   window.Worker = class extends Worker {
     constructor(...parameters) {
