@@ -27,10 +27,10 @@ describe('a free user', () => {
     [['Re-measure']],
     [['Duplicate']],
     [['Edit']],
-    [['Undo']],
+    [[/^Used, /]],
     [['More', 'Archive']],
     [['More', 'Numbered copies']],
-  ])('gets the paywall for %j', async (buttonNames) => {
+  ])('gets the paywall for %p', async (buttonNames) => {
     await pressOnReel(buttonNames);
     expect(await findPaywall()).toBeOnTheScreen();
   });
