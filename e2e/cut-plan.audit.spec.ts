@@ -59,14 +59,15 @@ defineAudit('The cut plan screens', async ({ page, openPath, auditScreen, t }) =
   await pressButton(page, t('cutPlan.plan'));
   await expect(page.getByRole('button', { name: t('cutPlan.editRuns') })).toBeVisible();
   await auditScreen('cut-plan-summary');
-  await auditScreen('cut-plan-unplaced', { row: page.getByText('Gatehouse') });
-  const cutRow = page.getByRole('checkbox', {
-    name: t('cutPlan.cut.piece', { number: 1, total: 3 }),
-  });
-  await scrollToRow(page, cutRow);
-  await pressControl(cutRow);
-  await expect(cutRow).toBeChecked();
-  await auditScreen('cut-plan-cuts', { row: cutRow });
+  await auditScreen('cut-plan-unplaced', { getRow: () => page.getByText('Gatehouse') });
+  const getCutRow = (t) =>
+    page.getByRole('checkbox', {
+      name: t('cutPlan.cut.piece', { number: 1, total: 3 }),
+    });
+  await scrollToRow(page, getCutRow(t));
+  await pressControl(getCutRow(t));
+  await expect(getCutRow(t)).toBeChecked();
+  await auditScreen('cut-plan-cuts', { getRow: getCutRow });
 
   await pressButton(page, /^Pump supply/);
   await pressButton(page, t('reels.actions.use'));
@@ -74,10 +75,10 @@ defineAudit('The cut plan screens', async ({ page, openPath, auditScreen, t }) =
   await confirmSheet(page, t('common.confirm'));
   await openPath('/cut-plan');
   await auditScreen('cut-plan-outdated');
-  await auditScreen('cut-plan-changed-reel', { row: cutRow });
+  await auditScreen('cut-plan-changed-reel', { getRow: getCutRow });
   await pressButton(page, t('cutPlan.replan'));
   await auditScreen('cut-plan-estimated-reel', {
-    row: page.getByRole('checkbox', { name: 'Site feeder' }).first(),
+    getRow: () => page.getByRole('checkbox', { name: 'Site feeder' }).first(),
   });
 
   await openPath('/cut-plan?plan=expired&cableType=Cat6A');

@@ -41,7 +41,7 @@ defineAudit('the sheets of past entries', async ({ page, openPath, auditScreen, 
   await pressKeys(page, '25');
   await auditScreen('edit-use');
   await confirmSheet(page, t('movements.edit.removeUse'));
-  await auditScreen('history', { row: getButton(page, /−\d/).first() });
+  await auditScreen('history', { getRow: () => getButton(page, /−\d/).first() });
   await pressRow(page, 'Used, .*Removed');
   await auditScreen('removed-entry');
   await confirmSheet(page, t('movements.edit.putBack'));

@@ -49,14 +49,14 @@ defineAudit('Spreadsheet screens', async ({ page, openPath, auditScreen, t }) =>
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await auditScreen('import-problems', {
-    row: getText(page, t('spreadsheets.preview.sections.problems')).last(),
+    getRow: (t) => getText(page, t('spreadsheets.preview.sections.problems')).last(),
   });
   const lengthRow = page.getByRole('checkbox', { name: /^Site feeder.*180/ });
   await scrollToRow(page, lengthRow);
   await pressControl(lengthRow);
-  await auditScreen('import-lengths', { row: lengthRow });
+  await auditScreen('import-lengths', { getRow: () => lengthRow });
   await auditScreen('import-additions', {
-    row: getText(page, t('spreadsheets.preview.sections.additions')).last(),
+    getRow: (t) => getText(page, t('spreadsheets.preview.sections.additions')).last(),
   });
 
   await pressButton(page, t('common.confirm'));

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/utils/i18n/i18n';
 
@@ -9,13 +10,18 @@ import { waitForIdle } from './idle';
 import { findLayoutProblems } from './layout-problems';
 import { scrollToRow } from './scroll';
 
-/** Checks the current screen on every display. `row` is scrolled into view on each. */
-async function auditScreen(page: Page, screenName: string, { row }: { row?: Locator } = {}) {
+interface AuditOptions {
+  /** Locates a list row to scroll into view. `t` translates into the language of each display. */
+  getRow?: (t: TFunction) => Locator;
+}
+
+/** Checks the current screen on every display. */
+async function auditScreen(page: Page, screenName: string, { getRow }: AuditOptions = {}) {
   await waitForIdle(page);
   for (const display of DISPLAYS) {
     const name = `${screenName}.${display.name}`;
     if (display.name !== PHONE.name) await applyDisplay(page, display);
-    if (row) await scrollToRow(page, row);
+    if (getRow) await scrollToRow(page, getRow(createI18n(display.locale.slice(0, 2)).t));
     const directory = process.env.SCREENSHOT_DIRECTORY;
     if (directory) await page.screenshot({ path: `${directory}/${name}.png` });
     const problems = await page.evaluate(findLayoutProblems, display);

@@ -5,7 +5,6 @@ import {
   expect,
   fillFields,
   getButton,
-  getField,
   openApp,
   pressButton,
   selectRadio,

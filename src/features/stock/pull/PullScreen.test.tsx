@@ -12,7 +12,6 @@ import {
   openPath,
   pressButton,
   pressControl,
-  submitSheet,
 } from '@test/screen-actions';
 import { expectAlert, getButton, getListIndex } from '@test/screen-queries';
 
