@@ -1,15 +1,28 @@
 // The fixtures stand for data on users' devices. Never regenerate one of a released version.
-import { readFileSync } from 'node:fs';
+import { unzipSync, zipSync } from 'fflate';
 
+import { currentSnapshot } from '@/features/backup/snapshot';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { entitlementCache } from '@/features/premium/entitlement';
 import { readSettings } from '@/features/settings/settings';
+import { writeFile } from '@/utils/files/file-service';
 
-import { createDevice, restoreBytes } from './backup';
+import {
+  createBackupBytes,
+  createDevice,
+  editLastRow,
+  getRejectionReason,
+  MANIFEST_NAME,
+  readUserData,
+  restoreBytes,
+  restoreSnapshot,
+} from './backup';
 import { readCuts } from './cut-plan';
 import { createTestDatabase } from './database';
 import expectedRows from './fixtures/expected-rows-v1.json';
-import { reloadReel } from './reels';
+import { createMemoryFileService } from './memory-file-service';
+import { insertReelA, reloadReel } from './reels';
+import { readFixture } from './version-1';
 
 const FEEDER_REEL = { id: '00000000-0000-4000-8000-000000000002' };
 
@@ -29,10 +42,6 @@ const TABLE_EXPRESSIONS = {
 function isReplacedColumn(tableName, columnName) {
   if (tableName === 'movements' && columnName === 'outer_diameter_mm') return true;
   return /_key$|^previous_state$|^photo_file_name$/.test(columnName);
-}
-
-function readFixture(fileName) {
-  return new Uint8Array(readFileSync(`test/fixtures/${fileName}`));
 }
 
 function openDatabaseFixture() {
@@ -122,4 +131,51 @@ test('the version 1 backup restores the photo', async () => {
   const photo = await files.photos.open((await reloadReel(database, FEEDER_REEL)).photoFileName);
 
   expect(await photo.read(0, photo.size)).toEqual(readFixture('photo.jpg'));
+});
+
+test('the version 1 backup restores after it was zipped again inside a directory', async () => {
+  const device = await createDevice();
+  const bytes = zipSync({
+    __MACOSX: { Sauvegardé: { [`._${MANIFEST_NAME}`]: Uint8Array.of(0) } },
+    Sauvegardé: unzipSync(readFixture('backup-v1.zip')),
+  });
+
+  await restoreBytes(device, bytes);
+
+  expect(await readUserData(device)).toEqual(await readUserData(await restoreBackupFixture()));
+});
+
+test('a restore that was made in version 1 can be taken back', async () => {
+  const device = await createDevice();
+  const snapshot = { fileName: 'snapshot.zip', createdAt: 0 };
+  await writeFile(device.files.snapshots, snapshot.fileName, readFixture('backup-v1.zip'));
+  await device.database.write((transaction) => currentSnapshot.write(transaction, snapshot));
+
+  await restoreSnapshot(device);
+
+  expect(await readUserData(device)).toEqual(await readUserData(await restoreBackupFixture()));
+});
+
+test('a version 1 backup with every kind of movement is valid', async () => {
+  expect(await getRejectionReason(readFixture('history-v1.zip'))).toBeNull();
+});
+
+test.each([
+  ['reels', 'current_length_mm', 1],
+  ['reels', 'jacket_mark', { value: 'ten' }],
+  ['planned_cuts', 'run_id', 99],
+])('a version 1 backup whose %s.%s is %j is rejected', async (tableName, columnName, value) => {
+  const bytes = editLastRow(readFixture('backup-v1.zip'), tableName, columnName, value);
+
+  expect(await getRejectionReason(bytes)).toBe('invalidData');
+});
+
+test('a number that the migration gave is not reused after a restore', async () => {
+  const device = { database: await openDatabaseFixture(), files: createMemoryFileService() };
+  const [[lastNumber]] = await device.database.connection.execute('SELECT max(number) FROM reels');
+  await restoreBytes(device, await createBackupBytes(await createDevice()));
+
+  const reel = await insertReelA(device.database);
+
+  expect(reel.number).toBeGreaterThan(lastNumber);
 });

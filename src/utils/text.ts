@@ -64,7 +64,7 @@ export function truncateText(text: string, maxLength: number): string {
 
 /** A tab or a line break separates words, so it becomes a space. */
 export function removeControlCharacters(text: string): string {
-  return text.replace(/[\t\r\n]+/g, ' ').replace(/[\u0000-\u001f\u007f-\u009f]/g, '');
+  return text.replace(/[\t\n\v\f\r]+/g, ' ').replace(/[\u0000-\u001f\u007f-\u009f]/g, '');
 }
 
 /** Returns `text` without control characters and outer spaces, or null when nothing remains. */

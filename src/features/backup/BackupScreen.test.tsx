@@ -104,6 +104,15 @@ describe('with a backup of one reel, on a phone with four', () => {
     expect(queryButtons('Take back the restore')).toHaveLength(0);
   });
 
+  test.each(['Close', 'Confirm'])('%s removes the scratch database', async (buttonName) => {
+    await chooseBackup();
+    expect(device.scratchDatabase.connection).not.toBeNull();
+
+    await pressButton(buttonName);
+
+    expect(device.scratchDatabase.connection).toBeNull();
+  });
+
   test('a restore can be taken back, and so can taking it back', async () => {
     await chooseBackup();
     await pressButton('Confirm');

@@ -37,8 +37,7 @@ const READ_PAGE_SQL = `
 
 const WRITE_PAGE_SQL = `
   UPDATE new_movements SET length_unit = value ->> 'lengthUnit', marks = value ->> 'marks',
-    measurement = value ->> 'measurement', properties = value ->> 'properties',
-    ignores_reel_mark = value ->> 'ignoresReelMark'
+    measurement = value ->> 'measurement', properties = value ->> 'properties'
   FROM json_each(?) WHERE sequence = value ->> 'sequence'`;
 
 /** With max(), SQLite takes the bare column from the row that holds the maximum. */
@@ -122,4 +121,17 @@ export async function convertHistory(connection: SqlConnection): Promise<void> {
   }
   await connection.execute(buildReelCacheSql('readings', 'readings'));
   await connection.execute(buildReelCacheSql('inner_mark', 'innerMark'));
+}
+
+/** An undo in version 1 left the undone length in each later `duplicated` movement. */
+export async function updateDuplicationLengths(connection: SqlConnection): Promise<void> {
+  await connection.execute(
+    `UPDATE OR IGNORE movements AS duplication SET (length_before_mm, length_after_mm) = (
+      SELECT length_after_mm, length_after_mm FROM movements
+      WHERE reel_id = duplication.reel_id AND position < duplication.position
+        AND type != 'duplicated' AND removed_at IS NULL
+      ORDER BY position DESC LIMIT 1
+    )
+    WHERE type = 'duplicated'`,
+  );
 }

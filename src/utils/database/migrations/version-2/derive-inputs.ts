@@ -36,10 +36,7 @@ export interface OldMovement extends Pick<
   previousState: KnownState;
 }
 
-export type DerivedInputs = Pick<
-  Movement,
-  'lengthUnit' | 'marks' | 'measurement' | 'properties' | 'ignoresReelMark'
->;
+export type DerivedInputs = Pick<Movement, 'lengthUnit' | 'marks' | 'measurement' | 'properties'>;
 
 function roundDerivedValue(value: number): number {
   return roundHalfUp(value, DERIVED_FRACTION_DIGITS);
@@ -63,7 +60,9 @@ function deriveMarks(use: OldMovement, { jacketMark }: KnownState): UseMarks | n
   if (previousValue !== undefined && wrapMark(previousValue) === wrapMark(start)) {
     return { start: previousValue, end, unit, direction };
   }
-  return { start: start < 0 ? wrapMark(start) : start, end, unit, direction };
+  const hasFourDigits =
+    previousValue !== undefined && Math.max(previousValue, end) < ROLLOVER_MODULUS;
+  return { start: start < 0 || hasFourDigits ? wrapMark(start) : start, end, unit, direction };
 }
 
 /** A use of the displayed length took the exact remainder, and the display depends on the unit. */
@@ -134,7 +133,10 @@ function deriveProperties(movement: OldMovement, state: KnownState): Movement['p
   const { type, method, outerDiameterMm, previousState } = movement;
   const setsAll = type === 'created' || (method !== null && outerDiameterMm !== null);
   const keys = PROPERTY_KEYS.filter((key) => key in state && (setsAll || key in previousState));
-  return Object.fromEntries(keys.map((key) => [key, state[key]]));
+  const properties = Object.fromEntries(keys.map((key) => [key, state[key]]));
+  // Replay would recalculate a calibrated estimate whose coefficient is lost.
+  if (!('fillCoefficient' in state)) delete properties.isCalibrated;
+  return properties;
 }
 
 /** `stateAfter` is the reel's state right after `movement`. */
@@ -145,7 +147,6 @@ export function deriveInputs(movement: OldMovement, stateAfter: KnownState): Der
       marks: deriveMarks(movement, stateAfter),
       measurement: null,
       properties: null,
-      ignoresReelMark: Boolean(movement.previousState.jacketMark),
     };
   }
   return {
@@ -153,6 +154,5 @@ export function deriveInputs(movement: OldMovement, stateAfter: KnownState): Der
     marks: null,
     measurement: movement.method === null ? null : deriveMeasurement(movement, stateAfter),
     properties: deriveProperties(movement, stateAfter),
-    ignoresReelMark: false,
   };
 }

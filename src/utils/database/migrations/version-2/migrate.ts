@@ -1,6 +1,6 @@
 import type { SqlConnection } from '../../connection';
-import { convertHistory } from './convert-history';
-import { copyCutPlan, copyMovements, copyReels } from './copy-rows';
+import { convertHistory, updateDuplicationLengths } from './convert-history';
+import { copyCableSizes, copyCutPlan, copyMovements, copyReels } from './copy-rows';
 import { createNames, dropSpellings } from './names';
 import { INDEX_STATEMENTS, REBUILT_TABLES, TABLE_STATEMENTS } from './schema';
 
@@ -12,14 +12,17 @@ export async function migrateToVersion2(
   connection: SqlConnection,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
+  onProgress(0);
   for (const statement of TABLE_STATEMENTS) await connection.execute(statement);
   await createNames(connection);
   await copyReels(connection);
+  await copyCableSizes(connection);
   await copyMovements(connection, (fraction) => onProgress(fraction * COPY_FRACTION));
   await convertHistory(connection);
   await copyCutPlan(connection);
 
   await dropSpellings(connection);
+  await connection.execute('DROP TABLE reel_numbers');
   await connection.execute('DROP TABLE stock_minimums');
   for (const table of REBUILT_TABLES) {
     await connection.execute(`DROP TABLE ${table}`);
@@ -29,4 +32,5 @@ export async function migrateToVersion2(
     await connection.execute(statement);
     onProgress(COPY_FRACTION + ((1 - COPY_FRACTION) * (index + 1)) / INDEX_STATEMENTS.length);
   }
+  await updateDuplicationLengths(connection);
 }

@@ -1,7 +1,7 @@
 // Turns the names that version 1 copied into each row into records.
 import { createGroupKey, createSearchKey, trimToNull } from '@/utils/text';
 
-import type { SqlConnection } from '../../connection';
+import type { SqlConnection, SqlValue } from '../../connection';
 
 /** Each query lists spellings by priority: the first of a name is the one that version 1 showed. */
 const SPELLING_QUERIES = {
@@ -23,6 +23,11 @@ const SPELLING_QUERIES = {
 type NameTable = keyof typeof SPELLING_QUERIES;
 const NAME_TABLES = Object.keys(SPELLING_QUERIES) as NameTable[];
 
+/** Takes the result of `json_quote()`, because drivers truncate plain text at a NUL. */
+export function parseOldText(json: SqlValue | undefined): string | null {
+  return trimToNull(JSON.parse(String(json)) as string | null);
+}
+
 async function fillNameTable(connection: SqlConnection, table: NameTable): Promise<void> {
   await connection.execute(
     `CREATE TABLE ${table}_spellings (spelling TEXT NOT NULL UNIQUE, name_id INTEGER)`,
@@ -34,10 +39,10 @@ async function fillNameTable(connection: SqlConnection, table: NameTable): Promi
   const recordsByKey = new Map<string, { id: number; name: string }>();
   const links: [rowId: number, nameId: number][] = [];
   const rows = await connection.execute(
-    `SELECT rowid, spelling FROM ${table}_spellings ORDER BY rowid`,
+    `SELECT rowid, json_quote(spelling) FROM ${table}_spellings ORDER BY rowid`,
   );
   for (const [rowId, spelling] of rows) {
-    const name = trimToNull(String(spelling));
+    const name = parseOldText(spelling);
     const key = createGroupKey(name);
     if (name === null || key === '') continue;
     const record = recordsByKey.get(key) ?? { id: recordsByKey.size + 1, name };
