@@ -18,6 +18,12 @@ async function replaceDatabaseFile(bytes: number[]) {
   }
 }
 
+async function writePhotoFile(bytes: number[]) {
+  const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle('photos');
+  const handle = await directory.getFileHandle('feeder.jpg', { create: true });
+  await new Blob([Uint8Array.from(bytes)]).stream().pipeTo(await handle.createWritable());
+}
+
 /** Delays one statement of the migration, and holds the next until `resumeMigration` is called. */
 function pauseMigration() {
   const { postMessage } = Worker.prototype;
@@ -36,6 +42,7 @@ defineAudit('The steps of an upgrade from version 1', async ({ page, openPath, a
   const bytes = [...readFileSync('test/fixtures/database-v1.sqlite')];
   // The file is locked until the worker of the previous page has ended.
   await expect(() => page.evaluate(replaceDatabaseFile, bytes)).toPass({ timeout: 30_000 });
+  await page.evaluate(writePhotoFile, [...readFileSync('test/fixtures/photo.jpg')]);
   await page.context().addInitScript(pauseMigration);
 
   await openPath('/');

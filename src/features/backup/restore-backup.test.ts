@@ -45,7 +45,11 @@ async function readTargetState() {
   return {
     schema: await readSchema(),
     tables: await dumpDatabase(target.database),
-    files: new Map(target.files.bytesByUri),
+    // Jest compares strings much faster than byte arrays.
+    files: [...target.files.bytesByUri].map(([uri, content]) => [
+      uri,
+      Buffer.from(content).toString('base64'),
+    ]),
   };
 }
 
@@ -101,6 +105,7 @@ async function runStartupCleanup() {
 describe('a failure', () => {
   beforeEach(async () => {
     await restoreBytes(target, await createBackupBytes(target));
+    await runStartupCleanup();
   });
 
   test('of any SQL statement leaves the rows, the photos and the snapshot unchanged', async () => {

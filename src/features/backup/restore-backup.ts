@@ -62,7 +62,6 @@ export async function restoreBackup(
         photoStore: files.photos,
         outputStore: files.snapshots,
         fileName: snapshot.fileName,
-        compressesRows: false,
         onProgress: scaleProgress(onProgress, 0, SNAPSHOT_FRACTION),
       });
       for (const photo of backup.photos) {

@@ -157,6 +157,21 @@ test.each([ROWS_PER_BATCH, ROWS_PER_BATCH + 1])('%i reels survive a round trip',
   await expectRoundTrip(source);
 });
 
+test('a margin above the greatest length survives a round trip', async () => {
+  const source = await createDevice();
+  const newReel = {
+    details: { name: 'Reel' },
+    measurement: {
+      ...REEL_A_MEASUREMENT,
+      lengthMm: MAX_LENGTH_MM,
+      marginAboveMm: 3.1 * MAX_LENGTH_MM,
+    },
+  };
+  await source.database.write((transaction) => createReel(transaction, newReel));
+
+  await expectRoundTrip(source);
+});
+
 test('a run of the greatest quantity survives a round trip', async () => {
   const source = await createDevice();
   await insertDraft(source.database, [{ lengthM: 1, quantity: MAX_CUT_COUNT }]);

@@ -44,7 +44,6 @@ export async function shareBackup(
         photoStore: files.photos,
         outputStore: files.exports,
         fileName,
-        compressesRows: true,
         onProgress: scaleProgress(onProgress, VALIDATED_FRACTION, WRITTEN_FRACTION),
       });
     });

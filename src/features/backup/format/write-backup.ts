@@ -22,7 +22,6 @@ interface WriteOptions {
   photoStore: FileStore;
   outputStore: FileStore;
   fileName: string;
-  compressesRows: boolean;
   onProgress: ProgressListener;
 }
 
@@ -64,7 +63,7 @@ async function buildManifest(session: Session, photoReelIds: string[]): Promise<
  */
 export async function writeBackup(
   session: Session,
-  { photoStore, outputStore, fileName, compressesRows, onProgress }: WriteOptions,
+  { photoStore, outputStore, fileName, onProgress }: WriteOptions,
 ): Promise<ReelPhotos> {
   const photos = await openReelPhotos(session, photoStore);
   const photoFiles = [...photos.filesByReelId.values()];
@@ -76,7 +75,7 @@ export async function writeBackup(
 
   const output = await outputStore.create(fileName);
   try {
-    const zip = createZipWriter(output, compressesRows);
+    const zip = createZipWriter(output);
     await zip.addText(MANIFEST_ENTRY_NAME, JSON.stringify(manifest));
     for (const table of BACKUP_TABLES) {
       await selectBatches(session, table, async ({ json, rowCount }, batchIndex) => {

@@ -46,7 +46,6 @@ const RULES_BY_COLUMN = new Map<SQLiteColumn, Rule>([
   [reels.reference, createTextRule('reference')],
   [reels.note, createTextRule('note')],
   [reels.currentLengthMm, LENGTH_RULE],
-  [reels.fullLengthMm, LENGTH_RULE],
   [reels.measuredLengthMm, LENGTH_RULE],
   [movements.position, TIMESTAMP_RULE],
   [movements.deltaMm, createRangeRule(-MAX_LENGTH_MM, MAX_LENGTH_MM)],

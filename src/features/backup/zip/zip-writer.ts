@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import type { ReadableFile, WritableFile } from '@/utils/files/file-service';
 
@@ -14,12 +14,13 @@ const ENTRY_DATE = new Date(2000, 0, 1);
 /** Await each call before making the next. */
 export interface ZipWriter {
   addText: (name: string, text: string) => Promise<void>;
-  /** Stores the file without compression, and passes each written chunk to `onChunk`. */
+  /** Passes each written chunk to `onChunk`. */
   addFile: (name: string, source: ReadableFile, onChunk: ChunkListener) => Promise<void>;
   finalizeArchive: () => Promise<void>;
 }
 
-export function createZipWriter(output: WritableFile, compressesText: boolean): ZipWriter {
+/** Stores entries without compression. Deflating in an interpreter triples the time of a backup. */
+export function createZipWriter(output: WritableFile): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -29,15 +30,17 @@ export function createZipWriter(output: WritableFile, compressesText: boolean): 
   let unpackedByteCount = 0;
   let writtenByteCount = 0;
 
-  function startEntry(entry: ZipDeflate | ZipPassThrough, size: number): void {
+  function startEntry(name: string, size: number): ZipPassThrough {
     entryCount += 1;
     if (entryCount > MAX_ENTRY_COUNT) {
       throw new BackupError('tooLarge', `Entry count exceeds the limit of ${MAX_ENTRY_COUNT}`);
     }
     unpackedByteCount += size;
     assertArchiveSize(unpackedByteCount);
+    const entry = new ZipPassThrough(name);
     entry.mtime = ENTRY_DATE;
     zip.add(entry);
+    return entry;
   }
 
   async function flushChunks(): Promise<void> {
@@ -50,14 +53,11 @@ export function createZipWriter(output: WritableFile, compressesText: boolean): 
   return {
     async addText(name, text) {
       const bytes = strToU8(text);
-      const entry = compressesText ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
-      startEntry(entry, bytes.length);
-      entry.push(bytes, true);
+      startEntry(name, bytes.length).push(bytes, true);
       await flushChunks();
     },
     async addFile(name, source, onChunk) {
-      const entry = new ZipPassThrough(name);
-      startEntry(entry, source.size);
+      const entry = startEntry(name, source.size);
       await readChunks(source, { start: 0, end: source.size }, async (chunk) => {
         entry.push(chunk);
         await flushChunks();
