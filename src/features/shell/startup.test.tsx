@@ -41,6 +41,23 @@ test('a long migration shows its progress, and then the app', async () => {
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
+test('a quick migration shows no progress', async () => {
+  const database = await createTestDatabase();
+  let progressBar;
+  async function openDatabase(onProgress) {
+    onProgress(0);
+    await waitForTimeout(100);
+    onProgress(0.5);
+    await waitForTimeout(200);
+    progressBar = screen.queryByRole('progressbar');
+    return database;
+  }
+
+  await renderApp({ url: '/settings', openDatabase });
+
+  expect(progressBar).toBeNull();
+});
+
 test('startup removes the scratch database of an interrupted restore', async () => {
   const scratchDatabase = createTestScratchDatabase();
   await scratchDatabase.create();

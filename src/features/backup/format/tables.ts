@@ -8,11 +8,6 @@ import { reels } from '@/utils/database/schema/reels';
 import { settings } from '@/utils/database/schema/settings';
 import { templates } from '@/utils/database/schema/templates';
 
-/** A row of an archive, with booleans and JSON values decoded. */
-export interface Row {
-  getValue: (column: SQLiteColumn) => unknown;
-}
-
 export interface BackupTable {
   name: string;
   definition: SQLiteTable;

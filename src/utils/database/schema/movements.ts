@@ -51,7 +51,6 @@ export const movements = sqliteTable('movements', {
 
   // Snapshots of the reel at the time of writing.
   reelName: text('reel_name').notNull(),
-  /** Null for a reel that was deleted under schema version 1. */
   reelNumber: integer('reel_number'),
   reelReference: text('reel_reference'),
   cableTypeId: integer('cable_type_id'),
