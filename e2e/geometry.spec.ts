@@ -31,6 +31,18 @@ test('Next keeps the result and the active field in view on the smallest phone',
   }
 });
 
+test.describe('on a US device', () => {
+  test.use({ locale: 'en-US', viewport: { width: 360, height: 640 } });
+
+  test('a field shares one line with its units in feet', async ({ page }) => {
+    await openApp(page, '/calculator?insets=24,48');
+    await pressButton(page, 'Use feet and inches');
+    const field = await getField(page, 'Width').boundingBox();
+    const units = await getButton(page, 'More units for Width').boundingBox();
+    expect(units.x).toBeGreaterThan(field.x + field.width);
+  });
+});
+
 test('saving without a name scrolls to the error at the field', async ({ page }) => {
   await openApp(page, '/reels/new?plan=premium');
   await fillFields(page, { Name: ' ', ...REEL_A_FIELDS });

@@ -69,7 +69,9 @@ export function CalculatorScreen(): ReactNode {
       pinned={<PinnedResult form={form} neededMm={needed.value} />}
       aside={<UnpinnedResult form={form} neededMm={needed.value} />}
       hidesAsideForKeypad
-      trailing={usesCableSize(draft.method) && <ApplyTemplateButton form={form} isInTitleBar />}
+      trailing={
+        usesCableSize(draft.method) && <ApplyTemplateButton actions={form.actions} isInTitleBar />
+      }
       footer={measurement && <SaveAsReelButton form={form} position="footer" />}
       hidesFooterForKeypad
     >

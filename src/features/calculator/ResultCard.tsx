@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
 import { useFieldScope } from '@/components/fields/keypad/FieldScope';
-import { useHeightAboveKeypad } from '@/components/fields/keypad/use-keypad-space';
 import { Card } from '@/components/layout/Card';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { SurfaceContext } from '@/components/surface';
@@ -26,12 +25,12 @@ const PHONE_SIZES = [
 ];
 const LABELLED_DIAGRAM_HEIGHTS = { compact: 116, regular: 150 };
 const SIDE_DIAGRAM_WIDTH = 140;
-/** The width that the margins, the diagram and the unit leave for no digit. */
+/** The width of the margins, the diagram and the result's unit. */
 const SIDE_LAYOUT_FIXED_WIDTH = 210;
 const DIGIT_WIDTH = 25;
-/** In a pane, the height of the result, the hint and the margins. */
-const PANE_RESULT_HEIGHT = 250;
-const PANE_DIAGRAM_HEIGHTS = { minimum: 104, maximum: 320 };
+/** The height of the system bars, the title bar, the result and the hint. */
+const PANE_RESERVED_HEIGHT = 400;
+const MAX_PANE_DIAGRAM_HEIGHT = 320;
 const PANE_FONT_SIZE = 96;
 
 interface ResultProps {
@@ -49,7 +48,7 @@ function ResultFooter({ form }: { form: MeasureForm }): ReactNode {
       // On the screen's background, a row takes the card's color.
       <SurfaceContext value="background">
         <View style={styles.divider} />
-        <RangeHint form={form} />
+        <RangeHint step={form.narrowingStep} actions={form.actions} />
       </SurfaceContext>
     );
   }
@@ -114,12 +113,12 @@ function PhoneResultCard({ form, neededMm }: ResultProps): ReactNode {
 function PaneResultCard({ form, neededMm }: ResultProps): ReactNode {
   const styles = useStyles();
   const diagramHeight = Math.min(
-    PANE_DIAGRAM_HEIGHTS.maximum,
-    useHeightAboveKeypad() - PANE_RESULT_HEIGHT,
+    MAX_PANE_DIAGRAM_HEIGHT,
+    useLayout().height - PANE_RESERVED_HEIGHT,
   );
   return (
     <Card style={styles.card}>
-      {diagramHeight >= PANE_DIAGRAM_HEIGHTS.minimum && (
+      {diagramHeight >= LABELLED_DIAGRAM_HEIGHTS.compact && (
         <View style={styles.diagramAbove}>
           <MeasureDiagram form={form} height={diagramHeight} />
         </View>
@@ -163,7 +162,7 @@ export function UnpinnedResult(props: ResultProps): ReactNode {
   if (placement === 'pane') return <PaneResultCard {...props} />;
   return (
     <>
-      <RangeHint form={props.form} />
+      <RangeHint step={props.form.narrowingStep} actions={props.form.actions} />
       <DiagramCard form={props.form} />
     </>
   );
@@ -172,7 +171,7 @@ export function UnpinnedResult(props: ResultProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 0 },
   diagramAbove: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-  resultRow: { paddingHorizontal: SPACING.md, paddingVertical: 2 },
+  resultRow: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   sideBySide: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -180,7 +179,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.md,
     paddingVertical: 6,
   },
-  sideDiagram: { width: SIDE_DIAGRAM_WIDTH },
+  sideDiagram: { width: SIDE_DIAGRAM_WIDTH, paddingHorizontal: 3 },
   sideResult: { flex: 1 },
   paneResult: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   divider: { height: 1, marginHorizontal: SPACING.md, backgroundColor: colors.sunken },

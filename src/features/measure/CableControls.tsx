@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,11 +28,7 @@ interface CableControlsProps {
 }
 
 /** The ways to give a cable other than typing its size: the picker, adjacent turns and its shape. */
-export const CableControls = memo(function CableControls({
-  isFlat,
-  usesSize,
-  actions,
-}: CableControlsProps): ReactNode {
+export function CableControls({ isFlat, usesSize, actions }: CableControlsProps): ReactNode {
   const { t } = useTranslation();
 
   function changeShape(shape: 'round' | 'flat'): void {
@@ -71,7 +67,7 @@ export const CableControls = memo(function CableControls({
       />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs },

@@ -1,8 +1,9 @@
-import { Fragment, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { MAX_LENGTH_MM } from '@/utils/units';
 
@@ -53,6 +54,7 @@ export function MeasureFields({
 }: MeasureFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { lengthUnit } = useLengthFormat();
+  const { isLargeText } = useLayout();
   const { finishEditing } = useFieldScope();
   const sharedError = useSharedError(form);
   const { draft, actions, conflict, activeField, focusRequest } = form;
@@ -76,8 +78,14 @@ export function MeasureFields({
   const sharedErrorField =
     involvedFields.find((field) => field === activeField) ?? involvedFields[0] ?? fields[0];
   const lastCableField = fields.findLast((field) => isCableField(field) || field === 'cableWeight');
+  const usesSize = lastCableField !== 'cableWeight';
+  // The same element keeps its field from rendering again for a key press in another.
+  const cableControls = useMemo(
+    () => <CableControls isFlat={draft.isFlat} usesSize={usesSize} actions={actions} />,
+    [actions, draft.isFlat, usesSize],
+  );
 
-  const lastFieldContent = (
+  const lastFieldContent = (children !== undefined || form.markSpans.length > 1) && (
     <>
       <MarkSpanChoice
         spans={form.markSpans}
@@ -94,11 +102,11 @@ export function MeasureFields({
     const { text, error: ownError, choices } = form.readField(field);
     const hasSharedError = field === sharedErrorField;
     const error = ownError ?? (hasSharedError ? sharedError : null);
-    const cableControls = field === lastCableField && (
-      <CableControls isFlat={draft.isFlat} usesSize={isCableField(field)} actions={actions} />
-    );
+    const fieldControls = field === lastCableField && cableControls;
     // A small phone has room to keep either the error or the controls in view with the field.
-    const controlsInView = !error && cableControls;
+    const controlsInView = !error && fieldControls;
+    // With large text, the unit selector wraps under the field and can be out of view.
+    const hasSuffix = isLargeText || !isDimensionField(field);
     return (
       <Fragment key={field}>
         <MeasureFieldRow
@@ -106,9 +114,7 @@ export function MeasureFields({
           text={text}
           unit={isDimensionField(field) ? draft.units[field] : undefined}
           markUnit={draft.markUnit}
-          suffix={
-            isDimensionField(field) ? undefined : getFieldUnit(draft, field, lengthUnit).symbol
-          }
+          suffix={hasSuffix ? getFieldUnit(draft, field, lengthUnit).symbol : undefined}
           error={error}
           isSubmitted={form.isSubmitted}
           isRequired={requiredFields.includes(field)}
@@ -118,7 +124,7 @@ export function MeasureFields({
           autoFocus={field === autoFocusField}
           actions={actions}
         >
-          {field === fields.at(-1) ? (
+          {field === fields.at(-1) && lastFieldContent ? (
             <>
               {controlsInView}
               {lastFieldContent}
@@ -127,8 +133,8 @@ export function MeasureFields({
             controlsInView
           )}
         </MeasureFieldRow>
-        {!controlsInView && cableControls}
-        {cableControls && draft.pickedCable && (
+        {!controlsInView && fieldControls}
+        {fieldControls && draft.pickedCable && (
           <Notice
             message={t(`measure.pickedCable.${draft.pickedCable.source}`, {
               name: draft.pickedCable.name,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
-import { type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
@@ -8,7 +8,7 @@ import { TitleBarButton } from '@/components/controls/TitleBarButton';
 import { QueryView } from '@/components/layout/QueryView';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { applyTemplate, mergeTemplate } from '@/features/measure/draft-changes';
-import type { MeasureForm } from '@/features/measure/use-measure-form';
+import type { MeasureActions } from '@/features/measure/use-measure-state';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useSettings } from '@/features/settings/SettingsProvider';
@@ -18,16 +18,16 @@ import { NoTemplates } from './NoTemplates';
 import { useTemplates } from './use-templates';
 
 interface ApplyTemplateButtonProps {
-  form: MeasureForm;
+  actions: MeasureActions;
   isInTitleBar?: boolean;
   /** The form describes a saved reel, whose readings the template does not replace. */
   isSavedReel?: boolean;
   onApplied?: (template: Template) => void;
 }
 
-/** Opens the template picker, and fills `form` from the selected template. */
-export function ApplyTemplateButton({
-  form,
+/** Opens the template picker, and fills the form from the selected template. */
+export const ApplyTemplateButton = memo(function ApplyTemplateButton({
+  actions,
   isInTitleBar,
   isSavedReel,
   onApplied,
@@ -41,15 +41,13 @@ export function ApplyTemplateButton({
 
   function selectTemplate(template: Template): void {
     isAppliedRef.current = true;
-    form.actions.updateDraft((draft) =>
-      (isSavedReel ? mergeTemplate : applyTemplate)(draft, template),
-    );
+    actions.updateDraft((draft) => (isSavedReel ? mergeTemplate : applyTemplate)(draft, template));
     onApplied?.(template);
   }
 
   function handleClosed(): void {
     setIsOpen(false);
-    if (isAppliedRef.current) form.actions.requestFocus();
+    if (isAppliedRef.current) actions.requestFocus();
     isAppliedRef.current = false;
   }
 
@@ -94,4 +92,4 @@ export function ApplyTemplateButton({
       )}
     </>
   );
-}
+});

@@ -77,3 +77,7 @@ test.each([
     similarNames,
   );
 });
+
+test('a name that the user already has in another spelling has no similar names', () => {
+  expect(findSimilarNames(FAMILIES, 'NYM-J 3x1.5', ['NYM-J 3×1,5', 'NYM 3x1.5'])).toEqual([]);
+});

@@ -21,7 +21,9 @@ export function findSimilarNames(
   ownNames: string[],
 ): string[] {
   const family = families.find(({ cables }) => cables.some(({ name }) => name === cableName));
-  if (!family) return [];
+  // Another spelling of an existing name is that cable type already.
+  const key = createGroupKey(cableName);
+  if (!family || ownNames.some((name) => createGroupKey(name) === key)) return [];
   const familyPhrases = [family.name, ...family.aliases].map((name) => splitTokens(name).join(' '));
   const sizeTokens = splitTokens(cableName.slice(family.name.length)).filter((token) =>
     /\d/.test(token),

@@ -9,12 +9,12 @@ import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import { getLengthRange, getVerdict, type LengthWithMargins, roundRangeOutward } from '../range';
 import { useRangeFormat } from '../use-range-format';
-import { calculateBarPositions } from './bar-positions';
 import { MAX_RESULT_TEXT_SCALE, VERDICT_STYLES } from './result-styles';
 
-const BAR_HEIGHT = 18;
-const TRACK_HEIGHT = 10;
+const BAR_HEIGHT = 16;
+const BAND_HEIGHT = 10;
 const TICK_WIDTH = 4;
+const DOT_SIZE = 20;
 
 interface RangeBarProps {
   estimate: LengthWithMargins;
@@ -23,11 +23,10 @@ interface RangeBarProps {
   isStacked?: boolean;
 }
 
-function convertToPercent(fraction: number): DimensionValue {
-  return `${fraction * 100}%`;
-}
-
-/** An estimate's likely range, with a tick at the estimate and a dot at the needed length. */
+/**
+ * An estimate's likely range, with a tick at the estimate. A dot marks the needed length: on the
+ * bar when it is within the range, and otherwise beyond the figure at that end.
+ */
 export function RangeBar({ estimate, neededMm = null, isStacked }: RangeBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,7 +36,7 @@ export function RangeBar({ estimate, neededMm = null, isStacked }: RangeBarProps
   const formatRange = useRangeFormat();
   const range = getLengthRange(estimate.lengthMm, estimate);
   const { low, high, fractionDigits } = roundRangeOutward(range, lengthUnit);
-  const positions = calculateBarPositions(estimate.lengthMm, range, neededMm ?? estimate.lengthMm);
+  const verdict = neededMm === null ? null : getVerdict(neededMm, range);
   const label =
     neededMm === null
       ? t('measure.estimate', { range: formatRange(range) })
@@ -45,6 +44,10 @@ export function RangeBar({ estimate, neededMm = null, isStacked }: RangeBarProps
           range: formatRange(range),
           length: formatLength(neededMm),
         });
+
+  function getPosition(lengthMm: number): { left: DimensionValue } {
+    return { left: `${(100 * (lengthMm - range.lowMm)) / (range.highMm - range.lowMm || 1)}%` };
+  }
 
   const [lowText, highText] = [low, high].map((value, index) => (
     <Text
@@ -57,63 +60,52 @@ export function RangeBar({ estimate, neededMm = null, isStacked }: RangeBarProps
       {formatNumber(value, fractionDigits)}
     </Text>
   ));
+  const dot = verdict && (
+    <View style={[styles.dot, { backgroundColor: colors[VERDICT_STYLES[verdict].color] }]} />
+  );
   const bar = (
-    <View style={[styles.bar, !isStacked && styles.flexibleBar]}>
-      <View style={styles.track} />
-      <View
-        style={[
-          styles.track,
-          styles.band,
-          { left: convertToPercent(positions.low), right: convertToPercent(1 - positions.high) },
-        ]}
-      />
-      <View style={[styles.tick, { left: convertToPercent(positions.estimate) }]} />
-      {neededMm !== null && (
-        <View
-          style={[
-            styles.dot,
-            {
-              left: convertToPercent(positions.needed),
-              backgroundColor: colors[VERDICT_STYLES[getVerdict(neededMm, range)].color],
-            },
-          ]}
-        />
+    <View style={[styles.bar, !isStacked && styles.flexible]}>
+      <View style={styles.band} />
+      <View style={[styles.tick, getPosition(estimate.lengthMm)]} />
+      {neededMm !== null && verdict === 'tight' && (
+        <View style={[styles.dotOnBar, getPosition(neededMm)]}>{dot}</View>
       )}
     </View>
   );
 
   return (
-    <View accessible role="img" aria-label={label}>
-      {isStacked && bar}
-      <View style={styles.row}>
-        {lowText}
-        {!isStacked && bar}
-        {highText}
+    <View accessible role="img" aria-label={label} style={styles.container}>
+      {verdict === 'enough' && dot}
+      <View style={styles.flexible}>
+        {isStacked && bar}
+        <View style={styles.figures}>
+          {lowText}
+          {!isStacked && bar}
+          {highText}
+        </View>
       </View>
+      {verdict === 'short' && dot}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
+  container: { flexDirection: 'row', gap: SPACING.xs },
+  flexible: { flex: 1 },
+  figures: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
   figure: { flexShrink: 0 },
-  bar: { height: BAR_HEIGHT },
-  flexibleBar: { flex: 1, minWidth: 2 * BAR_HEIGHT },
-  track: {
-    position: 'absolute',
-    top: (BAR_HEIGHT - TRACK_HEIGHT) / 2,
-    left: 0,
-    right: 0,
-    height: TRACK_HEIGHT,
-    borderRadius: TRACK_HEIGHT / 2,
-    backgroundColor: colors.sunken,
+  bar: { height: BAR_HEIGHT, justifyContent: 'center' },
+  band: {
+    height: BAND_HEIGHT,
+    borderRadius: BAND_HEIGHT / 2,
+    backgroundColor: colors.cable,
+    opacity: 0.7,
   },
-  band: { backgroundColor: colors.cable, opacity: 0.7 },
   tick: {
     position: 'absolute',
     width: TICK_WIDTH,
@@ -123,12 +115,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   dot: {
-    position: 'absolute',
-    width: BAR_HEIGHT,
-    height: BAR_HEIGHT,
-    marginLeft: -BAR_HEIGHT / 2,
-    borderRadius: BAR_HEIGHT / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
     borderWidth: 2,
     borderColor: colors.card,
   },
+  dotOnBar: { position: 'absolute', top: (BAR_HEIGHT - DOT_SIZE) / 2, marginLeft: -DOT_SIZE / 2 },
 }));

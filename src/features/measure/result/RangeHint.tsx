@@ -1,40 +1,58 @@
 import Layers2 from 'lucide-react-native/icons/layers-2';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 
+import type { TopLayerFraction } from '../draft';
 import { isWindingMethod } from '../fields';
 import type { MeasureForm } from '../use-measure-form';
+import type { MeasureActions } from '../use-measure-state';
 import { useTopLayerFormat } from '../use-top-layer-format';
+import type { NarrowingStep } from '../winding-estimate';
 
-/** Offers the step that would narrow the range most. Renders nothing when none would help much. */
-export function RangeHint({ form: { narrowingStep, actions } }: { form: MeasureForm }): ReactNode {
-  const { t } = useTranslation();
-  if (!narrowingStep) return null;
-  return (
-    <ListRow
-      title={t(`measure.steps.${narrowingStep}`)}
-      icon={Lightbulb}
-      onPress={() => actions.setOpenSheet(narrowingStep)}
-    />
-  );
+interface RangeHintProps {
+  step: NarrowingStep | null;
+  actions: MeasureActions;
 }
 
-/** Shows and changes the top layer's fraction while `RangeHint` does not ask for it. */
-export function TopLayerRow({ form }: { form: MeasureForm }): ReactNode {
+/** Offers the step that would narrow the range most. Renders nothing when none would help much. */
+export const RangeHint = memo(function RangeHint({ step, actions }: RangeHintProps): ReactNode {
+  const { t } = useTranslation();
+  if (!step) return null;
+  return (
+    <ListRow
+      title={t(`measure.steps.${step}`)}
+      icon={Lightbulb}
+      onPress={() => actions.setOpenSheet(step)}
+    />
+  );
+});
+
+const TopLayerButton = memo(function TopLayerButton({
+  fraction,
+  actions,
+}: {
+  fraction: TopLayerFraction | null;
+  actions: MeasureActions;
+}): ReactNode {
   const { t } = useTranslation();
   const formatFraction = useTopLayerFormat();
-  const { draft, measurement, calibration, narrowingStep, actions } = form;
-  const hasWinding = isWindingMethod(draft.method) && (measurement ?? calibration) !== null;
-  if (!hasWinding || narrowingStep === 'topLayer') return null;
   return (
     <ListRow
       title={t('measure.topLayer.title')}
-      subtitle={formatFraction(draft.topLayerFraction)}
+      subtitle={formatFraction(fraction)}
       icon={Layers2}
       onPress={() => actions.setOpenSheet('topLayer')}
     />
   );
+});
+
+/** Shows and changes the top layer's fraction while `RangeHint` does not ask for it. */
+export function TopLayerRow({ form }: { form: MeasureForm }): ReactNode {
+  const { draft, measurement, calibration, narrowingStep, actions } = form;
+  const hasWinding = isWindingMethod(draft.method) && (measurement ?? calibration) !== null;
+  if (!hasWinding || narrowingStep === 'topLayer') return null;
+  return <TopLayerButton fraction={draft.topLayerFraction} actions={actions} />;
 }

@@ -47,7 +47,9 @@ export function listBrowseItems(
     ...buildSection('own', ownItems),
     ...buildSection(
       'table',
-      families.map((family) => ({ type: 'family', family })),
+      families.flatMap((family) =>
+        family.cables.length === 1 ? buildCableItems(family.cables) : { type: 'family', family },
+      ),
     ),
   ];
 }

@@ -104,7 +104,7 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
             />
           )}
           <ApplyTemplateButton
-            form={form}
+            actions={form.actions}
             isSavedReel
             onApplied={({ id }) => changeDetails({ templateId: id })}
           />

@@ -80,7 +80,7 @@ export function NewReelForm({
           )}
           {usesCableSize(method) && (
             <ApplyTemplateButton
-              form={form}
+              actions={form.actions}
               onApplied={({ id }) => changeDetails({ templateId: id })}
             />
           )}
@@ -95,7 +95,7 @@ export function NewReelForm({
               revealedFields={['knownLength']}
             />
           )}
-          <RangeHint form={form} />
+          <RangeHint step={form.narrowingStep} actions={form.actions} />
           <TopLayerRow form={form} />
           <Notice message={t(`measure.hints.${method}`)} />
         </>

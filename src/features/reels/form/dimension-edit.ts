@@ -24,7 +24,7 @@ import { recalculateMeasurement } from '@/features/measure/recalculate';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
 import { removeFloatNoise, roundHalfUp } from '@/utils/rounding';
-import type { LengthUnit } from '@/utils/units';
+import { type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
 
 /** Removes the floating-point noise of a difference, and keeps every size that can be typed. */
 const GAP_FRACTION_DIGITS = 8;
@@ -52,10 +52,13 @@ export function getRimGapMm(reel: Reel): number | undefined {
   return roundHalfUp((flangeDiameterMm - outerDiameterMm) / 2, GAP_FRACTION_DIGITS);
 }
 
-/** The form requires the values on which the length rests, and a complete cable size or none. */
-export function getRequiredEditFields({ method }: Reel, draft: MeasureDraft): MeasureField[] {
+/** Requires the values on which the length or a calibration rests, and a whole cable size or none. */
+export function getRequiredEditFields(
+  { method, isCalibrated }: Reel,
+  draft: MeasureDraft,
+): MeasureField[] {
   const windingFields = getRequiredFields(draft.method, draft.isFlat);
-  if (isWindingMethod(method)) return windingFields;
+  if (isWindingMethod(method) || isCalibrated) return windingFields;
   const cableFields = windingFields.filter(isCableField);
   if (method === 'turns') return ['coreDiameter', ...cableFields];
   return CABLE_FIELDS.some((field) => hasEntry(draft, field)) ? cableFields : [];
@@ -128,6 +131,8 @@ export function planRecalculation(
   const measurement = recalculateMeasurement(edited, lengthUnit);
   if (!measurement || !Object.keys(changes).some((key) => key in measurement.properties))
     return null;
+  // The form has validated only the outer diameter that it shows.
+  if (measurement.lengthMm <= 0 || measurement.lengthMm > MAX_LENGTH_MM) return null;
 
   const isUsedSince = reel.currentLengthMm !== reel.measuredLengthMm;
   if (isUsedSince && isReadingCurrent && reel.method !== 'turns') {

@@ -20,7 +20,7 @@ import { isEstimate } from '@/features/measure/range';
 import { MeasureResult } from '@/features/measure/result/MeasureResult';
 import { RangeHint, TopLayerRow } from '@/features/measure/result/RangeHint';
 import {
-  hasChoice,
+  hasMessageWithButtons,
   RESULT_ROW_HEIGHT,
   useResultHeight,
 } from '@/features/measure/result/use-result-height';
@@ -39,7 +39,7 @@ const DIAGRAM_HEIGHT = 124;
 
 /** On a small phone, a message with buttons under the active field takes the result's space. */
 function PinnedResult({ form }: { form: MeasureForm }): ReactNode {
-  if (useResultHeight(form) < RESULT_ROW_HEIGHT && hasChoice(form)) return null;
+  if (useResultHeight(form) < RESULT_ROW_HEIGHT && hasMessageWithButtons(form)) return null;
   return form.calibration ? (
     <CalibrationNotice calibration={form.calibration} />
   ) : (
@@ -98,7 +98,7 @@ export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
     >
       <MethodSelector method={method} actions={form.actions} />
       <MeasureFields form={form} fields={openFields} autoFocusField={firstField}>
-        <RangeHint form={form} />
+        <RangeHint step={form.narrowingStep} actions={form.actions} />
       </MeasureFields>
       {lockedValues !== '' && (
         <Text variant="caption" color="muted">

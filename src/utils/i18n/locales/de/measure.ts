@@ -85,7 +85,7 @@ export const measure: Translation<typeof english> = {
     result: '{{field}}: {{size}}',
   },
   steps: {
-    topLayer: 'Wie voll ist die oberste Lage?',
+    topLayer: 'Oberste Lage: wie voll?',
     acrossTurns: 'Über 10 Windungen messen',
   },
   topLayer: {
