@@ -4,6 +4,7 @@ import { defineAudit } from './support/audit';
 import { scrollToRow } from './support/scroll';
 import { chooseStockFile } from './support/spreadsheets';
 
+const DELIVERY_CSV = 'Type,Size,Colour,Qty,Length (m),Price\nH07V-K,2.5,Blue,3,100,41.50';
 const STOCKTAKE_HEADER = ['Reel', 'Drum no.', 'Cable', 'Van', 'January (m)', 'March (m)'];
 const STOCKTAKE = createWorkbook({
   Copper: [
@@ -29,6 +30,10 @@ defineAudit('Spreadsheet screens', async ({ page, openPath, auditScreen, t }) =>
   });
   await expect(getText(page, t('spreadsheets.fileErrors.title'))).toBeVisible();
   await auditScreen('import-error');
+
+  await chooseStockFile(page, DELIVERY_CSV);
+  await expect(getText(page, 'Columns left out')).toBeVisible();
+  await auditScreen('import-without-questions');
 
   await chooseStockFile(page, STOCKTAKE, {
     buttonName: t('spreadsheets.import.chooseAnother'),
