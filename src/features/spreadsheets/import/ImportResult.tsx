@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Notice } from '@/components/display/Notice';
+import { CardSegment } from '@/components/layout/CardSegment';
 import { FileCard } from '@/components/layout/FileCard';
 import { List } from '@/components/layout/List';
 import { Screen } from '@/components/layout/Screen';
@@ -93,7 +94,12 @@ export function ImportResult({
     >
       <List
         data={problems}
-        renderItem={({ item }) => <ProblemRow problem={item} />}
+        ItemSeparatorComponent={null}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === problems.length - 1}>
+            <ProblemRow problem={item} />
+          </CardSegment>
+        )}
         ListHeaderComponent={header}
       />
     </Screen>

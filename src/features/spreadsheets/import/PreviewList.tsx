@@ -1,10 +1,13 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
+import { CardSegment } from '@/components/layout/CardSegment';
 import { List } from '@/components/layout/List';
 import { Section } from '@/components/layout/Section';
+import { SPACING } from '@/components/theme';
 import type { NewReel } from '@/features/ledger/reel-writes';
 import { groupByKey } from '@/utils/group-by-key';
 
@@ -91,7 +94,7 @@ export function PreviewList({ draft, header, placeholder }: PreviewListProps): R
   const { plan, needsAnswer } = draft;
   const items = useMemo(() => (needsAnswer ? [] : listPreviewItems(plan)), [plan, needsAnswer]);
 
-  function renderItem({ item }: { item: PreviewItem }): ReactElement {
+  function renderContent(item: PreviewItem): ReactElement {
     switch (item.type) {
       case 'heading':
         return <Section title={t(`spreadsheets.preview.sections.${item.section}`)} />;
@@ -112,9 +115,22 @@ export function PreviewList({ draft, header, placeholder }: PreviewListProps): R
     }
   }
 
+  function renderItem({ item, index }: { item: PreviewItem; index: number }): ReactElement {
+    if ('section' in item) return <View style={styles.heading}>{renderContent(item)}</View>;
+    return (
+      <CardSegment
+        isFirst={items[index - 1]?.type !== item.type}
+        isLast={items[index + 1]?.type !== item.type}
+      >
+        {renderContent(item)}
+      </CardSegment>
+    );
+  }
+
   return (
     <List
       data={items}
+      ItemSeparatorComponent={null}
       getItemType={({ type }) => type}
       renderItem={renderItem}
       ListHeaderComponent={header}
@@ -122,3 +138,7 @@ export function PreviewList({ draft, header, placeholder }: PreviewListProps): R
     />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

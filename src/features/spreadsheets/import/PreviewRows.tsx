@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/controls/ListRow';
 import { LengthText } from '@/components/display/LengthText';
 import { Text } from '@/components/display/Text';
-import { Card } from '@/components/layout/Card';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
 import type { NewReel } from '@/features/ledger/reel-writes';
@@ -22,12 +21,12 @@ export function ProblemRow({ problem }: { problem: RowProblem }): ReactNode {
   const { formatNumber } = useLocale();
   const { lengthUnit } = useLengthFormat();
   return (
-    <Card accessible style={styles.card}>
+    <View accessible style={styles.row}>
       <Text variant="strong" color="danger">
         {formatRowPosition(problem, t)}
       </Text>
       <Text size={16}>{formatProblem(problem, lengthUnit, { t, formatNumber })}</Text>
-    </Card>
+    </View>
   );
 }
 
@@ -47,7 +46,7 @@ export function AdditionRow({ addition }: { addition: NewReel }): ReactNode {
     .filter(Boolean)
     .join(' · ');
   return (
-    <Card accessible style={[styles.card, !isLargeText && styles.horizontal]}>
+    <View accessible style={[styles.row, !isLargeText && styles.horizontal]}>
       <View style={!isLargeText && styles.texts}>
         <Text variant="strong">{details.name}</Text>
         {subtitle !== '' && (
@@ -57,7 +56,7 @@ export function AdditionRow({ addition }: { addition: NewReel }): ReactNode {
         )}
       </View>
       <LengthText lengthMm={measurement.lengthMm} />
-    </Card>
+    </View>
   );
 }
 
@@ -90,12 +89,13 @@ interface ChangeRowProps {
 export function ChangeRow({ change, isSelected, onChange }: ChangeRowProps): ReactNode {
   const { t } = useTranslation();
   const description = useChangeDescription(change);
-  const { name, reference, location, archivedAt } = change.reel;
+  const { name, number, reference, location, archivedAt } = change.reel;
+  const numberLabel = t('spreadsheets.preview.reelNumber', { number });
   const archivedLabel = archivedAt !== null && t('spreadsheets.fields.archived');
   return (
     <ListRow
       role="checkbox"
-      title={[name, reference, location, archivedLabel].filter(Boolean).join(' · ')}
+      title={[name, numberLabel, reference, location, archivedLabel].filter(Boolean).join(' · ')}
       subtitle={description}
       isChecked={isSelected}
       onPress={() => onChange(!isSelected)}
@@ -104,7 +104,7 @@ export function ChangeRow({ change, isSelected, onChange }: ChangeRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.md },
+  row: { padding: SPACING.md },
   horizontal: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
 });

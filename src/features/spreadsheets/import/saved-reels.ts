@@ -9,6 +9,7 @@ import { REEL_CHANGED_AT } from '../last-change';
 
 const SAVED_REEL_COLUMNS = {
   id: reels.id,
+  number: reels.number,
   name: reels.name,
   reference: reels.reference,
   cableType: REEL_COLUMNS.cableType,

@@ -150,6 +150,11 @@ describe('total rows', () => {
     expect(rows).toMatchObject([{ name: 'Total station feed' }]);
   });
 
+  test('keeps such a reel without a reference when it is too short for a sum', async () => {
+    const content = 'Name,Cable,Length (m)\nRiser,Cat6,100\nTotal station feed,Cat6,40';
+    expect(await parseLengthsM(content)).toEqual([100, 40]);
+  });
+
   test('does not ask about the decimal mark of a total', async () => {
     const stock = await parseContent('Name;Length (m)\nRiser;600\nTrunk;650\nGesamt;1.250');
     expect(stock).toMatchObject({ ambiguousCell: null, totalRowCount: 1 });

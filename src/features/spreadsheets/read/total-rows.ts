@@ -11,6 +11,13 @@ export type RowKind = 'reel' | 'total' | 'possibleTotal';
 /** A number under each decimal mark. */
 type Readings = Record<DecimalMark, number>;
 
+interface SumEvidence {
+  /** True when the row's length is the sum of the rows above it. */
+  isSum: boolean;
+  /** False for the first row, and for one that is shorter than the reel above it. */
+  canBeSum: boolean;
+}
+
 /** A total and the rows above it may each be rounded. */
 const SUM_TOLERANCE = 0.51;
 
@@ -20,12 +27,18 @@ function isSumOf(readings: Readings, sum: Readings): boolean {
   );
 }
 
-function classifyRow(row: TableRow, columns: StockColumns, isSum: boolean): RowKind {
+function classifyRow(
+  row: TableRow,
+  columns: StockColumns,
+  { isSum, canBeSum }: SumEvidence,
+): RowKind {
   if (getCell(row, columns.id) !== '') return 'reel';
   const getOwnText = (columnIndex: number | undefined): string =>
     row.mergedColumnIndexes?.some((index) => index === columnIndex)
       ? ''
       : getCellText(row, columnIndex);
+  const hasPlainText = (columnIndex: number | undefined): boolean =>
+    getOwnText(columnIndex) !== '' && !hasTotalWord(getOwnText(columnIndex));
   const details = DETAIL_FIELDS.map((field) => getOwnText(columns[field])).filter(isFilled);
   const hasPlainDetail = details.some((text) => !hasTotalWord(text));
   const texts = row.cells.map((_, index) => (index === columns.note ? '' : getOwnText(index)));
@@ -33,30 +46,30 @@ function classifyRow(row: TableRow, columns: StockColumns, isSum: boolean): RowK
   if (details.length === 0) {
     return texts.some(hasTotalWord) || (isSum && !row.mergedColumnIndexes) ? 'total' : 'reel';
   }
-  const isIdentified = [columns.reference, columns.cableType]
-    .map(getOwnText)
-    .every((text) => text !== '' && !hasTotalWord(text));
-  if (isIdentified) return 'reel';
+  if ([columns.reference, columns.cableType].every(hasPlainText)) return 'reel';
   if (texts.some(isTotalLabel)) return isSum || !hasPlainDetail ? 'total' : 'possibleTotal';
   if (!details.some(hasTotalWord)) return 'reel';
   if (isSum) return 'total';
-  const reference = getOwnText(columns.reference);
-  return reference !== '' && !hasTotalWord(reference) ? 'reel' : 'possibleTotal';
+  const isNamedReel = [columns.name, columns.reference].some(hasPlainText);
+  return isNamedReel || (hasPlainDetail && !canBeSum) ? 'reel' : 'possibleTotal';
 }
 
 /** Classifies each row by its labels, and by whether its length is the sum of the rows above. */
 export function classifyRows(rows: TableRow[], columns: StockColumns): RowKind[] {
   const grandTotal: Readings = { '.': 0, ',': 0 };
   let subtotal: Readings = { '.': 0, ',': 0 };
+  let previousValue = Infinity;
   return rows.map((row) => {
     const cell = parseNumberCell(getCell(row, columns.length ?? columns.totalLength));
     const readings = typeof cell === 'string' ? { '.': 0, ',': 0 } : cell.values;
     const isSum = isSumOf(readings, subtotal) || isSumOf(readings, grandTotal);
-    const kind = classifyRow(row, columns, isSum);
+    const canBeSum = Math.max(readings['.'], readings[',']) >= previousValue;
+    const kind = classifyRow(row, columns, { isSum, canBeSum });
     if (kind !== 'reel') {
       subtotal = { '.': 0, ',': 0 };
       return kind;
     }
+    previousValue = Math.min(readings['.'], readings[',']);
     for (const mark of DECIMAL_MARKS) {
       subtotal[mark] += readings[mark];
       grandTotal[mark] += readings[mark];

@@ -169,6 +169,7 @@ export const spreadsheets: Translation<typeof english> = {
     },
     line: 'Zeile {{line}}',
     worksheetLine: 'Zeile {{line}} ({{worksheet}})',
+    reelNumber: 'Nr. {{number}}',
     estimate: 'Schätzung',
     valueSet: '{{field}}: {{imported}}',
     valueChanged: '{{field}}: {{imported}} (bisher {{saved}})',

@@ -165,6 +165,7 @@ export const spreadsheets = {
     },
     line: 'Line {{line}}',
     worksheetLine: 'Line {{line}} ({{worksheet}})',
+    reelNumber: 'No. {{number}}',
     estimate: 'Estimate',
     valueSet: '{{field}}: {{imported}}',
     valueChanged: '{{field}}: {{imported}} (was {{saved}})',

@@ -169,6 +169,7 @@ export const spreadsheets: Translation<typeof english> = {
     },
     line: 'Ligne {{line}}',
     worksheetLine: 'Ligne {{line}} ({{worksheet}})',
+    reelNumber: 'N° {{number}}',
     estimate: 'Estimation',
     valueSet: '{{field}} : {{imported}}',
     valueChanged: '{{field}} : {{imported}} (avant : {{saved}})',
