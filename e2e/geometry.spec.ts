@@ -31,6 +31,15 @@ test('Next keeps the result and the active field in view on the smallest phone',
   }
 });
 
+test('the error of a width stays in view from the cable field on the smallest phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, '/calculator?insets=24,48');
+  await fillFields(page, { ...REEL_A_FIELDS, Width: '0.5' });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('on a US device', () => {
   test.use({ locale: 'en-US', viewport: { width: 360, height: 640 } });
 
