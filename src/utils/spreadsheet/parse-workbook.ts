@@ -24,7 +24,7 @@ import {
 /** Enough for the XML of `MAX_ROW_COUNT` rows of about 30 columns. */
 const MAX_XML_BYTES = 3 * MAX_FILE_BYTES;
 /** A cell takes four tags or more. */
-const MAX_TAG_COUNT = 5_000_000;
+const MAX_TAG_COUNT = 4_000_000;
 const TAG_START_BYTE = '<'.charCodeAt(0);
 const MAX_MERGED_CELL_COUNT = 1_000_000;
 const ERROR_CELL_TEXT = '#ERROR';

@@ -169,7 +169,7 @@ test.each([
   ],
   ['a value past column ZZ', '<row r="1"><c r="XFD1"><v>1</v></c></row>', 'tooManyColumns'],
   ['over 30 MB of XML', ' '.repeat(31 * 1024 * 1024), 'tooLarge'],
-  ['over 5 million tags', '<c/>'.repeat(5_000_001), 'tooLarge'],
+  ['over 4 million tags', '<c/>'.repeat(4_000_001), 'tooLarge'],
 ])('rejects %s', async (_, rowsXml, code) => {
   await expect(readContent(createWorkbook({ Stock: rowsXml }))).rejects.toMatchObject({ code });
 });
