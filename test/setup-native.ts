@@ -33,6 +33,9 @@ TextInput.prototype.focus = function () {
   this.props.onFocus?.({ nativeEvent: {} });
 };
 
+// React's development build captures a stack for each element, and Jest's default is 100 frames.
+Error.stackTraceLimit = 12;
+
 // Loading SQLite needs the real event loop.
 beforeAll(() => initSqlJs());
 // Every test starts at the same time, so none depends on the date or on the machine's speed.
