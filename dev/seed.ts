@@ -49,6 +49,7 @@ function buildNewReel(reelIndex: number): NewReel {
     reference: `DR-${1000 + reelIndex}`,
     cableType: demoReel.cableType + getCyclicItem(['', ' LSZH', ' grey', ' black', ' Eca'], series),
     location: `Van ${(series % 25) + 1}`,
+    color: demoReel.color,
   };
   return {
     details: series === 0 ? demoReel : seriesDetails,

@@ -75,9 +75,22 @@ async function planDeletions(
   };
 }
 
+/** Returns the ids of the reels that the batch moved and that have been moved again since. */
+async function findReelsMovedSince(session: Session, batchId: number): Promise<Set<string>> {
+  const rows = await session.execute(
+    `SELECT reel_id FROM movements AS move WHERE batch_id = ? AND +type = 'moved' AND EXISTS (
+      SELECT 1 FROM movements WHERE reel_id = move.reel_id AND position > move.position
+        AND +type = 'moved' AND removed_at IS NULL AND batch_id IS NOT move.batch_id
+    )`,
+    [batchId],
+  );
+  return new Set(rows.map(([reelId]) => String(reelId)));
+}
+
 async function planRestorations(
   session: Session,
   batchId: number,
+  movedSinceIds: Set<string>,
 ): Promise<Pick<UndoPlan, 'restoredReels' | 'keptChanges'>> {
   const rows = await session
     .select({ ...getTableColumns(reelChanges), reel: reels })
@@ -87,7 +100,8 @@ async function planRestorations(
   const reelsById = new Map<string, ReelRecord>();
   const keptChanges: KeptChange[] = [];
   for (const { reel, field, oldValue, newValue } of rows) {
-    if (reel[field] !== newValue) keptChanges.push({ reelName: reel.name, field });
+    const isMovedSince = field === 'locationId' && movedSinceIds.has(reel.id);
+    if (isMovedSince || reel[field] !== newValue) keptChanges.push({ reelName: reel.name, field });
     else reelsById.set(reel.id, { ...(reelsById.get(reel.id) ?? reel), [field]: oldValue });
   }
   return { restoredReels: [...reelsById.values()], keptChanges };
@@ -98,7 +112,12 @@ export async function planUndo(session: Session, batchId: number): Promise<UndoP
   const [batch] = await session.select().from(batches).where(eq(batches.id, batchId));
   if (!batch) throw new Error(`Batch ${batchId} does not exist`);
   const { deletedReels, keptChanges: keptReels } = await planDeletions(session, batchId);
-  const { restoredReels, keptChanges: keptFields } = await planRestorations(session, batchId);
+  const movedSinceIds = await findReelsMovedSince(session, batchId);
+  const { restoredReels, keptChanges: keptFields } = await planRestorations(
+    session,
+    batchId,
+    movedSinceIds,
+  );
   const removedMovements = await session
     .select({ reelId: movements.reelId, sequence: movements.sequence })
     .from(movements)
@@ -106,6 +125,7 @@ export async function planUndo(session: Session, batchId: number): Promise<UndoP
       and(
         eq(movements.batchId, batchId),
         sql`${movements.type} != 'created'`,
+        sql`NOT (${movements.type} = 'moved' AND ${isInList(movements.reelId, [...movedSinceIds])})`,
         isNull(movements.removedAt),
       ),
     );

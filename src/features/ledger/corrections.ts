@@ -20,12 +20,14 @@ import {
 
 const ORIGINAL_KEYS = ['enteredMm', 'marks', 'occurredAt', 'job', 'note'] as const;
 
-export type NamedMovement = Movement & { job: string | null };
+export type NamedMovement = Movement & Record<'job' | 'fromLocation' | 'toLocation', string | null>;
 
 /** The selection that gives a `NamedMovement`. */
 export const MOVEMENT_COLUMNS = {
   ...getTableColumns(movements),
   job: selectName('job', movements.jobId),
+  fromLocation: selectName('location', movements.fromLocationId),
+  toLocation: selectName('location', movements.toLocationId),
 };
 
 export interface MovementEdit extends Revision {

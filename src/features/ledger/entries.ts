@@ -43,6 +43,7 @@ const NO_INPUTS = {
 };
 
 export const DUPLICATION_INPUTS: EntryInputs = { ...NO_INPUTS, type: 'duplicated' };
+export const MOVE_INPUTS: EntryInputs = { ...NO_INPUTS, type: 'moved' };
 
 export function validateLengthMm(lengthMm: number): number {
   if (!(lengthMm >= 0 && lengthMm <= MAX_LENGTH_MM)) {

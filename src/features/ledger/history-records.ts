@@ -41,6 +41,8 @@ export interface Addition<Reel extends ReelRecord = ReelRecord> {
   inputs: EntryInputs;
   jobId?: number | null;
   note?: string | null;
+  /** For a move. */
+  locations?: Pick<Movement, 'fromLocationId' | 'toLocationId'>;
 }
 
 /** A reel after a new entry, and the movement that holds the entry. */
@@ -51,7 +53,7 @@ export interface Transition<Reel extends ReelRecord = ReelRecord> {
 
 /** Derives the new state from the reel's cache, so the cost is independent of its history. */
 export function buildTransition<Reel extends ReelRecord>(
-  { reel, inputs, jobId = null, note }: Addition<Reel>,
+  { reel, inputs, jobId = null, note, locations }: Addition<Reel>,
   columns: Pick<Movement, 'sequence' | 'position' | 'batchId' | 'createdAt'>,
 ): Transition<Reel> {
   const entry = { ...inputs, occurredAt: columns.createdAt, precedesCreation: false };
@@ -72,6 +74,7 @@ export function buildTransition<Reel extends ReelRecord>(
       sourceSequence: null,
       original: null,
       removedAt: null,
+      ...locations,
       ...columns,
       ...entry,
       ...lengths,

@@ -4,7 +4,7 @@ import type { Reel } from '@/utils/database/schema/reels';
 import { createSearchKey, createSortKey } from '@/utils/text';
 import { normalizeText } from '@/utils/text-fields';
 
-/** The descriptive values. Changing them writes no movement. */
+/** The descriptive values. Only a change of location writes a movement. */
 export type ReelDetails = Pick<Reel, 'name'> &
   Partial<
     Pick<

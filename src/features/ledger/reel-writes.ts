@@ -13,6 +13,7 @@ import {
   buildMeasurementInputs,
   DUPLICATION_INPUTS,
   type EntryInputs,
+  MOVE_INPUTS,
 } from './entries';
 import { type Addition, appendEntries, insertMovements } from './history-records';
 import type { LengthChange } from './ledger';
@@ -90,7 +91,7 @@ export async function duplicateReel(
   copies: Required<Pick<ReelDetails, 'name' | 'photoFileName'>>[],
 ): Promise<Reel[]> {
   const source = await getReel(transaction, reelId);
-  const batchId = copies.length > 1 ? await createBatch(transaction, 'copy') : null;
+  const batchId = copies.length > 1 ? await createBatch(transaction, 'add') : null;
   await appendEntries(transaction, [{ reel: source, inputs: DUPLICATION_INPUTS }], batchId);
   const inputs = buildCopyInputs(source);
   const rows = copies.map((details) => ({ details: { ...source, ...details }, inputs }));
@@ -102,7 +103,10 @@ function getArchivedAt(reel: Reel, isArchived: boolean | undefined, now: number)
   return isArchived ? (reel.archivedAt ?? now) : null;
 }
 
-/** Updates many distinct reels in a few statements. With `batchId`, the changes can be undone. */
+/**
+ * Updates many distinct reels in a few statements, and records each change of location as a move.
+ * With `batchId`, the changes can be undone.
+ */
 export async function updateReels(
   transaction: Transaction,
   updates: ReelUpdate[],
@@ -123,6 +127,7 @@ export async function updateReels(
   const now = Date.now();
   const updatedReels: Reel[] = [];
   const changes: (typeof reelChanges.$inferInsert)[] = [];
+  const moves: Addition[] = [];
   const additions: Addition[] = [];
   for (const { reelId, oldReel, details, isArchived, lengthChange } of requests) {
     const archivedAt = getArchivedAt(oldReel, isArchived, now);
@@ -132,6 +137,10 @@ export async function updateReels(
       if (batchId === null || reel[field] === oldReel[field]) continue;
       changes.push({ batchId, reelId, field, oldValue: oldReel[field], newValue: reel[field] });
     }
+    if (reel.locationId !== oldReel.locationId) {
+      const locations = { fromLocationId: oldReel.locationId, toLocationId: reel.locationId };
+      moves.push({ reel, inputs: MOVE_INPUTS, locations });
+    }
     if (lengthChange) {
       const { type, measurement, note } = lengthChange;
       additions.push({ reel, inputs: buildMeasurementInputs(type, measurement, reel), note });
@@ -139,7 +148,19 @@ export async function updateReels(
   }
   await updateRows(transaction, reels, [...DETAIL_KEYS, 'archivedAt', 'updatedAt'], updatedReels);
   await insertRows(transaction, reelChanges, changes);
+  await insertMovements(transaction, moves, batchId, now);
   await appendEntries(transaction, additions, batchId);
+}
+
+/** A null `location` means none. A reel that is already at `location` gets no entry. */
+export function moveReels(
+  transaction: Transaction,
+  reelIds: readonly string[],
+  location: string | null,
+  batchId: number,
+): Promise<void> {
+  const updates = reelIds.map((reelId) => ({ reelId, details: { location } }));
+  return updateReels(transaction, updates, batchId);
 }
 
 export function updateReelDetails(

@@ -21,6 +21,9 @@ export function getUseOutcome(
 }
 
 /** Returns the share of the reel's greatest length that remains, from 0 to 1. */
-export function getRemainingFraction({ currentLengthMm, fullLengthMm }: Reel): number {
+export function getRemainingFraction({
+  currentLengthMm,
+  fullLengthMm,
+}: Pick<Reel, 'currentLengthMm' | 'fullLengthMm'>): number {
   return fullLengthMm > 0 ? currentLengthMm / fullLengthMm : 0;
 }

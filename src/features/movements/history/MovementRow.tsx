@@ -4,6 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Truck from 'lucide-react-native/icons/truck';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +24,7 @@ const TYPE_ICONS = {
   corrected: CheckCheck,
   remeasured: Ruler,
   duplicated: Copy,
+  moved: Truck,
 };
 
 interface RowContentProps extends MovementTexts {

@@ -45,7 +45,14 @@ export function useMovementTexts(movement: NamedMovement): MovementTexts {
     });
   }
 
+  function describeMove({ fromLocation: from, toLocation: to }: NamedMovement): string {
+    if (from === null) return t('movements.row.movedTo', { to: to ?? '' });
+    if (to === null) return t('movements.row.movedFrom', { from });
+    return t('movements.row.moved', { from, to });
+  }
+
   function describeMethod(): string | null {
+    if (type === 'moved') return describeMove(movement);
     if (marks) return formatMarks(marks);
     if (method) return t(`movements.methods.${method}`);
     return type === 'remeasured' ? t('movements.row.dimensionsEdited') : null;

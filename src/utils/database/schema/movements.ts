@@ -4,7 +4,14 @@ import { LENGTH_UNITS, type LengthUnit } from '@/utils/units';
 
 import { type JacketMark, type LedgerState, MEASURE_METHODS, type ReelProperties } from './reels';
 
-export const MOVEMENT_TYPES = ['created', 'used', 'corrected', 'remeasured', 'duplicated'] as const;
+export const MOVEMENT_TYPES = [
+  'created',
+  'used',
+  'corrected',
+  'remeasured',
+  'duplicated',
+  'moved',
+] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
 /** The jacket marks at the free end before and after a use. */

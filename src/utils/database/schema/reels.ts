@@ -31,6 +31,7 @@ export const JACKET_COLORS = [
   'purple',
   'pink',
 ] as const;
+export type JacketColor = (typeof JACKET_COLORS)[number];
 
 /** The sequential length mark printed on the jacket at the cable's free end. */
 export interface JacketMark {

@@ -142,9 +142,9 @@ export const TABLE_STATEMENTS = [
 ];
 
 export const INDEX_STATEMENTS = [
-  'CREATE INDEX reels_by_name ON reels (name_key, id)',
-  'CREATE INDEX reels_by_length ON reels (current_length_mm, id)',
-  'CREATE INDEX reels_by_update ON reels (updated_at, id)',
+  'CREATE INDEX reels_by_name ON reels (name_key, number)',
+  'CREATE INDEX reels_by_length ON reels (current_length_mm DESC, name_key, number)',
+  'CREATE INDEX reels_by_update ON reels (updated_at DESC, name_key, number)',
   'CREATE INDEX reels_by_view ON reels (last_viewed_at, created_at)',
   `CREATE INDEX reels_by_cable_type ON reels (cable_type_id, location_id, current_length_mm)
     WHERE archived_at IS NULL`,

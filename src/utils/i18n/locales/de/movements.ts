@@ -9,6 +9,7 @@ export const movements: Translation<typeof english> = {
     corrected: 'Korrigiert',
     remeasured: 'Neu gemessen',
     duplicated: 'Dupliziert',
+    moved: 'Umgelagert',
   },
   methods: {
     dimensions: 'Aus den Maßen',
@@ -24,6 +25,9 @@ export const movements: Translation<typeof english> = {
     left: 'Rest {{length}}',
     entered: '{{length}} eingegeben',
     dimensionsEdited: 'Maße geändert',
+    moved: 'Von {{from}} nach {{to}}',
+    movedTo: 'Nach {{to}}',
+    movedFrom: 'Aus {{from}}',
     removed: 'Entfernt',
     marks: 'Marken {{start}} bis {{end}}',
     unlogged: '{{length}} davor nicht gebucht',
@@ -72,12 +76,18 @@ export const movements: Translation<typeof english> = {
   batch: {
     actions: {
       pull: 'Ganzen Kabelzug zurücknehmen',
-      copy: 'Alle diese Kopien zurücknehmen',
+      add: 'Anlegen dieser Trommeln zurücknehmen',
+      replace: 'Austausch zurücknehmen',
+      move: 'Ganze Umlagerung zurücknehmen',
+      archive: 'Archivierung zurücknehmen',
       import: 'Ganzen Import zurücknehmen',
     },
     questions: {
       pull: 'Den ganzen Kabelzug zurücknehmen?',
-      copy: 'Alle diese Kopien zurücknehmen?',
+      add: 'Das Anlegen dieser Trommeln zurücknehmen?',
+      replace: 'Den Austausch zurücknehmen?',
+      move: 'Die ganze Umlagerung zurücknehmen?',
+      archive: 'Die Archivierung zurücknehmen?',
       import: 'Den ganzen Import zurücknehmen?',
     },
     kept: 'Seitdem geändert, bleibt daher so:',

@@ -26,6 +26,7 @@ export const reels: Translation<typeof english> = {
     job: 'Auftrag',
     note: 'Notiz',
   },
+  number: 'Nr. {{number}}',
   changeUndone: 'Änderung rückgängig gemacht',
   photo: 'Foto der Trommel',
   low: 'Knapp',

@@ -6,6 +6,7 @@ export const movements = {
     corrected: 'Corrected',
     remeasured: 'Re-measured',
     duplicated: 'Duplicated',
+    moved: 'Moved',
   },
   methods: {
     dimensions: 'From measurements',
@@ -21,6 +22,9 @@ export const movements = {
     left: '{{length}} left',
     entered: '{{length}} entered',
     dimensionsEdited: 'Dimensions edited',
+    moved: '{{from}} to {{to}}',
+    movedTo: 'To {{to}}',
+    movedFrom: 'Out of {{from}}',
     removed: 'Removed',
     marks: 'Marks {{start}} to {{end}}',
     unlogged: '{{length}} before it not logged',
@@ -69,12 +73,18 @@ export const movements = {
   batch: {
     actions: {
       pull: 'Undo the whole pull',
-      copy: 'Undo all these copies',
+      add: 'Undo adding these reels',
+      replace: 'Undo the replacement',
+      move: 'Undo the whole move',
+      archive: 'Undo the archiving',
       import: 'Undo the whole import',
     },
     questions: {
       pull: 'Undo the whole pull?',
-      copy: 'Undo all these copies?',
+      add: 'Undo adding these reels?',
+      replace: 'Undo the replacement?',
+      move: 'Undo the whole move?',
+      archive: 'Undo the archiving?',
       import: 'Undo the whole import?',
     },
     kept: 'Changed since, so left as it is:',

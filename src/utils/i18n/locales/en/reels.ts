@@ -23,6 +23,7 @@ export const reels = {
     job: 'Job',
     note: 'Note',
   },
+  number: 'No. {{number}}',
   changeUndone: 'Change undone',
   photo: 'Photo of the reel',
   low: 'Low',

@@ -9,6 +9,7 @@ export const movements: Translation<typeof english> = {
     corrected: 'Correction',
     remeasured: 'Nouvelle mesure',
     duplicated: 'Duplication',
+    moved: 'Déplacement',
   },
   methods: {
     dimensions: 'D’après les dimensions',
@@ -24,6 +25,9 @@ export const movements: Translation<typeof english> = {
     left: 'reste {{length}}',
     entered: '{{length}} saisis',
     dimensionsEdited: 'Dimensions modifiées',
+    moved: 'De {{from}} à {{to}}',
+    movedTo: 'Vers {{to}}',
+    movedFrom: 'Sorti de {{from}}',
     removed: 'Retiré',
     marks: 'Repères {{start}} à {{end}}',
     unlogged: '{{length}} non enregistrés avant',
@@ -72,12 +76,18 @@ export const movements: Translation<typeof english> = {
   batch: {
     actions: {
       pull: 'Annuler tout le tirage',
-      copy: 'Annuler toutes ces copies',
+      add: 'Annuler l’ajout de ces tourets',
+      replace: 'Annuler le remplacement',
+      move: 'Annuler tout le déplacement',
+      archive: 'Annuler l’archivage',
       import: 'Annuler tout l’import',
     },
     questions: {
       pull: 'Annuler tout le tirage ?',
-      copy: 'Annuler toutes ces copies ?',
+      add: 'Annuler l’ajout de ces tourets ?',
+      replace: 'Annuler le remplacement ?',
+      move: 'Annuler tout le déplacement ?',
+      archive: 'Annuler l’archivage ?',
       import: 'Annuler tout l’import ?',
     },
     kept: 'Modifié depuis, donc laissé tel quel :',

@@ -26,6 +26,7 @@ export const reels: Translation<typeof english> = {
     job: 'Chantier',
     note: 'Note',
   },
+  number: 'N° {{number}}',
   changeUndone: 'Modification annulée',
   photo: 'Photo du touret',
   low: 'Bas',

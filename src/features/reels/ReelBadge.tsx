@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@/components/display/Text';
+import { createThemedStyles } from '@/components/theme';
+
+/** A reel's number. The enclosing control's label says it with `reels.number`. */
+export function ReelBadge({ number }: { number: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text variant="captionStrong" color="background" align="center" style={styles.badge}>
+      {number}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    flexShrink: 0,
+    minWidth: 24,
+    paddingHorizontal: 5,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: colors.text,
+  },
+}));
