@@ -5,6 +5,7 @@ import './browser.css';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
@@ -13,7 +14,11 @@ import { isBrowser } from './environment';
 import { routeContext } from './route-context';
 import { services } from './services';
 
-if (isBrowser) hideAppBehindModals();
+if (isBrowser) {
+  hideAppBehindModals();
+  // Detaches the hidden tabs, as is the default on a phone.
+  enableScreens();
+}
 
 export function App(): ReactNode {
   return (

@@ -34,6 +34,10 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+export function pressTab(name: Name) {
+  return pressControl('tab', name);
+}
+
 /** Flushes the state updates that follow the handler's first `await`, and advances no timer. */
 export async function pressAsyncButton(name: Name) {
   const button = await findControl('button', name);

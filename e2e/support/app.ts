@@ -56,6 +56,10 @@ export async function pressButton(scope: Page | Locator, name: string | RegExp) 
   await pressControl(getButton(scope, name));
 }
 
+export async function pressTab(page: Page, name: string) {
+  await pressControl(page.getByRole('tab', { name, exact: true }));
+}
+
 export async function selectRadio(scope: Page | Locator, groupName: string, name: string) {
   const group = scope.getByRole('radiogroup', { name: groupName, exact: true });
   await pressControl(group.getByRole('radio', { name, exact: true }));

@@ -9,7 +9,7 @@ export function findLayoutProblems({ fontScale = 1, insets = { top: 0, bottom: 0
   const problems = [];
 
   const controlSelector =
-    'button, input, textarea, a[href], [role=button], [role=radio], [role=checkbox], [role=link], [role=switch]';
+    'button, input, textarea, a[href], [role=button], [role=radio], [role=checkbox], [role=link], [role=switch], [role=tab]';
   for (const control of root.querySelectorAll(controlSelector)) {
     if (!control.checkVisibility()) continue;
     const { width, height } = control.getBoundingClientRect();

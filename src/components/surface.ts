@@ -3,8 +3,13 @@ import type { ViewStyle } from 'react-native';
 
 import { createThemedStyles } from './theme';
 
-/** The color of the nearest container, from which a control's fill must differ. */
-export const SurfaceContext = createContext<'background' | 'card' | 'sunken'>('background');
+/**
+ * The color of the nearest container, from which a control's fill must differ. `list` is a card
+ * whose rows share its color.
+ */
+export const SurfaceContext = createContext<'background' | 'card' | 'list' | 'sunken'>(
+  'background',
+);
 
 /** Returns the fill of a button, chip or selector. */
 export function useControlFill(): ViewStyle {

@@ -13,6 +13,8 @@ const LIGHT_COLORS = {
   cable: '#B4531A',
   danger: '#8A1212',
   good: '#10502A',
+  tabBar: '#16181D',
+  onTabBar: '#F5F3EE',
   scrim: '#000000A6',
 };
 
@@ -33,6 +35,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     cable: '#E08A4C',
     danger: '#FFABA4',
     good: '#7FD9A0',
+    tabBar: '#1C1F26',
   },
 };
 

@@ -26,6 +26,8 @@ interface ListRowProps {
   isLocked?: boolean;
   isDanger?: boolean;
   isDisabled?: boolean;
+  /** Decoration between the texts and the chevron. */
+  trailing?: ReactNode;
   onPress: () => unknown;
 }
 
@@ -40,6 +42,7 @@ export function ListRow({
   isLocked,
   isDanger,
   isDisabled,
+  trailing,
   onPress,
 }: ListRowProps): ReactNode {
   const { t } = useTranslation();
@@ -74,6 +77,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
+      {!isLargeText && trailing}
       {role === 'button' || isLocked ? (
         <Icon icon={isLocked ? Lock : chevron} color={detailColor} />
       ) : (

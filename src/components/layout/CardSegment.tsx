@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SurfaceContext } from '../surface';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 
 interface CardSegmentProps {
@@ -9,13 +10,13 @@ interface CardSegmentProps {
   children: ReactNode;
 }
 
-/** One row of a virtualized list that looks like a single card with hairlines. */
+/** One row of a list that looks like a single card with hairlines. */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <View style={styles.hairline} />}
-      {children}
+      <SurfaceContext value="list">{children}</SurfaceContext>
     </View>
   );
 }

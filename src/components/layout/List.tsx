@@ -13,7 +13,7 @@ function Separator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
-interface ListProps<Item> extends FlashListProps<Item> {
+export interface ListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes. Pass the serialized filter. */
   resetKey?: string;
 }

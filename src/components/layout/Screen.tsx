@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,8 @@ const MAX_TWO_PANE_WIDTH = 1280;
 
 interface ScreenProps {
   title: string;
+  /** The screen of a tab. It has no Back button, and its `footer` replaces the bottom tab bar. */
+  isTabRoot?: boolean;
   /** Replaces the Back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -70,8 +72,18 @@ function useHideKeypadOnBack(): void {
   }, [isFocused, isKeypadVisible, finishEditing]);
 }
 
+function useHideTabBar(isHidden: boolean): void {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    if (!isHidden) return undefined;
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [isHidden, navigation]);
+}
+
 function ScreenLayout({
   title,
+  isTabRoot = false,
   leading,
   trailing,
   aside,
@@ -89,30 +101,31 @@ function ScreenLayout({
   const { isWide, isShort } = useLayout();
   const { isKeypadVisible } = useFieldScope();
   const [dockHeight, setDockHeight] = useState(0);
+  const hasBottomTabs = isTabRoot && !isWide;
   useHideKeypadOnBack();
+  useHideTabBar(hasBottomTabs && Boolean(footer));
 
+  const paddingLeft = isTabRoot && isWide ? 0 : insets.left;
   const hasSideKeypad = isShort && isKeypadVisible;
   const hasTwoPanes = isWide && Boolean(aside);
   const isDockInRightPane = hasTwoPanes && !hasSideKeypad;
   const maxWidth = hasTwoPanes || isFullWidth ? MAX_TWO_PANE_WIDTH : MAX_ONE_PANE_WIDTH;
   const visibleFooter = hidesFooterForKeypad && isKeypadVisible ? null : footer;
-  const backButton = (
+  const backButton = !isTabRoot && (
     <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigateBack} />
   );
 
   return (
     <View
       role="main"
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
+      style={[styles.screen, { paddingTop: insets.top, paddingLeft, paddingRight: insets.right }]}
     >
       <View style={[styles.frame, { maxWidth }]}>
         <InputDock
           keypadLayout={visibleFooter ? 'plainNext' : 'primaryNext'}
           footer={visibleFooter}
           coversRightHalf={isDockInRightPane}
+          isAboveTabBar={hasBottomTabs && !footer}
           onHeightChange={setDockHeight}
         >
           <TitleBar title={title} leading={leading ?? backButton} trailing={trailing} />

@@ -1,11 +1,6 @@
 import { router } from 'expo-router';
-import Cable from 'lucide-react-native/icons/cable';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
 import History from 'lucide-react-native/icons/history';
 import Layers from 'lucide-react-native/icons/layers';
-import List from 'lucide-react-native/icons/list';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Receipt from 'lucide-react-native/icons/receipt-text';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -13,43 +8,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { TitleBarButton } from '@/components/controls/TitleBarButton';
 import { ReelGauge } from '@/components/display/ReelGauge';
 import { Grid } from '@/components/layout/Grid';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
-import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
 import { LowStockNotice } from '@/features/stock/LowStockNotice';
 
 import { RecentReels } from './RecentReels';
 
-const MAIN_LINKS = [
-  { name: 'reels', path: '/reels', icon: List },
-  { name: 'templates', path: '/templates', icon: Layers },
-  { name: 'movements', path: '/movements', icon: History },
-  { name: 'settings', path: '/settings', icon: Settings },
-] as const;
-
-const CREW_LINKS = [
-  { name: 'stock', path: '/stock', icon: ChartBar },
-  { name: 'cutPlan', path: '/cut-plan', icon: ListChecks },
-  { name: 'usage', path: '/usage', icon: Receipt },
-  { name: 'pull', path: '/pull', icon: Cable },
-] as const;
-
-function LinkGrid({ links }: { links: typeof MAIN_LINKS | typeof CREW_LINKS }): ReactNode {
+function Links(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Grid maxColumnCount={2}>
-      {links.map(({ name, path, icon }) => (
-        <Button
-          key={name}
-          label={t(`home.links.${name}`)}
-          icon={icon}
-          onPress={() => router.navigate(path)}
-        />
-      ))}
+    <Grid>
+      <Button
+        label={t('home.links.templates')}
+        icon={Layers}
+        onPress={() => router.navigate('/templates')}
+      />
+      <Button
+        label={t('home.links.movements')}
+        icon={History}
+        onPress={() => router.navigate('/movements')}
+      />
     </Grid>
   );
 }
@@ -57,15 +40,6 @@ function LinkGrid({ links }: { links: typeof MAIN_LINKS | typeof CREW_LINKS }): 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { isWide, isShort } = useLayout();
-  const links = (
-    <>
-      <LowStockNotice />
-      <LinkGrid links={MAIN_LINKS} />
-      <Section title={t('home.crew')}>
-        <LinkGrid links={CREW_LINKS} />
-      </Section>
-    </>
-  );
   const actions = (
     <>
       <Button
@@ -76,7 +50,8 @@ export function HomeScreen(): ReactNode {
         style={isWide && !isShort && styles.tallButton}
         onPress={() => router.navigate('/calculator')}
       />
-      {isWide && links}
+      <LowStockNotice />
+      {isWide && <Links />}
     </>
   );
   const logo = (
@@ -84,18 +59,31 @@ export function HomeScreen(): ReactNode {
       <ReelGauge fraction={0.8} size={36} />
     </View>
   );
+  const settingsButton = (
+    <TitleBarButton
+      label={t('home.links.settings')}
+      icon={Settings}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
 
   return (
     <ReelSheetHost>
-      <Screen title={t('common.appName')} leading={logo} aside={actions}>
+      <Screen
+        isTabRoot
+        title={t('common.appName')}
+        leading={logo}
+        trailing={settingsButton}
+        aside={actions}
+      >
         <RecentReels />
-        {!isWide && links}
+        {!isWide && <Links />}
       </Screen>
     </ReelSheetHost>
   );
 }
 
 const styles = StyleSheet.create({
-  logo: { paddingHorizontal: SPACING.md },
+  logo: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   tallButton: { minHeight: 200 },
 });

@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/controls/Button';
+import { CardRows } from '@/components/layout/CardRows';
 import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
 import { NoReels } from '@/features/reels/list/NoReels';
@@ -10,6 +14,7 @@ import { ReelRow } from '@/features/reels/list/ReelRow';
 import { useLowCableTypeIds } from '@/features/stock/use-low-stock';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { openTab } from '@/utils/navigation';
 
 function openReel({ id }: Reel): void {
   router.navigate(`/reels/${id}`);
@@ -19,24 +24,37 @@ export function RecentReels(): ReactNode {
   const { t } = useTranslation();
   const query = useDatabaseQuery(['recentReels'], listRecentReels);
   const lowCableTypeIds = useLowCableTypeIds();
+  const allReelsButton = (
+    <Button
+      variant="plain"
+      label={t('home.links.reels')}
+      icon={ChevronRight}
+      style={styles.link}
+      onPress={() => openTab('/reels')}
+    />
+  );
   return (
-    <Section title={t('home.recent')}>
+    <Section title={t('home.recent')} action={allReelsButton}>
       <QueryView query={query}>
         {(reels) =>
           reels.length === 0 ? (
             <NoReels />
           ) : (
-            reels.map((reel) => (
-              <ReelRow
-                key={reel.id}
-                reel={reel}
-                onOpen={openReel}
-                isLow={lowCableTypeIds.has(reel.cableTypeId)}
-              />
-            ))
+            <CardRows>
+              {reels.map((reel) => (
+                <ReelRow
+                  key={reel.id}
+                  reel={reel}
+                  onOpen={openReel}
+                  isLow={lowCableTypeIds.has(reel.cableTypeId)}
+                />
+              ))}
+            </CardRows>
           )
         }
       </QueryView>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexDirection: 'row-reverse', paddingHorizontal: 0 } });

@@ -16,6 +16,7 @@ import { useToast } from '@/components/overlays/Toast';
 import { SPACING } from '@/components/theme';
 import type { MovementType } from '@/utils/database/schema/movements';
 import { useDatabasePages } from '@/utils/database/use-database-query';
+import { openTab } from '@/utils/navigation';
 
 import { type DateRangeParams, parseDateRange } from './filters/date-range';
 import { DateRangeControl } from './filters/DateRangeControl';
@@ -107,7 +108,7 @@ export function MovementsScreen(): ReactNode {
         icon={History}
         title={t('movements.empty.title')}
         message={t('movements.empty.message')}
-        action={{ label: t('movements.empty.action'), onPress: () => router.navigate('/reels') }}
+        action={{ label: t('movements.empty.action'), onPress: () => openTab('/reels') }}
       />
     );
 

@@ -62,6 +62,7 @@ function ReelBrowser({ initialReelId }: { initialReelId: string | null }): React
   return (
     <ReelSheetHost onDeleted={closeDeletedReel}>
       <Screen
+        isTabRoot={isListRoute && !isSingleReel}
         title={isSingleReel ? reelTitle : listTitle}
         trailing={!isSingleReel && archiveToggle}
         isScrollable={false}

@@ -138,6 +138,12 @@ describeOnPlatform('android', 'Back', () => {
     expect(getField('Length used')).toHaveDisplayValue('900');
   });
 
+  test.each(['/stock', '/templates'])('leads from a deep link to %s to Home', async (url) => {
+    await renderApp({ url });
+    await pressAndroidBack();
+    expect(screen).toHavePathname('/');
+  });
+
   test('hides the keypad before it leaves a form', async () => {
     await renderApp();
     await openPath('/templates/new');

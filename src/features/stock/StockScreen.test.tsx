@@ -4,7 +4,7 @@ import { insertPlan, tickCut } from '@test/cut-plan';
 import { createDelivery } from '@test/delivery';
 import { insertUse } from '@test/reels';
 import { renderApp } from '@test/render-app';
-import { fillFields, pressButton, setFilter } from '@test/screen-actions';
+import { fillFields, pressButton, pressTab, setFilter } from '@test/screen-actions';
 import { expectAlert, getButton, getHistoryLabels } from '@test/screen-queries';
 
 import { setMinimum } from './minimums';
@@ -75,7 +75,7 @@ describe("on 1 February, after a crew's month of pulls and one planned cut", () 
   });
 
   async function openJanuaryUsage() {
-    await pressButton('Usage by job');
+    await pressTab('Jobs');
     await pressButton('Earlier dates');
   }
 

@@ -128,7 +128,7 @@ export function StockScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useDatabaseQuery(['stock'], readStock);
   return (
-    <Screen title={t('stock.title')} isScrollable={false} isFullWidth>
+    <Screen isTabRoot title={t('stock.title')} isScrollable={false} isFullWidth>
       <QueryView query={query}>{(stock) => <StockOverview stock={stock} />}</QueryView>
     </Screen>
   );

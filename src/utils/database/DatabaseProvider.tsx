@@ -25,13 +25,15 @@ interface DatabaseProviderProps {
   children: ReactNode;
 }
 
-/** Provides the database, and refetches every mounted database query after each commit. */
+/** Provides the database, and invalidates every database query after each commit. */
 export function DatabaseProvider({ database, children }: DatabaseProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(
     () =>
       database.subscribeToCommits(() => {
+        // A paused query's running fetch would otherwise mark its older pages as fresh.
+        void queryClient.cancelQueries({ queryKey: ['database'], type: 'inactive' });
         void queryClient.invalidateQueries({ queryKey: ['database'] });
       }),
     [database, queryClient],

@@ -2,36 +2,37 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useNavigation, useRoute } from 'expo-router';
-import { useMemo } from 'react';
+import { useIsFocused, useRoute } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 
-import { yieldToEventLoop } from '@/utils/delay';
-
-import type { Database, Session } from './database';
+import type { Session } from './database';
 import { useDatabase } from './DatabaseProvider';
 import { PAGE_SIZE } from './paging';
 
-interface ScreenScope {
-  keyPrefix: string[];
-  readDatabase: Database['read'];
+/** Screens share no query, so that each screen's queries can pause while it is not focused. */
+function getScreenKey(routeKey: string): string[] {
+  return ['database', routeKey];
 }
 
-/**
- * After a commit, the queries of the screen in view enter the queue before those beneath it.
- * Screens therefore share no query.
- */
-function useScreenScope(): ScreenScope {
+/** True from a commit made while `isHidden` until the screen's queries have run again. */
+export function useIsScreenStale(isHidden: boolean): boolean {
   const database = useDatabase();
-  const navigation = useNavigation();
-  return {
-    keyPrefix: ['database', useRoute().key],
-    async readDatabase(query) {
-      if (!navigation.isFocused()) await yieldToEventLoop();
-      return database.read(query);
-    },
-  };
+  const queryClient = useQueryClient();
+  const routeKey = useRoute().key;
+  const [isStale, setIsStale] = useState(false);
+
+  useEffect(() => {
+    if (isHidden) return database.subscribeToCommits(() => setIsStale(true));
+    void queryClient
+      .refetchQueries({ queryKey: getScreenKey(routeKey), stale: true }, { cancelRefetch: false })
+      .then(() => setIsStale(false));
+    return undefined;
+  }, [database, isHidden, queryClient, routeKey]);
+
+  return isStale;
 }
 
 interface DatabaseQueryOptions {
@@ -40,17 +41,21 @@ interface DatabaseQueryOptions {
   keepsPreviousData?: boolean;
 }
 
-/** Runs `query`, and again after every commit. `key` must contain every input of `query`. */
+/**
+ * Runs `query`, and again after every commit. A screen that is not focused waits until it is.
+ * `key` must contain every input of `query`.
+ */
 export function useDatabaseQuery<Result>(
   key: readonly unknown[],
   query: (session: Session) => Promise<Result>,
-  { enabled, keepsPreviousData }: DatabaseQueryOptions = {},
+  { enabled = true, keepsPreviousData }: DatabaseQueryOptions = {},
 ): UseQueryResult<Result> {
-  const { keyPrefix, readDatabase } = useScreenScope();
+  const database = useDatabase();
+  const isFocused = useIsFocused();
   return useQuery<Result>({
-    queryKey: [...keyPrefix, ...key],
-    queryFn: () => readDatabase(query),
-    enabled,
+    queryKey: [...getScreenKey(useRoute().key), ...key],
+    queryFn: () => database.read(query),
+    enabled: enabled && isFocused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -69,11 +74,13 @@ export function useDatabasePages<Row>(
   queryPage: (session: Session, lastRow: Row | null) => Promise<Row[]>,
   pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
-  const { keyPrefix, readDatabase } = useScreenScope();
+  const database = useDatabase();
+  const isFocused = useIsFocused();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [...keyPrefix, ...key],
+    queryKey: [...getScreenKey(useRoute().key), ...key],
     queryFn: ({ pageParam }) =>
-      readDatabase((session) => queryPage(session, pageParam as Row | null)),
+      database.read((session) => queryPage(session, pageParam as Row | null)),
+    enabled: isFocused,
     initialPageParam: null as Row | null,
     getNextPageParam: (lastPage: Row[]) => (lastPage.length < pageSize ? null : lastPage.at(-1)),
     placeholderData: keepPreviousData,

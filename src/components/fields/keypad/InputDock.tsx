@@ -18,6 +18,8 @@ interface InputDockProps {
   footer: ReactNode;
   /** Lays the dock over the right half of `children`, so that a left pane keeps its height. */
   coversRightHalf?: boolean;
+  /** The tab bar is below the dock, and already clears the home bar. */
+  isAboveTabBar?: boolean;
   /** Reports the height of the keypad and `footer` after each change of their layout. */
   onHeightChange?: (height: number) => void;
   children: ReactNode;
@@ -31,6 +33,7 @@ export function InputDock({
   keypadLayout,
   footer,
   coversRightHalf = false,
+  isAboveTabBar = false,
   onHeightChange,
   children,
 }: InputDockProps): ReactNode {
@@ -43,7 +46,7 @@ export function InputDock({
 
   const isBeside = isShort && isKeypadVisible;
   const hasContent = isKeypadVisible || Boolean(footer);
-  const insetStyle = { paddingBottom: Math.max(insets.bottom, keyboardHeight) };
+  const insetStyle = { paddingBottom: Math.max(isAboveTabBar ? 0 : insets.bottom, keyboardHeight) };
   const spacing = isCompact && isKeypadVisible ? SPACING.xs : SPACING.sm;
   const dockHeight = KEYPAD_HEIGHT + 2 * spacing + (footer ? MIN_TARGET_SIZE + spacing : 0);
   const heightAboveKeypad =

@@ -33,7 +33,7 @@ function getCut(name) {
 test('ticked cuts are billed to the job, with their slack', async () => {
   await insertStockReel(database, 305);
   await renderApp({ database });
-  await pressButton('Cut plan');
+  await openPath('/cut-plan');
   await pressButton('Choose a cable type');
   await pressControl('radio', CABLE_TYPE);
   await pressButton('Add slack');

@@ -4,15 +4,16 @@ import type { home as english } from '../en/home';
 export const home: Translation<typeof english> = {
   calculate: 'Berechnen',
   recent: 'Letzte Trommeln',
-  crew: 'Bestand und Aufträge',
-  links: {
+  tabs: {
+    index: 'Start',
     reels: 'Trommeln',
+    stock: 'Bestand',
+    jobs: 'Aufträge',
+  },
+  links: {
+    reels: 'Alle',
     templates: 'Vorlagen',
     movements: 'Buchungen',
     settings: 'Einstellungen',
-    stock: 'Bestand',
-    cutPlan: 'Schnittplan',
-    usage: 'Verbrauch',
-    pull: 'Mehrfachzug',
   },
 };

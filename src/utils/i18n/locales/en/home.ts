@@ -1,15 +1,16 @@
 export const home = {
   calculate: 'Calculate',
   recent: 'Recent reels',
-  crew: 'Stock and jobs',
+  tabs: {
+    index: 'Home',
+    reels: 'Reels',
+    stock: 'Stock',
+    jobs: 'Jobs',
+  },
   links: {
     reels: 'All reels',
     templates: 'Templates',
     movements: 'Movements',
     settings: 'Settings',
-    stock: 'Stock',
-    cutPlan: 'Cut plan',
-    usage: 'Usage by job',
-    pull: 'Multi-reel pull',
   },
 } as const;

@@ -4,15 +4,16 @@ import type { home as english } from '../en/home';
 export const home: Translation<typeof english> = {
   calculate: 'Calculer',
   recent: 'Tourets récents',
-  crew: 'Stock et chantiers',
-  links: {
+  tabs: {
+    index: 'Accueil',
     reels: 'Tourets',
+    stock: 'Stock',
+    jobs: 'Chantiers',
+  },
+  links: {
+    reels: 'Tout voir',
     templates: 'Modèles',
     movements: 'Mouvements',
     settings: 'Réglages',
-    stock: 'Stock',
-    cutPlan: 'Plan de coupe',
-    usage: 'Conso. par chantier',
-    pull: 'Tirage groupé',
   },
 };

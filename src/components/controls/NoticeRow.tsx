@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SegmentBar } from '../display/SegmentBar';
+import { ListRow } from './ListRow';
+
+/** Something that waits for the user, and a link to it. */
+export interface HomeNotice {
+  icon: LucideIcon;
+  title: string;
+  subtitle: string;
+  /** The progress of a task, from 0 to 1. */
+  fraction?: number;
+  isDanger?: boolean;
+  onPress: () => unknown;
+}
+
+export function NoticeRow({ fraction, ...rowProps }: HomeNotice): ReactNode {
+  const bar = fraction !== undefined && (
+    <SegmentBar segments={[{ size: fraction }]} total={1} style={styles.bar} />
+  );
+  return <ListRow {...rowProps} trailing={bar} />;
+}
+
+const styles = StyleSheet.create({ bar: { width: '22%' } });
