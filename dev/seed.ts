@@ -1,5 +1,6 @@
 import { rememberCable } from '@/features/catalog/cable-sizes/own-cables';
 import { resolveNames } from '@/features/catalog/names';
+import { planJob } from '@/features/jobs/plan/plan-records';
 import { buildMeasurementInputs, buildUseInputs } from '@/features/ledger/entries';
 import { type Addition, buildTransition } from '@/features/ledger/history-records';
 import { createDetailsConverter } from '@/features/ledger/reel-details';
@@ -18,6 +19,7 @@ import { createId } from '@/utils/ids';
 import { createRandom } from '@/utils/random';
 
 import { DEMO_JOBS, DEMO_MINIMUMS, DEMO_REELS, DEMO_TEMPLATES, type DemoReel } from './demo-data';
+import { insertDemoJob } from './demo-job';
 
 export const SEED_NAMES = ['demo', 'large'] as const;
 type SeedName = (typeof SEED_NAMES)[number];
@@ -139,12 +141,12 @@ async function insertHistory(transaction: Transaction, seedName: SeedName): Prom
 }
 
 /** Fills an empty database. One with a movement or a template is left as it is. */
-export function seedDatabase(database: Database, seedName: SeedName): Promise<void> {
-  return database.write(async (transaction) => {
+export async function seedDatabase(database: Database, seedName: SeedName): Promise<void> {
+  const jobId = await database.write(async (transaction) => {
     const existingRows = await transaction.execute(
       'SELECT 1 FROM movements UNION ALL SELECT 1 FROM templates LIMIT 1',
     );
-    if (existingRows.length > 0) return;
+    if (existingRows.length > 0) return null;
     await insertHistory(transaction, seedName);
     await insertRows(
       transaction,
@@ -159,5 +161,7 @@ export function seedDatabase(database: Database, seedName: SeedName): Promise<vo
     for (const { cableType, minimumMm } of DEMO_MINIMUMS) {
       await setMinimum(transaction, cableType, minimumMm);
     }
+    return insertDemoJob(transaction);
   });
+  if (jobId !== null) await planJob(database, jobId);
 }

@@ -2,7 +2,7 @@ import { confirmSheet, expect, getField, pressButton, pressControl } from './sup
 import { defineAudit } from './support/audit';
 import { openFilter, pickOption, pressRow } from './support/filters';
 
-defineAudit('Movements and Usage', async ({ page, openPath, auditScreen, t }) => {
+defineAudit('Movements and its filters', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/movements');
   await auditScreen('movements-empty');
   await openPath('/movements?seed=demo');
@@ -14,18 +14,6 @@ defineAudit('Movements and Usage', async ({ page, openPath, auditScreen, t }) =>
   await auditScreen('movements-type-picker');
   await pickOption(page, t('movements.types.duplicated'));
   await auditScreen('movements-no-matches');
-
-  await openPath('/usage');
-  await openFilter(page, t('movements.dates.title'));
-  await auditScreen('date-presets');
-  await pickOption(page, t('movements.dates.presets.lastSevenDays'));
-  await auditScreen('usage');
-  await openFilter(page, t('movements.dates.title'));
-  await pressButton(page, t('movements.dates.custom'));
-  await auditScreen('day-picker');
-  await confirmSheet(page, t('common.confirm'));
-  await pressButton(page, t('movements.dates.later'));
-  await auditScreen('usage-empty');
 });
 
 defineAudit('Stock and the pull', async ({ page, openPath, auditScreen, t }) => {

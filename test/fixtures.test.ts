@@ -36,12 +36,16 @@ const COLUMN_EXPRESSIONS = {
 };
 const TABLE_EXPRESSIONS = {
   stock_minimums: '(SELECT id AS cable_type_id, minimum_mm FROM cable_types WHERE minimum_mm)',
+  cut_plans: `(SELECT DISTINCT 1 AS id, job_id, cable_type_id, location_id, slack_percent, slack_mm
+    FROM cut_runs JOIN jobs ON jobs.id = job_id)`,
 };
+/** `planned_reels` held copies of the reels' names and lengths. */
+const USER_TABLES = Object.entries(expectedRows).filter(([name]) => name !== 'planned_reels');
 
-/** Keys and undo data are derived, and a restore renames photos. */
+/** Keys, undo data and the state of a plan are derived, and a restore renames photos. */
 function isReplacedColumn(tableName, columnName) {
   if (tableName === 'movements' && columnName === 'outer_diameter_mm') return true;
-  return /_key$|^previous_state$|^photo_file_name$/.test(columnName);
+  return /_key$|^previous_state$|^planned_at$|^photo_file_name$/.test(columnName);
 }
 
 function openDatabaseFixture() {
@@ -64,7 +68,7 @@ describe.each([
     database = await openFixture();
   });
 
-  test.each(Object.entries(expectedRows))('holds every row of %s', async (tableName, rows) => {
+  test.each(USER_TABLES)('holds every row of %s', async (tableName, rows) => {
     const columnNames = Object.keys(rows[0]).filter((name) => !isReplacedColumn(tableName, name));
     const expressions = columnNames.map((name) => COLUMN_EXPRESSIONS[name] ?? name);
 
@@ -86,11 +90,11 @@ describe.each([
     });
   });
 
-  test('has a cut plan with a done, a pending and an unplaced cut', async () => {
-    expect(await readCuts(database)).toMatchObject([
-      { lengthMm: 110_500, reelId: FEEDER_REEL.id, isDone: true },
-      { lengthMm: 110_500, reelId: FEEDER_REEL.id, isDone: false },
-      { lengthMm: 110_500, reelId: null, isDone: false },
+  test("has its plan on the plan's job, with the pending cuts rounded up to 362.6 ft", async () => {
+    expect(await readCuts(database, 'Pump house')).toMatchObject([
+      { lengthMm: 110_500, reelId: FEEDER_REEL.id, useSequence: 9, flaw: null },
+      { lengthMm: 110_520.48, reelId: FEEDER_REEL.id, useSequence: null },
+      { lengthMm: 110_520.48, reelId: null, useSequence: null },
     ]);
   });
 

@@ -7,6 +7,7 @@ import { migrateDatabase } from '@/utils/database/migrate';
 import { reels } from '@/utils/database/schema/reels';
 
 import { createBackupBytes, getRejectionReason, ignoreProgress } from './backup';
+import { readPlan } from './cut-plan';
 import { createTestConnection, createTestDatabase, dumpDatabase } from './database';
 import { expectAtomic } from './expect-atomic';
 import { createMemoryFileService } from './memory-file-service';
@@ -215,4 +216,29 @@ test('a new database reports no progress', async () => {
   await openDatabase(await createTestConnection(), onProgress);
 
   expect(onProgress).not.toHaveBeenCalled();
+});
+
+describe('a draft plan without a job', () => {
+  const CLEAR_PLAN = ['planned_cuts', 'cut_runs', 'cut_plans'].map((name) => `DELETE FROM ${name}`);
+  const INSERT_RUN = [
+    "INSERT INTO cut_runs VALUES (1, 'Gate', 55000, 1)",
+    'INSERT INTO planned_cuts VALUES (1, 1, 1, 57000, NULL, NULL)',
+  ];
+
+  test('joins a job named after its cable type, and is still to be planned', async () => {
+    const insertPlan = "INSERT INTO cut_plans VALUES (1, 'SWA 3x4', 'Shed', NULL, 0, 2000, NULL)";
+    const { database } = await migrateFixture(...CLEAR_PLAN, insertPlan, ...INSERT_RUN);
+
+    expect(await readPlan(database, 'SWA 3x4')).toMatchObject({
+      job: { location: 'Shed', slackMm: 2000 },
+      runs: [{ label: 'Gate', cableType: 'SWA 3x4' }],
+      cuts: [{ id: null, isPlanned: false }],
+    });
+  });
+
+  test('keeps its runs when it has no cable type either', async () => {
+    const { database } = await migrateFixture(...CLEAR_PLAN, ...INSERT_RUN);
+
+    expect((await readPlan(database, 'Cut plan')).runs).toMatchObject([{ label: 'Gate' }]);
+  });
 });

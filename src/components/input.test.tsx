@@ -81,16 +81,16 @@ describe('a double tap', () => {
     expect(write).toHaveBeenCalledTimes(1);
   });
 
-  test('on a cut does not ask to undo it', async () => {
+  test('on a cut does not open its use', async () => {
     const database = await createTestDatabase();
     await insertStockReel(database, 100);
     await insertPlan(database, [{ lengthM: 30 }]);
-    await renderApp({ url: '/cut-plan', database });
+    await renderApp({ url: '/jobs/1', database });
     tapElement(screen.getByRole('checkbox'));
     await waitForIdle();
     tapElement(screen.getByRole('checkbox', { checked: true }), TAP_INTERVAL_MS);
     await waitForIdle();
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByText('Edit use')).toBeNull();
   });
 
   test('does not activate a field that the keypad uncovered', async () => {
@@ -171,7 +171,7 @@ describe.each([
   });
 
   test('keeps a filter picker open', async () => {
-    await renderApp({ url: '/usage', window });
+    await renderApp({ url: '/movements', window });
     await pressButton(/^Job/);
     await setWindow(nextWindow);
     expect(screen.getByRole('radio', { name: 'All jobs' })).toBeOnTheScreen();

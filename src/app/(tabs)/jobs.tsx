@@ -1,1 +1,1 @@
-export { UsageScreen as default } from '@/features/jobs/usage/UsageScreen';
+export { JobsScreen as default } from '@/features/jobs/JobsScreen';

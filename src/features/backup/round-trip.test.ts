@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { MAX_CUT_COUNT } from '@/features/jobs/cut-plan/planner/plan-cuts';
+import { MAX_CUT_COUNT } from '@/features/jobs/planner/plan-cuts';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { isRemovable } from '@/features/ledger/entries';
 import { readHistory } from '@/features/ledger/history-records';
@@ -25,7 +25,7 @@ import {
   readUserData,
   restoreBytes,
 } from '@test/backup';
-import { insertDraft } from '@test/cut-plan';
+import { insertRuns } from '@test/cut-plan';
 import { REEL_A_MEASUREMENT } from '@test/reels';
 
 import { ROWS_PER_BATCH } from './format/row-batches';
@@ -174,7 +174,7 @@ test('a margin above the greatest length survives a round trip', async () => {
 
 test('a run of the greatest quantity survives a round trip', async () => {
   const source = await createDevice();
-  await insertDraft(source.database, [{ lengthM: 1, quantity: MAX_CUT_COUNT }]);
+  await insertRuns(source.database, [{ lengthM: 1, quantity: MAX_CUT_COUNT }]);
 
   await expectRoundTrip(source);
 });

@@ -37,7 +37,7 @@ export function RenameSheet({ kind, id, name, usage, onClosed }: RenameSheetProp
       source: name,
       target: target.name,
       reels: t('stock.reelCount', { count: usage.reelCount }),
-      uses: t('stock.usage.useCount', { count: usage.useCount }),
+      uses: t('jobs.usage.useCount', { count: usage.useCount }),
     };
     const isConfirmed = await confirm({
       title: t('names.merge.title', values),

@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { readCutPlan } from '@/features/jobs/cut-plan/plan-queries';
 import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { listUsage } from '@/features/movements/usage';
 import { listReels } from '@/features/reels/list/queries';
 import { listMinimums, setMinimum } from '@/features/stock/minimums';
 import { cableTypes } from '@/utils/database/schema/catalog';
-import { insertPlan, readPlanStatus, tickCut } from '@test/cut-plan';
+import { insertPlan, readCuts, readPlanStatus, tickCut } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 import { insertKnownReel, insertUse, readJobTotals, readNameId, reloadReel } from '@test/reels';
@@ -112,12 +111,12 @@ describe('merging', () => {
   });
 
   test('the cable type of a half-cut plan keeps the plan valid', async () => {
-    await insertPlan(database, [{ lengthM: 20, quantity: 2 }], { cableType: 'Cta6' });
-    await tickCut(database, 0);
+    await insertPlan(database, [{ lengthM: 20, quantity: 2, cableType: 'Cta6' }]);
+    const use = await tickCut(database, 0);
     await runMerge('cableType', 'Cta6', 'Cat6');
-    expect((await database.read(readCutPlan)).cuts).toMatchObject([
-      { isDone: true },
-      { isDone: false },
+    expect(await readCuts(database)).toMatchObject([
+      { useSequence: use.sequence, flaw: null },
+      { useSequence: null, reelId: reel.id },
     ]);
     expect((await readPlanStatus(database)).isOutdated).toBe(false);
   });

@@ -4,8 +4,8 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Session, Transaction } from '@/utils/database/database';
 import { batches, reelChanges } from '@/utils/database/schema/batches';
-import { cableTypes } from '@/utils/database/schema/catalog';
-import { cutPlans, cutRuns } from '@/utils/database/schema/cut-plan';
+import { cableTypes, jobs } from '@/utils/database/schema/catalog';
+import { cutRuns } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { createGroupKey, createSearchKey } from '@/utils/text';
@@ -28,7 +28,6 @@ const REFERENCES: Record<NameKind, Reference[]> = {
   cableType: [
     { column: reels.cableTypeId },
     { column: movements.cableTypeId },
-    { column: cutPlans.cableTypeId },
     { column: cutRuns.cableTypeId },
     ...listChangeReferences('cableTypeId'),
   ],
@@ -37,10 +36,10 @@ const REFERENCES: Record<NameKind, Reference[]> = {
     { column: movements.fromLocationId },
     { column: movements.toLocationId },
     { column: batches.locationId },
-    { column: cutPlans.locationId },
+    { column: jobs.locationId },
     ...listChangeReferences('locationId'),
   ],
-  job: [{ column: movements.jobId }, { column: cutPlans.jobId }],
+  job: [{ column: movements.jobId }, { column: cutRuns.jobId }],
 };
 
 export interface NameUsage {
@@ -110,6 +109,32 @@ async function mergeCableTypeValues(
     .where(eq(cableTypes.id, targetId));
 }
 
+/**
+ * The source's runs bring their settings, and reopen the target if they are open. When both jobs
+ * have runs, no cut gets shorter and no reel is excluded.
+ */
+async function mergeJobValues(
+  transaction: Transaction,
+  sourceId: number,
+  targetId: number,
+): Promise<void> {
+  if ((await transaction.$count(cutRuns, eq(cutRuns.jobId, sourceId))) === 0) return;
+  const [source] = await transaction.select().from(jobs).where(eq(jobs.id, sourceId));
+  const [target] = await transaction.select().from(jobs).where(eq(jobs.id, targetId));
+  if (!source || !target) throw new Error(`Job ${sourceId} or ${targetId} does not exist`);
+  const targetRunCount = await transaction.$count(cutRuns, eq(cutRuns.jobId, targetId));
+  const other = targetRunCount > 0 ? target : source;
+  await transaction
+    .update(jobs)
+    .set({
+      finishedAt: source.finishedAt === null ? null : target.finishedAt,
+      locationId: source.locationId === other.locationId ? source.locationId : null,
+      slackPercent: Math.max(source.slackPercent ?? 0, other.slackPercent ?? 0),
+      slackMm: Math.max(source.slackMm ?? 0, other.slackMm ?? 0),
+    })
+    .where(eq(jobs.id, targetId));
+}
+
 /** Moves everything that refers to `sourceId` to `targetId`, and deletes the source. */
 export async function mergeNames(
   transaction: Transaction,
@@ -119,6 +144,7 @@ export async function mergeNames(
 ): Promise<void> {
   if (sourceId === targetId) throw new RangeError(`sourceId and targetId are both ${sourceId}`);
   if (kind === 'cableType') await mergeCableTypeValues(transaction, sourceId, targetId);
+  if (kind === 'job') await mergeJobValues(transaction, sourceId, targetId);
   for (const { column, condition } of REFERENCES[kind]) {
     await transaction.run(
       sql`UPDATE ${column.table} SET ${sql.identifier(column.name)} = ${sql.param(targetId, column)}

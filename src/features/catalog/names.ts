@@ -98,14 +98,20 @@ export async function findName(
   return (await findNamesByKey(session, kind, [key])).get(key) ?? null;
 }
 
-/** Lists jobs by their latest use, and cable types and locations by their number of reels. */
+function listJobNames(session: Session, condition?: SQL): Promise<Name[]> {
+  return session
+    .select({ id: jobs.id, name: jobs.name })
+    .from(jobs)
+    .where(condition)
+    .orderBy(
+      sql`(SELECT max(position) FROM movements WHERE job_id = jobs.id) DESC NULLS FIRST`,
+      desc(jobs.id),
+    );
+}
+
+/** Lists new jobs, then the others by their latest use. Other names go by their number of reels. */
 export function listNames(session: Session, kind: NameKind): Promise<Name[]> {
-  if (kind === 'job') {
-    return session
-      .select({ id: jobs.id, name: jobs.name })
-      .from(jobs)
-      .orderBy(sql`(SELECT max(position) FROM movements WHERE job_id = jobs.id) DESC`, jobs.key);
-  }
+  if (kind === 'job') return listJobNames(session);
   const table = NAME_TABLES[kind];
   const idColumn = reels[`${kind}Id`];
   const counts = session
@@ -118,4 +124,9 @@ export function listNames(session: Session, kind: NameKind): Promise<Name[]> {
     .from(table)
     .leftJoin(counts, eq(counts.nameId, table.id))
     .orderBy(desc(counts.reelCount), table.key);
+}
+
+/** Lists the names to offer in a field: those of `listNames`, without the finished jobs. */
+export function listSuggestedNames(session: Session, kind: NameKind): Promise<Name[]> {
+  return kind === 'job' ? listJobNames(session, isNull(jobs.finishedAt)) : listNames(session, kind);
 }

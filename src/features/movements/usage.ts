@@ -4,9 +4,6 @@ import { roundLengthMm } from '@/utils/units';
 
 import type { DateRange } from './filters/date-range';
 
-/** Jobs per page. Summing only a page keeps the cost independent of the history's length. */
-export const USAGE_PAGE_SIZE = 6;
-
 export interface CableTypeUsage {
   /** Null for reels without a cable type. */
   cableType: string | null;
@@ -56,15 +53,17 @@ const SUM_CABLE_TYPES_SQL = `
   GROUP BY cable_type_id
   ORDER BY used_mm DESC, cable_type`;
 
-async function listJobs(session: Session, filter: UsageFilter): Promise<Job[]> {
-  const { from, to } = filter.dateRange ?? ALL_TIME;
+/** Lists the jobs with a use in `dateRange`, in the order of `listUsage`. */
+export async function listUsedJobs(session: Session, dateRange: DateRange | null): Promise<Job[]> {
+  const { from, to } = dateRange ?? ALL_TIME;
   const rows = await session.execute(LIST_JOBS_SQL, [from, to]);
-  return rows
-    .map(([jobId, job]) => ({ jobId: Number(jobId ?? NO_NAME_ID), job: job as string | null }))
-    .filter(({ jobId }) => filter.jobId === null || jobId === filter.jobId);
+  return rows.map(([jobId, job]) => ({
+    jobId: Number(jobId ?? NO_NAME_ID),
+    job: job as string | null,
+  }));
 }
 
-async function sumJobUsage(
+export async function sumJobUsage(
   session: Session,
   job: Job,
   dateRange: DateRange | null,
@@ -90,18 +89,7 @@ async function sumJobUsage(
  * The job with the latest use is first, and the uses without a job are last.
  */
 export async function listUsage(session: Session, filter: UsageFilter): Promise<JobUsage[]> {
-  const jobs = await listJobs(session, filter);
+  const usedJobs = await listUsedJobs(session, filter.dateRange);
+  const jobs = usedJobs.filter(({ jobId }) => filter.jobId === null || jobId === filter.jobId);
   return Promise.all(jobs.map((job) => sumJobUsage(session, job, filter.dateRange)));
-}
-
-/** Returns up to `USAGE_PAGE_SIZE` entries of `listUsage` that follow `lastRow`. */
-export async function listUsagePage(
-  session: Session,
-  filter: UsageFilter,
-  lastRow: Job | null,
-): Promise<JobUsage[]> {
-  const jobs = await listJobs(session, filter);
-  const startIndex = lastRow ? jobs.findIndex((job) => job.jobId === lastRow.jobId) + 1 : 0;
-  const pageJobs = jobs.slice(startIndex, startIndex + USAGE_PAGE_SIZE);
-  return Promise.all(pageJobs.map((job) => sumJobUsage(session, job, filter.dateRange)));
 }

@@ -63,11 +63,10 @@ describe('a free user with the demo data', () => {
     expect(screen.getByText(/No cable was used on these dates/)).toBeOnTheScreen();
   });
 
-  test('exports from Usage with its job filter', async () => {
-    const { files } = await renderDemo('/usage');
-    await setFilter('Dates', 'All time');
+  test('exports the usage of one job from Jobs', async () => {
+    const { files } = await renderDemo('/jobs');
+    await pressButton('Export CSV');
     await setFilter('Job', 'Pump house');
-    await pressButton('Export');
     await pressButton('Export usage');
     const jobs = readSharedLines(files).map((line) => line.split(',')[0]);
     expect(new Set(jobs)).toEqual(new Set(['Pump house']));

@@ -2,7 +2,7 @@ import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm
 
 import { batches, reelChanges } from '@/utils/database/schema/batches';
 import { cableTypes, jobs, locations } from '@/utils/database/schema/catalog';
-import { cutPlans, cutRuns, plannedCuts, plannedReels } from '@/utils/database/schema/cut-plan';
+import { cutRuns, plannedCuts } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { settings } from '@/utils/database/schema/settings';
@@ -30,8 +30,6 @@ export const BACKUP_TABLES = [
   movements,
   templates,
   settings,
-  cutPlans,
   cutRuns,
-  plannedReels,
   plannedCuts,
 ].map(describeTable);

@@ -7,7 +7,7 @@ import {
   MIN_FILL_COEFFICIENT,
 } from '@/features/measure/formulas';
 import { cableTypes, jobs, locations } from '@/utils/database/schema/catalog';
-import { cutPlans, cutRuns } from '@/utils/database/schema/cut-plan';
+import { cutRuns } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { templates } from '@/utils/database/schema/templates';
@@ -16,6 +16,7 @@ import { MAX_LENGTH_MM } from '@/utils/units';
 
 import { MAX_TIMESTAMP } from '../format/manifest';
 
+const MIN_RUN_LENGTH_MM = 0.01;
 const MAX_RUN_QUANTITY = 500;
 
 /** Returns the SQL condition that `operand` must satisfy. */
@@ -41,6 +42,8 @@ const RULES_BY_COLUMN = new Map<SQLiteColumn, Rule>([
   [cableTypes.minimumMm, LENGTH_RULE],
   [locations.name, createTextRule('location', 1)],
   [jobs.name, createTextRule('job', 1)],
+  [jobs.slackPercent, createRangeRule(0, 100)],
+  [jobs.slackMm, LENGTH_RULE],
   [reels.id, (operand) => `${operand} != ''`],
   [reels.name, createTextRule('name', 1)],
   [reels.reference, createTextRule('reference')],
@@ -54,8 +57,7 @@ const RULES_BY_COLUMN = new Map<SQLiteColumn, Rule>([
   [movements.lengthAfterMm, LENGTH_RULE],
   [movements.note, createTextRule('note')],
   [templates.name, createTextRule('name')],
-  [cutPlans.slackPercent, createRangeRule(0, 100)],
-  [cutRuns.lengthMm, LENGTH_RULE],
+  [cutRuns.lengthMm, createRangeRule(MIN_RUN_LENGTH_MM, MAX_LENGTH_MM)],
   [cutRuns.quantity, createRangeRule(1, MAX_RUN_QUANTITY)],
 ]);
 

@@ -8,10 +8,10 @@ import { createDayRange } from '../filters/date-range';
 
 const TODAYS_JOB_SQL = `
   SELECT jobs.name FROM movements INDEXED BY movements_by_date JOIN jobs ON jobs.id = job_id
-  WHERE occurred_at >= ? AND occurred_at < ? AND removed_at IS NULL
+  WHERE occurred_at >= ? AND occurred_at < ? AND removed_at IS NULL AND finished_at IS NULL
   ORDER BY position DESC LIMIT 1`;
 
-/** Returns the last job for which cable was used today, from any reel. */
+/** Returns the last open job for which cable was used today, from any reel. */
 export async function findTodaysJob(session: Session): Promise<string | null> {
   const { from, to } = createDayRange(Date.now());
   const [row] = await session.execute(TODAYS_JOB_SQL, [from, to]);

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
@@ -81,12 +82,19 @@ export function getCalendarUnit(range: DateRange): 'day' | 'month' | 'year' | nu
   return null;
 }
 
-/** Returns the adjacent month or year, or else the adjacent span with the same number of days. */
+function isWholeMonths({ from, to }: DateRange): boolean {
+  return [from, to].every((timestamp) => timestamp === startOfMonth(timestamp).getTime());
+}
+
+/** Returns the adjacent span with the same number of whole months, or else of days. */
 export function shiftRange(range: DateRange, direction: -1 | 1): DateRange {
-  const adjacentTimestamp = direction === 1 ? range.to : range.from - 1;
-  const unit = getCalendarUnit(range);
-  if (unit === 'month') return createMonthRange(adjacentTimestamp);
-  if (unit === 'year') return createYearRange(adjacentTimestamp);
+  if (isWholeMonths(range)) {
+    const monthOffset = direction * differenceInCalendarMonths(range.to, range.from);
+    return {
+      from: startOfMonth(addMonths(range.from, monthOffset)).getTime(),
+      to: startOfMonth(addMonths(range.to, monthOffset)).getTime(),
+    };
+  }
   const dayOffset = direction * differenceInCalendarDays(range.to, range.from);
   return {
     from: startOfDay(addDays(range.from, dayOffset)).getTime(),

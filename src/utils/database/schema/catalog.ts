@@ -25,4 +25,9 @@ export const locations = sqliteTable('locations', NAME_COLUMNS);
 export const jobs = sqliteTable('jobs', {
   ...NAME_COLUMNS,
   finishedAt: integer('finished_at'),
+  /** Restricts the job's plan to the reels at one location. */
+  locationId: integer('location_id'),
+  /** Added to each run. Null is no slack. */
+  slackPercent: real('slack_percent'),
+  slackMm: real('slack_mm'),
 });

@@ -2,22 +2,9 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { JACKET_COLORS } from './reels';
 
-export const cutPlans = sqliteTable('cut_plans', {
-  id: integer('id').primaryKey(),
-  jobId: integer('job_id'),
-  /** The cable type of a new run. Null until one is chosen. */
-  cableTypeId: integer('cable_type_id'),
-  /** Restricts the plan to the reels at one location. */
-  locationId: integer('location_id'),
-  slackPercent: real('slack_percent').notNull(),
-  slackMm: real('slack_mm').notNull(),
-  /** Null while the runs are still being listed. */
-  plannedAt: integer('planned_at'),
-});
-
 export const cutRuns = sqliteTable('cut_runs', {
   id: integer('id').primaryKey(),
-  planId: integer('plan_id').notNull(),
+  jobId: integer('job_id').notNull(),
   cableTypeId: integer('cable_type_id'),
   /** Null accepts any color. */
   color: text('color', { enum: JACKET_COLORS }),
@@ -28,16 +15,7 @@ export const cutRuns = sqliteTable('cut_runs', {
   quantity: integer('quantity').notNull(),
 });
 
-/** Each reel at planning time, to detect later changes. */
-export const plannedReels = sqliteTable('planned_reels', {
-  id: integer('id').primaryKey(),
-  planId: integer('plan_id').notNull(),
-  reelId: text('reel_id').notNull(),
-  reelName: text('reel_name').notNull(),
-  /** The low end of the reel's range at planning, plus the plan's cuts that were done by then. */
-  usableLengthMm: real('usable_length_mm').notNull(),
-});
-
+/** A piece of a run has a row once it has been planned. */
 export const plannedCuts = sqliteTable('planned_cuts', {
   id: integer('id').primaryKey(),
   runId: integer('run_id').notNull(),
@@ -47,6 +25,6 @@ export const plannedCuts = sqliteTable('planned_cuts', {
   lengthMm: real('length_mm').notNull(),
   /** Null when the cut fits on no reel. */
   reelId: text('reel_id'),
-  /** The cut is done while this movement is not undone. */
+  /** The cut is done while this movement is not removed. */
   movementSequence: integer('movement_sequence'),
 });

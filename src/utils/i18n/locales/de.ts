@@ -1,8 +1,8 @@
 import { backup } from './de/backup';
 import { calculator } from './de/calculator';
 import { common } from './de/common';
-import { cutPlan } from './de/cut-plan';
 import { home } from './de/home';
+import { jobs } from './de/jobs';
 import { legal } from './de/legal';
 import { measure } from './de/measure';
 import { movements } from './de/movements';
@@ -19,8 +19,8 @@ export const de = {
   backup,
   calculator,
   common,
-  cutPlan,
   home,
+  jobs,
   legal,
   measure,
   movements,

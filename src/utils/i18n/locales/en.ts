@@ -1,8 +1,8 @@
 import { backup } from './en/backup';
 import { calculator } from './en/calculator';
 import { common } from './en/common';
-import { cutPlan } from './en/cut-plan';
 import { home } from './en/home';
+import { jobs } from './en/jobs';
 import { legal } from './en/legal';
 import { measure } from './en/measure';
 import { movements } from './en/movements';
@@ -19,8 +19,8 @@ export const en = {
   backup,
   calculator,
   common,
-  cutPlan,
   home,
+  jobs,
   legal,
   measure,
   movements,

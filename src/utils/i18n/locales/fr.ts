@@ -1,8 +1,8 @@
 import { backup } from './fr/backup';
 import { calculator } from './fr/calculator';
 import { common } from './fr/common';
-import { cutPlan } from './fr/cut-plan';
 import { home } from './fr/home';
+import { jobs } from './fr/jobs';
 import { legal } from './fr/legal';
 import { measure } from './fr/measure';
 import { movements } from './fr/movements';
@@ -19,8 +19,8 @@ export const fr = {
   backup,
   calculator,
   common,
-  cutPlan,
   home,
+  jobs,
   legal,
   measure,
   movements,

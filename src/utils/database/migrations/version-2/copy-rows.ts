@@ -112,21 +112,3 @@ export async function copyMovements(
     ]);
   }
 }
-
-export async function copyCutPlan(connection: SqlConnection): Promise<void> {
-  const statements = [
-    `INSERT INTO new_cut_plans
-      (id, job_id, cable_type_id, location_id, slack_percent, slack_mm, planned_at)
-    SELECT id, ${buildNameIdSql('jobs', 'job')}, ${buildNameIdSql('cable_types', 'cable_type')},
-      ${buildNameIdSql('locations', 'location')}, slack_percent, slack_mm, planned_at
-    FROM cut_plans`,
-    // Version 1 stored runs before any of the plan's settings.
-    'INSERT OR IGNORE INTO new_cut_plans (id, slack_percent, slack_mm) SELECT 1, 0, 0 FROM cut_runs',
-    `INSERT INTO new_cut_runs (id, plan_id, cable_type_id, label, length_mm, quantity)
-    SELECT run.id, plan.id, plan.cable_type_id, label, length_mm, quantity
-    FROM cut_runs AS run, new_cut_plans AS plan`,
-    `INSERT INTO new_planned_reels (plan_id, reel_id, reel_name, usable_length_mm)
-    SELECT plan.id, reel_id, reel_name, usable_length_mm FROM planned_reels, new_cut_plans AS plan`,
-  ];
-  for (const statement of statements) await connection.execute(statement);
-}

@@ -1,8 +1,9 @@
 import type { SqlConnection } from '../../connection';
 import { convertHistory, updateDuplicationLengths } from './convert-history';
-import { copyCableSizes, copyCutPlan, copyMovements, copyReels } from './copy-rows';
+import { copyCutPlan } from './copy-cut-plan';
+import { copyCableSizes, copyMovements, copyReels } from './copy-rows';
 import { createNames, dropSpellings } from './names';
-import { INDEX_STATEMENTS, REBUILT_TABLES, TABLE_STATEMENTS } from './schema';
+import { DROPPED_TABLES, INDEX_STATEMENTS, REBUILT_TABLES, TABLE_STATEMENTS } from './schema';
 
 /** The share of the migration's time that passes before the indexes are built. */
 const COPY_FRACTION = 0.6;
@@ -23,7 +24,7 @@ export async function migrateToVersion2(
 
   await dropSpellings(connection);
   await connection.execute('DROP TABLE reel_numbers');
-  await connection.execute('DROP TABLE stock_minimums');
+  for (const table of DROPPED_TABLES) await connection.execute(`DROP TABLE ${table}`);
   for (const table of REBUILT_TABLES) {
     await connection.execute(`DROP TABLE ${table}`);
     await connection.execute(`ALTER TABLE new_${table} RENAME TO ${table}`);

@@ -14,7 +14,8 @@ const CABLE_SIZE_COLUMNS = `
     cable_thickness_tolerance_mm REAL`;
 
 /** Each is created with the prefix `new_`, filled, and renamed over its version 1 table. */
-export const REBUILT_TABLES = ['reels', 'movements', 'cut_plans', 'cut_runs', 'planned_reels'];
+export const REBUILT_TABLES = ['reels', 'movements', 'cut_runs'];
+export const DROPPED_TABLES = ['stock_minimums', 'cut_plans', 'planned_reels'];
 
 export const TABLE_STATEMENTS = [
   `CREATE TABLE cable_types (${NAME_COLUMNS}, ${CABLE_SIZE_COLUMNS},
@@ -22,7 +23,12 @@ export const TABLE_STATEMENTS = [
     minimum_mm REAL
   ) STRICT`,
   `CREATE TABLE locations (${NAME_COLUMNS}) STRICT`,
-  `CREATE TABLE jobs (${NAME_COLUMNS}, finished_at INTEGER) STRICT`,
+  `CREATE TABLE jobs (${NAME_COLUMNS},
+    finished_at INTEGER,
+    location_id INTEGER REFERENCES locations (id),
+    slack_percent REAL,
+    slack_mm REAL
+  ) STRICT`,
   `CREATE TABLE batches (
     id INTEGER PRIMARY KEY NOT NULL,
     type TEXT NOT NULL,
@@ -108,18 +114,9 @@ export const TABLE_STATEMENTS = [
     length_before_mm REAL NOT NULL,
     length_after_mm REAL NOT NULL CHECK (length_after_mm >= 0)
   ) STRICT`,
-  `CREATE TABLE new_cut_plans (
-    id INTEGER PRIMARY KEY NOT NULL,
-    job_id INTEGER REFERENCES jobs (id),
-    cable_type_id INTEGER REFERENCES cable_types (id),
-    location_id INTEGER REFERENCES locations (id),
-    slack_percent REAL NOT NULL,
-    slack_mm REAL NOT NULL,
-    planned_at INTEGER
-  ) STRICT`,
   `CREATE TABLE new_cut_runs (
     id INTEGER PRIMARY KEY NOT NULL,
-    plan_id INTEGER NOT NULL REFERENCES cut_plans (id) ON DELETE CASCADE,
+    job_id INTEGER NOT NULL REFERENCES jobs (id),
     cable_type_id INTEGER REFERENCES cable_types (id),
     color TEXT,
     label TEXT NOT NULL,
@@ -127,14 +124,6 @@ export const TABLE_STATEMENTS = [
     destination TEXT,
     length_mm REAL NOT NULL,
     quantity INTEGER NOT NULL
-  ) STRICT`,
-  `CREATE TABLE new_planned_reels (
-    id INTEGER PRIMARY KEY NOT NULL,
-    plan_id INTEGER NOT NULL REFERENCES cut_plans (id) ON DELETE CASCADE,
-    reel_id TEXT NOT NULL,
-    reel_name TEXT NOT NULL,
-    usable_length_mm REAL NOT NULL,
-    UNIQUE (plan_id, reel_id)
   ) STRICT`,
   'ALTER TABLE templates ADD COLUMN cable_diameter_tolerance_mm REAL',
   'ALTER TABLE templates ADD COLUMN cable_width_tolerance_mm REAL',
@@ -148,6 +137,9 @@ export const INDEX_STATEMENTS = [
   'CREATE INDEX reels_by_view ON reels (last_viewed_at, created_at)',
   `CREATE INDEX reels_by_cable_type ON reels (cable_type_id, location_id, current_length_mm)
     WHERE archived_at IS NULL`,
+  'CREATE INDEX cut_runs_by_job ON cut_runs (job_id)',
+  'CREATE INDEX planned_cuts_by_run ON planned_cuts (run_id)',
+  'CREATE INDEX planned_cuts_by_reel ON planned_cuts (reel_id)',
   'CREATE INDEX reel_changes_by_batch ON reel_changes (batch_id)',
   'CREATE INDEX reel_changes_by_reel ON reel_changes (reel_id)',
   'CREATE INDEX movements_by_position ON movements (position)',

@@ -36,19 +36,6 @@ export const stock: Translation<typeof english> = {
     title: 'Kein Kabel im Bestand',
     message: 'Ihre Trommeln werden hier nach Kabeltyp summiert.',
   },
-  usage: {
-    title: 'Verbrauch je Auftrag',
-    useCount_one: '{{count}} Entnahme',
-    useCount_other: '{{count}} Entnahmen',
-    export: 'Exportieren',
-    rule: 'Ohne Korrekturen und rückgängig gemachte Entnahmen.',
-    empty: {
-      title: 'Kein Verbrauch in diesem Zeitraum',
-      titleAllTime: 'Noch kein Verbrauch',
-      message: 'Geben Sie bei einer Entnahme den Auftrag an, dann wird sein Kabel hier summiert.',
-      action: 'Alles anzeigen',
-    },
-  },
   pull: {
     title: 'Mehrfachzug',
     hint: 'Wählen Sie die gemeinsam gezogenen Trommeln.',

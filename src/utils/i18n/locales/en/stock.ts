@@ -33,19 +33,6 @@ export const stock = {
     title: 'No cable in stock',
     message: 'Your reels are added up here by cable type.',
   },
-  usage: {
-    title: 'Usage by job',
-    useCount_one: '{{count}} use',
-    useCount_other: '{{count}} uses',
-    export: 'Export',
-    rule: 'Corrections and undone uses do not count.',
-    empty: {
-      title: 'No cable used on these dates',
-      titleAllTime: 'No cable used yet',
-      message: 'Add a job when you record a use, and its cable is added up here.',
-      action: 'Show all time',
-    },
-  },
   pull: {
     title: 'Multi-reel pull',
     hint: 'Tick the reels that were pulled together.',

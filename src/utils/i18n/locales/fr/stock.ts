@@ -36,19 +36,6 @@ export const stock: Translation<typeof english> = {
     title: 'Aucun câble en stock',
     message: 'Vos tourets sont totalisés ici par type de câble.',
   },
-  usage: {
-    title: 'Consommation par chantier',
-    useCount_one: '{{count}} prélèvement',
-    useCount_other: '{{count}} prélèvements',
-    export: 'Exporter',
-    rule: 'Hors corrections et prélèvements annulés.',
-    empty: {
-      title: 'Aucun prélèvement sur cette période',
-      titleAllTime: 'Aucun prélèvement pour l’instant',
-      message: 'Indiquez un chantier à chaque prélèvement : son câble sera totalisé ici.',
-      action: 'Tout afficher',
-    },
-  },
   pull: {
     title: 'Tirage groupé',
     hint: 'Cochez les tourets tirés ensemble.',

@@ -1,1 +1,0 @@
-export { CutPlanScreen as default } from '@/features/jobs/cut-plan/CutPlanScreen';

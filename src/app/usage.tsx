@@ -1,1 +1,0 @@
-export { UsageScreen as default } from '@/features/jobs/usage/UsageScreen';

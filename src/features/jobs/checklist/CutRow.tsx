@@ -1,0 +1,83 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CheckMark } from '@/components/display/CheckMark';
+import { Icon } from '@/components/display/Icon';
+import { useSave } from '@/components/use-save';
+import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-sheet';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { LengthRow } from '../LengthRow';
+import { recordCut } from '../plan/cut-records';
+import type { Cut, PlanReel } from '../plan/job-plan';
+import { canRecordCut } from '../plan/plan-status';
+import { usePlanFormat } from '../use-plan-format';
+
+const LOCK_SIZE = 30;
+
+interface CutRowProps {
+  cut: Cut;
+  /** Null when the reel has been deleted. */
+  reel: PlanReel | null;
+  isFinished: boolean;
+}
+
+/** A tap records a pending cut, and opens the use of a done one. */
+export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const { formatRunLabel, formatRoute } = usePlanFormat();
+  const { isLocked, runPremium } = usePremiumGate();
+  const openEntrySheet = useOpenEntrySheet();
+  const save = useSave();
+  const { run, pieceNumber, lengthMm, useSequence: sequence, flaw } = cut;
+  const isChecked = sequence !== null;
+  const isBlocked = !isChecked && (isFinished || reel === null || !canRecordCut(cut, reel));
+  // A done cut keeps its number when the quantity is reduced below it.
+  const pieceCount = Math.max(run.quantity, pieceNumber);
+
+  function submitCut(): void {
+    if (sequence !== null) openEntrySheet({ sequence });
+    else runPremium(() => save((transaction) => recordCut(transaction, cut)));
+  }
+
+  const title = formatRunLabel(run);
+  const caption = [
+    pieceCount > 1 && t('jobs.cut.piece', { number: pieceNumber, total: pieceCount }),
+    formatRoute(run),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const warning = flaw && t(`jobs.cut.${flaw}`, { length: formatLength(run.lengthMm) });
+  const source = t('jobs.cut.source', {
+    length: formatLength(lengthMm),
+    name: reel?.name ?? t('jobs.reel.deleted'),
+  });
+
+  return (
+    <LengthRow
+      role="checkbox"
+      aria-checked={isChecked}
+      label={[title, caption, source, warning].filter(Boolean).join(', ')}
+      accessibilityHint={t(
+        isLocked ? 'common.locked' : `jobs.cut.${isChecked ? 'openHint' : 'recordHint'}`,
+      )}
+      disabled={isBlocked}
+      onPress={submitCut}
+      leading={
+        isLocked && !isChecked ? (
+          <Icon icon={Lock} size={LOCK_SIZE} />
+        ) : (
+          <CheckMark shape="checkbox" isChecked={isChecked} />
+        )
+      }
+      title={title}
+      caption={caption}
+      warning={warning}
+      isMuted={isChecked}
+      lengthMm={lengthMm}
+    />
+  );
+});

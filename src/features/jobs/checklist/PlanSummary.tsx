@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/controls/Chip';
+import { Notice } from '@/components/display/Notice';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
+
+import { isDone, type JobPlan } from '../plan/job-plan';
+import type { PlanStatus } from '../plan/plan-status';
+import { usePlanSettings } from '../runs/use-plan-settings';
+import { OrderNotice } from './OrderList';
+
+interface PlanSummaryProps {
+  plan: JobPlan;
+  status: PlanStatus;
+}
+
+/** What needs attention, and the settings. Those that are not set show until the first cut. */
+export function PlanSummary({ plan: { job, cuts }, status }: PlanSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const isStarted = cuts.some(isDone);
+  const settings = usePlanSettings(job).filter(({ isActive }) => isActive || !isStarted);
+  const flawCount = cuts.filter((cut) => cut.flaw !== null).length;
+
+  if (job.finishedAt !== null) {
+    return (
+      <Card>
+        <Notice
+          tone="good"
+          message={t('jobs.finish.status', { date: formatDate(job.finishedAt) })}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      {(status.isOutdated || flawCount > 0) && (
+        <Card>
+          {status.isOutdated && <Notice tone="error" message={t('jobs.plan.outdated')} />}
+          {flawCount > 0 && (
+            <Notice tone="error" message={t('jobs.plan.flaws', { count: flawCount })} />
+          )}
+        </Card>
+      )}
+      {!status.isOutdated && <OrderNotice job={job} orders={status.orders} />}
+      {settings.length > 0 && (
+        <Row>
+          {settings.map(({ label, icon, onPress }) => (
+            <Chip key={label} label={label} icon={icon} onPress={onPress} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+// A job's runs, and the rules that turn them into cuts.
+import { roundForDisplay } from '@/features/measure/round-for-display';
+import { type Reservation, sumLengthsMm } from '@/features/reservations/reservations';
+import type { cutRuns } from '@/utils/database/schema/cut-plan';
+import type { Reel } from '@/utils/database/schema/reels';
+import { type LengthUnit, roundLengthMm } from '@/utils/units';
+
+export const MAX_SLACK_PERCENT = 100;
+
+export interface Slack {
+  slackPercent: number;
+  slackMm: number;
+}
+
+export interface Job extends Slack {
+  id: number;
+  name: string;
+  finishedAt: number | null;
+  /** Restricts the plan to the reels at one location. */
+  locationId: number | null;
+  location: string | null;
+  /** Removed uses count. */
+  hasMovements: boolean;
+}
+
+export type Run = typeof cutRuns.$inferSelect & {
+  cableType: string | null;
+  /** One-based position within the job. */
+  number: number;
+};
+
+export type CutFlaw = 'tooShort' | 'otherType';
+
+/** One piece of a run. A done cut has the reel, the length and the cable type of its use. */
+export interface Cut {
+  /** Null until the cut is stored. */
+  id: number | null;
+  run: Run;
+  pieceNumber: number;
+  lengthMm: number;
+  cableTypeId: number | null;
+  reelId: string | null;
+  /** False until the planner has seen the cut at its present length. */
+  isPlanned: boolean;
+  /** Null while the cut is pending. */
+  useSequence: number | null;
+  /** Why a done cut no longer serves its run. */
+  flaw: CutFlaw | null;
+}
+
+export interface PlanReel extends Pick<
+  Reel,
+  | 'id'
+  | 'number'
+  | 'name'
+  | 'nameKey'
+  | 'reference'
+  | 'cableTypeId'
+  | 'locationId'
+  | 'location'
+  | 'color'
+  | 'photoFileName'
+  | 'currentLengthMm'
+  | 'fullLengthMm'
+  | 'marginBelowMm'
+  | 'marginAboveMm'
+  | 'archivedAt'
+> {
+  /** The low end of the reel's range, rounded down to the displayed precision. */
+  usableMm: number;
+  /** Those of other jobs. */
+  reservations: Reservation[];
+}
+
+export interface JobPlan {
+  job: Job;
+  lengthUnit: LengthUnit;
+  runs: Run[];
+  /** Ordered by run and piece. */
+  cuts: Cut[];
+  /** The stock of the runs' cable types in every location, and the reels that the cuts name. */
+  reels: PlanReel[];
+}
+
+/** Rounds up to the displayed precision, so that the displayed cuts add up to what is planned. */
+export function getCutLengthMm(
+  runLengthMm: number,
+  { slackPercent, slackMm }: Slack,
+  lengthUnit: LengthUnit,
+): number {
+  const exactMm = roundLengthMm(runLengthMm * (1 + slackPercent / 100) + slackMm);
+  return roundLengthMm(roundForDisplay(exactMm, lengthUnit, 'up'));
+}
+
+export function isDone(cut: Cut): boolean {
+  return cut.useSequence !== null;
+}
+
+export function isPending(cut: Cut): boolean {
+  return cut.useSequence === null;
+}
+
+/** True for a cut for which the planner found no reel. */
+export function isUnplaced(cut: Cut): boolean {
+  return cut.isPlanned && cut.reelId === null;
+}
+
+export function countDoneCuts(cuts: readonly Cut[], runId: number): number {
+  return cuts.filter((cut) => cut.run.id === runId && isDone(cut)).length;
+}
+
+export function needsPlanning({ job, cuts }: JobPlan): boolean {
+  return job.finishedAt === null && cuts.some((cut) => !cut.isPlanned);
+}
+
+type Piece = Pick<Cut, 'lengthMm' | 'cableTypeId'>;
+
+export function findCutFlaw(use: Piece, run: Piece): CutFlaw | null {
+  if (use.cableTypeId !== run.cableTypeId) return 'otherType';
+  return use.lengthMm < run.lengthMm ? 'tooShort' : null;
+}
+
+export function hasCable(reel: PlanReel, { cableTypeId, color }: Run): boolean {
+  return reel.cableTypeId === cableTypeId && (color === null || reel.color === color);
+}
+
+export function isAtLocation(reel: PlanReel, { locationId }: Job): boolean {
+  return locationId === null || reel.locationId === locationId;
+}
+
+/** Returns the usable length that no other job has reserved. */
+export function getAvailableMm({ usableMm, reservations }: PlanReel): number {
+  return Math.max(0, roundLengthMm(usableMm - sumLengthsMm(reservations)));
+}

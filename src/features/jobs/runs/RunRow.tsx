@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowSheet } from '@/components/overlays/SheetHost';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import { LengthRow } from '../LengthRow';
+import { countDoneCuts, type JobPlan, type Run } from '../plan/job-plan';
+import { usePlanFormat } from '../use-plan-format';
+import { RunSheet } from './RunSheet';
+
+interface RunRowProps {
+  plan: JobPlan;
+  run: Run;
+  /** Shows the run's cuts that have no reel, instead of the run as it was entered. */
+  unplaced?: Pick<Run, 'quantity' | 'lengthMm'>;
+}
+
+/** Opens its run for editing. */
+export function RunRow({ plan, run, unplaced }: RunRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const { formatCable, formatRoute, formatRunLabel } = usePlanFormat();
+  const showSheet = useShowSheet();
+  const { quantity, lengthMm } = unplaced ?? run;
+  const doneCount = unplaced ? 0 : countDoneCuts(plan.cuts, run.id);
+  const title = formatRunLabel(run);
+  const details = [
+    (!unplaced || run.color !== null) && formatCable(run),
+    formatRoute(run),
+    doneCount > 0 && t('jobs.run.doneCount', { count: doneCount }),
+  ].filter(Boolean);
+  const warning = unplaced && t('jobs.cut.unplaced');
+  const lengthLabel = (quantity > 1 ? `${quantity} × ` : '') + formatLength(lengthMm);
+
+  return (
+    <LengthRow
+      label={[title, lengthLabel, ...details, warning].filter(Boolean).join(', ')}
+      accessibilityHint={t('jobs.run.edit')}
+      disabled={plan.job.finishedAt !== null}
+      onPress={() =>
+        showSheet((onClosed) => <RunSheet initialPlan={plan} run={run} onClosed={onClosed} />)
+      }
+      title={title}
+      caption={details.join(' · ')}
+      warning={warning}
+      quantity={quantity}
+      lengthMm={lengthMm}
+    />
+  );
+}
