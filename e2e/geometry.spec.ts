@@ -9,6 +9,7 @@ import {
   selectRadio,
   test,
 } from './support/app';
+import { openFilter, pickOption } from './support/filters';
 import { expectAlert, expectLength, REEL_A_FIELDS } from './support/reels';
 
 test('tapping a dimension in the diagram focuses its field', async ({ page }) => {
@@ -62,7 +63,8 @@ test('saving without a name scrolls to the error at the field', async ({ page })
 
 test('sorting by length brings a long reel from the end into view', async ({ page }) => {
   await openApp(page, '/reels?seed=demo');
-  await selectRadio(page, 'Sort by', 'Length');
+  await openFilter(page, 'Sort by');
+  await pickOption(page, 'Length');
   await expect(getButton(page, /^Yard sockets,/)).toBeInViewport();
 });
 

@@ -1,4 +1,11 @@
-import { confirmSheet, getField, pressButton, pressKeys, selectRadio } from './support/app';
+import {
+  confirmSheet,
+  getField,
+  pressButton,
+  pressControl,
+  pressKeys,
+  selectRadio,
+} from './support/app';
 import { defineAudit } from './support/audit';
 
 defineAudit('Home, the reel list and the reel form', async ({ page, openPath, auditScreen, t }) => {
@@ -18,6 +25,34 @@ defineAudit('Home, the reel list and the reel form', async ({ page, openPath, au
   await selectRadio(page, t('reelForm.length'), t('reelForm.sources.known'));
   await pressKeys(page, '305');
   await auditScreen('reel-form-known');
+  await getField(page, t('reelForm.count.label')).fill('8');
+  await auditScreen('reel-form-count');
+  await pressButton(page, t('reels.fields.color'));
+  await auditScreen('sheet-color');
+});
+
+defineAudit('Select, a pull and a replacement', async ({ page, openPath, auditScreen, t }) => {
+  await openPath('/reels?plan=premium&seed=demo');
+  await pressButton(page, t('reels.selection.start'));
+  for (const name of ['Data pull box', 'Data, floor 2'])
+    await pressControl(page.getByRole('checkbox', { name }));
+  await auditScreen('reels-selection');
+  await pressButton(page, t('reels.actions.move'));
+  await auditScreen('sheet-move');
+  await confirmSheet(page, t('common.close'));
+
+  await pressButton(page, t('reels.actions.useShort'));
+  await pressKeys(page, '100');
+  await auditScreen('sheet-pull');
+  await pressButton(page, t('common.confirm'));
+  await auditScreen('pull-overuse');
+  await confirmSheet(page, t('common.confirm'));
+  await auditScreen('reels-after-pull');
+
+  await pressButton(page, /^Data, floor 2/);
+  await auditScreen('reel-empty');
+  await pressButton(page, t('reels.actions.replace'));
+  await auditScreen('sheet-replace');
 });
 
 defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) => {
@@ -38,9 +73,6 @@ defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) 
 
   await pressButton(page, t('reels.actions.more'));
   await auditScreen('sheet-menu');
-  await pressButton(page, t('reels.actions.copies'));
-  await pressKeys(page, '3');
-  await auditScreen('sheet-copies');
   await confirmSheet(page, t('common.close'));
 
   await pressButton(page, t('common.edit'));

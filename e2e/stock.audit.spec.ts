@@ -1,4 +1,4 @@
-import { confirmSheet, expect, getField, pressButton, pressControl } from './support/app';
+import { confirmSheet, expect, getField, pressButton } from './support/app';
 import { defineAudit } from './support/audit';
 import { openFilter, pickOption, pressRow } from './support/filters';
 
@@ -16,7 +16,7 @@ defineAudit('Movements and its filters', async ({ page, openPath, auditScreen, t
   await auditScreen('movements-no-matches');
 });
 
-defineAudit('Stock and the pull', async ({ page, openPath, auditScreen, t }) => {
+defineAudit('Stock and its sheets', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/stock');
   await auditScreen('stock-empty');
   await openPath('/stock?seed=demo&plan=premium');
@@ -26,17 +26,4 @@ defineAudit('Stock and the pull', async ({ page, openPath, auditScreen, t }) => 
   await pressButton(page, new RegExp(`^${t('stock.minimum.label')} 400`));
   await expect(getField(page, t('stock.minimum.label'))).toBeVisible();
   await auditScreen('stock-minimum');
-
-  await openPath('/pull');
-  await auditScreen('pull');
-  await getField(page, t('common.search')).fill('Cat6A');
-  await expect(page.getByRole('checkbox').first()).toContainText('Data pull box');
-  await pressControl(page.getByRole('checkbox', { name: 'Data pull box' }));
-  await pressControl(page.getByRole('checkbox', { name: 'Data, floor 2' }));
-  await auditScreen('pull-selection');
-  await pressButton(page, t('stock.pull.next', { count: 2 }));
-  await getField(page, t('stock.pull.length')).fill('100');
-  await auditScreen('pull-length');
-  await pressButton(page, t('common.confirm'));
-  await auditScreen('pull-overuse');
 });

@@ -1,1 +1,1 @@
-export { ReelListScreen as default } from '@/features/reels/ReelScreens';
+export { ReelListScreen as default } from '@/features/reels/list/ReelListScreen';

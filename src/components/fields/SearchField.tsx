@@ -7,6 +7,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
 import { useTextStyle } from '../display/Text';
+import { useLayout } from '../layout/LayoutProvider';
 import { MIN_TARGET_SIZE, SPACING, useColors } from '../theme';
 import { useFieldStyles } from './FieldFrame';
 import { useInputFocus } from './use-input-focus';
@@ -15,11 +16,14 @@ const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {
   value: string;
+  /** Says what can be searched for. Large text has room only for the default. */
+  placeholder?: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ value, placeholder, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const textStyle = useTextStyle({ size: 20, maxScale: 2 });
@@ -39,7 +43,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         <TextInput
           ref={inputRef}
           aria-label={t('common.search')}
-          placeholder={t('common.search')}
+          placeholder={placeholder && !isLargeText ? placeholder : t('common.search')}
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={onChangeText}

@@ -7,14 +7,14 @@ import { Chip } from '../controls/Chip';
 import { Notice } from '../display/Notice';
 import { useTextStyle } from '../display/Text';
 import { Row } from '../layout/Row';
-import { SPACING } from '../theme';
+import { SPACING, useColors } from '../theme';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { useFieldScope } from './keypad/FieldScope';
 import { useInputFocus } from './use-input-focus';
 
 export interface TextFieldProps extends Pick<
   TextInputProps,
-  'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus'
+  'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'placeholder'
 > {
   ref?: Ref<{ focus: () => void }>;
   label: string;
@@ -36,6 +36,7 @@ export function TextField({
   alwaysSuggests = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const colors = useColors();
   const fieldStyles = useFieldStyles();
   const textStyle = useTextStyle({ size: 20 });
   const { activeField, setActiveField, finishEditing } = useFieldScope();
@@ -83,6 +84,7 @@ export function TextField({
           onChangeText={(text) => onChangeText(removeControlCharacters(text))}
           onSubmitEditing={finishEditing}
           enterKeyHint="done"
+          placeholderTextColor={colors.muted}
           autoComplete="off"
           autoCorrect={false}
           allowFontScaling={false}

@@ -85,7 +85,7 @@ async function applyOperation(transaction, reelId, { type, measurement, note }) 
     case 'used':
       return recordUse(transaction, reelId, { ...measurement, lengthUnit: 'm', job: note, note });
     case 'duplicated':
-      return duplicateReel(transaction, reelId, [{ name: 'Copy', photoFileName: null }]);
+      return duplicateReel(transaction, reelId, { name: 'Copy', photoFileName: null });
     case 'archived':
       return setReelArchived(transaction, reelId, true);
     case 'removed': {

@@ -9,14 +9,13 @@ import { CardRows } from '@/components/layout/CardRows';
 import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
 import { NoReels } from '@/features/reels/list/NoReels';
-import { listRecentReels } from '@/features/reels/list/queries';
+import { type ListedReel, listRecentReels } from '@/features/reels/list/queries';
 import { ReelRow } from '@/features/reels/list/ReelRow';
 import { useLowCableTypeIds } from '@/features/stock/use-low-stock';
-import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { openTab } from '@/utils/navigation';
 
-function openReel({ id }: Reel): void {
+function openReel({ id }: ListedReel): void {
   router.navigate(`/reels/${id}`);
 }
 

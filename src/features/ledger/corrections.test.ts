@@ -351,7 +351,7 @@ describe('recalculating with a 25 mm cable after a use of 235.5 m', () => {
 
   test('leaves the same on a copy', async () => {
     [reel] = await database.write((transaction) =>
-      duplicateReel(transaction, reel.id, [{ name: 'Copy', photoFileName: null }]),
+      duplicateReel(transaction, reel.id, { name: 'Copy', photoFileName: null }),
     );
     await recalculateLength();
     expect(await readLengthM()).toBe(65.94);
@@ -364,7 +364,7 @@ test('a copy does not follow an edit of its original', async () => {
   reel = await insertKnownReel(database, 500);
   const use = await insertUse(database, reel, 210);
   [reel] = await database.write((transaction) =>
-    duplicateReel(transaction, reel.id, [{ name: 'Copy', photoFileName: null }]),
+    duplicateReel(transaction, reel.id, { name: 'Copy', photoFileName: null }),
   );
   await editLength(use, 120);
   expect(await readLengthM()).toBe(290);

@@ -7,7 +7,6 @@ import { type Reel, reels } from '@/utils/database/schema/reels';
 import { updateRows } from '@/utils/database/update-rows';
 import { createId } from '@/utils/ids';
 
-import { createBatch } from './batches';
 import {
   buildCopyInputs,
   buildMeasurementInputs,
@@ -84,18 +83,17 @@ export async function createReel(transaction: Transaction, newReel: NewReel): Pr
   return reel as Reel;
 }
 
-/** Creates one copy for each entry of `copies`. Each copy needs a photo file of its own. */
+/** The copy needs a photo file of its own. */
 export async function duplicateReel(
   transaction: Transaction,
   reelId: string,
-  copies: Required<Pick<ReelDetails, 'name' | 'photoFileName'>>[],
-): Promise<Reel[]> {
+  details: Required<Pick<ReelDetails, 'name' | 'photoFileName'>>,
+): Promise<Reel> {
   const source = await getReel(transaction, reelId);
-  const batchId = copies.length > 1 ? await createBatch(transaction, 'add') : null;
-  await appendEntries(transaction, [{ reel: source, inputs: DUPLICATION_INPUTS }], batchId);
-  const inputs = buildCopyInputs(source);
-  const rows = copies.map((details) => ({ details: { ...source, ...details }, inputs }));
-  return insertReels(transaction, rows, batchId);
+  await appendEntries(transaction, [{ reel: source, inputs: DUPLICATION_INPUTS }]);
+  const row = { details: { ...source, ...details }, inputs: buildCopyInputs(source) };
+  const [copy] = await insertReels(transaction, [row], null);
+  return copy as Reel;
 }
 
 function getArchivedAt(reel: Reel, isArchived: boolean | undefined, now: number): number | null {

@@ -100,7 +100,7 @@ test('the reel filter lists archived reels, then deleted ones by their last name
   await insertUse(database, reel, 10);
   await database.write((transaction) => deleteReelRecord(transaction, reel.id));
   expect(await database.read(listLoggedReels)).toEqual([
-    { id: archivedReel.id, name: 'Yard spare', details: ['DR-1'], isDeleted: false },
-    { id: reel.id, name: 'Renamed', details: [], isDeleted: true },
+    { id: archivedReel.id, name: 'Yard spare', number: 2, details: ['DR-1'], isDeleted: false },
+    { id: reel.id, name: 'Renamed', number: 1, details: [], isDeleted: true },
   ]);
 });

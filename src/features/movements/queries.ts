@@ -87,6 +87,8 @@ export async function listMovements(
 interface LoggedReel {
   id: string;
   name: string;
+  /** Null for a reel that was deleted before reels had numbers. */
+  number: number | null;
   /** The reference, cable type and location that the reel has. */
   details: string[];
   isDeleted: boolean;
@@ -94,25 +96,26 @@ interface LoggedReel {
 
 /** Every reel has one `created` movement. A deleted reel takes the name in its last movement. */
 const LIST_LOGGED_REELS_SQL = `
-  SELECT 0 AS is_deleted, name_key, id, name, reference,
+  SELECT 0 AS is_deleted, name_key, id, name, number, reference,
     (SELECT name FROM cable_types WHERE id = cable_type_id),
     (SELECT name FROM locations WHERE id = location_id)
   FROM reels
   UNION ALL
-  SELECT 1, lower(reel_name), reel_id, reel_name, NULL, NULL, NULL FROM movements
+  SELECT 1, lower(reel_name), reel_id, reel_name, reel_number, NULL, NULL, NULL FROM movements
   WHERE sequence IN (
     SELECT (SELECT max(sequence) FROM movements WHERE reel_id = creation.reel_id)
     FROM movements AS creation
     WHERE type = 'created' AND reel_id NOT IN (SELECT id FROM reels)
   )
-  ORDER BY is_deleted, name_key`;
+  ORDER BY is_deleted, name_key, number`;
 
 /** Lists every reel that has movements by name, archived ones included and deleted ones last. */
 export async function listLoggedReels(session: Session): Promise<LoggedReel[]> {
   const rows = await session.execute(LIST_LOGGED_REELS_SQL);
-  return rows.map(([isDeleted, , id, name, ...details]) => ({
+  return rows.map(([isDeleted, , id, name, number, ...details]) => ({
     id: String(id),
     name: String(name),
+    number: typeof number === 'number' ? number : null,
     details: details.filter((detail) => typeof detail === 'string'),
     isDeleted: isDeleted === 1,
   }));

@@ -1,11 +1,11 @@
-import { createTestDatabase } from '@test/database';
-import { insertReelA, insertUse, REEL_A_MEASUREMENT } from '@test/reels';
-import { renderApp } from '@test/render-app';
-import { fillFields, pressAsyncButton } from '@test/screen-actions';
 import { addNetworkStateListener } from 'expo-network';
 import { act, screen } from 'expo-router/testing-library';
 
 import { templates } from '@/utils/database/schema/templates';
+import { createTestDatabase } from '@test/database';
+import { insertReelA, insertUse, REEL_A_MEASUREMENT } from '@test/reels';
+import { renderApp } from '@test/render-app';
+import { fillFields, pressAsyncButton } from '@test/screen-actions';
 
 const findPaywall = () => screen.findByRole('heading', { name: 'Cabletally Premium' });
 
@@ -29,7 +29,7 @@ describe('a free user', () => {
     [['Edit']],
     [[/^Used, /]],
     [['More', 'Archive']],
-    [['More', 'Numbered copies']],
+    [['More', 'Move']],
   ])('gets the paywall for %p', async (buttonNames) => {
     await pressOnReel(buttonNames);
     expect(await findPaywall()).toBeOnTheScreen();

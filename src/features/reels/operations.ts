@@ -1,21 +1,26 @@
 // The changes to a reel that span the database and the photo files.
 import { rememberCable } from '@/features/catalog/cable-sizes/own-cables';
+import { createBatch } from '@/features/ledger/batches';
 import { replaceLastMeasurement, updatePastCableType } from '@/features/ledger/corrections';
+import { readHistory } from '@/features/ledger/history-records';
 import { recordLength, recordProperties } from '@/features/ledger/ledger';
 import type { ReelDetails } from '@/features/ledger/reel-details';
 import { deleteReelRecord, getReel } from '@/features/ledger/reel-records';
 import {
-  createReel,
+  createReels,
   duplicateReel,
   type NewReel,
   updateReelDetails,
+  updateReels,
 } from '@/features/ledger/reel-writes';
 import type { Database, Transaction } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
 import { type FileStore, removeFiles } from '@/utils/files/file-service';
 
 import type { Recalculation } from './form/dimension-edit';
-import { type Photo, writeWithPhotoCopies } from './photos/photo-files';
+import { wasLastLengthKnown } from './form/form-draft';
+import { buildIdenticalReels, buildSuccessor } from './new-reels';
+import { getStoredPhoto, type Photo, writeWithPhotoCopies } from './photos/photo-files';
 
 interface ReelStorage {
   database: Database;
@@ -32,19 +37,50 @@ export interface ReelEdit {
   updatesPastUses: boolean;
 }
 
-export function addReel(
+interface ReelAddition extends NewReel {
+  photo: Photo | null;
+  reelCount: number;
+  /** The user chose Known length, with which the next form then opens. */
+  isLengthKnown: boolean;
+}
+
+export interface AddedReels {
+  reels: Reel[];
+  /** Null for a single reel. */
+  batchId: number | null;
+}
+
+/** Adds `reelCount` reels with the same details, each with its own number and photo file. */
+export function addReels(
   { database, photos }: ReelStorage,
-  { details, measurement }: NewReel,
-  photo: Photo | null,
-): Promise<Reel> {
-  return writeWithPhotoCopies(photos, photo, 1, ([photoFileName]) =>
+  { photo, reelCount, isLengthKnown, ...newReel }: ReelAddition,
+): Promise<AddedReels> {
+  return writeWithPhotoCopies(photos, photo, reelCount, (photoFileNames) =>
     database.write(async (transaction) => {
-      const reel = await createReel(transaction, {
-        details: { ...details, photoFileName },
-        measurement,
-      });
-      await rememberCable(transaction, reel);
-      return reel;
+      const batchId = reelCount > 1 ? await createBatch(transaction, 'add') : null;
+      const newReels = buildIdenticalReels(newReel, reelCount, photoFileNames);
+      const reels = await createReels(transaction, newReels, batchId);
+      await rememberCable(transaction, reels[0] as Reel);
+      await wasLastLengthKnown.write(transaction, isLengthKnown);
+      return { reels, batchId };
+    }),
+  );
+}
+
+/** Adds a full reel like `reel` and archives `reel`. A null `lengthMm` keeps its full length. */
+export function replaceReel(
+  { database, photos }: ReelStorage,
+  reel: Reel,
+  lengthMm: number | null,
+): Promise<{ successor: Reel; batchId: number }> {
+  return writeWithPhotoCopies(photos, getStoredPhoto(reel), 1, ([photoFileName = null]) =>
+    database.write(async (transaction) => {
+      const history = await readHistory(transaction, reel.id);
+      const newReel = buildSuccessor({ ...reel, photoFileName }, history, lengthMm);
+      const batchId = await createBatch(transaction, 'replace');
+      const [successor] = await createReels(transaction, [newReel], batchId);
+      await updateReels(transaction, [{ reelId: reel.id, isArchived: true }], batchId);
+      return { successor: successor as Reel, batchId };
     }),
   );
 }
@@ -91,13 +127,11 @@ export async function editReel(
 export function copyReel(
   { database, photos }: ReelStorage,
   reel: Reel,
-  names: string[],
-): Promise<Reel[]> {
-  const photo = reel.photoFileName ? { fileName: reel.photoFileName } : null;
-  return writeWithPhotoCopies(photos, photo, names.length, (fileNames) => {
-    const copies = names.map((name, index) => ({ name, photoFileName: fileNames[index] ?? null }));
-    return database.write((transaction) => duplicateReel(transaction, reel.id, copies));
-  });
+  name: string,
+): Promise<Reel> {
+  return writeWithPhotoCopies(photos, getStoredPhoto(reel), 1, ([photoFileName = null]) =>
+    database.write((transaction) => duplicateReel(transaction, reel.id, { name, photoFileName })),
+  );
 }
 
 export async function deleteReel({ database, photos }: ReelStorage, reel: Reel): Promise<void> {

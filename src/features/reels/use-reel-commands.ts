@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useToast } from '@/components/overlays/Toast';
-import { useSave, useSaveOperation } from '@/components/use-save';
-import { setReelArchived } from '@/features/ledger/reel-writes';
+import { useSaveOperation } from '@/components/use-save';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
-import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { buildCopyName } from './copy-names';
 import { copyReel, deleteReel } from './operations';
 
 interface ReelCommands {
   duplicateReel: (reel: Reel) => Promise<void>;
-  toggleArchived: (reel: Reel) => Promise<void>;
   /** Resolves to whether the reel was deleted. */
   confirmDelete: (reel: Reel) => Promise<boolean>;
 }
@@ -22,44 +19,21 @@ interface ReelCommands {
 /** The reel actions that take no input, with their questions and toasts. */
 export function useReelCommands(): ReelCommands {
   const { t } = useTranslation();
-  const { formatLength } = useLengthFormat();
   const { photos } = useFileService();
   const confirm = useConfirm();
   const showToast = useToast();
-  const save = useSave({ isIdempotent: true });
   const saveOperation = useSaveOperation();
 
   return {
     async duplicateReel(reel) {
       const name = buildCopyName(reel.name, t('reels.copySuffix'));
-      const result = await saveOperation((database) =>
-        copyReel({ database, photos }, reel, [name]),
-      );
-      const copy = result.isSaved ? result.value[0] : undefined;
-      if (!copy) return;
+      const result = await saveOperation((database) => copyReel({ database, photos }, reel, name));
+      if (!result.isSaved) return;
+      const copy = result.value;
       showToast({
         message: t('reels.duplicated', { name }),
         action: { label: t('reels.open'), onPress: () => router.push(`/reels/${copy.id}`) },
       });
-    },
-
-    async toggleArchived({ id, name, archivedAt, currentLengthMm }) {
-      const isArchiving = archivedAt === null;
-      if (isArchiving && currentLengthMm > 0) {
-        const isConfirmed = await confirm({
-          title: t('reels.archive.title', { name }),
-          message: t('reels.archive.message', { length: formatLength(currentLengthMm) }),
-          confirmLabel: t('reels.actions.archive'),
-        });
-        if (!isConfirmed) return;
-      }
-      const { isSaved } = await save((transaction) =>
-        setReelArchived(transaction, id, isArchiving),
-      );
-      if (isSaved)
-        showToast({
-          message: t(isArchiving ? 'reels.archive.done' : 'reels.archive.undone', { name }),
-        });
     },
 
     async confirmDelete(reel) {

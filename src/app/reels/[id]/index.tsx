@@ -1,1 +1,1 @@
-export { ReelScreen as default } from '@/features/reels/ReelScreens';
+export { ReelScreen as default } from '@/features/reels/detail/ReelScreen';

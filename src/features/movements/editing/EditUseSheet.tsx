@@ -43,7 +43,7 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
       onConfirm={submitEdit}
     >
       <UseFields
-        reelId={movement.reelId}
+        reelIds={[movement.reelId]}
         sequence={movement.sequence}
         input={input}
         details={details}

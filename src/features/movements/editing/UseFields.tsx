@@ -52,7 +52,8 @@ function MarkFields({ marks, children }: { marks: MarkInput; children: ReactNode
 }
 
 interface UseFieldsProps {
-  reelId: string;
+  /** Jacket marks belong to one reel, so a use from several takes only a length. */
+  reelIds: string[];
   /** The use that is being edited. */
   sequence?: number;
   input: AmountInput;
@@ -63,7 +64,7 @@ interface UseFieldsProps {
 
 /** The fields that recording and editing a use share. */
 export function UseFields({
-  reelId,
+  reelIds,
   sequence,
   input,
   details,
@@ -82,13 +83,15 @@ export function UseFields({
           <View>{children}</View>
         </NumberField>
       )}
-      <JobAndDateRow details={details} reelIds={[reelId]} sequence={sequence} />
+      <JobAndDateRow details={details} reelIds={reelIds} sequence={sequence} />
       <NoteRow details={details}>
-        <Button
-          label={t(isByMarks ? 'reels.use.byLength' : 'reels.use.byMark')}
-          icon={isByMarks ? Ruler : Hash}
-          onPress={() => setIsByMarks(!isByMarks)}
-        />
+        {reelIds.length === 1 && (
+          <Button
+            label={t(isByMarks ? 'reels.use.byLength' : 'reels.use.byMark')}
+            icon={isByMarks ? Ruler : Hash}
+            onPress={() => setIsByMarks(!isByMarks)}
+          />
+        )}
       </NoteRow>
       {isByMarks && (
         <UnitSelector

@@ -7,32 +7,37 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import type { NamedMovement } from '@/features/ledger/corrections';
-import { recordUse } from '@/features/ledger/ledger';
+import type { UseAmount } from '@/features/ledger/entries';
 import { getNewUseContext, previewUse } from '@/features/ledger/preview';
-import { getReel } from '@/features/ledger/reel-records';
+import { findReels } from '@/features/ledger/reel-records';
+import { EMPTY_STATE } from '@/features/ledger/replay';
 import type { Session } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { useDayFormat } from '../use-day-format';
 import { UsePreview } from './previews';
+import { PullOutcomes, PullSummary } from './pull-previews';
 import { findLastUse, findTodaysJob } from './recent-uses';
 import { useAmountInput } from './use-amount-input';
-import { useConfirmOveruse } from './use-confirm-overuse';
 import { useEntryDetails } from './use-entry-details';
-import { useSaveMovement } from './use-save-movement';
+import { getOnlyItem, type ReelOutcome, useSaveUse } from './use-save-use';
 import { UseFields } from './UseFields';
 
 interface UseSheetData {
-  reel: Reel;
+  /** Several reels make a pull, which takes the same length from each. */
+  reels: Reel[];
+  /** Null for a pull. */
   lastUse: NamedMovement | null;
   todaysJob: string | null;
 }
 
-export async function readUseSheetData(session: Session, reelId: string): Promise<UseSheetData> {
+export async function readUseSheetData(session: Session, reelIds: string[]): Promise<UseSheetData> {
+  const [firstReel, ...otherReels] = await findReels(session, reelIds);
+  if (!firstReel) throw new Error(`None of the reels ${reelIds.join(', ')} exists`);
   return {
-    reel: await getReel(session, reelId),
-    lastUse: await findLastUse(session, reelId),
+    reels: [firstReel, ...otherReels],
+    lastUse: otherReels.length === 0 ? await findLastUse(session, firstReel.id) : null,
     todaysJob: await findTodaysJob(session),
   };
 }
@@ -51,46 +56,68 @@ function LastUse({ use }: { use: NamedMovement }): ReactNode {
   );
 }
 
-export function UseSheet({
-  reel,
-  lastUse,
-  todaysJob,
-  onClosed,
-}: UseSheetData & { onClosed: () => void }): ReactNode {
+function SingleUsePreview({
+  outcome: { reel, effect },
+  amount,
+}: {
+  outcome: ReelOutcome;
+  amount: UseAmount | null;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
+  if (!amount || !effect) {
+    const length = formatLength(reel.currentLengthMm);
+    return <Text color="muted">{t('reels.current', { name: reel.name, length })}</Text>;
+  }
+  const message = t(amount.marks ? 'reels.use.usesAndLeaves' : 'reels.use.leaves', {
+    name: reel.name,
+    used: formatLength(amount.lengthMm),
+    length: formatLength(effect.finalLengthMm),
+  });
+  return <UsePreview effect={effect} usedMm={amount.lengthMm} message={message} />;
+}
+
+interface UseSheetProps extends UseSheetData {
+  onSaved?: () => void;
+  onClosed: () => void;
+}
+
+export function UseSheet({
+  reels,
+  lastUse,
+  todaysJob,
+  onSaved,
+  onClosed,
+}: UseSheetProps): ReactNode {
+  const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const sheet = useSheet(onClosed);
-  const confirmOveruse = useConfirmOveruse();
-  const saveMovement = useSaveMovement(sheet);
+  const saveUse = useSaveUse(sheet, onSaved);
   const details = useEntryDetails({ job: todaysJob });
   const { job, note, dateChoice } = details;
-  const context = useMemo(
-    () => getNewUseContext(reel, dateChoice?.historiesByReelId.get(reel.id), dateChoice?.date),
-    [dateChoice, reel],
+  const targets = useMemo(
+    () =>
+      reels.map((reel) => ({
+        reel,
+        context: getNewUseContext(
+          reel,
+          dateChoice?.historiesByReelId.get(reel.id),
+          dateChoice?.date,
+        ),
+      })),
+    [dateChoice, reels],
   );
-  const input = useAmountInput(context.stateBefore, null);
+  const input = useAmountInput(getOnlyItem(targets)?.context.stateBefore ?? EMPTY_STATE, null);
   const { amount } = input;
-  const effect = amount && previewUse(context, amount);
+  const outcomes = targets.map(({ reel, context }) => ({
+    reel,
+    effect: amount && previewUse(context, amount),
+  }));
+  const onlyOutcome = getOnlyItem(outcomes);
 
   async function submitUse(): Promise<void> {
-    if (!amount || !effect) return input.markRequired();
-    if (!(await confirmOveruse(reel.name, amount.lengthMm, effect))) return;
-    const use = { ...amount, job, note, date: dateChoice?.date };
-    await saveMovement((transaction) => recordUse(transaction, reel.id, use));
-  }
-
-  function renderPreview(): ReactNode {
-    if (!amount || !effect) {
-      const length = formatLength(reel.currentLengthMm);
-      return <Text color="muted">{t('reels.current', { name: reel.name, length })}</Text>;
-    }
-    const message = t(amount.marks ? 'reels.use.usesAndLeaves' : 'reels.use.leaves', {
-      name: reel.name,
-      used: formatLength(amount.lengthMm),
-      length: formatLength(effect.finalLengthMm),
-    });
-    return <UsePreview effect={effect} usedMm={amount.lengthMm} message={message} />;
+    if (!amount) return input.markRequired();
+    await saveUse(outcomes, { ...amount, job, note, date: dateChoice?.date });
   }
 
   return (
@@ -102,16 +129,21 @@ export function UseSheet({
       hasUnsavedText={details.hasUnsavedText}
       onConfirm={submitUse}
     >
-      <UseFields reelId={reel.id} input={input} details={details}>
+      <UseFields reelIds={reels.map(({ id }) => id)} input={input} details={details}>
         {/* Large text pushes the job control out of view. */}
         {isLargeText && !amount && job !== '' && (
           <Text variant="captionStrong">
             {t('movements.filters.value', { name: t('reels.fields.job'), value: job })}
           </Text>
         )}
-        {renderPreview()}
+        {onlyOutcome ? (
+          <SingleUsePreview outcome={onlyOutcome} amount={amount} />
+        ) : (
+          <PullSummary outcomes={outcomes} amount={amount} />
+        )}
         {lastUse && <LastUse use={lastUse} />}
       </UseFields>
+      {!onlyOutcome && <PullOutcomes outcomes={outcomes} />}
     </Sheet>
   );
 }

@@ -110,7 +110,7 @@ export function NoteRow({
   details,
   children,
 }: {
-  details: EntryDetails;
+  details: Pick<EntryDetails, 'note' | 'setNote'>;
   children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { recordLength } from '@/features/ledger/ledger';
+import { recordPull } from '@/features/ledger/pull';
 import { calibrateEstimate } from '@/features/measure/calibration';
 import { createKnownMeasurement } from '@/features/measure/measurement';
-import { recordPull } from '@/features/stock/pull/pull';
 import { createTestDatabase } from '@test/database';
 import {
   insertKnownReel,

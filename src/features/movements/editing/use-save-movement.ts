@@ -12,6 +12,7 @@ import { useUndoToast } from '../use-undo';
 /** Returns a function that writes a movement and, on success, offers Undo and closes `sheet`. */
 export function useSaveMovement(
   sheet: SheetController,
+  onSaved?: () => void,
 ): (write: (transaction: Transaction) => Promise<Movement>) => Promise<void> {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
@@ -21,6 +22,7 @@ export function useSaveMovement(
   return async (write) => {
     const result = await save(write);
     if (!result.isSaved) return;
+    onSaved?.();
     const { reelName: name, type, enteredMm, lengthAfterMm } = result.value;
     const message =
       type !== 'used' || enteredMm === null

@@ -34,10 +34,16 @@ export function ReelFilter(props: FilterProps<string>): ReactNode {
 
   async function listOptions(): Promise<PickerOption<string>[]> {
     const loggedReels = await database.read(listLoggedReels);
-    return loggedReels.map(({ id, name, details, isDeleted }) => ({
+    return loggedReels.map(({ id, name, number, details, isDeleted }) => ({
       value: id,
       label: name,
-      description: isDeleted ? t('movements.row.deletedReel') : details.join(' · '),
+      description: [
+        number && t('reels.number', { number }),
+        ...details,
+        isDeleted && t('movements.row.deletedReel'),
+      ]
+        .filter(Boolean)
+        .join(' · '),
     }));
   }
 

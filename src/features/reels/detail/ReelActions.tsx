@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
@@ -18,20 +16,15 @@ import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Reel } from '@/utils/database/schema/reels';
 
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
+import { useArchiveReels } from '../use-archive-reels';
 import { useReelCommands } from '../use-reel-commands';
 
 export function ReelActions({ reel }: { reel: Reel }): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
-  const { duplicateReel, toggleArchived } = useReelCommands();
+  const { duplicateReel } = useReelCommands();
+  const archiveReels = useArchiveReels();
   const openSheet = useOpenReelSheet();
-  const moreButton = (
-    <Button
-      label={t('reels.actions.more')}
-      icon={Ellipsis}
-      onPress={() => openSheet('menu', reel)}
-    />
-  );
 
   if (reel.archivedAt !== null) {
     return (
@@ -43,9 +36,8 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
           variant="primary"
           size="large"
           isLocked={isLocked}
-          onPress={() => runPremium(() => toggleArchived(reel))}
+          onPress={() => runPremium(() => archiveReels([reel.id], false))}
         />
-        {moreButton}
       </>
     );
   }
@@ -54,18 +46,19 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
     <>
       {isEmpty && (
         <Button
-          label={t('reels.actions.archiveEmpty')}
-          icon={Archive}
+          label={t('reels.actions.replace')}
+          icon={RefreshCw}
           variant="primary"
+          size="large"
           isLocked={isLocked}
-          onPress={() => runPremium(() => toggleArchived(reel))}
+          onPress={() => openSheet('replace', reel)}
         />
       )}
       <Button
         label={t('reels.actions.use')}
         icon={Scissors}
         variant={isEmpty ? 'secondary' : 'primary'}
-        size="large"
+        size={isEmpty ? 'regular' : 'large'}
         isLocked={isLocked}
         onPress={() => openSheet('use', reel)}
       />
@@ -94,12 +87,6 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
           isLocked={isLocked}
           onPress={() => runPremium(() => router.navigate(`/reels/${reel.id}/edit`))}
         />
-        <Button
-          label={t('reels.actions.lengthNeeded')}
-          icon={MoveHorizontal}
-          onPress={() => openSheet('lengthNeeded', reel)}
-        />
-        {moreButton}
       </Grid>
     </>
   );

@@ -35,13 +35,13 @@ describe('on Home', () => {
   test('a use takes two taps plus the digits', async () => {
     expect(screen.getByText('Leaves 400.0 m on Reel A')).toBeOnTheScreen();
     await pressButton('Confirm');
-    expect(getButton('Reel A, 400.0 m')).toBeOnTheScreen();
+    expect(getButton('Reel A, No. 1, 400.0 m')).toBeOnTheScreen();
   });
 
   test('Undo in the toast takes back the use', async () => {
     await pressButton('Confirm');
     await pressButton('Undo');
-    expect(getButton('Reel A, 471.0 m')).toBeOnTheScreen();
+    expect(getButton('Reel A, No. 1, 471.0 m')).toBeOnTheScreen();
   });
 });
 
@@ -54,9 +54,35 @@ test('Enter on a hardware keyboard confirms a use', async () => {
   expectLength('400.0 metres');
 });
 
+test('the screen gives the length out of the full length', async () => {
+  await insertUse(database, reel, 71);
+  await renderReel();
+  expectLength('400.0 metres');
+  expect(screen.getByText('of 471.0 m')).toBeOnTheScreen();
+});
+
+describe('an empty reel that is replaced without typing', () => {
+  beforeEach(async () => {
+    await insertUse(database, reel, 471);
+    await renderReel();
+    await submitSheet('Replace with a full one', {});
+  });
+
+  test('gives way to its full successor', () => {
+    expect(screen.getByLabelText('No. 2')).toBeOnTheScreen();
+    expectLength('471.0 metres');
+  });
+
+  test('returns after Undo', async () => {
+    await pressButton('Undo');
+    expect(screen.getByLabelText('No. 1')).toBeOnTheScreen();
+    expect(getButton('Replace with a full one')).toBeOnTheScreen();
+  });
+});
+
 test('a correction makes the length known and keeps its note', async () => {
   await renderReel();
-  expect(screen.getByText(/^Estimated on .*likely 400 to 500 m/)).toBeOnTheScreen();
+  expect(screen.getByText('Likely 400 to 500 m')).toBeOnTheScreen();
   await submitSheet('Correct length', { 'Real length': '500', Note: 'From the label' });
   expectLength('500.0 metres');
   expect(screen.getByText(/^Known length since/)).toBeOnTheScreen();

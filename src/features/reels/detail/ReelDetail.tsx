@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,10 +14,10 @@ import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-s
 import { getRowPlacement, MovementRow } from '@/features/movements/history/MovementRow';
 import { listMovements } from '@/features/movements/queries';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
+import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabasePages } from '@/utils/database/use-database-query';
 
 import { MissingReel } from '../MissingReel';
-import { useReel } from '../use-reel';
 import { ReelActions } from './ReelActions';
 import { ReelSummary } from './ReelSummary';
 
@@ -31,38 +32,47 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
   }, [database, isLoaded, reelId]);
 }
 
-/** A reel's length and actions, above its history. */
-export function ReelDetail({ reelId }: { reelId: string }): ReactNode {
+/** A reel's length and its actions. */
+export const ReelOverview = memo(function ReelOverview({ reel }: { reel: Reel }): ReactNode {
+  return (
+    <>
+      <ReelSummary reel={reel} />
+      <ReelActions reel={reel} />
+    </>
+  );
+});
+
+interface ReelDetailProps {
+  reelId: string;
+  reelQuery: UseQueryResult<Reel | null>;
+  children: ReactNode;
+}
+
+/** A reel's history, which scrolls with `children` above it. */
+export function ReelDetail({ reelId, reelQuery, children }: ReelDetailProps): ReactNode {
   const { t } = useTranslation();
   const openEntrySheet = useOpenEntrySheet();
-  const reelQuery = useReel(reelId);
   const history = useDatabasePages<NamedMovement>(['history', reelId], (session, lastRow) =>
     listMovements(session, { reelId }, lastRow),
   );
   useMarkViewed(reelId, history.data !== undefined);
 
-  const reel = reelQuery.data;
-  const header = useMemo(
-    () =>
-      reel && (
-        <View style={styles.header}>
-          <ReelSummary reel={reel} />
-          <ReelActions reel={reel} />
-          <Section title={t('reels.detail.history')}>
-            <Text variant="caption" color="muted">
-              {t('reels.detail.historyHint')}
-            </Text>
-          </Section>
-        </View>
-      ),
-    [reel, t],
+  const header = (
+    <View style={styles.header}>
+      {children}
+      <Section title={t('reels.detail.history')}>
+        <Text variant="caption" color="muted">
+          {t('reels.detail.historyHint')}
+        </Text>
+      </Section>
+    </View>
   );
 
   const movements = history.data ?? [];
   return (
     <QueryView query={reelQuery}>
-      {() =>
-        header ? (
+      {(reel) =>
+        reel ? (
           <List
             data={movements}
             keyExtractor={({ id }) => id}

@@ -1,40 +1,44 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { BigLength } from '@/components/display/BigLength';
+import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { useLayout } from '@/components/layout/LayoutProvider';
-import { SPACING } from '@/components/theme';
+import { createThemedStyles, SPACING } from '@/components/theme';
 import { getLengthRange, isEstimate } from '@/features/measure/range';
 import { useRangeFormat } from '@/features/measure/use-range-format';
 import type { Reel } from '@/utils/database/schema/reels';
+import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
+import { ReelBadge } from '../ReelBadge';
 import { ReelThumbnail } from '../ReelThumbnail';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 
-const GAUGE_SIZE = 68;
-const PHOTO_SIZE = 96;
-const MAX_LENGTH_FONT_SIZE = 104;
+const THUMBNAIL_SIZE = 92;
+const MAX_LENGTH_FONT_SIZE = 88;
+/** Holds the longest length at the smallest size of `BigLength`. */
+const MIN_LENGTH_WIDTH = 196;
+const MIN_SOURCE_WIDTH = 150;
 
-/** Returns the caption lines of `reel`: measurement date and range, jacket mark and calibration. */
-function useSourceLines(reel: Reel): string[] {
+/** Returns the caption lines under the length: the reel's details, then its marks and calibration. */
+function useDetailLines(reel: Reel): string[] {
   const { t } = useTranslation();
-  const { formatDate, formatInput } = useLocale();
-  const formatRange = useRangeFormat();
-  const { currentLengthMm, jacketMark, innerMark, fillCoefficient } = reel;
-  const date = formatDate(reel.measuredAt);
-  const range =
-    currentLengthMm > 0 ? `, ${formatRange(getLengthRange(currentLengthMm, reel))}` : '';
-
-  const lines: string[] = [
-    isEstimate(reel)
-      ? t('reels.detail.estimated', { date }) + range
-      : t('reels.detail.known', { date }),
+  const { formatInput } = useLocale();
+  const { formatLength } = useLengthFormat();
+  const { color, location, reference, jacketMark, innerMark, fillCoefficient } = reel;
+  const details = [
+    t('reels.detail.ofFull', { length: formatLength(reel.fullLengthMm) }),
+    color && t(`reels.colors.${color}`),
+    location,
+    reference && t('reels.detail.reference', { reference }),
   ];
+  const lines = [details.filter(Boolean).join(' · ')];
   if (jacketMark)
     lines.push(
       t('reels.detail.mark', { mark: formatInput(jacketMark.value), unit: jacketMark.unit }),
@@ -48,57 +52,91 @@ function useSourceLines(reel: Reel): string[] {
   return lines;
 }
 
-export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
+/** When the length was set and how certain it is, beside Is it enough? */
+function SourceRow({ reel }: { reel: Reel }): ReactNode {
   const { t } = useTranslation();
-  const { isWide, isLargeText } = useLayout();
+  const { formatDate } = useLocale();
+  const { fontScale } = useLayout();
+  const styles = useStyles();
+  const formatRange = useRangeFormat();
   const openSheet = useOpenReelSheet();
-  const sourceLines = useSourceLines(reel);
-  const { name, cableType, reference, location } = reel;
-  // Beside the list, the title bar names the list, so the card names the reel.
-  const heading = isWide ? name : (cableType ?? t('reels.detail.noCableType'));
-  const subtitle = [
-    isWide && cableType,
-    reference && t('reels.detail.reference', { reference }),
-    location,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
+  const { currentLengthMm } = reel;
+  const hasCable = currentLengthMm > 0;
+  const range = formatRange(getLengthRange(currentLengthMm, reel));
+  const label = t('reels.actions.lengthNeeded');
   return (
-    <Card>
-      <View style={[styles.identity, !isLargeText && styles.columns]}>
-        {reel.photoFileName === null ? (
-          <ReelThumbnail reel={reel} size={GAUGE_SIZE} />
-        ) : (
-          <Touchable label={t('reels.detail.showPhoto')} onPress={() => openSheet('photo', reel)}>
-            <ReelThumbnail reel={reel} size={PHOTO_SIZE} />
-          </Touchable>
+    <View style={[styles.row, styles.sourceRow]}>
+      <View style={[styles.source, { flexBasis: MIN_SOURCE_WIDTH * fontScale }]}>
+        {hasCable && isEstimate(reel) && (
+          <Text variant="strong">{range.charAt(0).toUpperCase() + range.slice(1)}</Text>
         )}
-        <View style={styles.texts}>
-          <Text variant={isWide ? 'title' : 'heading'}>{heading}</Text>
-          {subtitle !== '' && (
-            <Text variant="caption" size={16} color="muted">
-              {subtitle}
-            </Text>
-          )}
-        </View>
-      </View>
-      <View>
-        <BigLength
-          lengthMm={reel.currentLengthMm}
-          maxFontSize={MAX_LENGTH_FONT_SIZE}
-          align="left"
-        />
-        <Text variant="caption" size={16} color="muted">
-          {sourceLines.join('\n')}
+        <Text variant="caption" color="muted">
+          {t(isEstimate(reel) ? 'reels.detail.estimated' : 'reels.detail.known', {
+            date: formatDate(reel.measuredAt),
+          })}
         </Text>
       </View>
+      {hasCable && (
+        <Touchable
+          label={label}
+          onPress={() => openSheet('lengthNeeded', reel)}
+          style={styles.link}
+        >
+          <Text variant="strong">{label}</Text>
+          <Icon icon={ChevronRight} size={22} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openSheet = useOpenReelSheet();
+  const detailLines = useDetailLines(reel);
+  const cableType = reel.cableType ?? t('reels.detail.noCableType');
+  const thumbnail = <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View accessible role="img" aria-label={t('reels.number', { number: reel.number })}>
+          <ReelBadge number={reel.number} />
+        </View>
+        <Text variant="strong">{cableType}</Text>
+      </View>
+      <View style={styles.row}>
+        <View style={styles.length}>
+          <BigLength
+            lengthMm={reel.currentLengthMm}
+            maxFontSize={MAX_LENGTH_FONT_SIZE}
+            align="left"
+          />
+        </View>
+        {reel.photoFileName === null ? (
+          thumbnail
+        ) : (
+          <Touchable label={t('reels.detail.showPhoto')} onPress={() => openSheet('photo', reel)}>
+            {thumbnail}
+          </Touchable>
+        )}
+      </View>
+      <Text variant="caption" size={16} color="muted">
+        {detailLines.join('\n')}
+      </Text>
+      {reel.note !== null && <Text style={styles.note}>{reel.note}</Text>}
+      <SourceRow reel={reel} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  identity: { gap: SPACING.md },
-  columns: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flexShrink: 1 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0, paddingTop: SPACING.md, paddingBottom: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  length: { flexGrow: 1, flexBasis: MIN_LENGTH_WIDTH },
+  note: { marginTop: SPACING.xs },
+  sourceRow: { marginTop: SPACING.md, borderTopWidth: 1, borderColor: colors.sunken },
+  source: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.sm },
+  link: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+}));

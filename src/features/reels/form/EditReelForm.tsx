@@ -19,7 +19,7 @@ import { navigateBack } from '@/utils/navigation';
 
 import { editReel } from '../operations';
 import { getDimensionEdit, getRequiredEditFields, getRimGapMm } from './dimension-edit';
-import type { DetailsDraft, ReelFormDraft } from './form-draft';
+import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
 import { ReelForm, type SaveOperation } from './ReelForm';
 import { useEditQuestions } from './use-edit-questions';
 
@@ -79,6 +79,7 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
     <ReelForm
       title={t('reelForm.editTitle')}
       reel={reel}
+      initialDetails={createDetailsDraft(reel)}
       suspendedDraft={suspendedDraft}
       measureForm={form}
       length={{ ...reel, lengthMm: reel.currentLengthMm }}
@@ -87,7 +88,7 @@ export function EditReelForm({ reel, suspendedDraft }: EditReelFormProps): React
       prepareSave={prepareSave}
       onSaved={navigateBack}
     >
-      {(changeDetails) => (
+      {({ changeDetails }) => (
         <>
           <Section title={t('reelForm.dimensions')} />
           <DiagramCard form={form} />

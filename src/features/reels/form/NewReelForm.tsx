@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
@@ -14,27 +14,43 @@ import { isWindingMethod, usesCableSize } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { MethodSelector } from '@/features/measure/MethodSelector';
 import { RangeHint, TopLayerRow } from '@/features/measure/result/RangeHint';
+import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
-import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
+import { navigateBack } from '@/utils/navigation';
+import { truncateText } from '@/utils/text';
+import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
-import { addReel } from '../operations';
-import type { DetailsDraft, ReelFormDraft } from './form-draft';
+import { formatNumberList } from '../number-list';
+import { type AddedReels, addReels } from '../operations';
+import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
+import { ReelCountField, useReelCountReader } from './ReelCountField';
 import { ReelForm, type SaveOperation } from './ReelForm';
 
 const LENGTH_SOURCES = ['dimensions', 'known'] as const;
 
+interface NewReelFormProps {
+  suspendedDraft: ReelFormDraft | null;
+  /** Opens with Known length, unless the calculator has passed a measurement. */
+  startsWithKnownLength: boolean;
+}
+
+/** The route parameters `measure` and `location` fill in the form. */
 export function NewReelForm({
   suspendedDraft,
-}: {
-  suspendedDraft: ReelFormDraft | null;
-}): ReactNode {
+  startsWithKnownLength,
+}: NewReelFormProps): ReactNode {
   const { t } = useTranslation();
-  const { measure: calculatorDraft } = useLocalSearchParams();
+  const { measure: calculatorDraft, location = '' } = useLocalSearchParams();
   const { photos } = useFileService();
+  const { showUndoToast } = useBatchUndo();
+  const readReelCount = useReelCountReader();
+  const countRef = useRef<{ focus: () => void }>(null);
   const form = useCatalogMeasureForm({
     createInitialDraft: (emptyDraft) =>
-      suspendedDraft?.measure ?? parseDraft(calculatorDraft) ?? emptyDraft,
+      suspendedDraft?.measure ??
+      parseDraft(calculatorDraft) ??
+      (startsWithKnownLength ? { ...emptyDraft, method: 'known' } : emptyDraft),
   });
   const { draft, actions, measurement } = form;
   const { method } = draft;
@@ -44,23 +60,41 @@ export function NewReelForm({
     actions.requestFocus(['knownLength']);
   }
 
-  function prepareSave({ photo, ...details }: DetailsDraft): SaveOperation<Reel> | null {
-    return (
-      measurement && ((database) => addReel({ database, photos }, { details, measurement }, photo))
-    );
+  function prepareSave({
+    photo,
+    countText,
+    ...details
+  }: DetailsDraft): SaveOperation<AddedReels> | null {
+    const reelCount = readReelCount(countText).value;
+    if (reelCount === null) countRef.current?.focus();
+    if (reelCount === null || measurement === null) return null;
+    const addition = { details, measurement, photo, reelCount, isLengthKnown: method === 'known' };
+    return (database) => addReels({ database, photos }, addition);
+  }
+
+  /** Opens a single reel. For several, the previous screen reports their numbers. */
+  function leaveForm({ reels, batchId }: AddedReels): void {
+    if (batchId === null) return router.replace(`/reels/${reels[0]?.id}`);
+    navigateBack();
+    const numbers = formatNumberList(reels.map(({ number }) => number));
+    showUndoToast(t('reelForm.count.done', { reelCount: reels.length, numbers }), batchId);
   }
 
   return (
     <ReelForm
       title={t('reelForm.newTitle')}
+      initialDetails={{
+        ...createDetailsDraft(),
+        location: truncateText(String(location), MAX_TEXT_LENGTHS.location),
+      }}
       suspendedDraft={suspendedDraft}
       measureForm={form}
       length={measurement}
       validateMeasurements={() => form.validateFields()}
       prepareSave={prepareSave}
-      onSaved={({ id }) => router.replace(`/reels/${id}`)}
+      onSaved={leaveForm}
     >
-      {(changeDetails) => (
+      {({ details, changeDetails }) => (
         <>
           <Section title={t('reelForm.length')} />
           <SegmentedControl
@@ -98,6 +132,13 @@ export function NewReelForm({
           <RangeHint step={form.narrowingStep} actions={form.actions} />
           <TopLayerRow form={form} />
           <Notice message={t(`measure.hints.${method}`)} />
+          <ReelCountField
+            ref={countRef}
+            value={details.countText}
+            onChangeText={(countText) => changeDetails({ countText })}
+            onFocus={() => actions.setActiveField(null)}
+            hasReference={details.reference.trim() !== ''}
+          />
         </>
       )}
     </ReelForm>

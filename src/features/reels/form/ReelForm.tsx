@@ -9,16 +9,18 @@ import { useSaveOperation } from '@/components/use-save';
 import { SuggestionField } from '@/features/catalog/SuggestionField';
 import type { LengthWithMargins } from '@/features/measure/range';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
+import { NoteRow } from '@/features/movements/editing/detail-controls';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Database } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 import { CableTypeField } from './CableTypeField';
+import { ColorButton } from './ColorButton';
 import type { DetailsDraft, ReelFormDraft } from './form-draft';
 import { PhotoField } from './PhotoField';
 import { SaveFooter } from './SaveFooter';
-import { useDetailsDraft } from './use-details-draft';
+import { type DetailsState, useDetailsDraft } from './use-details-draft';
 import { usePhotoPicker } from './use-photo-picker';
 
 export type SaveOperation<Result> = (database: Database) => Promise<Result>;
@@ -26,6 +28,7 @@ export type SaveOperation<Result> = (database: Database) => Promise<Result>;
 interface ReelFormProps<Result> {
   title: string;
   reel?: Reel;
+  initialDetails: DetailsDraft;
   suspendedDraft: ReelFormDraft | null;
   measureForm: MeasureForm;
   /** Shown beside Save. */
@@ -38,13 +41,14 @@ interface ReelFormProps<Result> {
   ) => SaveOperation<Result> | null | Promise<SaveOperation<Result> | null>;
   onSaved: (result: Result) => void;
   /** Renders the measurement section. */
-  children: (changeDetails: (changes: Partial<DetailsDraft>) => void) => ReactNode;
+  children: (detailsState: DetailsState) => ReactNode;
 }
 
 /** The screen that creating and editing a reel share: details, photo and Save. */
 export function ReelForm<Result>({
   title,
   reel,
+  initialDetails,
   suspendedDraft,
   measureForm,
   length,
@@ -59,7 +63,8 @@ export function ReelForm<Result>({
   const saveOperation = useSaveOperation();
   const showToast = useToast();
   const nameRef = useRef<{ focus: () => void }>(null);
-  const { details, changeDetails, isEdited } = useDetailsDraft(measureForm, reel, suspendedDraft);
+  const detailsState = useDetailsDraft(measureForm, reel, initialDetails, suspendedDraft);
+  const { details, changeDetails, isEdited } = detailsState;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaveDeferred, setIsSaveDeferred] = useState(false);
   const photoPicker = usePhotoPicker(
@@ -68,10 +73,11 @@ export function ReelForm<Result>({
   );
   const isPhotoPending = photoPicker.status === 'picking';
   const releaseGuard = useDiscardGuard(isEdited || measureForm.isEdited || isPhotoPending);
-  const isNameMissing = details.name.trim() === '';
+  const name = details.name.trim() || details.cableType.trim();
+  const isNameMissing = name === '';
 
   async function saveReel(): Promise<void> {
-    const operation = await prepareSave(details);
+    const operation = await prepareSave({ ...details, name });
     const result = operation && (await saveOperation(operation));
     if (!result?.isSaved) return;
     releaseGuard();
@@ -100,11 +106,17 @@ export function ReelForm<Result>({
 
   const detailFields = (
     <>
+      <CableTypeField
+        form={measureForm}
+        value={details.cableType}
+        onChangeText={(cableType) => changeDetails({ cableType })}
+      />
       <TextField
         ref={nameRef}
         label={t('reels.fields.name')}
         value={details.name}
-        onChangeText={(name) => changeDetails({ name })}
+        placeholder={details.cableType.trim()}
+        onChangeText={(text) => changeDetails({ name: text })}
         maxLength={MAX_TEXT_LENGTHS.name}
         error={isSubmitted && isNameMissing ? t('reelForm.nameRequired') : null}
       />
@@ -115,16 +127,14 @@ export function ReelForm<Result>({
         maxLength={MAX_TEXT_LENGTHS.reference}
         autoCapitalize="characters"
       />
-      <CableTypeField
-        form={measureForm}
-        value={details.cableType}
-        onChangeText={(cableType) => changeDetails({ cableType })}
-      />
       <SuggestionField
         field="location"
         value={details.location}
         onChangeText={(location) => changeDetails({ location })}
       />
+      <NoteRow details={{ note: details.note, setNote: (note) => changeDetails({ note }) }}>
+        <ColorButton color={details.color} onChange={(color) => changeDetails({ color })} />
+      </NoteRow>
       <PhotoField
         photo={details.photo}
         picker={photoPicker}
@@ -142,7 +152,7 @@ export function ReelForm<Result>({
 
   return (
     <Screen title={title} pinned={pinned} aside={detailFields} hidesAsideForKeypad footer={footer}>
-      {children(changeDetails)}
+      {children(detailsState)}
     </Screen>
   );
 }

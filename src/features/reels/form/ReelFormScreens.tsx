@@ -5,19 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
+import { useDatabaseQuery } from '@/utils/database/use-database-query';
 
 import { MissingReel } from '../MissingReel';
 import { useReel } from '../use-reel';
 import { EditReelForm } from './EditReelForm';
+import { wasLastLengthKnown } from './form-draft';
 import { NewReelForm } from './NewReelForm';
 import { useSuspendedDraft } from './resume-form';
 
 export function NewReelScreen(): ReactNode {
   const { t } = useTranslation();
   const { data: suspendedDraft = null, isPending } = useSuspendedDraft(null);
+  const sourceQuery = useDatabaseQuery(['wasLastLengthKnown'], wasLastLengthKnown.read);
   return (
     <PremiumRoute title={t('reelForm.newTitle')}>
-      {!isPending && <NewReelForm suspendedDraft={suspendedDraft} />}
+      {!isPending && !sourceQuery.isPending && (
+        <NewReelForm
+          suspendedDraft={suspendedDraft}
+          startsWithKnownLength={sourceQuery.data ?? false}
+        />
+      )}
     </PremiumRoute>
   );
 }

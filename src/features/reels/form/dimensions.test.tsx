@@ -27,7 +27,7 @@ import {
   getHistoryLabels,
 } from '@test/screen-queries';
 
-import { addReel } from '../operations';
+import { addReels } from '../operations';
 import { createDetailsDraft, suspendedReelForm } from './form-draft';
 
 const RIM_MEASUREMENT = {
@@ -42,13 +42,13 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-function insertReel(measurement = REEL_A_MEASUREMENT) {
+async function insertReel(measurement = REEL_A_MEASUREMENT) {
   const details = { name: 'Reel A', cableType: 'Feeder' };
-  return addReel(
+  const { reels } = await addReels(
     { database, photos: createMemoryFileService().photos },
-    { details, measurement },
-    null,
+    { details, measurement, photo: null, reelCount: 1, isLengthKnown: false },
   );
+  return reels[0];
 }
 
 function renderReel({ id }) {

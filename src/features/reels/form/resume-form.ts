@@ -6,7 +6,7 @@ import type { Database } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 
 import { recoverPendingPhoto } from '../photos/pick-photo';
-import { type ReelFormDraft, suspendedReelForm } from './form-draft';
+import { createDetailsDraft, type ReelFormDraft, suspendedReelForm } from './form-draft';
 
 /** Reopens the form that was open when the app ended behind the camera. Call it at startup. */
 export async function reopenSuspendedForm(database: Database): Promise<void> {
@@ -25,9 +25,11 @@ async function takeSuspendedDraft(
     console.warn('Recovering the pending photo failed', error),
   );
   await database.write(suspendedReelForm.clear);
-  const draft = { ...storedDraft, measure: restoreDraft(storedDraft.measure) };
+  // A draft from an earlier release lacks the newer details.
+  const details = { ...createDetailsDraft(), ...storedDraft.details };
+  const draft = { ...storedDraft, details, measure: restoreDraft(storedDraft.measure) };
   if (result?.status !== 'picked') return draft;
-  return { ...draft, details: { ...draft.details, photo: { uri: result.uri } } };
+  return { ...draft, details: { ...details, photo: { uri: result.uri } } };
 }
 
 /** The data is null unless this form was suspended. */

@@ -4,9 +4,9 @@ import { useImpliedCable } from '@/features/measure/use-implied-cable';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import type { Reel } from '@/utils/database/schema/reels';
 
-import { createDetailsDraft, type DetailsDraft, type ReelFormDraft } from './form-draft';
+import type { DetailsDraft, ReelFormDraft } from './form-draft';
 
-interface DetailsState {
+export interface DetailsState {
   details: DetailsDraft;
   changeDetails: (changes: Partial<DetailsDraft>) => void;
   isEdited: boolean;
@@ -16,9 +16,10 @@ interface DetailsState {
 export function useDetailsDraft(
   form: MeasureForm,
   reel: Reel | undefined,
+  initialDetails: DetailsDraft,
   suspendedDraft: ReelFormDraft | null,
 ): DetailsState {
-  const [savedDetails] = useState(() => createDetailsDraft(reel));
+  const [savedDetails] = useState(initialDetails);
   const [details, setDetails] = useState(suspendedDraft?.details ?? savedDetails);
   useImpliedCable(form, reel ? null : details.cableType);
 

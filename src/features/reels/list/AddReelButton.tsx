@@ -15,10 +15,10 @@ const BUTTON_SIZE = 72;
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
 /** The floating "+". */
-export function AddReelButton(): ReactNode {
+export function AddReelButton({ location }: { location?: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { label, isLocked, onPress } = useCreateReelAction();
+  const { label, isLocked, onPress } = useCreateReelAction(location);
   return (
     <Touchable
       label={label}

@@ -1,47 +1,134 @@
-import Funnel from 'lucide-react-native/icons/funnel-x';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { SearchField } from '@/components/fields/SearchField';
+import { Row } from '@/components/layout/Row';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
+import { useShowSheet } from '@/components/overlays/SheetHost';
 import { SPACING } from '@/components/theme';
+import { type Name, NO_NAME_ID } from '@/features/catalog/names';
+import { createSortKey } from '@/utils/text';
 
+import type { ListOptions } from './list-options';
 import { REEL_SORTS, type ReelFilter } from './queries';
+import { RepeatPullRow } from './RepeatPullRow';
+import type { ReelFilterState } from './use-reel-filter';
 
-interface ReelFilterBarProps {
-  filter: ReelFilter;
-  /** Names the cable type and location that the list is limited to. */
-  scopeLabel: string | null;
-  onChange: (changes: Partial<ReelFilter>) => void;
-}
+type ChipProps<Key extends keyof ReelFilter> = Pick<ReelFilter, Key> &
+  Pick<ReelFilterState, 'changeFilter'>;
 
-export const ReelFilterBar = memo(function ReelFilterBar({
-  filter,
-  scopeLabel,
-  onChange,
-}: ReelFilterBarProps): ReactNode {
+const LocationChip = memo(function LocationChip({
+  locations,
+  locationId,
+  changeFilter,
+}: ChipProps<'locationId'> & { locations: Name[] }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <View style={styles.bar}>
-      <SearchField value={filter.search} onChangeText={(search) => onChange({ search })} />
-      <SegmentedControl
-        label={t('reels.list.sort')}
-        options={REEL_SORTS.map((value) => ({ value, label: t(`reels.list.sorts.${value}`) }))}
-        value={filter.sort}
-        onChange={(sort) => onChange({ sort })}
+  const showSheet = useShowSheet();
+  const title = t('reels.fields.location');
+  const allLabel = t('stock.allLocations');
+  const noLocation = { id: NO_NAME_ID, name: t('stock.noLocation') };
+  const selectedName = [...locations, noLocation].find(({ id }) => id === locationId)?.name;
+
+  function openPicker(): void {
+    const sortedLocations = [...locations].sort((first, second) =>
+      createSortKey(first.name) < createSortKey(second.name) ? -1 : 1,
+    );
+    const options = [...sortedLocations, noLocation].map(({ id, name }) => ({
+      value: id,
+      label: name,
+    }));
+    showSheet((onClosed) => (
+      <PickerSheet
+        title={title}
+        options={[{ value: null, label: allLabel }, ...options]}
+        value={locationId ?? null}
+        onSelect={(id) => changeFilter({ locationId: id ?? undefined })}
+        onClosed={onClosed}
       />
-      {scopeLabel !== null && (
-        <Chip
-          label={scopeLabel}
-          spokenLabel={t('reels.list.clearScope', { scope: scopeLabel })}
-          icon={Funnel}
-          onPress={() => onChange({ cableTypeId: undefined, locationId: undefined })}
-        />
-      )}
-    </View>
+    ));
+  }
+
+  return (
+    <Chip
+      label={selectedName ?? title}
+      spokenLabel={t('movements.filters.value', { name: title, value: selectedName ?? allLabel })}
+      icon={MapPin}
+      isActive={locationId !== undefined}
+      opensPicker
+      onPress={openPicker}
+    />
   );
 });
+
+const SortChip = memo(function SortChip({ sort, changeFilter }: ChipProps<'sort'>): ReactNode {
+  const { t } = useTranslation();
+  const showSheet = useShowSheet();
+  const title = t('reels.list.sort');
+  const label = t(`reels.list.sorts.${sort}`);
+
+  function openPicker(): void {
+    showSheet((onClosed) => (
+      <PickerSheet
+        title={title}
+        options={REEL_SORTS.map((value) => ({ value, label: t(`reels.list.sorts.${value}`) }))}
+        value={sort}
+        onSelect={(value) => changeFilter({ sort: value })}
+        onClosed={onClosed}
+      />
+    ));
+  }
+
+  return (
+    <Chip
+      label={label}
+      spokenLabel={t('movements.filters.value', { name: title, value: label })}
+      icon={ArrowUpDown}
+      opensPicker
+      onPress={openPicker}
+    />
+  );
+});
+
+export function ReelFilterBar({
+  options,
+  filter,
+  changeFilter,
+}: ReelFilterState & { options: ListOptions }): ReactNode {
+  const { t } = useTranslation();
+  const { locations, hasArchivedReels, todaysPullReels } = options;
+  const { isArchived } = filter;
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        value={filter.search}
+        placeholder={t('reels.list.searchPlaceholder')}
+        onChangeText={(search) => changeFilter({ search })}
+      />
+      <Row>
+        {locations.length > 0 && (
+          <LocationChip
+            locations={locations}
+            locationId={filter.locationId}
+            changeFilter={changeFilter}
+          />
+        )}
+        <SortChip sort={filter.sort} changeFilter={changeFilter} />
+        {(hasArchivedReels || isArchived) && (
+          <Chip
+            label={t('reels.list.archived')}
+            spokenLabel={isArchived ? t('reels.list.clearArchived') : undefined}
+            isActive={isArchived}
+            onPress={() => changeFilter({ isArchived: !isArchived })}
+          />
+        )}
+      </Row>
+      {!isArchived && todaysPullReels.length > 1 && <RepeatPullRow reels={todaysPullReels} />}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({ bar: { gap: SPACING.sm, paddingBottom: SPACING.sm } });

@@ -1,34 +1,35 @@
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardList } from '@/components/layout/CardList';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { List } from '@/components/layout/List';
 import { QueryView } from '@/components/layout/QueryView';
-import type { Reel } from '@/utils/database/schema/reels';
-import { useDatabasePages } from '@/utils/database/use-database-query';
+import type { PagedRows } from '@/utils/database/use-database-query';
 
+import type { ReelSelection } from '../selection/use-reel-selection';
 import { ADD_BUTTON_CLEARANCE, AddReelButton } from './AddReelButton';
+import type { ListOptions } from './list-options';
 import { NoReels } from './NoReels';
-import { listReels, type ReelFilter } from './queries';
+import type { ListedReel } from './queries';
 import { ReelFilterBar } from './ReelFilterBar';
-import { ReelRow } from './ReelRow';
+import { ReelRow, SelectableReelRow } from './ReelRow';
 import type { ReelFilterState } from './use-reel-filter';
 
-function isScoped({ cableTypeId, locationId }: ReelFilter): boolean {
-  return cableTypeId !== undefined || locationId !== undefined;
-}
-
-function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
+function EmptyList({ filter, changeFilter }: ReelFilterState): ReactNode {
   const { t } = useTranslation();
-  if (filter.search !== '' || isScoped(filter)) {
+  if (filter.search !== '' || filter.locationId !== undefined) {
     return (
       <EmptyState
         icon={SearchX}
         title={t('common.noMatches')}
         message={t('reels.list.searchHint')}
+        action={{
+          label: t('movements.filters.clear'),
+          onPress: () => changeFilter({ search: '', locationId: undefined }),
+        }}
       />
     );
   }
@@ -38,6 +39,10 @@ function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
         icon={Archive}
         title={t('reels.list.noArchived')}
         message={t('reels.list.archiveHint')}
+        action={{
+          label: t('reels.list.title'),
+          onPress: () => changeFilter({ isArchived: false }),
+        }}
       />
     );
   }
@@ -45,40 +50,35 @@ function EmptyList({ filter }: { filter: ReelFilter }): ReactNode {
 }
 
 interface ReelListProps extends ReelFilterState {
-  isArchived: boolean;
-  selectedReelId: string | null;
-  onOpen: (reel: Reel) => void;
+  pages: PagedRows<ListedReel>;
+  options: ListOptions;
+  selection: ReelSelection;
+  openReelId: string | undefined;
+  onOpen: (reel: ListedReel) => void;
 }
 
 export function ReelList({
-  userFilter,
-  changeFilter,
-  isArchived,
-  selectedReelId,
+  pages,
+  options,
+  selection: { isSelecting, selectedIds, toggleReel },
+  openReelId,
   onOpen,
+  ...filterState
 }: ReelListProps): ReactNode {
-  const { t } = useTranslation();
-  const filter = { ...userFilter, isArchived };
-  const pages = useDatabasePages<Reel>(['reels', filter], (session, lastRow) =>
-    listReels(session, filter, lastRow),
-  );
-  const renderRow = useCallback(
-    ({ item }: { item: Reel }) => (
-      <ReelRow reel={item} onOpen={onOpen} isDetailed isSelected={item.id === selectedReelId} />
-    ),
-    [onOpen, selectedReelId],
-  );
+  const { filter } = filterState;
 
-  const firstReel = pages.data?.[0];
-  const scopeNames = [
-    filter.cableTypeId && firstReel?.cableType,
-    filter.locationId && firstReel?.location,
-  ];
-  const scopeLabel = scopeNames.filter(Boolean).join(' · ') || t('reels.list.filtered');
+  function renderRow({ item: reel }: { item: ListedReel }): ReactElement {
+    const props = { reel, showsLocation: filter.locationId === undefined };
+    return isSelecting ? (
+      <SelectableReelRow {...props} isChecked={selectedIds.has(reel.id)} onToggle={toggleReel} />
+    ) : (
+      <ReelRow {...props} hasMenu isOpen={reel.id === openReelId} onOpen={onOpen} />
+    );
+  }
 
   return (
     <View style={styles.container}>
-      <List
+      <CardList
         data={pages.isError ? [] : pages.data}
         resetKey={JSON.stringify(filter)}
         keyExtractor={({ id }) => id}
@@ -86,17 +86,17 @@ export function ReelList({
         onEndReached={pages.loadNextPage}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <ReelFilterBar
-            filter={userFilter}
-            scopeLabel={isScoped(filter) ? scopeLabel : null}
-            onChange={changeFilter}
-          />
+          options.hasReels ? <ReelFilterBar options={options} {...filterState} /> : null
         }
         ListEmptyComponent={
-          <QueryView query={pages}>{() => <EmptyList filter={filter} />}</QueryView>
+          <QueryView query={pages}>{() => <EmptyList {...filterState} />}</QueryView>
         }
       />
-      <AddReelButton />
+      {!isSelecting && (
+        <AddReelButton
+          location={options.locations.find(({ id }) => id === filter.locationId)?.name}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Lock from 'lucide-react-native/icons/lock';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,123 +7,166 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { Touchable } from '@/components/controls/Touchable';
+import { CheckMark } from '@/components/display/CheckMark';
+import { Icon } from '@/components/display/Icon';
 import { LengthText } from '@/components/display/LengthText';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
-import type { Reel } from '@/utils/database/schema/reels';
-import { useLengthFormat } from '@/utils/i18n/length-format';
 
-import { ReelThumbnail } from '../ReelThumbnail';
+import { ReelIdentity } from '../ReelIdentity';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
+import type { ListedReel } from './queries';
+import { useRowTexts } from './use-row-texts';
 
-const THUMBNAIL_SIZE = 48;
-const MAX_ONE_LINE_NAME_LENGTH = 22;
-const NARROW_WINDOW_WIDTH = 340;
+const LENGTH_FONT_SIZE = 24;
+const MIN_WIDTH_FOR_SEPARATE_LENGTH = 380;
 
-interface ReelRowProps {
-  reel: Reel;
-  onOpen: (reel: Reel) => void;
-  /** Adds the location and the menu, for the full list. */
-  isDetailed?: boolean;
-  isSelected?: boolean;
+interface RowProps {
+  reel: ListedReel;
+  showsLocation?: boolean;
+}
+
+/** With `showsLength`, the button also holds the reel's length, which saves the row a column. */
+function UseButton({ reel, showsLength }: { reel: ListedReel; showsLength: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLocked } = usePremiumGate();
+  const openSheet = useOpenReelSheet();
+  const caption = t('reels.actions.useShort');
+  const props = {
+    label: t('reels.useFrom', { name: reel.name }),
+    onPress: () => openSheet('use', reel),
+  };
+  if (!showsLength)
+    return <IconButton {...props} caption={caption} icon={Scissors} isLocked={isLocked} />;
+  return (
+    <Touchable
+      {...props}
+      accessibilityHint={isLocked ? t('common.locked') : undefined}
+      style={styles.lengthButton}
+    >
+      <LengthText lengthMm={reel.currentLengthMm} size={21} />
+      {isLocked ? <Icon icon={Lock} size={18} /> : <Text variant="captionStrong">{caption}</Text>}
+    </Touchable>
+  );
+}
+
+interface ReelRowProps extends RowProps {
+  onOpen: (reel: ListedReel) => void;
+  hasMenu?: boolean;
+  /** The reel is open in the pane beside the list. */
+  isOpen?: boolean;
   isLow?: boolean;
 }
 
+/** Opens its reel, and records a use. It needs a `ReelSheetHost` above it. */
 export const ReelRow = memo(function ReelRow({
   reel,
+  showsLocation = false,
   onOpen,
-  isDetailed,
-  isSelected,
+  hasMenu = false,
+  isOpen,
   isLow,
 }: ReelRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, isLargeText } = useLayout();
-  const { formatLength } = useLengthFormat();
-  const { isLocked } = usePremiumGate();
   const openSheet = useOpenReelSheet();
-  const { name, currentLengthMm } = reel;
-  const subtitle = [reel.cableType, isDetailed && reel.location].filter(Boolean).join(' · ');
-  const label = [name, subtitle, formatLength(currentLengthMm), isLow && t('reels.low')]
-    .filter(Boolean)
-    .join(', ');
-  const isNarrow = width <= NARROW_WINDOW_WIDTH;
-  const isOneLine =
-    !isDetailed && !isLargeText && !isNarrow && name.length <= MAX_ONE_LINE_NAME_LENGTH;
-  const hasThumbnail = !isLargeText && !(isDetailed && isNarrow);
+  const { caption, label } = useRowTexts(reel, showsLocation);
+  const isUsable = reel.archivedAt === null;
+  const isLengthInButton =
+    isUsable && !isLargeText && (hasMenu || width < MIN_WIDTH_FOR_SEPARATE_LENGTH);
 
   return (
-    <View style={[styles.card, !isLargeText && styles.columns, isSelected && styles.selected]}>
+    <View style={[styles.row, !hasMenu && styles.inset, isLargeText && styles.largeRow]}>
       <Touchable
-        label={label}
+        label={isLow ? `${label}, ${t('reels.low')}` : label}
         onPress={() => onOpen(reel)}
-        style={[styles.summary, !isLargeText && styles.flexible]}
+        style={[styles.summary, isLargeText ? styles.largeSummary : styles.flexible]}
       >
-        {hasThumbnail && <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />}
-        <View style={[styles.flexible, isOneLine && styles.oneLine]}>
-          <View style={isOneLine && styles.names}>
-            <Text variant="strong">{name}</Text>
-            {subtitle !== '' && (
-              <Text variant="caption" color="muted">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <View style={isOneLine && styles.length}>
-            <LengthText lengthMm={currentLengthMm} />
-            {isLow && (
-              <Text variant="captionStrong" color="danger">
-                {t('reels.low')}
-              </Text>
-            )}
-          </View>
-        </View>
+        <ReelIdentity reel={reel}>
+          {caption}
+          {isLow && caption !== '' && ' · '}
+          {isLow && (
+            <Text variant="captionStrong" color="danger" isNested>
+              {t('reels.low')}
+            </Text>
+          )}
+        </ReelIdentity>
+        {!isLengthInButton && (
+          <LengthText lengthMm={reel.currentLengthMm} size={LENGTH_FONT_SIZE} />
+        )}
       </Touchable>
-      <View style={[styles.actions, !isDetailed && styles.insetActions]}>
-        {reel.archivedAt === null && (
-          <IconButton
-            label={t('reels.useFrom', { name })}
-            caption={t('reels.actions.useShort')}
-            icon={Scissors}
-            isLocked={isLocked}
-            onPress={() => openSheet('use', reel)}
-          />
-        )}
-        {isDetailed && (
-          <IconButton
-            label={t('reels.moreFor', { name })}
-            icon={EllipsisVertical}
-            onPress={() => openSheet('menu', reel)}
-          />
-        )}
-      </View>
+      {isUsable && <UseButton reel={reel} showsLength={isLengthInButton} />}
+      {hasMenu && (
+        <IconButton
+          label={t('reels.moreFor', { name: reel.name })}
+          icon={EllipsisVertical}
+          onPress={() => openSheet('menu', reel)}
+        />
+      )}
+      {isOpen && <View style={styles.outline} />}
     </View>
   );
 });
 
+interface SelectableReelRowProps extends RowProps {
+  isChecked: boolean;
+  onToggle: (reelId: string) => void;
+}
+
+export const SelectableReelRow = memo(function SelectableReelRow({
+  reel,
+  showsLocation = false,
+  isChecked,
+  onToggle,
+}: SelectableReelRowProps): ReactNode {
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const { caption, label } = useRowTexts(reel, showsLocation);
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      onPress={() => onToggle(reel.id)}
+      style={[styles.summary, styles.inset, isLargeText && styles.largeSummary]}
+    >
+      <CheckMark shape="checkbox" isChecked={isChecked} />
+      <ReelIdentity reel={reel}>{caption}</ReelIdentity>
+      <LengthText lengthMm={reel.currentLengthMm} size={LENGTH_FONT_SIZE} />
+    </Touchable>
+  );
+});
+
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    borderRadius: RADIUS,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  columns: { flexDirection: 'row' },
-  selected: { borderColor: colors.text },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2, padding: SPACING.sm },
-  flexible: { flex: 1 },
-  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  names: { flexGrow: 1, flexBasis: 88 },
-  length: { alignItems: 'flex-end' },
-  actions: {
+  row: { flexDirection: 'row', alignItems: 'center' },
+  largeRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: SPACING.sm },
+  summary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingVertical: SPACING.sm,
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
   },
-  insetActions: { paddingRight: SPACING.sm },
+  largeSummary: { flexWrap: 'wrap', width: '100%' },
+  flexible: { flex: 1 },
+  inset: { paddingRight: SPACING.md },
+  lengthButton: {
+    alignItems: 'center',
+    minWidth: 80,
+    paddingHorizontal: SPACING.xs + 2,
+    backgroundColor: colors.sunken,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: RADIUS,
+    borderColor: colors.text,
+    pointerEvents: 'none',
+  },
 }));

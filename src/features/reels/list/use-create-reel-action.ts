@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/controls/Button';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
-export function useCreateReelAction(): ButtonProps {
+/** `location` is the form's initial location. */
+export function useCreateReelAction(location?: string): ButtonProps {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
   return {
     label: t('reels.create'),
     icon: Plus,
     isLocked,
-    onPress: () => runPremium(() => router.navigate('/reels/new')),
+    onPress: () =>
+      runPremium(() =>
+        router.navigate({ pathname: '/reels/new', params: location ? { location } : {} }),
+      ),
   };
 }

@@ -1,28 +1,30 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Name } from '@/features/catalog/names';
 
 import type { ReelFilter } from './queries';
 
 export interface ReelFilterState {
-  userFilter: ReelFilter;
+  filter: ReelFilter;
   changeFilter: (changes: Partial<ReelFilter>) => void;
 }
 
-/** The list's search, sort order and scope. The route's parameters set the initial scope. */
-export function useReelFilter(): ReelFilterState {
-  const { cableTypeId, locationId } = useLocalSearchParams<{
-    cableTypeId?: string;
-    locationId?: string;
-  }>();
-  const [userFilter, setUserFilter] = useState<ReelFilter>({
-    search: '',
-    sort: 'name',
-    cableTypeId: cableTypeId ? Number(cableTypeId) : undefined,
-    locationId: locationId ? Number(locationId) : undefined,
-  });
+/** The list's search, sort order, location and choice of archived reels. */
+export function useReelFilter(locations: Name[] | undefined): ReelFilterState {
+  const { t } = useTranslation();
+  const [choices, setChoices] = useState<ReelFilter>({ search: '', sort: 'name' });
+  // A merge deletes its source location, which can be the chosen one.
+  if (choices.locationId && locations?.every(({ id }) => id !== choices.locationId)) {
+    setChoices({ ...choices, locationId: undefined });
+  }
+  const filter = useMemo(
+    () => ({ ...choices, colorNames: t('reels.colors', { returnObjects: true }) }),
+    [choices, t],
+  );
   const changeFilter = useCallback(
-    (changes: Partial<ReelFilter>) => setUserFilter((current) => ({ ...current, ...changes })),
+    (changes: Partial<ReelFilter>) => setChoices((current) => ({ ...current, ...changes })),
     [],
   );
-  return { userFilter, changeFilter };
+  return { filter, changeFilter };
 }

@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 
 import type { Database } from '@/utils/database/database';
-import { reels } from '@/utils/database/schema/reels';
+import { type Reel, reels } from '@/utils/database/schema/reels';
 import { type FileStore, removeFiles } from '@/utils/files/file-service';
 import { createId } from '@/utils/ids';
 
@@ -10,6 +10,10 @@ export type Photo = { fileName: string } | { uri: string };
 
 export function createPhotoFileName(): string {
   return `${createId()}.jpg`;
+}
+
+export function getStoredPhoto({ photoFileName }: Reel): Photo | null {
+  return photoFileName === null ? null : { fileName: photoFileName };
 }
 
 export function getPhotoUri(photos: FileStore, photo: Photo): string {

@@ -4,7 +4,7 @@ import type { reelForm as english } from '../en/reel-form';
 export const reelForm: Translation<typeof english> = {
   newTitle: 'Neue Trommel',
   editTitle: 'Trommel bearbeiten',
-  nameRequired: 'Geben Sie einen Namen ein',
+  nameRequired: 'Geben Sie Name oder Kabeltyp ein',
   length: 'Länge',
   dimensions: 'Maße',
   sources: {
@@ -39,5 +39,15 @@ export const reelForm: Translation<typeof english> = {
     remove: 'Foto entfernen',
     denied: 'Fotozugriff verweigert — in den Systemeinstellungen erlauben',
     failed: 'Das Foto konnte nicht hinzugefügt werden. Bitte erneut versuchen.',
+  },
+  noColor: 'Keine Farbe',
+  count: {
+    label: 'Anzahl',
+    decrease: 'Eine Trommel weniger',
+    increase: 'Eine Trommel mehr',
+    invalid: 'Eine ganze Zahl von 1 bis {{maximum}} eingeben',
+    hint: 'Jede Trommel bekommt eine eigene Nummer.',
+    referenceHint: 'Jede Trommel bekommt eine eigene Nummer, nur die erste die Referenz.',
+    done: '{{reelCount}} Trommeln angelegt, Nummern {{numbers}}',
   },
 };

@@ -36,24 +36,4 @@ export const stock: Translation<typeof english> = {
     title: 'Kein Kabel im Bestand',
     message: 'Ihre Trommeln werden hier nach Kabeltyp summiert.',
   },
-  pull: {
-    title: 'Mehrfachzug',
-    hint: 'Wählen Sie die gemeinsam gezogenen Trommeln.',
-    selectedCount_one: '{{count}} Trommel gewählt',
-    selectedCount_other: '{{count}} Trommeln gewählt',
-    next_one: 'Weiter: {{count}} Trommel',
-    next_other: 'Weiter: {{count}} Trommeln',
-    sheetTitle_one: 'Zug von {{count}} Trommel',
-    sheetTitle_other: 'Zug von {{count}} Trommeln',
-    length: 'Länge je Trommel',
-    leaves: 'Rest {{length}}',
-    hasOnly: 'hat nur {{length}}',
-    overuse_one:
-      '{{reels}} hat weniger als {{length}} und ist danach leer. Die volle Länge zählt als Verbrauch.',
-    overuse_other:
-      'Diese Trommeln haben weniger als {{length}} und sind danach leer: {{reels}}. Die volle Länge zählt als Verbrauch.',
-    saved_one: '{{length}} von {{count}} Trommel entnommen',
-    saved_other: 'Je {{length}} von {{count}} Trommeln entnommen',
-    empty: 'Keine Trommeln vorhanden',
-  },
 };

@@ -1,7 +1,7 @@
 export const reelForm = {
   newTitle: 'New reel',
   editTitle: 'Edit reel',
-  nameRequired: 'Enter a name',
+  nameRequired: 'Enter a name or a cable type',
   length: 'Length',
   dimensions: 'Dimensions',
   sources: {
@@ -37,5 +37,15 @@ export const reelForm = {
     remove: 'Remove photo',
     denied: 'Photo access denied — enable in system settings',
     failed: 'The photo could not be added. Try again.',
+  },
+  noColor: 'No colour',
+  count: {
+    label: 'How many',
+    decrease: 'One reel fewer',
+    increase: 'One more reel',
+    invalid: 'Enter a whole number from 1 to {{maximum}}',
+    hint: 'Each reel gets its own number.',
+    referenceHint: 'Each reel gets its own number. Only the first gets the reference.',
+    done: 'Added {{reelCount}} reels, numbered {{numbers}}',
   },
 } as const;

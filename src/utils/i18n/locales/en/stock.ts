@@ -33,24 +33,4 @@ export const stock = {
     title: 'No cable in stock',
     message: 'Your reels are added up here by cable type.',
   },
-  pull: {
-    title: 'Multi-reel pull',
-    hint: 'Tick the reels that were pulled together.',
-    selectedCount_one: '{{count}} reel ticked',
-    selectedCount_other: '{{count}} reels ticked',
-    next_one: 'Next: {{count}} reel',
-    next_other: 'Next: {{count}} reels',
-    sheetTitle_one: 'Pull from {{count}} reel',
-    sheetTitle_other: 'Pull from {{count}} reels',
-    length: 'Length per reel',
-    leaves: 'leaves {{length}}',
-    hasOnly: 'has only {{length}}',
-    overuse_one:
-      '{{reels}} has less than {{length}} and will be empty. The full length counts as usage.',
-    overuse_other:
-      'These reels have less than {{length}} and will be empty: {{reels}}. The full length counts as usage.',
-    saved_one: 'Used {{length}} from {{count}} reel',
-    saved_other: 'Used {{length}} from each of {{count}} reels',
-    empty: 'No reels to pull from',
-  },
 } as const;

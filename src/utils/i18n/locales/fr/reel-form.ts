@@ -4,7 +4,7 @@ import type { reelForm as english } from '../en/reel-form';
 export const reelForm: Translation<typeof english> = {
   newTitle: 'Nouveau touret',
   editTitle: 'Modifier le touret',
-  nameRequired: 'Saisissez un nom',
+  nameRequired: 'Saisissez un nom ou un type de câble',
   length: 'Longueur',
   dimensions: 'Dimensions',
   sources: {
@@ -41,5 +41,15 @@ export const reelForm: Translation<typeof english> = {
     remove: 'Retirer la photo',
     denied: 'Accès aux photos refusé — activez-le dans les réglages du système',
     failed: 'La photo n’a pas pu être ajoutée. Réessayez.',
+  },
+  noColor: 'Sans couleur',
+  count: {
+    label: 'Combien',
+    decrease: 'Un touret de moins',
+    increase: 'Un touret de plus',
+    invalid: 'Saisissez un entier de 1 à {{maximum}}',
+    hint: 'Chaque touret reçoit son numéro.',
+    referenceHint: 'Chaque touret reçoit son numéro. Seul le premier reçoit la référence.',
+    done: '{{reelCount}} tourets ajoutés, numéros {{numbers}}',
   },
 };

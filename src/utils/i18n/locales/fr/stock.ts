@@ -36,24 +36,4 @@ export const stock: Translation<typeof english> = {
     title: 'Aucun câble en stock',
     message: 'Vos tourets sont totalisés ici par type de câble.',
   },
-  pull: {
-    title: 'Tirage groupé',
-    hint: 'Cochez les tourets tirés ensemble.',
-    selectedCount_one: '{{count}} touret coché',
-    selectedCount_other: '{{count}} tourets cochés',
-    next_one: 'Suivant : {{count}} touret',
-    next_other: 'Suivant : {{count}} tourets',
-    sheetTitle_one: 'Tirage sur {{count}} touret',
-    sheetTitle_other: 'Tirage sur {{count}} tourets',
-    length: 'Longueur par touret',
-    leaves: 'reste {{length}}',
-    hasOnly: 'n’a que {{length}}',
-    overuse_one:
-      '{{reels}} a moins de {{length}} et sera vide. Toute la longueur compte dans la consommation.',
-    overuse_other:
-      'Ces tourets ont moins de {{length}} et seront vides : {{reels}}. Toute la longueur compte dans la consommation.',
-    saved_one: '{{length}} prélevés sur {{count}} touret',
-    saved_other: '{{length}} prélevés sur chacun des {{count}} tourets',
-    empty: 'Aucun touret disponible',
-  },
 };

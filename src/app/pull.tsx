@@ -1,1 +1,0 @@
-export { PullScreen as default } from '@/features/stock/pull/PullScreen';

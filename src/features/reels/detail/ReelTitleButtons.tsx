@@ -1,0 +1,23 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/controls/IconButton';
+import type { Reel } from '@/utils/database/schema/reels';
+
+import { useOpenReelSheet } from '../sheets/ReelSheetHost';
+
+/** The buttons beside a reel's name. */
+export function ReelTitleButtons({ reel }: { reel: Reel }): ReactNode {
+  const { t } = useTranslation();
+  const openSheet = useOpenReelSheet();
+  return (
+    <>
+      <IconButton
+        label={t('reels.actions.more')}
+        icon={Ellipsis}
+        onPress={() => openSheet('menu', reel)}
+      />
+    </>
+  );
+}
