@@ -45,6 +45,14 @@ defineAudit('the sheets of past entries', async ({ page, openPath, auditScreen, 
   await pressRow(page, 'Used, .*Removed');
   await auditScreen('removed-entry');
   await confirmSheet(page, t('movements.edit.putBack'));
+  await pressControl(getButton(page, /^Used, /).first());
+  await pressButton(page, t('offcuts.return'));
+  await pressKeys(page, '2');
+  await auditScreen('return-offcut');
+  await confirmSheet(page);
+  await pressRow(page, 'Used, .*returned');
+  await auditScreen('edit-returned-use');
+  await confirmSheet(page, t('common.close'));
   await scrollToRow(page, getButton(page, /^Created, /));
   await pressRow(page, 'Created');
   await auditScreen('edit-starting-length');

@@ -1,5 +1,6 @@
 import { findName } from '@/features/catalog/names';
 import { recordUse } from '@/features/ledger/ledger';
+import { returnOffcut } from '@/features/ledger/offcuts';
 import { getReel } from '@/features/ledger/reel-records';
 import { createReel } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
@@ -45,6 +46,12 @@ export function insertKnownReel(database, lengthM, details = {}) {
 export function insertUse(database, reel, lengthM, fields = {}) {
   return database.write((transaction) =>
     recordUse(transaction, reel.id, { lengthMm: lengthM * 1000, lengthUnit: 'm', ...fields }),
+  );
+}
+
+export function insertOffcut(database, use, lengthM) {
+  return database.write((transaction) =>
+    returnOffcut(transaction, use.sequence, { name: 'Offcut', lengthMm: lengthM * 1000 }),
   );
 }
 

@@ -15,12 +15,13 @@ import { updateRows } from '@/utils/database/update-rows';
 
 import { rewriteHistories } from './history-records';
 import { buildTextKeys, DETAIL_KEYS } from './reel-details';
+import { RETURNED_MM } from './returns';
 
 /** Something that has changed since the batch, and that undo therefore leaves as it is. */
 export interface KeptChange {
   reelName: string;
-  /** Null for a whole reel that the batch created. */
-  field: RestorableField | null;
+  /** Null for a whole reel that the batch created, and `offcut` for a use that has a return. */
+  field: RestorableField | 'offcut' | null;
 }
 
 export interface UndoPlan {
@@ -107,6 +108,31 @@ async function planRestorations(
   return { restoredReels: [...reelsById.values()], keptChanges };
 }
 
+async function planRemovals(
+  session: Session,
+  batchId: number,
+  movedSinceIds: Set<string>,
+): Promise<Pick<UndoPlan, 'removedMovements' | 'keptChanges'>> {
+  const { reelId, reelName, sequence } = movements;
+  const rows = await session
+    .select({ reelId, reelName, sequence, returnedMm: RETURNED_MM })
+    .from(movements)
+    .where(
+      and(
+        eq(movements.batchId, batchId),
+        sql`${movements.type} != 'created'`,
+        sql`NOT (${movements.type} = 'moved' AND ${isInList(movements.reelId, [...movedSinceIds])})`,
+        isNull(movements.removedAt),
+      ),
+    );
+  return {
+    removedMovements: rows.filter(({ returnedMm }) => returnedMm === 0),
+    keptChanges: rows
+      .filter(({ returnedMm }) => returnedMm > 0)
+      .map((row) => ({ reelName: row.reelName, field: 'offcut' })),
+  };
+}
+
 /** Works out what `undoBatch` would do. It writes nothing. */
 export async function planUndo(session: Session, batchId: number): Promise<UndoPlan> {
   const [batch] = await session.select().from(batches).where(eq(batches.id, batchId));
@@ -118,17 +144,11 @@ export async function planUndo(session: Session, batchId: number): Promise<UndoP
     batchId,
     movedSinceIds,
   );
-  const removedMovements = await session
-    .select({ reelId: movements.reelId, sequence: movements.sequence })
-    .from(movements)
-    .where(
-      and(
-        eq(movements.batchId, batchId),
-        sql`${movements.type} != 'created'`,
-        sql`NOT (${movements.type} = 'moved' AND ${isInList(movements.reelId, [...movedSinceIds])})`,
-        isNull(movements.removedAt),
-      ),
-    );
+  const { removedMovements, keptChanges: keptUses } = await planRemovals(
+    session,
+    batchId,
+    movedSinceIds,
+  );
   const reelIds = new Set([
     ...[...deletedReels, ...restoredReels].map(({ id }) => id),
     ...removedMovements.map(({ reelId }) => reelId),
@@ -139,7 +159,7 @@ export async function planUndo(session: Session, batchId: number): Promise<UndoP
     deletedReels,
     restoredReels,
     removedMovements,
-    keptChanges: [...keptReels, ...keptFields],
+    keptChanges: [...keptReels, ...keptFields, ...keptUses],
   };
 }
 

@@ -10,6 +10,7 @@ import { normalizeText } from '@/utils/text-fields';
 import { isRemovable } from './entries';
 import { readHistory, rewriteHistories } from './history-records';
 import { getReel } from './reel-records';
+import { RETURNED_MM } from './returns';
 import {
   getEntry,
   redoLastMeasurement,
@@ -20,7 +21,13 @@ import {
 
 const ORIGINAL_KEYS = ['enteredMm', 'marks', 'occurredAt', 'job', 'note'] as const;
 
-export type NamedMovement = Movement & Record<'job' | 'fromLocation' | 'toLocation', string | null>;
+export interface NamedMovement extends Movement {
+  job: string | null;
+  fromLocation: string | null;
+  toLocation: string | null;
+  /** For a use, the sum of its returned offcuts. */
+  returnedMm: number;
+}
 
 /** The selection that gives a `NamedMovement`. */
 export const MOVEMENT_COLUMNS = {
@@ -28,6 +35,7 @@ export const MOVEMENT_COLUMNS = {
   job: selectName('job', movements.jobId),
   fromLocation: selectName('location', movements.fromLocationId),
   toLocation: selectName('location', movements.toLocationId),
+  returnedMm: RETURNED_MM,
 };
 
 export interface MovementEdit extends Revision {

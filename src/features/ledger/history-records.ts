@@ -13,6 +13,7 @@ import { normalizeText } from '@/utils/text-fields';
 
 import type { Entry, EntryInputs } from './entries';
 import { applyEntry, EMPTY_STATE, replayHistory } from './replay';
+import { validateReturns } from './returns';
 
 export const LENGTH_KEYS = ['deltaMm', 'lengthBeforeMm', 'lengthAfterMm'] as const;
 export const ENTRY_COLUMNS = {
@@ -175,4 +176,5 @@ export async function rewriteHistories(
   await updateRows(transaction, movements, ENTRY_KEYS, revisedEntries);
   await updateRows(transaction, movements, LENGTH_KEYS, shiftedEntries);
   await updateRows(transaction, reels, STATE_KEYS, reelStates);
+  await validateReturns(transaction);
 }

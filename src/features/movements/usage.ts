@@ -1,4 +1,5 @@
 import { NO_NAME_ID } from '@/features/catalog/names';
+import { BILLED_MM_SQL } from '@/features/ledger/returns';
 import type { Session } from '@/utils/database/database';
 import { roundLengthMm } from '@/utils/units';
 
@@ -48,7 +49,7 @@ const LIST_JOBS_SQL = `
 
 const SUM_CABLE_TYPES_SQL = `
   SELECT (SELECT name FROM cable_types WHERE id = cable_type_id) AS cable_type,
-    sum(entered_mm) AS used_mm, count(*)
+    sum(${BILLED_MM_SQL}) AS used_mm, count(*)
   FROM ${STANDING_USES} AND job_id IS ? AND occurred_at >= ? AND occurred_at < ?
   GROUP BY cable_type_id
   ORDER BY used_mm DESC, cable_type`;
@@ -85,7 +86,7 @@ export async function sumJobUsage(
 }
 
 /**
- * Sums the entered lengths of the uses that are not removed, by job and cable type.
+ * Sums the entered lengths of the standing uses, less their returns, by job and cable type.
  * The job with the latest use is first, and the uses without a job are last.
  */
 export async function listUsage(session: Session, filter: UsageFilter): Promise<JobUsage[]> {

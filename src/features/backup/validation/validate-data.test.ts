@@ -31,6 +31,7 @@ test.each([
   ['reels', 'jacket_mark', { value: 12, unit: 'yd', direction: null }],
   ['reels', 'created_at', 9e15],
   ['movements', 'type', 'sold'],
+  ['movements', 'source_sequence', 999],
   ['movements', 'properties', 'text'],
   ['movements', 'properties', { photoFileName: '../cabletally.db' }],
   ['movements', 'properties', { widthMm: -1 }],

@@ -1,6 +1,7 @@
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import * as v from 'valibot';
 
+import { findOverReturnedUse } from '@/features/ledger/returns';
 import type { SqlConnection } from '@/utils/database/connection';
 import { findForeignKeyViolation } from '@/utils/database/migrate';
 
@@ -62,5 +63,9 @@ export async function validateData(
   }
   const violation = await findForeignKeyViolation(connection);
   if (violation) throw new BackupError('invalidData', violation);
+  const sequence = await findOverReturnedUse(connection);
+  if (sequence !== null) {
+    throw new BackupError('invalidData', `The returns of use ${sequence} exceed its length`);
+  }
   await validateHistories(connection, onProgress);
 }

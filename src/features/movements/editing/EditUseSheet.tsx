@@ -1,9 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/display/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { previewUse } from '@/features/ledger/preview';
+import { getBilledMm } from '@/features/ledger/returns';
+import { useLengthFormat } from '@/utils/i18n/length-format';
 
+import { ReturnButton } from '../offcuts/ReturnButton';
+import { UndoReturnButton } from '../offcuts/UndoReturnButton';
+import { useOffcuts } from '../offcuts/use-offcuts';
 import { UsePreview } from './previews';
 import { RemovalControls } from './RemovalControls';
 import { useAmountInput } from './use-amount-input';
@@ -13,9 +19,11 @@ import { UseFields } from './UseFields';
 
 export function EditUseSheet(props: EntrySheetProps): ReactNode {
   const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
   const editor = useEntryEditor(props);
   const confirmOveruse = useConfirmOveruse();
   const { movement, context, details } = editor;
+  const { use, offcuts } = useOffcuts(movement);
   const [savedAmount] = useState({
     lengthMm: movement.enteredMm ?? 0,
     lengthUnit: movement.lengthUnit ?? 'm',
@@ -25,12 +33,19 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
   const { amount } = input;
   const newAmount = amount && amount !== savedAmount ? amount : undefined;
   const effect = previewUse(context, newAmount);
+  const isBelowReturns = amount !== null && amount.lengthMm < use.returnedMm;
+  const hasInput = amount !== savedAmount || details.dateChoice !== null;
 
   async function submitEdit(): Promise<void> {
     if (!amount) return input.markRequired();
+    if (isBelowReturns) return;
     const affectsLength = newAmount !== undefined || details.dateChoice !== null;
     if (affectsLength && !(await confirmOveruse(editor.reelName, amount.lengthMm, effect))) return;
     await editor.saveEdit(newAmount, effect.finalLengthMm);
+  }
+
+  async function closeUnlessEdited(): Promise<void> {
+    if (!hasInput && !details.hasUnsavedText) await editor.sheet.close();
   }
 
   return (
@@ -38,7 +53,7 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
       controller={editor.sheet}
       title={t('movements.edit.useTitle')}
       hasSingleField={!input.isByMarks}
-      hasInput={amount !== savedAmount || details.dateChoice !== null}
+      hasInput={hasInput}
       hasUnsavedText={details.hasUnsavedText}
       onConfirm={submitEdit}
     >
@@ -48,7 +63,13 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
         input={input}
         details={details}
       >
-        {amount && (
+        {isBelowReturns && (
+          <Notice
+            tone="error"
+            message={t('offcuts.useTooShort', { length: formatLength(use.returnedMm) })}
+          />
+        )}
+        {amount && !isBelowReturns && (
           <UsePreview
             effect={effect}
             usedMm={amount.lengthMm}
@@ -56,7 +77,13 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
           />
         )}
       </UseFields>
-      <RemovalControls editor={editor} />
+      {getBilledMm(use) > 0 && (
+        <ReturnButton use={use} reelName={editor.reelName} onReturned={closeUnlessEdited} />
+      )}
+      {offcuts.map((offcut) => (
+        <UndoReturnButton key={offcut.reelId} offcut={offcut} />
+      ))}
+      <RemovalControls editor={editor} hasReturns={use.returnedMm > 0} />
     </Sheet>
   );
 }

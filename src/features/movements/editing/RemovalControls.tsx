@@ -15,8 +15,13 @@ import { useBatchUndo } from '../use-batch-undo';
 import { useUndoToast } from '../use-undo';
 import type { EntryEditor } from './use-entry-editor';
 
+interface RemovalControlsProps {
+  editor: EntryEditor;
+  hasReturns?: boolean;
+}
+
 /** Removes the entry, or undoes the whole action that it is part of. */
-export function RemovalControls({ editor }: { editor: EntryEditor }): ReactNode {
+export function RemovalControls({ editor, hasReturns = false }: RemovalControlsProps): ReactNode {
   const { movement, reelName: name, history, batch, sheet } = editor;
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
@@ -46,7 +51,12 @@ export function RemovalControls({ editor }: { editor: EntryEditor }): ReactNode 
 
   return (
     <>
-      {isRemovable(movement) && (
+      {hasReturns && (
+        <Text variant="caption" color="muted" align="center">
+          {t('offcuts.notRemovable')}
+        </Text>
+      )}
+      {isRemovable(movement) && !hasReturns && (
         <>
           <Button
             variant="danger"

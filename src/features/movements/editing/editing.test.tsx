@@ -8,6 +8,7 @@ import { createTestDatabase } from '@test/database';
 import {
   insertKnownReel,
   insertMarkedReel,
+  insertOffcut,
   insertReelA,
   insertUse,
   insertUseByMarks,
@@ -305,4 +306,55 @@ test('an entry opens the paywall after the subscription has expired', async () =
   await renderReel({ plan: 'expired' });
   await pressButton(/^Created, /);
   expect(getButton('Subscribe')).toBeOnTheScreen();
+});
+
+describe('the offcuts of a use of 100 m from 500 m', () => {
+  let use;
+  beforeEach(async () => {
+    reel = await insertKnownReel(database, 500, { name: 'Feeder' });
+    use = await insertUse(database, reel, 100, JOB);
+  });
+
+  test('a return of 40 m shows on the use, and its toast undoes it', async () => {
+    await renderReel();
+    await pressButton(/^Used, /);
+    await submitSheet('Return offcut', { 'Length returned': '40' });
+    expect(getHistoryLabels()[0]).toMatch(/40\.0\sm returned/);
+    await pressButton('Undo');
+    expect(await readJobTotals(database)).toEqual({ 'Mill Lane': 100 });
+  });
+
+  test('a return is limited to the displayed length of the use, which returns all of it', async () => {
+    await renderReel({ settings: { lengthUnit: 'ft' } });
+    await pressButton(/^Used, /);
+    await submitSheet('Return offcut', { 'Length returned': '328.2' });
+    expectAlert(/^At most 328\.1\sft/);
+    await fillFields({ 'Length returned': '328.1' });
+    await pressButton('Confirm');
+    expect(await readJobTotals(database)).toEqual({ 'Mill Lane': 0 });
+  });
+
+  test('the use refuses a length below its return', async () => {
+    await insertOffcut(database, use, 40);
+    await renderReel();
+    await submitSheet(/^Used, /, { 'Length used': '30' });
+    expectAlert(/^40\.0\sm of this use was returned/);
+  });
+
+  test('the use offers its removal only once its return is undone', async () => {
+    await insertOffcut(database, use, 40);
+    await renderReel();
+    await pressButton(/^Used, /);
+    expect(queryButtons('Remove this use')).toEqual([]);
+    await pressButton(/^Undo the return of 40/);
+    await pressButton('Undo');
+    expect(getButton('Remove this use')).toBeOnTheScreen();
+  });
+
+  test('the first entry of the offcut edits the length returned', async () => {
+    reel = await insertOffcut(database, use, 40);
+    await renderReel();
+    await submitSheet(/^Created, .*Returned offcut/, { 'Length returned': '25' });
+    expect(await readJobTotals(database)).toEqual({ 'Mill Lane': 75 });
+  });
 });

@@ -1,9 +1,9 @@
-import { type ComponentType, useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useRead } from '@/components/use-read';
 import { findUndoableBatch } from '@/features/ledger/batches';
-import { getMovement } from '@/features/ledger/corrections';
+import { getMovement, type NamedMovement } from '@/features/ledger/corrections';
 import { readHistory } from '@/features/ledger/history-records';
 import { findReel } from '@/features/ledger/reel-records';
 import { hasEditableLength } from '@/features/ledger/revisions';
@@ -11,29 +11,37 @@ import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Session } from '@/utils/database/database';
 import type { Movement } from '@/utils/database/schema/movements';
 
+import { EditReturnSheet } from '../offcuts/EditReturnSheet';
 import { EditLengthSheet } from './EditLengthSheet';
 import { EditUseSheet } from './EditUseSheet';
 import { EntryNoteSheet, RemovedEntrySheet } from './entry-sheets';
 import type { EntrySheetProps } from './use-entry-editor';
 
-async function readSheetData(
-  session: Session,
-  sequence: number,
-): Promise<Omit<EntrySheetProps, 'onClosed'>> {
+interface SheetData extends Omit<EntrySheetProps, 'onClosed'> {
+  /** For the first entry of an offcut, the use that it was returned from. */
+  sourceUse: NamedMovement | null;
+}
+
+async function readSheetData(session: Session, sequence: number): Promise<SheetData> {
   const movement = await getMovement(session, sequence);
-  const { reelId, batchId } = movement;
+  const { reelId, batchId, sourceSequence } = movement;
   return {
     movement,
     reelName: (await findReel(session, reelId))?.name ?? movement.reelName,
     history: await readHistory(session, reelId),
     batch: batchId === null ? null : await findUndoableBatch(session, batchId),
+    sourceUse: sourceSequence === null ? null : await getMovement(session, sourceSequence),
   };
 }
 
-function selectSheet(movement: Movement): ComponentType<EntrySheetProps> {
-  if (movement.removedAt !== null) return RemovedEntrySheet;
-  if (movement.type === 'used') return EditUseSheet;
-  return hasEditableLength(movement) ? EditLengthSheet : EntryNoteSheet;
+function renderSheet({ sourceUse, ...data }: SheetData, onClosed: () => void): ReactNode {
+  const { movement } = data;
+  const props = { ...data, onClosed };
+  if (movement.removedAt !== null) return <RemovedEntrySheet {...props} />;
+  if (movement.type === 'used') return <EditUseSheet {...props} />;
+  if (sourceUse) return <EditReturnSheet {...props} sourceUse={sourceUse} />;
+  if (hasEditableLength(movement)) return <EditLengthSheet {...props} />;
+  return <EntryNoteSheet {...props} />;
 }
 
 /** Returns a function that opens a movement for editing or removal. Call it below a `Screen`. */
@@ -46,8 +54,7 @@ export function useOpenEntrySheet(): (movement: Pick<Movement, 'sequence'>) => v
       runPremium(async () => {
         const data = await read((session) => readSheetData(session, sequence));
         if (!data) return;
-        const EntrySheet = selectSheet(data.movement);
-        showSheet((onClosed) => <EntrySheet {...data} onClosed={onClosed} />);
+        showSheet((onClosed) => renderSheet(data, onClosed));
       }),
     [read, runPremium, showSheet],
   );

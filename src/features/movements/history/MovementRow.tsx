@@ -16,7 +16,7 @@ import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
 
 import { useDayFormat } from '../use-day-format';
-import { type MovementTexts, useMovementTexts } from './use-movement-texts';
+import { type MovementTexts, useMovementFormat } from './use-movement-texts';
 
 const TYPE_ICONS = {
   created: Plus,
@@ -79,7 +79,7 @@ function RowContent({
 export function MovementSummary({ movement }: { movement: NamedMovement }): ReactNode {
   const { isLargeText } = useLayout();
   const styles = useStyles();
-  const texts = useMovementTexts(movement);
+  const texts = useMovementFormat()(movement);
   return (
     <View accessible style={!isLargeText && styles.columns}>
       <RowContent movement={movement} subject={movement.job} {...texts} />
@@ -121,7 +121,7 @@ export const MovementRow = memo(function MovementRow({
   const { isLargeText } = useLayout();
   const styles = useStyles();
   const day = useDayFormat().formatDay(movement.occurredAt);
-  const texts = useMovementTexts(movement);
+  const texts = useMovementFormat()(movement);
   const { job } = movement;
   const subject = reelLabel ?? job;
   const detailLines = reelLabel && job ? [job, ...texts.detailLines] : texts.detailLines;

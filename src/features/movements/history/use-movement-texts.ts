@@ -22,15 +22,12 @@ export interface MovementTexts {
   result: string | null;
 }
 
-export function useMovementTexts(movement: NamedMovement): MovementTexts {
+export function useMovementFormat(): (movement: NamedMovement) => MovementTexts {
   const { t } = useTranslation();
   const { formatInput } = useLocale();
   const { formatDay, formatMovementTime } = useDayFormat();
   const { formatDelta, formatLength, lengthUnit } = useLengthFormat();
   const formatUnlogged = useUnloggedFormat();
-  const { type, method, enteredMm, marks, original, note } = movement;
-  const lengths = getDisplayedLengths(movement, lengthUnit);
-  const usedMm = type === 'used' ? enteredMm : null;
 
   function formatEntered(lengthMm: number): string {
     if (lengthMm === getDisplayedLengthMm(lengthMm, lengthUnit)) return formatLength(lengthMm);
@@ -51,7 +48,9 @@ export function useMovementTexts(movement: NamedMovement): MovementTexts {
     return t('movements.row.moved', { from, to });
   }
 
-  function describeMethod(): string | null {
+  function describeMethod(movement: NamedMovement): string | null {
+    const { type, method, marks, sourceSequence } = movement;
+    if (sourceSequence !== null) return t('offcuts.entry');
     if (type === 'moved') return describeMove(movement);
     if (marks) return formatMarks(marks);
     if (method) return t(`movements.methods.${method}`);
@@ -70,33 +69,41 @@ export function useMovementTexts(movement: NamedMovement): MovementTexts {
     return t('movements.row.editedFrom', { values: values.join(' · ') });
   }
 
-  const typeName = t(`movements.types.${type}`);
-  const firstLine = [formatMovementTime(movement), describeMethod()].filter(Boolean).join(' · ');
-  const lastLines = [original && describeOriginal(original), note];
+  return (movement) => {
+    const { type, enteredMm, returnedMm, original, note } = movement;
+    const lengths = getDisplayedLengths(movement, lengthUnit);
+    const usedMm = type === 'used' ? enteredMm : null;
+    const typeName = t(`movements.types.${type}`);
+    const firstLine = [formatMovementTime(movement), describeMethod(movement)]
+      .filter(Boolean)
+      .join(' · ');
+    const lastLines = [original && describeOriginal(original), note];
 
-  if (movement.removedAt !== null) {
-    const changeMm = usedMm === null ? lengths.deltaMm : -usedMm;
+    if (movement.removedAt !== null) {
+      const changeMm = usedMm === null ? lengths.deltaMm : -usedMm;
+      return {
+        typeName,
+        detailLines: listTexts([firstLine, ...lastLines]),
+        change: enteredMm === null ? null : formatDelta(changeMm),
+        result: t('movements.row.removed'),
+      };
+    }
+    const showsEntered = usedMm !== null && formatLength(usedMm) !== formatLength(-lengths.deltaMm);
     return {
       typeName,
-      detailLines: listTexts([firstLine, ...lastLines]),
-      change: enteredMm === null ? null : formatDelta(changeMm),
-      result: t('movements.row.removed'),
+      detailLines: listTexts([
+        firstLine,
+        showsEntered ? t('movements.row.entered', { length: formatEntered(usedMm) }) : null,
+        returnedMm > 0 ? t('offcuts.returned', { length: formatLength(returnedMm) }) : null,
+        formatUnlogged(getUnloggedMm(lengths)),
+        ...lastLines,
+      ]),
+      change: enteredMm === null ? null : formatDelta(lengths.deltaMm),
+      result:
+        enteredMm === null
+          ? null
+          : t('movements.row.left', { length: formatLength(lengths.lengthAfterMm) }),
     };
-  }
-  const showsEntered = usedMm !== null && formatLength(usedMm) !== formatLength(-lengths.deltaMm);
-  return {
-    typeName,
-    detailLines: listTexts([
-      firstLine,
-      showsEntered ? t('movements.row.entered', { length: formatEntered(usedMm) }) : null,
-      formatUnlogged(getUnloggedMm(lengths)),
-      ...lastLines,
-    ]),
-    change: enteredMm === null ? null : formatDelta(lengths.deltaMm),
-    result:
-      enteredMm === null
-        ? null
-        : t('movements.row.left', { length: formatLength(lengths.lengthAfterMm) }),
   };
 }
 

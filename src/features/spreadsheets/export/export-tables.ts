@@ -1,4 +1,5 @@
-import { and, gt, lte, max } from 'drizzle-orm';
+import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import type { TFunction } from 'i18next';
 
 import { selectName } from '@/features/catalog/names';
@@ -78,6 +79,15 @@ const reelTable: ExportTable = {
   },
 };
 
+/** The use that a return came from, and for any other movement the movement itself. */
+const source = alias(movements, 'source');
+
+/** What a movement adds to its job's total, so that the column adds up to the usage. */
+const USED_MM = sql<number | null>`CASE
+  WHEN ${movements.sourceSequence} IS NOT NULL THEN -${movements.enteredMm}
+  WHEN ${movements.type} = 'used' AND ${movements.removedAt} IS NULL THEN ${movements.enteredMm}
+  END`;
+
 const movementTable: ExportTable = {
   getHeaders: ({ t, lengthUnit }) => [
     t('spreadsheets.headers.date'),
@@ -106,14 +116,15 @@ const movementTable: ExportTable = {
     const yesLabel = t('spreadsheets.yes');
     const rows = await session
       .select({
-        occurredAt: movements.occurredAt,
+        occurredAt: source.occurredAt,
         reelName: movements.reelName,
-        cableType: selectName('cableType', movements.cableTypeId),
+        cableType: selectName('cableType', source.cableTypeId),
         type: movements.type,
         deltaMm: movements.deltaMm,
         lengthAfterMm: movements.lengthAfterMm,
-        enteredMm: movements.enteredMm,
-        job: selectName('job', movements.jobId),
+        usedMm: USED_MM,
+        sourceSequence: movements.sourceSequence,
+        job: selectName('job', source.jobId),
         note: movements.note,
         method: movements.method,
         removedAt: movements.removedAt,
@@ -121,6 +132,10 @@ const movementTable: ExportTable = {
         marks: movements.marks,
       })
       .from(movements)
+      .innerJoin(
+        source,
+        eq(source.sequence, sql`coalesce(${movements.sourceSequence}, ${movements.sequence})`),
+      )
       .where(
         and(
           gt(movements.sequence, pageIndex * MOVEMENTS_PER_PAGE),
@@ -128,15 +143,14 @@ const movementTable: ExportTable = {
         ),
       )
       .orderBy(movements.sequence);
-    return rows.map(({ enteredMm, removedAt, ...movement }) => [
+    return rows.map(({ usedMm, removedAt, ...movement }) => [
       new Date(movement.occurredAt),
       movement.reelName,
       movement.cableType,
-      typeLabels[movement.type],
+      movement.sourceSequence === null ? typeLabels[movement.type] : t('offcuts.entry'),
       convertFromMm(movement.deltaMm, lengthUnit),
       convertFromMm(movement.lengthAfterMm, lengthUnit),
-      // Blank when undone, so that the column adds up to the usage.
-      enteredMm === null || removedAt !== null ? null : convertFromMm(enteredMm, lengthUnit),
+      usedMm === null ? null : convertFromMm(usedMm, lengthUnit),
       movement.job,
       movement.note,
       movement.method && methodLabels[movement.method],

@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
-import { setMovementRemoved } from '@/features/ledger/corrections';
+import { editMovement, setMovementRemoved } from '@/features/ledger/corrections';
 import { createReels } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createMonthRange } from '@/features/movements/filters/date-range';
 import { createTestDatabase } from '@test/database';
 import { createMemoryFileService } from '@test/memory-file-service';
-import { insertKnownReel, insertUse } from '@test/reels';
+import { insertKnownReel, insertOffcut, insertUse } from '@test/reels';
 import { exportCsv } from '@test/spreadsheets';
 
 const JANUARY_31 = new Date(2027, 0, 31, 23, 30).getTime();
@@ -59,6 +59,33 @@ test('an undone use is marked and has no used length', async () => {
   const movement = await insertUse(database, reel, 10);
   await database.write((transaction) => setMovementRemoved(transaction, movement, true));
   expect((await exportRecords('movements'))[1]).toMatchObject({ Undone: 'Yes', 'Used (m)': '' });
+});
+
+describe('after a use of 100 m and a return of 40 m on the next day', () => {
+  let use;
+  beforeEach(async () => {
+    use = await insertUse(database, reel, 100, { job: 'Depot' });
+    Date.now.mockReturnValue(FEBRUARY_1);
+    await insertOffcut(database, use, 40);
+  });
+
+  test('the used lengths of the movements add up to 60 m', async () => {
+    const records = await exportRecords('movements');
+    expect(records.map((record) => record['Used (m)'])).toEqual(['', '100', '-40']);
+  });
+
+  test('the return has the present job and the date of its use', async () => {
+    await database.write((transaction) => editMovement(transaction, use.sequence, { job: 'Mill' }));
+    expect((await exportRecords('movements'))[2]).toMatchObject({
+      Date: '2027-01-31 23:30:00',
+      Movement: 'Returned offcut',
+      Job: 'Mill',
+    });
+  });
+
+  test('the usage has 60 m', async () => {
+    expect(await exportRecords('usage')).toMatchObject([{ 'Used (m)': '60', Uses: '1' }]);
+  });
 });
 
 describe('with several pages of movements', () => {

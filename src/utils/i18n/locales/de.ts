@@ -7,6 +7,7 @@ import { legal } from './de/legal';
 import { measure } from './de/measure';
 import { movements } from './de/movements';
 import { names } from './de/names';
+import { offcuts } from './de/offcuts';
 import { premium } from './de/premium';
 import { reelForm } from './de/reel-form';
 import { reels } from './de/reels';
@@ -25,6 +26,7 @@ export const de = {
   measure,
   movements,
   names,
+  offcuts,
   premium,
   reelForm,
   reels,

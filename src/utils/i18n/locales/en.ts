@@ -7,6 +7,7 @@ import { legal } from './en/legal';
 import { measure } from './en/measure';
 import { movements } from './en/movements';
 import { names } from './en/names';
+import { offcuts } from './en/offcuts';
 import { premium } from './en/premium';
 import { reelForm } from './en/reel-form';
 import { reels } from './en/reels';
@@ -25,6 +26,7 @@ export const en = {
   measure,
   movements,
   names,
+  offcuts,
   premium,
   reelForm,
   reels,

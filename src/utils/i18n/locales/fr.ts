@@ -7,6 +7,7 @@ import { legal } from './fr/legal';
 import { measure } from './fr/measure';
 import { movements } from './fr/movements';
 import { names } from './fr/names';
+import { offcuts } from './fr/offcuts';
 import { premium } from './fr/premium';
 import { reelForm } from './fr/reel-form';
 import { reels } from './fr/reels';
@@ -25,6 +26,7 @@ export const fr = {
   measure,
   movements,
   names,
+  offcuts,
   premium,
   reelForm,
   reels,

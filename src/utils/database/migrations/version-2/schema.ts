@@ -148,6 +148,8 @@ export const INDEX_STATEMENTS = [
   'CREATE INDEX movements_by_job ON movements (job_id, position)',
   'CREATE INDEX movements_by_date ON movements (occurred_at, position)',
   'CREATE INDEX movements_by_batch ON movements (batch_id) WHERE batch_id IS NOT NULL',
+  `CREATE INDEX returns_by_use ON movements (source_sequence, entered_mm)
+    WHERE source_sequence IS NOT NULL`,
   "CREATE INDEX creations_by_number ON movements (reel_number) WHERE type = 'created'",
   `CREATE INDEX standing_uses_by_job ON movements (job_id, occurred_at, cable_type_id, entered_mm)
     WHERE type = 'used' AND removed_at IS NULL`,

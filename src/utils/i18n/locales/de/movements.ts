@@ -97,6 +97,7 @@ export const movements: Translation<typeof english> = {
     restored_one: 'Die Änderung wird bei {{count}} Trommel zurückgenommen.',
     restored_other: 'Die Änderung wird bei {{count}} Trommeln zurückgenommen.',
     fields: {
+      offcut: 'Rest zurückgegeben',
       name: 'Name',
       reference: 'Referenz',
       cableTypeId: 'Kabeltyp',

@@ -94,6 +94,7 @@ export const movements = {
     restored_one: 'The change is taken back on {{count}} reel.',
     restored_other: 'The change is taken back on {{count}} reels.',
     fields: {
+      offcut: 'offcut returned',
       name: 'name',
       reference: 'reference',
       cableTypeId: 'cable type',

@@ -97,6 +97,7 @@ export const movements: Translation<typeof english> = {
     restored_one: 'La modification est annulée sur {{count}} touret.',
     restored_other: 'La modification est annulée sur {{count}} tourets.',
     fields: {
+      offcut: 'chute rendue',
       name: 'nom',
       reference: 'référence',
       cableTypeId: 'type de câble',
