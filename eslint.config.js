@@ -9,6 +9,7 @@ const LAYERS = [
   ['features/home'],
   ['features/jobs', 'features/stock', 'features/backup', 'features/spreadsheets'],
   ['features/reels', 'features/calculator'],
+  ['features/reports'],
   ['features/movements', 'features/reservations'],
   ['features/ledger', 'features/templates'],
   ['features/catalog'],

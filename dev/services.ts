@@ -1,11 +1,13 @@
 import type { Services } from '@/features/shell/ServicesProvider';
 import { deviceScratchDatabase, openDeviceDatabase } from '@/utils/database/device-database';
 import { createDeviceFileService } from '@/utils/files/device-file-service';
+import { devicePrintService } from '@/utils/printing/device-print-service';
 
 import { createBrowserFileService } from './browser-file-service';
 import { isBrowser, parameters } from './environment';
 import { SEED_NAMES, seedDatabase } from './seed';
 import { createStandInBilling, PLANS, STORE_BEHAVIORS } from './stand-in-billing';
+import { standInPrinting } from './stand-in-printing';
 
 const PLAN_STORAGE_KEY = 'cabletally-dev-plan';
 
@@ -30,6 +32,7 @@ export const services: Services = {
   },
   scratchDatabase: deviceScratchDatabase,
   files: browserFiles ?? createDeviceFileService(),
+  printing: isBrowser ? standInPrinting : devicePrintService,
   billing: createStandInBilling({
     plan: findOption(PLANS, parameters.get('plan') ?? storage?.getItem(PLAN_STORAGE_KEY)),
     behavior: findOption(STORE_BEHAVIORS, parameters.get('store')),

@@ -6,6 +6,7 @@ import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
 import { seedDatabase } from '../dev/seed';
 import { createStandInBilling } from '../dev/stand-in-billing';
+import { standInPrinting } from '../dev/stand-in-printing';
 import { createTestDatabase, createTestScratchDatabase } from './database';
 import { createMemoryFileService } from './memory-file-service';
 import { waitForIdle } from './screen-actions';
@@ -18,6 +19,7 @@ export async function renderApp({
   plan = 'premium',
   billing = createStandInBilling({ plan }),
   files = createMemoryFileService(),
+  printing = { ...standInPrinting, readAsset: async () => new Uint8Array() },
   database: providedDatabase = null,
   scratchDatabase = createTestScratchDatabase(),
   openDatabase = null,
@@ -33,6 +35,7 @@ export async function renderApp({
     openDatabase: openDatabase ?? (async () => database),
     scratchDatabase,
     files,
+    printing,
     billing,
   };
   renderRouter('./src/app', {

@@ -7,6 +7,7 @@ import type { MigrationListener } from '@/utils/database/migrate';
 import { type ScratchDatabase, ScratchDatabaseContext } from '@/utils/database/scratch-database';
 import type { FileService } from '@/utils/files/file-service';
 import { FileServiceContext } from '@/utils/files/file-service-context';
+import { type PrintService, PrintServiceContext } from '@/utils/printing/print-service';
 import { useRequiredContext } from '@/utils/required-context';
 
 /** Everything that an entry point hands to the app. */
@@ -14,6 +15,7 @@ export interface Services {
   openDatabase: (onProgress: MigrationListener) => Promise<Database>;
   scratchDatabase: ScratchDatabase;
   files: FileService;
+  printing: PrintService;
   /** Null in a build without billing. */
   billing: BillingService | null;
 }
@@ -31,7 +33,9 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
       <BillingServiceContext value={services.billing}>
         <FileServiceContext value={services.files}>
           <ScratchDatabaseContext value={services.scratchDatabase}>
-            <LayoutProvider>{children}</LayoutProvider>
+            <PrintServiceContext value={services.printing}>
+              <LayoutProvider>{children}</LayoutProvider>
+            </PrintServiceContext>
           </ScratchDatabaseContext>
         </FileServiceContext>
       </BillingServiceContext>

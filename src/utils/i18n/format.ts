@@ -9,6 +9,7 @@ export interface Formatters {
   formatInput: (value: number, maxFractionDigits?: number) => string;
   /** Day and month, plus the year when it is not the current one. */
   formatDate: (timestamp: number) => string;
+  formatFullDate: (timestamp: number) => string;
   formatTime: (timestamp: number) => string;
   formatDateTime: (timestamp: number) => string;
   formatMonth: (timestamp: number) => string;
@@ -66,6 +67,7 @@ export function createFormatters({
     formatNumber,
     formatInput,
     formatDate,
+    formatFullDate: formatDayWithYear,
     formatTime,
     formatDateTime: (timestamp) => `${formatDate(timestamp)} ${formatTime(timestamp)}`,
     formatWeekday: createDateFormatter(languageTag, { weekday: 'short' }),

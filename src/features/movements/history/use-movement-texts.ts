@@ -22,7 +22,10 @@ export interface MovementTexts {
   result: string | null;
 }
 
-export function useMovementFormat(): (movement: NamedMovement) => MovementTexts {
+/** `formatPastDay` replaces `Today` and `Yesterday` in a text that is read on another day. */
+export function useMovementFormat(
+  formatPastDay?: (timestamp: number) => string,
+): (movement: NamedMovement) => MovementTexts {
   const { t } = useTranslation();
   const { formatInput } = useLocale();
   const { formatDay, formatMovementTime } = useDayFormat();
@@ -61,7 +64,7 @@ export function useMovementFormat(): (movement: NamedMovement) => MovementTexts 
     const values = [
       typeof inputs.enteredMm === 'number' && formatEntered(inputs.enteredMm),
       inputs.marks && formatMarks(inputs.marks),
-      inputs.occurredAt !== undefined && formatDay(inputs.occurredAt),
+      inputs.occurredAt !== undefined && (formatPastDay ?? formatDay)(inputs.occurredAt),
       inputs.job !== undefined && (inputs.job ?? t('movements.filters.noJob')),
       inputs.note,
     ].filter(Boolean);

@@ -11,6 +11,7 @@ import { offcuts } from './de/offcuts';
 import { premium } from './de/premium';
 import { reelForm } from './de/reel-form';
 import { reels } from './de/reels';
+import { reports } from './de/reports';
 import { settings } from './de/settings';
 import { spreadsheets } from './de/spreadsheets';
 import { stock } from './de/stock';
@@ -30,6 +31,7 @@ export const de = {
   premium,
   reelForm,
   reels,
+  reports,
   settings,
   spreadsheets,
   stock,

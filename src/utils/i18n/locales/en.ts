@@ -11,6 +11,7 @@ import { offcuts } from './en/offcuts';
 import { premium } from './en/premium';
 import { reelForm } from './en/reel-form';
 import { reels } from './en/reels';
+import { reports } from './en/reports';
 import { settings } from './en/settings';
 import { spreadsheets } from './en/spreadsheets';
 import { stock } from './en/stock';
@@ -30,6 +31,7 @@ export const en = {
   premium,
   reelForm,
   reels,
+  reports,
   settings,
   spreadsheets,
   stock,

@@ -11,6 +11,7 @@ import { offcuts } from './fr/offcuts';
 import { premium } from './fr/premium';
 import { reelForm } from './fr/reel-form';
 import { reels } from './fr/reels';
+import { reports } from './fr/reports';
 import { settings } from './fr/settings';
 import { spreadsheets } from './fr/spreadsheets';
 import { stock } from './fr/stock';
@@ -30,6 +31,7 @@ export const fr = {
   premium,
   reelForm,
   reels,
+  reports,
   settings,
   spreadsheets,
   stock,

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/controls/IconButton';
+import { ListRow } from '@/components/controls/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useShowSheet } from '@/components/overlays/SheetHost';
+import { useSheet } from '@/components/overlays/use-sheet';
+
+export interface ShareOption {
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  isDisabled?: boolean;
+  onShare: () => Promise<void>;
+}
+
+interface ShareButtonProps {
+  options: ShareOption[];
+}
+
+function ShareSheet({ options, onClosed }: ShareButtonProps & { onClosed: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClosed);
+  return (
+    <Sheet controller={sheet} title={t('reports.share')}>
+      {options.map(({ onShare, ...option }) => (
+        <ListRow key={option.title} {...option} onPress={() => sheet.close().then(onShare)} />
+      ))}
+    </Sheet>
+  );
+}
+
+/** A title bar's Share control. It lists the files that its screen can send. */
+export function ShareButton({ options }: ShareButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const showSheet = useShowSheet();
+  return (
+    <IconButton
+      label={t('reports.share')}
+      icon={Share}
+      onPress={() => showSheet((onClosed) => <ShareSheet options={options} onClosed={onClosed} />)}
+    />
+  );
+}
