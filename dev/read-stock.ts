@@ -1,8 +1,4 @@
 // Prints the reels that the app would import from a CSV or .xlsx file into an empty database.
-import { readFile, stat } from 'node:fs/promises';
-import { basename } from 'node:path';
-import { parseArgs } from 'node:util';
-
 import type { NewReel } from '@/features/ledger/reel-writes';
 import {
   formatSourceLabel,
@@ -10,7 +6,7 @@ import {
 } from '@/features/spreadsheets/import/length-source-format';
 import { describeOmissions } from '@/features/spreadsheets/import/omissions';
 import { planImport } from '@/features/spreadsheets/import/plan-import';
-import { formatProblem, formatRowPosition } from '@/features/spreadsheets/import/problem-messages';
+import { formatProblem } from '@/features/spreadsheets/import/problem-messages';
 import {
   hasLengthSource,
   replaceLengthSource,
@@ -21,67 +17,20 @@ import {
   readStockFile,
   type StockFile,
   type StockLayout,
-  type StockSheet,
 } from '@/features/spreadsheets/read/read-stock-file';
 import { parseStockRows } from '@/features/spreadsheets/read/stock-rows';
-import { createI18n } from '@/utils/i18n/i18n';
-import { formatFileError } from '@/utils/spreadsheet/messages';
-import type { NumberAnswers } from '@/utils/spreadsheet/number-questions';
-import { ImportFileError } from '@/utils/spreadsheet/table';
+import type { ReadableFile } from '@/utils/files/file-service';
+import { formatRowPosition } from '@/utils/spreadsheet/messages';
 
-const USAGE =
-  'Usage: npm run read-stock -- FILE [--unit m|ft] [--decimal-mark .|,] [--length-column NUMBER|HEADER] [--worksheet NAME]...';
-
-const { t } = createI18n('en');
-const messageContext = { t, formatNumber: (value: number) => value.toLocaleString('en') };
-
-interface Arguments extends NumberAnswers {
-  path: string;
-  lengthAnswer: string | undefined;
-  worksheetNames: string[] | undefined;
-}
-
-function parseArguments(): Arguments {
-  const { positionals, values } = parseArgs({
-    allowPositionals: true,
-    options: {
-      unit: { type: 'string' },
-      'decimal-mark': { type: 'string' },
-      'length-column': { type: 'string' },
-      worksheet: { type: 'string', multiple: true },
-    },
-  });
-  const [path] = positionals;
-  const { unit = 'm', 'decimal-mark': decimalMark = null } = values;
-  if (path === undefined || positionals.length > 1) throw new Error(USAGE);
-  if (unit !== 'm' && unit !== 'ft') throw new Error(USAGE);
-  if (decimalMark !== null && decimalMark !== '.' && decimalMark !== ',') throw new Error(USAGE);
-  return {
-    path,
-    assumedUnit: unit,
-    decimalMark,
-    lengthAnswer: values['length-column'],
-    worksheetNames: values.worksheet,
-  };
-}
-
-function findSheets(file: StockFile, worksheetName: string): StockSheet[] {
-  const sheets = file.sheets.filter((sheet) => sheet.worksheetName === worksheetName);
-  if (sheets.length === 0) throw new Error(`No visible worksheet is named "${worksheetName}".`);
-  return sheets;
-}
-
-function formatLengthQuestion(layout: StockLayout): string {
-  const optionLines = layout.lengthOptions.map(
-    (source, index) =>
-      `  ${index + 1}. ${formatSourceLabel(source, layout, t)}: ${formatSourceSample(source, layout)}`,
-  );
-  const hint =
-    optionLines.length > 0
-      ? 'Pass --length-column with one of these numbers, or with a header.'
-      : `Pass --length-column with one of its headers: ${layout.headers.join(', ')}`;
-  return [t('spreadsheets.lengthQuestion'), ...optionLines, hint].join('\n');
-}
+import {
+  type Arguments,
+  formatLengthQuestion,
+  formatMarkQuestion,
+  messageContext,
+  runSheetCommand,
+  selectSheets,
+  t,
+} from './sheet-command';
 
 /** Applies `answer`, an option's number or a header. Throws the question if it stays open. */
 function selectColumns(layout: StockLayout, answer: string | undefined): StockColumns {
@@ -94,12 +43,15 @@ function selectColumns(layout: StockLayout, answer: string | undefined): StockCo
     return replaceLengthSource(matchedColumns, { length, count });
   }
   if (hasLengthSource(matchedColumns)) return matchedColumns;
-  throw new Error(formatLengthQuestion(layout));
+  const options = lengthOptions.map(
+    (source) => `${formatSourceLabel(source, layout, t)}: ${formatSourceSample(source, layout)}`,
+  );
+  throw new Error(formatLengthQuestion(t('spreadsheets.lengthQuestion'), options, headers));
 }
 
 function createOptions(file: StockFile, args: Arguments): ReadOptions {
-  const { assumedUnit, decimalMark, lengthAnswer, worksheetNames } = args;
-  const sheets = worksheetNames?.flatMap((name) => findSheets(file, name)) ?? file.defaultSheets;
+  const { assumedUnit, decimalMark, lengthAnswer } = args;
+  const sheets = selectSheets(file, args);
   const isAnswerUsed = sheets.some(
     ({ layout }) => layout.lengthOptions.length > 0 || layout.headers.includes(lengthAnswer ?? ''),
   );
@@ -109,7 +61,7 @@ function createOptions(file: StockFile, args: Arguments): ReadOptions {
   const columnsByLayout = new Map(
     sheets.map(({ layout }) => [layout, selectColumns(layout, lengthAnswer)]),
   );
-  return { sheets: [...new Set(sheets)], columnsByLayout, assumedUnit, decimalMark };
+  return { sheets, columnsByLayout, assumedUnit, decimalMark };
 }
 
 /** The fields after `lengthMm` are present only when they have a value. */
@@ -125,14 +77,9 @@ function buildEntry({ details: { color, note, ...details }, measurement }: NewRe
   };
 }
 
-async function printStock(): Promise<void> {
-  const args = parseArguments();
-  const { path, assumedUnit, decimalMark } = args;
-  const file = await readStockFile({
-    name: basename(path),
-    size: (await stat(path)).size,
-    read: async (offset, length) => (await readFile(path)).subarray(offset, offset + length),
-  });
+async function printStock(source: ReadableFile, args: Arguments): Promise<void> {
+  const { assumedUnit } = args;
+  const file = await readStockFile(source);
   const options = createOptions(file, args);
   const stock = parseStockRows(options);
   const { additions, problems } = planImport(
@@ -145,12 +92,8 @@ async function printStock(): Promise<void> {
     (problem) =>
       `${formatRowPosition(problem, t)}: ${formatProblem(problem, assumedUnit, messageContext)}`,
   );
-  if (stock.ambiguousCell && !decimalMark) {
-    errors.push(
-      t('spreadsheets.decimalMark.question', { text: stock.ambiguousCell.text }),
-      'Pass --decimal-mark with "." or ",".',
-    );
-  }
+  const markQuestion = formatMarkQuestion(stock, args);
+  if (markQuestion) errors.push(markQuestion);
   if (errors.length > 0) throw new Error(errors.join('\n'));
 
   for (const omission of describeOmissions({ file, options, stock }, t)) console.warn(omission);
@@ -158,9 +101,4 @@ async function printStock(): Promise<void> {
   console.log(JSON.stringify(additions.map(buildEntry), null, 2));
 }
 
-printStock().catch((error: Error) => {
-  console.error(
-    error instanceof ImportFileError ? formatFileError(error, messageContext) : error.message,
-  );
-  process.exitCode = 1;
-});
+void runSheetCommand('read-stock', printStock);

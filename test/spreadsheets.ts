@@ -1,6 +1,7 @@
 import { REEL_COLUMNS } from '@/features/ledger/reel-records';
-import { getCsvDialect } from '@/features/spreadsheets/export/csv-format';
-import { shareCsv } from '@/features/spreadsheets/export/share-csv';
+import { getCsvDialect } from '@/features/reports/csv/csv-format';
+import { shareCsv } from '@/features/reports/csv/share-csv';
+import { EXPORT_TABLES } from '@/features/spreadsheets/export/export-tables';
 import { applyImport } from '@/features/spreadsheets/import/apply-import';
 import { planImport } from '@/features/spreadsheets/import/plan-import';
 import { isSelectedByDefault } from '@/features/spreadsheets/import/reel-changes';
@@ -60,7 +61,7 @@ export async function exportCsv(
 ) {
   const decimalMark = language === 'en' ? '.' : ',';
   await shareCsv(database, files, {
-    kind,
+    table: EXPORT_TABLES[kind],
     t: createI18n(language).t,
     dialect: getCsvDialect({ languageTag: language, decimalMark }),
     lengthUnit: 'm',

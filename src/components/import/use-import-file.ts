@@ -18,6 +18,8 @@ export type ImportFileState<Content> =
 export function useImportFile<Content>(readFile: (file: ReadableFile) => Promise<Content>): {
   state: ImportFileState<Content>;
   chooseFile: () => Promise<void>;
+  /** Takes the content from another source. A null result keeps the current state. */
+  loadContent: (readContent: () => Promise<Content | null>) => Promise<void>;
 } {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
@@ -26,14 +28,12 @@ export function useImportFile<Content>(readFile: (file: ReadableFile) => Promise
   // The document picker rejects a second call while it is open.
   const isChoosingRef = useRef(false);
 
-  async function chooseFile(): Promise<void> {
+  async function loadContent(readContent: () => Promise<Content | null>): Promise<void> {
     if (isChoosingRef.current) return;
     isChoosingRef.current = true;
     try {
-      const pickedFile = await files.pickFile(() => setState({ status: 'reading' }));
-      if (!pickedFile) return;
-      await yieldToEventLoop();
-      setState({ status: 'loaded', file: await readFile(pickedFile), fileId: createId() });
+      const file = await readContent();
+      if (file) setState({ status: 'loaded', file, fileId: createId() });
     } catch (error) {
       if (error instanceof ImportFileError) {
         setState({ status: 'failed', message: formatFileError(error, { t, formatNumber }) });
@@ -46,5 +46,12 @@ export function useImportFile<Content>(readFile: (file: ReadableFile) => Promise
     }
   }
 
-  return { state, chooseFile };
+  async function readPickedFile(): Promise<Content | null> {
+    const pickedFile = await files.pickFile(() => setState({ status: 'reading' }));
+    if (!pickedFile) return null;
+    await yieldToEventLoop();
+    return readFile(pickedFile);
+  }
+
+  return { state, chooseFile: () => loadContent(readPickedFile), loadContent };
 }

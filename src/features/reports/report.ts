@@ -1,4 +1,5 @@
 // What a feature supplies for a report. Every string is plain text in the app's language.
+import type { DateRange } from '@/features/movements/filters/date-range';
 
 /** `detail` is set smaller, under `text`. Both may have line breaks. */
 export type ReportCell = string | null | { text: string; detail: string | null };
@@ -56,7 +57,7 @@ export interface Report {
   kind: 'usage' | 'cutList' | 'reel' | 'count' | 'labels';
   /** What the report is about. It is in the file name and at the top of each page. */
   subject: string | null;
-  /** The days in the file name. The default is today. */
-  fileDates?: number[];
+  /** Replaces today's date in the file name. */
+  dateRange?: DateRange | null;
   blocks: ReportBlock[];
 }

@@ -42,7 +42,7 @@ export function useShareReport(): (buildReport: ReportBuilder) => Promise<void> 
     const html = await renderReport(report, { t, locale, paper, fonts });
     const { bytes, extension, mimeType } = await printToFile(html, paper);
     const kindName = t(`reports.kinds.${report.kind}.fileName`);
-    const fileName = `${createFileStem(kindName, report.subject, report.fileDates)}.${extension}`;
+    const fileName = `${createFileStem(kindName, report.subject, report.dateRange)}.${extension}`;
     await writeFile(files.exports, fileName, bytes);
     setToast(null);
     await files.shareExport(fileName, { mimeType });

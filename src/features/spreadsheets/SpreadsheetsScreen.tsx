@@ -14,9 +14,9 @@ import { DateRangeControl } from '@/features/movements/filters/DateRangeControl'
 import { JobFilter } from '@/features/movements/filters/filters';
 import { useJobSelection } from '@/features/movements/filters/use-job-selection';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useExport } from '@/features/reports/csv/use-export';
 
 import { ExportCard } from './export/ExportCard';
-import { useExport } from './export/use-export';
 import { UndoImportButton } from './import/UndoImportButton';
 
 function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
@@ -47,7 +47,7 @@ export function SpreadsheetsScreen(): ReactNode {
   const params = useLocalSearchParams<DateRangeParams & { first?: 'usage' }>();
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
   const job = useJobSelection();
-  const exporter = useExport({ dateRange, jobId: job.selection?.value ?? null });
+  const exporter = useExport({ dateRange, jobId: job.selection?.value, job: job.selection?.label });
   const isUsageFirst = params.first === 'usage';
 
   const usageCard = (

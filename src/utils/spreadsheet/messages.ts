@@ -7,10 +7,13 @@ import {
   listColumnTexts,
   MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
+  type RowPosition,
+  type Table,
   type TableRow,
 } from './table';
 
 const MAX_QUOTED_LENGTH = 80;
+const MAX_LISTED_NAME_COUNT = 12;
 const SAMPLE_VALUE_COUNT = 3;
 
 export interface MessageContext extends Pick<Formatters, 'formatNumber'> {
@@ -45,4 +48,31 @@ export function formatSample(texts: string[]): string {
 
 export function formatColumnSample(rows: TableRow[], columnIndex: number): string {
   return formatSample(listColumnTexts(rows, columnIndex));
+}
+
+/** Joins the distinct `names`, up to `maxCount` of them. */
+export function formatNames(names: string[], maxCount = MAX_LISTED_NAME_COUNT): string {
+  const distinctNames = [...new Set(names)];
+  const list = distinctNames.slice(0, maxCount).map(shortenCellText).join(', ');
+  return distinctNames.length > maxCount ? `${list}, …` : list;
+}
+
+/** Adds the first line when the sheet is one of several tables in its worksheet. */
+export function formatSheetName(
+  sheet: Table,
+  file: { name: string; sheets: Table[] },
+  t: TFunction,
+): string {
+  const name = sheet.worksheetName ?? file.name;
+  const hasSibling = file.sheets.some(
+    (other) => other !== sheet && other.worksheetName === sheet.worksheetName,
+  );
+  const line = sheet.rows[0]?.line ?? 1;
+  return hasSibling ? t('spreadsheets.preview.tableFromLine', { name, line }) : name;
+}
+
+export function formatRowPosition({ worksheetName, line }: RowPosition, t: TFunction): string {
+  return worksheetName === null
+    ? t('spreadsheets.preview.line', { line })
+    : t('spreadsheets.preview.worksheetLine', { line, worksheet: worksheetName });
 }

@@ -75,11 +75,17 @@ function parseRecords(text: string, delimiter: string | undefined): CsvRecord[] 
   return records;
 }
 
-export function parseCsv(bytes: Uint8Array, findField: FieldFinder): Table {
+export function parseCsv(
+  bytes: Uint8Array,
+  findField: FieldFinder,
+  knownDelimiter?: string,
+): Table {
   const text = ensureString(bytes).replace(/\r\n?/g, '\n');
   const firstChunk = text.slice(0, CHUNK_LENGTH);
   const delimiter =
-    SEPARATOR_LINE_PATTERN.exec(firstChunk)?.[1] ?? findHeaderDelimiter(firstChunk, findField);
+    knownDelimiter ??
+    SEPARATOR_LINE_PATTERN.exec(firstChunk)?.[1] ??
+    findHeaderDelimiter(firstChunk, findField);
   if (delimiter === undefined && BINARY_DATA_PATTERN.test(firstChunk)) {
     throw new ImportFileError('unsupportedFormat');
   }

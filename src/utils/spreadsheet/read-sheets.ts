@@ -12,11 +12,15 @@ const MAX_SHEET_COUNT = 500;
  * Reads the non-empty sheets of a CSV or .xlsx file, of which there is at least one.
  * Throws `ImportFileError` when the whole file is unusable.
  */
-export async function readSheets(file: ReadableFile, findField: FieldFinder): Promise<Sheet[]> {
+export async function readSheets(
+  file: ReadableFile,
+  findField: FieldFinder,
+  knownDelimiter?: string,
+): Promise<Sheet[]> {
   if (file.size > MAX_FILE_BYTES) throw new ImportFileError('tooLarge');
   const bytes = await file.read(0, file.size);
   const isWorkbook = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  const tables = isWorkbook ? parseWorkbook(bytes) : [parseCsv(bytes, findField)];
+  const tables = isWorkbook ? parseWorkbook(bytes) : [parseCsv(bytes, findField, knownDelimiter)];
 
   const sheets = tables.flatMap((table) => splitIntoSheets(table, findField));
   const rowCount = sheets.reduce((sum, { rows }) => sum + rows.length, 0);

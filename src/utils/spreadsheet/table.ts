@@ -32,6 +32,12 @@ export interface Table {
   rows: TableRow[];
 }
 
+export interface RowPosition {
+  /** Null for a CSV file. */
+  worksheetName: string | null;
+  line: number;
+}
+
 type FileErrorCode =
   | 'tooLarge'
   | 'tooManyRows'

@@ -9,9 +9,10 @@ import { Button } from '@/components/controls/Button';
 import { SaveToFolderButton } from '@/components/controls/SaveToFolderButton';
 import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { FileCard } from '@/components/layout/FileCard';
+import type { ExportKind } from '@/features/reports/csv/export-table';
+import type { Exporter } from '@/features/reports/csv/use-export';
 
-import type { ExportKind } from './export-tables';
-import type { Exporter } from './use-export';
+import { EXPORT_TABLES } from './export-tables';
 
 const ICONS = { reels: ListIcon, movements: History, usage: Tag };
 
@@ -39,12 +40,12 @@ export function ExportCard({ kind, exporter, isPrimary, children }: ExportCardPr
         label={t(`spreadsheets.exports.${kind}.action`)}
         isBusy={fraction !== null}
         isDisabled={exporter.progress !== null}
-        onPress={() => exporter.startExport(kind, 'shareSheet')}
+        onPress={() => exporter.startExport(EXPORT_TABLES[kind], 'shareSheet')}
       />
       <SaveToFolderButton
         subject={t(`spreadsheets.exports.${kind}.title`)}
         isDisabled={exporter.progress !== null}
-        onPress={() => exporter.startExport(kind, 'directory')}
+        onPress={() => exporter.startExport(EXPORT_TABLES[kind], 'directory')}
       />
       {fraction !== null && fraction > 0 && fraction < 1 && (
         <TaskProgressBar label={t('spreadsheets.exports.progress')} fraction={fraction} />

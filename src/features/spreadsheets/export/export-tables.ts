@@ -1,43 +1,21 @@
 import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import type { TFunction } from 'i18next';
 
 import { selectName } from '@/features/catalog/names';
 import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import { isEstimate } from '@/features/measure/range';
-import type { DateRange } from '@/features/movements/filters/date-range';
-import { listUsage } from '@/features/movements/usage';
-import type { Session } from '@/utils/database/database';
+import type { ExportTable } from '@/features/reports/csv/export-table';
+import { usageTable } from '@/features/reports/csv/usage-table';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
-import { convertFromMm, type LengthUnit } from '@/utils/units';
+import { convertFromMm } from '@/utils/units';
 
 import { REEL_CHANGED_AT } from '../last-change';
-import type { ExportCell } from './csv-format';
 
 const MOVEMENTS_PER_PAGE = 2000;
 
-export interface ExportOptions {
-  t: TFunction;
-  lengthUnit: LengthUnit;
-  /** Applies to the usage export only. Null means all time. */
-  dateRange: DateRange | null;
-  /** Limits the usage export to one job. */
-  jobId?: number | null;
-}
-
-interface ExportTable {
-  getHeaders: (options: ExportOptions) => string[];
-  /** Omitted for a table of one page. */
-  countPages?: (session: Session) => Promise<number>;
-  readPage: (
-    session: Session,
-    options: ExportOptions,
-    pageIndex: number,
-  ) => Promise<ExportCell[][]>;
-}
-
 const reelTable: ExportTable = {
+  kind: 'reels',
   getHeaders: ({ t, lengthUnit }) => [
     t('spreadsheets.fields.name'),
     t('spreadsheets.fields.reference'),
@@ -89,6 +67,7 @@ const USED_MM = sql<number | null>`CASE
   END`;
 
 const movementTable: ExportTable = {
+  kind: 'movements',
   getHeaders: ({ t, lengthUnit }) => [
     t('spreadsheets.headers.date'),
     t('spreadsheets.headers.reel'),
@@ -163,29 +142,4 @@ const movementTable: ExportTable = {
   },
 };
 
-const usageTable: ExportTable = {
-  getHeaders: ({ t, lengthUnit }) => [
-    t('reels.fields.job'),
-    t('spreadsheets.fields.cableType'),
-    `${t('spreadsheets.headers.used')} (${lengthUnit})`,
-    t('spreadsheets.headers.useCount'),
-    t('spreadsheets.headers.from'),
-    t('spreadsheets.headers.to'),
-  ],
-  async readPage(session, { t, lengthUnit, dateRange, jobId = null }) {
-    const jobs = await listUsage(session, { dateRange, jobId });
-    return jobs.flatMap(({ job, cableTypes }) =>
-      cableTypes.map(({ cableType, usedMm, useCount }) => [
-        job ?? t('movements.filters.noJob'),
-        cableType,
-        convertFromMm(usedMm, lengthUnit),
-        useCount,
-        dateRange && new Date(dateRange.from),
-        dateRange && new Date(dateRange.to - 1),
-      ]),
-    );
-  },
-};
-
 export const EXPORT_TABLES = { reels: reelTable, movements: movementTable, usage: usageTable };
-export type ExportKind = keyof typeof EXPORT_TABLES;

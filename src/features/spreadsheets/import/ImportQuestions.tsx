@@ -7,12 +7,13 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { NumberQuestions } from '@/components/import/NumberQuestions';
 import { QuestionCard } from '@/components/import/QuestionCard';
 import { SPACING } from '@/components/theme';
+import { formatNames } from '@/utils/spreadsheet/messages';
 
 import { LENGTH_SOURCE_FIELDS, replaceLengthSource } from '../read/fields';
 import { getColumns, listLayouts } from '../read/read-options';
 import type { StockLayout } from '../read/read-stock-file';
 import { formatSourceLabel, formatSourceSample } from './length-source-format';
-import { formatLayoutName, formatNames } from './name-format';
+import { formatLayoutName } from './name-format';
 import { NAME_MATCH_ANSWERS } from './plan-import';
 import type { ImportDraft } from './use-import-draft';
 

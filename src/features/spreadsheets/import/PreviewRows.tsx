@@ -1,40 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/controls/ListRow';
-import { LengthText } from '@/components/display/LengthText';
-import { Text } from '@/components/display/Text';
-import { useLayout } from '@/components/layout/LayoutProvider';
-import { SPACING } from '@/components/theme';
+import { PreviewRow, SkippedRow } from '@/components/import/preview-rows';
 import type { NewReel } from '@/features/ledger/reel-writes';
 import { isEstimate } from '@/features/measure/range';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { formatRowPosition } from '@/utils/spreadsheet/messages';
 
 import type { RowProblem } from '../read/row-problem';
-import { formatProblem, formatRowPosition } from './problem-messages';
+import { formatProblem } from './problem-messages';
 import type { ReelChange } from './reel-changes';
 
 export function ProblemRow({ problem }: { problem: RowProblem }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const { lengthUnit } = useLengthFormat();
-  return (
-    <View accessible style={styles.row}>
-      <Text variant="strong" color="danger">
-        {formatRowPosition(problem, t)}
-      </Text>
-      <Text size={16}>{formatProblem(problem, lengthUnit, { t, formatNumber })}</Text>
-    </View>
-  );
+  const reason = formatProblem(problem, lengthUnit, { t, formatNumber });
+  return <SkippedRow title={formatRowPosition(problem, t)} reason={reason} />;
 }
 
 export function AdditionRow({ addition }: { addition: NewReel }): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
   const { details, measurement, isArchived } = addition;
-  const subtitle = [
+  const texts = [
     details.reference,
     details.cableType !== details.name && details.cableType,
     details.color && t(`reels.colors.${details.color}`),
@@ -42,22 +32,8 @@ export function AdditionRow({ addition }: { addition: NewReel }): ReactNode {
     details.note,
     isEstimate(measurement) && t('spreadsheets.preview.estimate'),
     isArchived && t('spreadsheets.fields.archived'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <View accessible style={[styles.row, !isLargeText && styles.horizontal]}>
-      <View style={!isLargeText && styles.texts}>
-        <Text variant="strong">{details.name}</Text>
-        {subtitle !== '' && (
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      <LengthText lengthMm={measurement.lengthMm} />
-    </View>
-  );
+  ];
+  return <PreviewRow title={details.name} details={texts} lengthMm={measurement.lengthMm} />;
 }
 
 function useChangeDescription({ field, row, reel }: ReelChange): string {
@@ -102,9 +78,3 @@ export function ChangeRow({ change, isSelected, onChange }: ChangeRowProps): Rea
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { padding: SPACING.md },
-  horizontal: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-});

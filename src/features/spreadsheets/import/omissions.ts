@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { formatColumnLabel } from '@/utils/spreadsheet/messages';
+import { formatColumnLabel, formatNames, formatSheetName } from '@/utils/spreadsheet/messages';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 import type { ReadOptions } from '../read/read-options';
 import type { StockFile } from '../read/read-stock-file';
 import type { ParsedStock } from '../read/stock-rows';
-import { formatNames, formatSheetName } from './name-format';
 
 /** Describes what is in the file and is not read, apart from the rows that have a problem. */
 export function describeOmissions(

@@ -1,15 +1,11 @@
-import type { TFunction } from 'i18next';
-
-import { type MessageContext, shortenCellText } from '@/utils/spreadsheet/messages';
+import {
+  formatRowPosition,
+  type MessageContext,
+  shortenCellText,
+} from '@/utils/spreadsheet/messages';
 import { convertFromMm, type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
 
-import type { Problem, RowPosition } from '../read/row-problem';
-
-export function formatRowPosition({ worksheetName, line }: RowPosition, t: TFunction): string {
-  return worksheetName === null
-    ? t('spreadsheets.preview.line', { line })
-    : t('spreadsheets.preview.worksheetLine', { line, worksheet: worksheetName });
-}
+import type { Problem } from '../read/row-problem';
 
 export function formatProblem(
   problem: Problem,

@@ -1,12 +1,7 @@
 import type { LengthErrorCode } from '@/utils/spreadsheet/length-column';
+import type { RowPosition } from '@/utils/spreadsheet/table';
 
 import type { Field } from './fields';
-
-export interface RowPosition {
-  /** Null for a CSV file. */
-  worksheetName: string | null;
-  line: number;
-}
 
 /** The reason why one row is not imported. */
 export type Problem =

@@ -8,6 +8,7 @@ import {
   getCellText,
   isFilled,
   MAX_ROW_COUNT,
+  type RowPosition,
   type TableRow,
 } from '@/utils/spreadsheet/table';
 import { roundLengthMm } from '@/utils/units';
@@ -19,7 +20,7 @@ import type { StockSheet } from './read-stock-file';
 import { parseRowDate, type TimeRange } from './row-dates';
 import { parseRowDetails, type RowDetails } from './row-details';
 import { parseRowLengths } from './row-lengths';
-import { createRowProblem, type Problem, type RowPosition, type RowProblem } from './row-problem';
+import { createRowProblem, type Problem, type RowProblem } from './row-problem';
 import { classifyRows } from './total-rows';
 
 const MAX_REELS_PER_ROW = 500;

@@ -211,7 +211,7 @@ export const spreadsheets: Translation<typeof english> = {
   fileErrors: {
     title: 'Diese Datei lässt sich nicht importieren',
     tooLarge:
-      'Sie ist zu groß. Speichern Sie nur die Bestandsliste als Datei mit höchstens {{megabytes}} MB.',
+      'Sie ist zu groß. Speichern Sie nur die Liste als Datei mit höchstens {{megabytes}} MB.',
     tooManyRows: 'Sie hat mehr als {{rowCount}} Zeilen. Teilen Sie sie in kleinere Dateien auf.',
     tooManyColumns:
       'Zeile {{line}} hat einen Wert hinter Spalte ZZ. Speichern Sie nur die Liste in einer neuen Datei.',
@@ -223,7 +223,8 @@ export const spreadsheets: Translation<typeof english> = {
       'In Zeile {{line}} steht ein Anführungszeichen falsch. Korrigieren Sie die Zeile und versuchen Sie es erneut.',
     invalidWorkbook:
       'Sie ist beschädigt oder keine Excel-Arbeitsmappe. Speichern Sie sie erneut als .xlsx oder CSV.',
-    empty: 'Sie enthält keine Trommeln. Nötig sind eine Kopfzeile und dann eine Zeile je Trommel.',
+    empty:
+      'Sie enthält keine Trommeln oder Strecken. Nötig sind eine Kopfzeile und dann je eine Zeile.',
     readFailed:
       'Sie ließ sich nicht öffnen. Speichern Sie eine Kopie auf diesem Gerät und versuchen Sie es erneut.',
   },

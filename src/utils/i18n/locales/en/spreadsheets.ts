@@ -203,8 +203,7 @@ export const spreadsheets = {
   },
   fileErrors: {
     title: 'This file cannot be imported',
-    tooLarge:
-      'The file is too large. Save just the stock list as a file of up to {{megabytes}} MB.',
+    tooLarge: 'The file is too large. Save just the list as a file of up to {{megabytes}} MB.',
     tooManyRows: 'The file has more than {{rowCount}} rows. Split it into smaller files.',
     tooManyColumns: 'Line {{line}} has a value past column ZZ. Save just the list in a new file.',
     lineTooLong:
@@ -215,7 +214,7 @@ export const spreadsheets = {
       'A quotation mark on line {{line}} is out of place. Correct that line and try again.',
     invalidWorkbook:
       'The file is damaged or is not an Excel workbook. Save it again as .xlsx or CSV.',
-    empty: 'The file lists no reels. It needs a header row, then one row for each reel.',
+    empty: 'The file lists no reels or runs. It needs a header row, then one row for each.',
     readFailed: 'The file could not be opened. Save a copy on this device and try again.',
   },
 } as const;

@@ -212,7 +212,7 @@ export const spreadsheets: Translation<typeof english> = {
   fileErrors: {
     title: 'Ce fichier ne peut pas être importé',
     tooLarge:
-      'Il est trop volumineux. Enregistrez la seule liste de stock dans un fichier de {{megabytes}} Mo au plus.',
+      'Il est trop volumineux. Enregistrez la seule liste dans un fichier de {{megabytes}} Mo au plus.',
     tooManyRows: 'Il compte plus de {{rowCount}} lignes. Divisez-le en plusieurs fichiers.',
     tooManyColumns:
       'La ligne {{line}} a une valeur après la colonne ZZ. Enregistrez la seule liste dans un nouveau fichier.',
@@ -224,7 +224,8 @@ export const spreadsheets: Translation<typeof english> = {
       'Un guillemet est mal placé à la ligne {{line}}. Corrigez cette ligne et réessayez.',
     invalidWorkbook:
       'Il est endommagé ou n’est pas un classeur Excel. Réenregistrez-le en .xlsx ou en CSV.',
-    empty: 'Il ne contient aucun touret. Il faut une ligne d’en-tête, puis une ligne par touret.',
+    empty:
+      'Il ne contient ni touret ni tronçon. Il faut une ligne d’en-tête, puis une ligne pour chacun.',
     readFailed: 'Impossible de l’ouvrir. Enregistrez une copie sur cet appareil et réessayez.',
   },
 };

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/Toast';
-import type { UsageFilter } from '@/features/movements/usage';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import type { ShareDestination } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
@@ -10,17 +9,19 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
 import { getCsvDialect } from './csv-format';
-import type { ExportKind } from './export-tables';
+import type { ExportKind, ExportOptions, ExportTable } from './export-table';
 import { shareCsv } from './share-csv';
 
 export interface Exporter {
   /** The running export. */
   progress: { kind: ExportKind; fraction: number } | null;
-  startExport: (kind: ExportKind, destination: ShareDestination) => Promise<void>;
+  startExport: (table: ExportTable, destination: ShareDestination) => Promise<void>;
 }
 
 /** Runs one export at a time. */
-export function useExport(usageFilter: UsageFilter): Exporter {
+export function useExport(
+  usageFilter: Pick<ExportOptions, 'dateRange' | 'jobId' | 'job'>,
+): Exporter {
   const { t } = useTranslation();
   const database = useDatabase();
   const files = useFileService();
@@ -34,14 +35,15 @@ export function useExport(usageFilter: UsageFilter): Exporter {
     showToast({ message: t('common.savedToFolder') });
   }
 
-  async function startExport(kind: ExportKind, destination: ShareDestination): Promise<void> {
+  async function startExport(table: ExportTable, destination: ShareDestination): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    const { kind } = table;
     const onProgress = (fraction: number): void => setProgress({ kind, fraction });
     const onSent = destination === 'directory' ? showSavedToast : undefined;
     onProgress(0);
     try {
-      const request = { kind, t, lengthUnit, ...usageFilter, dialect, onProgress };
+      const request = { table, t, lengthUnit, ...usageFilter, dialect, onProgress };
       const isShared = await shareCsv(database, files, { ...request, destination, onSent });
       if (!isShared) showToast({ message: t(`spreadsheets.exports.${kind}.empty`), isError: true });
     } catch (error) {

@@ -1,5 +1,3 @@
-import { formatISO9075 } from 'date-fns/formatISO9075';
-
 import type { Database } from '@/utils/database/database';
 import { yieldToEventLoop } from '@/utils/delay';
 import {
@@ -9,23 +7,18 @@ import {
   type WritableFile,
 } from '@/utils/files/file-service';
 
+import { createFileStem } from '../file-name';
 import { type CsvDialect, formatCsvRows } from './csv-format';
-import { EXPORT_TABLES, type ExportKind, type ExportOptions } from './export-tables';
+import type { ExportOptions, ExportTable } from './export-table';
 
 /** Without it, Excel reads the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
 interface ExportRequest extends ExportOptions, Pick<ShareOptions, 'destination' | 'onSent'> {
-  kind: ExportKind;
+  table: ExportTable;
   dialect: CsvDialect;
   /** Receives a fraction from 0 to 1 after each page. */
   onProgress: (fraction: number) => void;
-}
-
-function formatFileDates({ kind, dateRange }: ExportRequest): string {
-  const timestamps =
-    kind === 'usage' && dateRange ? [dateRange.from, dateRange.to - 1] : [Date.now()];
-  return timestamps.map((time) => formatISO9075(time, { representation: 'date' })).join('_');
 }
 
 /** Returns the number of data rows. */
@@ -34,8 +27,8 @@ async function writeCsv(
   file: WritableFile,
   request: ExportRequest,
 ): Promise<number> {
-  const { kind, dialect, onProgress } = request;
-  const { getHeaders, countPages, readPage } = EXPORT_TABLES[kind];
+  const { table, dialect, onProgress } = request;
+  const { getHeaders, countPages, readPage } = table;
   const encoder = new TextEncoder();
   await file.write(encoder.encode(BYTE_ORDER_MARK + formatCsvRows([getHeaders(request)], dialect)));
 
@@ -57,10 +50,15 @@ export async function shareCsv(
   files: FileService,
   request: ExportRequest,
 ): Promise<boolean> {
-  const prefix = `cabletally-${request.t(`spreadsheets.exports.${request.kind}.fileName`)}-`;
-  const fileName = `${prefix}${formatFileDates(request)}.csv`;
+  const { t, table, job = null, dateRange } = request;
+  const kindName = t(`spreadsheets.exports.${table.kind}.fileName`);
+  const stem =
+    table.kind === 'usage' ? createFileStem(kindName, job, dateRange) : createFileStem(kindName);
+  const fileName = `${stem}.csv`;
   // The receiving app may read a file after the share sheet closes, so it stays until now.
-  const earlierNames = (await files.exports.list()).filter((name) => name.startsWith(prefix));
+  const earlierNames = (await files.exports.list()).filter(
+    (name) => name.startsWith(`cabletally-${kindName}-`) && name.endsWith('.csv'),
+  );
   await removeFiles(files.exports, earlierNames);
 
   const file = await files.exports.create(fileName);
