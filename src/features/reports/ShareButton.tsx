@@ -13,7 +13,6 @@ export interface ShareOption {
   title: string;
   subtitle: string;
   icon: LucideIcon;
-  isDisabled?: boolean;
   onShare: () => Promise<void>;
 }
 

@@ -2,7 +2,8 @@
 import type { DateRange } from '@/features/movements/filters/date-range';
 
 /** `detail` is set smaller, under `text`. Both may have line breaks. */
-export type ReportCell = string | null | { text: string; detail: string | null };
+export type ReportCell =
+  string | null | { text: string; detail: string | null } | { isChecked: boolean };
 
 export interface ReportRow {
   cells: ReportCell[];

@@ -2,12 +2,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { useKeepAwake } from 'expo-keep-awake';
+import { printToFileAsync } from 'expo-print';
 import { screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 import { useEffect } from 'react';
 import { Share } from 'react-native';
 
 import { openDatabase } from '@/utils/database/database';
 import { createDeviceFileService } from '@/utils/files/device-file-service';
+import { devicePrintService } from '@/utils/printing/device-print-service';
 import { createTestDatabase } from '@test/database';
 import { createCodedError, describeOnPlatform } from '@test/platform';
 import { insertReelA } from '@test/reels';
@@ -17,6 +20,7 @@ import { expectAlert, expectLength, getButton, queryButtons } from '@test/screen
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const files = createDeviceFileService();
@@ -200,5 +204,34 @@ describe('on a full disk', () => {
     isFull = false;
     await pressButton('Confirm');
     expectLength('400.0 metres');
+  });
+});
+
+describe('sharing the report of a reel', () => {
+  const printedFile = new File(Paths.cache, 'printed.pdf');
+
+  async function shareReport() {
+    const database = await createTestDatabase();
+    const { id } = await insertReelA(database);
+    const printing = { ...devicePrintService, readAsset: async () => new Uint8Array() };
+    await renderApp({ url: `/reels/${id}`, database, files, printing });
+    await pressButton('Share');
+    await pressButton(/^Reel report/);
+  }
+
+  test('sends the printed PDF under the name of the reel, and leaves no copy', async () => {
+    printedFile.write('%PDF');
+    printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+    await shareReport();
+    const uri = shareAsync.mock.lastCall?.[0] ?? Share.share.mock.lastCall[0].url;
+    expect(uri).toMatch(/cabletally-reel-1-Reel-A-2027-01-15\.pdf$/);
+    expect([await new File(uri).text(), printedFile.exists]).toEqual(['%PDF', false]);
+  });
+
+  test('reports a failure to print', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    printToFileAsync.mockRejectedValue(new Error('ENOSPC (No space left on device)'));
+    await shareReport();
+    expectAlert('Could not make the PDF, try again');
   });
 });

@@ -1,5 +1,5 @@
 // Every size that affects a height is a constant that the layout functions also count.
-import { COLORS, type FONTS } from '@/components/theme';
+import type { FONTS } from '@/components/theme';
 import type { PaperSize } from '@/utils/printing/paper-size';
 
 import { FACT_LABEL_WIDTH_PT, FIGURE_PADDING_PT, PHOTO_SIZE_PT } from './blocks';
@@ -12,10 +12,20 @@ import { TEXT_STYLES } from './text';
 export const PAGE_MARGIN_PT = 36;
 export const PAGE_HEADER_HEIGHT_PT = 20;
 
+/** Paper is white in both themes, and the greys suit a monochrome printer. */
+const INKS = {
+  text: '#16181D',
+  muted: '#434852',
+  edge: '#757A84',
+  rule: '#DDDDDD',
+  panel: '#F3F3F3',
+  accent: '#FFB300',
+};
+
 export type FontFiles = Record<keyof typeof FONTS, Uint8Array>;
 
 export function createStyleSheet({ widthPt, heightPt }: PaperSize, fonts: FontFiles): Markup {
-  const { text, muted, edge, sunken, background, accent } = COLORS.light;
+  const { text, muted, edge, rule, panel, accent } = INKS;
   const fontRules = Object.entries(fonts).map(
     ([family, bytes]) =>
       `@font-face { font-family: ${family}; font-display: swap; src: url(${createDataUrl('font/ttf', bytes)}) }`,
@@ -38,7 +48,7 @@ p { white-space: pre-line; overflow-wrap: anywhere }
 .title, .heading, .total, th, b { font-family: bold, sans-serif; color: ${text} }
 .figure, .label b { font-family: number, sans-serif }
 .detail, .fact > :first-child, .removed { color: ${muted} }
-.figures { display: flex; border-radius: 8pt; background: ${background} }
+.figures { display: flex; border-radius: 8pt; background: ${panel} }
 .figures > div { flex: 1; padding: ${FIGURE_PADDING_PT}pt }
 .facts { display: flex; align-items: flex-start; gap: ${FIGURE_PADDING_PT}pt }
 .facts > div { flex: 1 }
@@ -49,8 +59,9 @@ table { width: 100%; table-layout: fixed; border-collapse: collapse }
 th, td { padding: ${CELL_PADDING_PT}pt; text-align: left; vertical-align: top }
 tr > :first-child { padding-left: 0 }
 tr > :last-child { padding-right: 0 }
-tr + tr > td, .fact + .fact { border-top: ${RULE_PT}pt solid ${sunken} }
+tr + tr > td, .fact + .fact { border-top: ${RULE_PT}pt solid ${rule} }
 th { border-bottom: ${RULE_PT}pt solid ${text}; vertical-align: bottom }
+.checkbox { display: block; width: ${TEXT_STYLES.body.linePt}pt; height: ${TEXT_STYLES.body.linePt}pt; fill: none; stroke: ${text} }
 .numeric { text-align: right; font-variant-numeric: tabular-nums }
 .total > td { border-top-color: ${text} }
 .continued > td { padding-top: 0; border-top: 0; color: ${muted} }

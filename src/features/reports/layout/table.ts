@@ -2,14 +2,23 @@ import type { ReportCell, ReportRow, TableBlock } from '../report';
 import { markup } from './html';
 import { mapInSlices } from './map-in-slices';
 import type { Flow } from './paginate';
-import { type Box, getMaxHeightPt, layOutText, stackBoxes } from './text';
+import { type Box, getMaxHeightPt, layOutText, stackBoxes, TEXT_STYLES } from './text';
 
 export const CELL_PADDING_PT = 4;
 export const RULE_PT = 0.75;
 const ROWS_PER_SLICE = 200;
 
+function layOutCheckbox(isChecked: boolean): Box {
+  const path = isChecked ? 'M1 1h11v11H1zM3.5 6.5l2 2.5 4-5' : 'M1 1h11v11H1z';
+  return {
+    content: markup`<svg class="checkbox" viewBox="0 0 13 13"><path d="${path}"/></svg>`,
+    heightPt: TEXT_STYLES.body.linePt,
+  };
+}
+
 function layOutCell(cell: ReportCell, widthPt: number): Box {
   if (cell === null || typeof cell === 'string') return layOutText(cell, 'body', widthPt);
+  if ('isChecked' in cell) return layOutCheckbox(cell.isChecked);
   return stackBoxes([
     layOutText(cell.text, 'body', widthPt),
     layOutText(cell.detail, 'detail', widthPt),
