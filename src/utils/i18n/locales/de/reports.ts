@@ -10,7 +10,7 @@ export const reports: Translation<typeof english> = {
   estimate: 'Schätzung',
   estimateNote:
     'Eine Schätzung wird aus den Maßen der Trommel berechnet. Wicklung, Windungsabstand und Unregelmäßigkeiten können die echte Länge verändern.',
-  reelNumber: 'Trommel-Nr.',
+  reelNumber: 'Trommel Nr.',
   noCableType: 'Kein Kabeltyp',
   kinds: {
     usage: {
@@ -46,5 +46,13 @@ export const reports: Translation<typeof english> = {
     setOn: 'Länge zuletzt festgelegt',
     dimensions: 'Maße',
     history: 'Verlauf',
+  },
+  totalsByType: 'Summen je Kabeltyp',
+  count: {
+    expected: 'Soll',
+    found: 'Ist',
+    difference: 'Differenz',
+    foundReels: 'Gefundene Trommeln',
+    missingReels: 'Fehlende Trommeln',
   },
 };

@@ -44,4 +44,12 @@ export const reports = {
     dimensions: 'Dimensions',
     history: 'History',
   },
+  totalsByType: 'Totals by cable type',
+  count: {
+    expected: 'Expected',
+    found: 'Found',
+    difference: 'Difference',
+    foundReels: 'Reels found',
+    missingReels: 'Reels missing',
+  },
 } as const;

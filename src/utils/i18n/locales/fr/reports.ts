@@ -10,7 +10,7 @@ export const reports: Translation<typeof english> = {
   estimate: 'Estimation',
   estimateNote:
     'Une estimation est calculée à partir des mesures du touret. L’enroulement, l’écart entre les spires et les irrégularités peuvent changer la longueur réelle.',
-  reelNumber: 'N° touret',
+  reelNumber: 'Touret n°',
   noCableType: 'Sans type de câble',
   kinds: {
     usage: {
@@ -46,5 +46,13 @@ export const reports: Translation<typeof english> = {
     setOn: 'Longueur fixée le',
     dimensions: 'Dimensions',
     history: 'Historique',
+  },
+  totalsByType: 'Totaux par type de câble',
+  count: {
+    expected: 'Attendu',
+    found: 'Trouvé',
+    difference: 'Écart',
+    foundReels: 'Tourets trouvés',
+    missingReels: 'Tourets manquants',
   },
 };
