@@ -38,7 +38,6 @@ export async function createPopulatedDevice(reelName = 'Reel A', photoBytes = PH
   const device = await createDevice();
   const { database } = device;
   const reel = await insertPhotoReel(device, reelName, photoBytes);
-  await insertUse(database, reel, 71, { job: 'Mill Lane' });
   await insertPlan(database, [{ lengthM: 20 }]);
   await database.write(async (transaction) => {
     await saveTemplate(transaction, { name: 'Std 500', properties: REEL_A_MEASUREMENT.properties });
@@ -47,6 +46,7 @@ export async function createPopulatedDevice(reelName = 'Reel A', photoBytes = PH
     await setMinimum(transaction, CABLE_TYPE, 100_000);
     await updateSettings(transaction, { theme: 'dark', lastUnits: { width: 'cm' } });
   });
+  await insertUse(database, reel, 71, { job: 'Mill Lane' });
   return device;
 }
 
