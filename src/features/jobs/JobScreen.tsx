@@ -23,6 +23,7 @@ import { isPending, type JobPlan } from './plan/job-plan';
 import { getPlanStatus } from './plan/plan-status';
 import { RunButtons } from './runs/RunButtons';
 import { RunRequestHandler } from './runs/RunRequestHandler';
+import { ShareJobButton } from './share/ShareJobButton';
 import { UsageSummary } from './usage/UsageSummary';
 import { useJobUsage } from './usage/use-job-usage';
 import { UseList } from './usage/UseList';
@@ -81,7 +82,17 @@ function NamedJobScreen({ plan }: { plan: JobPlan }): ReactNode {
   return (
     <Screen
       title={job.name}
-      trailing={<JobMenuButton plan={plan} />}
+      trailing={
+        <>
+          <ShareJobButton
+            jobId={job.id}
+            job={job.name}
+            dateRange={usage.dateRange}
+            hasRuns={plan.runs.length > 0}
+          />
+          <JobMenuButton plan={plan} />
+        </>
+      }
       pinned={isViewControlPinned && viewControl}
       aside={isWide && summary}
       footer={
@@ -110,7 +121,14 @@ function NoJobScreen(): ReactNode {
   const usage = useJobUsage(NO_NAME_ID);
   const summary = <UsageSummary {...usage} />;
   return (
-    <Screen title={t('movements.filters.noJob')} aside={isWide && summary} isScrollable={false}>
+    <Screen
+      title={t('movements.filters.noJob')}
+      trailing={
+        <ShareJobButton jobId={NO_NAME_ID} job={null} dateRange={usage.dateRange} hasRuns={false} />
+      }
+      aside={isWide && summary}
+      isScrollable={false}
+    >
       <UseList {...usage} header={!isWide && summary} />
     </Screen>
   );

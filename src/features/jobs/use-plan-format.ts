@@ -10,7 +10,7 @@ import type { Order } from './plan/order-list';
 /** An order names at most this many other locations, and as many other jobs. */
 const MAX_SOURCE_COUNT = 3;
 
-interface PlanFormat {
+export interface PlanFormat {
   /** The run's label, or a numbered one when the user gave none. */
   formatRunLabel: (run: Pick<Run, 'label' | 'number'>) => string;
   /** `Main board to DB1` */

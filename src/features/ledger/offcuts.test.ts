@@ -120,8 +120,8 @@ test('deleting the reel of an offcut changes no bill', async () => {
 });
 
 test('duplicating an offcut changes no bill', async () => {
-  const copies = [{ name: 'Copy', photoFileName: null }];
-  await database.write((transaction) => duplicateReel(transaction, offcut.id, copies));
+  const copy = { name: 'Copy', photoFileName: null };
+  await database.write((transaction) => duplicateReel(transaction, offcut.id, copy));
   expect(await readJobTotals(database)).toEqual({ Mill: 60 });
 });
 

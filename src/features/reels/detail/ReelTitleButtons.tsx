@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
 import type { Reel } from '@/utils/database/schema/reels';
 
+import { ShareReelButton } from '../reports/ShareReelButton';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 
 /** The buttons beside a reel's name. */
@@ -13,6 +14,7 @@ export function ReelTitleButtons({ reel }: { reel: Reel }): ReactNode {
   const openSheet = useOpenReelSheet();
   return (
     <>
+      <ShareReelButton reel={reel} />
       <IconButton
         label={t('reels.actions.more')}
         icon={Ellipsis}

@@ -195,7 +195,7 @@ describe('Select', () => {
 });
 
 test.each([
-  ['/reels/unknown', 'This reel no longer exists'],
+  ['/reels/unknown', 'This reel is not on this device'],
   ['/reels/unknown/edit', 'This reel no longer exists'],
   ['/reels/new', 'This needs Premium'],
   ['/templates/new', 'This needs Premium'],

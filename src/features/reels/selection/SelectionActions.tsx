@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { useShowSheet } from '@/components/overlays/SheetHost';
 import { SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 
+import { useShareLabels } from '../reports/use-share-labels';
 import { ActionSheet } from '../sheets/ActionSheet';
 import { MoveSheet } from '../sheets/MoveSheet';
 import { useOpenUseSheet } from '../sheets/use-open-use-sheet';
@@ -37,6 +39,7 @@ function useActions({ selection, isArchived }: SelectionActionsProps): ButtonPro
   const showSheet = useShowSheet();
   const openUseSheet = useOpenUseSheet();
   const archiveReels = useArchiveReels();
+  const shareLabels = useShareLabels();
   const { stopSelecting } = selection;
   const reelIds = [...selection.selectedIds];
 
@@ -62,13 +65,18 @@ function useActions({ selection, isArchived }: SelectionActionsProps): ButtonPro
     isLocked,
     onPress: () => runPremium(openMoveSheet),
   };
+  const labels = {
+    label: t('reports.kinds.labels.title'),
+    icon: QrCode,
+    onPress: () => shareLabels(reelIds),
+  };
   const archive = {
     label: t(isArchived ? 'reels.actions.unarchive' : 'reels.actions.archive'),
     icon: isArchived ? ArchiveRestore : Archive,
     isLocked,
     onPress: () => runPremium(toggleArchived),
   };
-  return isArchived ? [archive, move] : [use, move, archive];
+  return isArchived ? [archive, move] : [use, move, labels, archive];
 }
 
 /** The footer of Select. At large text sizes, all actions are in its sheet. */

@@ -12,6 +12,7 @@ import { premium } from './de/premium';
 import { reelForm } from './de/reel-form';
 import { reels } from './de/reels';
 import { reports } from './de/reports';
+import { schedule } from './de/schedule';
 import { settings } from './de/settings';
 import { spreadsheets } from './de/spreadsheets';
 import { stock } from './de/stock';
@@ -32,6 +33,7 @@ export const de = {
   reelForm,
   reels,
   reports,
+  schedule,
   settings,
   spreadsheets,
   stock,

@@ -12,6 +12,7 @@ import { premium } from './en/premium';
 import { reelForm } from './en/reel-form';
 import { reels } from './en/reels';
 import { reports } from './en/reports';
+import { schedule } from './en/schedule';
 import { settings } from './en/settings';
 import { spreadsheets } from './en/spreadsheets';
 import { stock } from './en/stock';
@@ -32,6 +33,7 @@ export const en = {
   reelForm,
   reels,
   reports,
+  schedule,
   settings,
   spreadsheets,
   stock,

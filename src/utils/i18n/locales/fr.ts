@@ -12,6 +12,7 @@ import { premium } from './fr/premium';
 import { reelForm } from './fr/reel-form';
 import { reels } from './fr/reels';
 import { reports } from './fr/reports';
+import { schedule } from './fr/schedule';
 import { settings } from './fr/settings';
 import { spreadsheets } from './fr/spreadsheets';
 import { stock } from './fr/stock';
@@ -32,6 +33,7 @@ export const fr = {
   reelForm,
   reels,
   reports,
+  schedule,
   settings,
   spreadsheets,
   stock,

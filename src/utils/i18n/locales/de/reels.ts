@@ -56,8 +56,9 @@ export const reels: Translation<typeof english> = {
     message: 'Trommel einmal anlegen, jeden Schnitt buchen und immer wissen, was übrig ist.',
   },
   missing: {
-    title: 'Diese Trommel gibt es nicht mehr',
-    message: 'Der Verlauf einer gelöschten Trommel bleibt unter Buchungen.',
+    title: 'Diese Trommel ist nicht auf diesem Gerät',
+    message:
+      'Sie wurde gelöscht, oder ihr Etikett stammt von einem anderen Gerät. Der Verlauf einer gelöschten Trommel bleibt unter Buchungen.',
   },
   list: {
     title: 'Trommeln',

@@ -55,4 +55,16 @@ export const reports: Translation<typeof english> = {
     foundReels: 'Gefundene Trommeln',
     missingReels: 'Fehlende Trommeln',
   },
+  job: {
+    usageHint: 'PDF mit Summen und jeder Entnahme',
+    cutListHint: 'PDF mit allen Strecken und dem Bestellbedarf',
+    csv: 'Tabelle',
+    csvHint: 'CSV mit den Summen je Kabeltyp',
+    uses: 'Alle Entnahmen',
+    run: 'Strecke',
+    runs: 'Strecken',
+    longest: 'Längste Strecke',
+    missing: 'Fehlmenge',
+    estimatedReel: 'Länge ist geschätzt',
+  },
 };

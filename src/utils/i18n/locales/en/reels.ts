@@ -53,8 +53,9 @@ export const reels = {
     message: 'Save a reel once, then record each cut to always know what is left.',
   },
   missing: {
-    title: 'This reel no longer exists',
-    message: 'The history of a deleted reel stays in Movements.',
+    title: 'This reel is not on this device',
+    message:
+      'It was deleted, or its label is from another device. The history of a deleted reel stays in Movements.',
   },
   list: {
     title: 'All reels',

@@ -52,4 +52,16 @@ export const reports = {
     foundReels: 'Reels found',
     missingReels: 'Reels missing',
   },
+  job: {
+    usageHint: 'PDF with the totals and each use',
+    cutListHint: 'PDF with each run and what to order',
+    csv: 'Spreadsheet',
+    csvHint: 'CSV with the totals by cable type',
+    uses: 'Each use',
+    run: 'Run',
+    runs: 'Runs',
+    longest: 'Longest run',
+    missing: 'Missing',
+    estimatedReel: 'Its length is an estimate',
+  },
 } as const;

@@ -56,8 +56,9 @@ export const reels: Translation<typeof english> = {
     message: 'Enregistrez un touret, puis notez chaque coupe pour toujours savoir ce qu’il reste.',
   },
   missing: {
-    title: 'Ce touret n’existe plus',
-    message: 'L’historique d’un touret supprimé reste dans Mouvements.',
+    title: 'Ce touret n’est pas sur cet appareil',
+    message:
+      'Il a été supprimé, ou son étiquette vient d’un autre appareil. L’historique d’un touret supprimé reste dans Mouvements.',
   },
   list: {
     title: 'Tourets',

@@ -55,4 +55,16 @@ export const reports: Translation<typeof english> = {
     foundReels: 'Tourets trouvés',
     missingReels: 'Tourets manquants',
   },
+  job: {
+    usageHint: 'PDF avec les totaux et chaque prélèvement',
+    cutListHint: 'PDF avec les tronçons et ce qu’il faut commander',
+    csv: 'Tableur',
+    csvHint: 'CSV avec les totaux par type de câble',
+    uses: 'Détail des prélèvements',
+    run: 'Tronçon',
+    runs: 'Tronçons',
+    longest: 'Le plus long',
+    missing: 'Manque',
+    estimatedReel: 'Sa longueur est une estimation',
+  },
 };

@@ -1,0 +1,53 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { usageTable } from '@/features/reports/csv/usage-table';
+import { useExport } from '@/features/reports/csv/use-export';
+import { ShareButton, type ShareOption } from '@/features/reports/ShareButton';
+import { useReportFormat } from '@/features/reports/use-report-format';
+import { useShareReport } from '@/features/reports/use-share-report';
+
+import { getJobPlan } from '../plan/plan-queries';
+import { usePlanFormat } from '../use-plan-format';
+import { buildCutListReport } from './cut-list-report';
+import { buildUsageReport, type UsageScope } from './usage-report';
+
+export function ShareJobButton({
+  hasRuns,
+  ...scope
+}: UsageScope & { hasRuns: boolean }): ReactNode {
+  const format = { ...useReportFormat(), ...usePlanFormat() };
+  const shareReport = useShareReport();
+  const { startExport } = useExport(scope);
+  const { t } = format;
+
+  const usageOption: ShareOption = {
+    icon: FileText,
+    title: t('reports.kinds.usage.title'),
+    subtitle: t('reports.job.usageHint'),
+    onShare: () =>
+      shareReport((database) =>
+        database.read((session) => buildUsageReport(session, scope, format)),
+      ),
+  };
+  const cutListOption: ShareOption = {
+    icon: ListChecks,
+    title: t('reports.kinds.cutList.title'),
+    subtitle: t('reports.job.cutListHint'),
+    onShare: () =>
+      shareReport(async (database) => {
+        const plan = await database.read((session) => getJobPlan(session, scope.jobId));
+        return buildCutListReport(plan, format);
+      }),
+  };
+  const csvOption: ShareOption = {
+    icon: FileSpreadsheet,
+    title: t('reports.job.csv'),
+    subtitle: t('reports.job.csvHint'),
+    onShare: () => startExport(usageTable, 'shareSheet'),
+  };
+  const options = hasRuns ? [usageOption, cutListOption, csvOption] : [usageOption, csvOption];
+  return <ShareButton options={options} />;
+}

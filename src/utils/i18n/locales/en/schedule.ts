@@ -1,0 +1,67 @@
+export const schedule = {
+  title: 'Import list',
+  prompt:
+    'Choose the cable schedule as a CSV or Excel (.xlsx) file, or copy its rows and paste them.',
+  paste: 'Paste rows',
+  pastedRows: 'Pasted rows',
+  emptyClipboard: 'Copy the rows first, then paste',
+  guide: {
+    columns: {
+      title: 'Your own layout',
+      text: 'A row needs a length. Its label, from and to, type, size, unit and quantity are read too, in any order.',
+    },
+    revisions: {
+      title: 'A revised list',
+      text: 'Import it the same way. Runs are updated by their label, and the cuts you have made stay.',
+    },
+  },
+  fields: {
+    label: 'Label',
+    origin: 'From',
+    destination: 'To',
+    cableType: 'Cable type',
+    cores: 'Cores',
+    size: 'Size',
+    color: 'Colour',
+    length: 'Length',
+    unit: 'Unit',
+    quantity: 'Quantity',
+  },
+  lengthQuestion: 'Which is the length to cut?',
+  missingLengthColumn: 'Choose the column with the lengths.',
+  upToDate: 'The job already matches this list.',
+  sections: {
+    unknownType: 'Types not in stock',
+    skippedRow: 'Rows that will be skipped',
+    update: 'Changed runs',
+    missingRun: 'Not in this list',
+    addition: 'New runs',
+  },
+  types: {
+    keepNew: 'Keep as a new type',
+    keepBlank: 'Leave blank',
+    matched: 'Same as {{stockType}}',
+  },
+  missing: {
+    question_one: '{{count}} run of the job is not in this list',
+    question_other: '{{count}} runs of the job are not in this list',
+    keep: 'Keep',
+    remove: 'Remove',
+  },
+  was: 'was {{values}}',
+  cutsStay_one: 'The cut already made stays',
+  cutsStay_other: 'The {{count}} cuts already made stay',
+  flaws: {
+    tooShort: 'Already cut, and now too short',
+    otherType: 'Already cut from another cable type',
+  },
+  rowProblems: {
+    missingLength: 'A run needs a length above 0.',
+    twoNumbers: '{{field}}: “{{text}}” is not one length.',
+    invalidQuantity: '{{field}}: “{{text}}” must be a whole number, 1 or more.',
+    total: 'This looks like a total. If it is a run, give it a label and a cable type.',
+  },
+  done: 'List imported',
+  doneWithSkips_one: 'List imported, with {{count}} row skipped',
+  doneWithSkips_other: 'List imported, with {{count}} rows skipped',
+} as const;
