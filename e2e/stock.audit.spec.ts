@@ -1,4 +1,11 @@
-import { confirmSheet, expect, getField, pressButton } from './support/app';
+import {
+  confirmSheet,
+  expect,
+  getButton,
+  getField,
+  pressButton,
+  pressControl,
+} from './support/app';
 import { defineAudit } from './support/audit';
 import { openFilter, pickOption, pressRow } from './support/filters';
 
@@ -23,7 +30,30 @@ defineAudit('Stock and its sheets', async ({ page, openPath, auditScreen, t }) =
   await auditScreen('stock');
   await pressRow(page, 'Cat6A');
   await auditScreen('stock-detail');
-  await pressButton(page, new RegExp(`^${t('stock.minimum.label')} 400`));
+  await pressButton(page, new RegExp(`^${t('stock.minimum.label')}, 400`));
   await expect(getField(page, t('stock.minimum.label'))).toBeVisible();
   await auditScreen('stock-minimum');
+  await confirmSheet(page, t('common.close'));
+  await pressButton(page, new RegExp(`^${t('stock.size.label')}`));
+  await auditScreen('stock-size');
+});
+
+defineAudit('A count and its result', async ({ page, openPath, auditScreen, t }) => {
+  const getUnansweredRow = () => getButton(page, /, No\. \d+, .*m$/).first();
+  await openPath('/stock?seed=demo&plan=premium');
+  await pressButton(page, t('count.action'));
+  await pressButton(page, /^Van 1/);
+  await pressControl(getUnansweredRow());
+  await auditScreen('count-answers');
+  await pressButton(page, t('count.choices.correct'));
+  await getField(page, t('reels.correct.length')).fill('5');
+  await confirmSheet(page);
+  await pressControl(getButton(page, /^Same: /).first());
+  await openPath('/');
+  await auditScreen('home-notices');
+  await pressButton(page, /^Count Van 1/);
+  await auditScreen('count');
+  await pressButton(page, t('count.finish'));
+  await pressButton(page, t('count.unanswered.missing'));
+  await auditScreen('count-result');
 });

@@ -35,7 +35,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     cable: '#E08A4C',
     danger: '#FFABA4',
     good: '#7FD9A0',
-    tabBar: '#1C1F26',
+    tabBar: '#000000',
   },
 };
 

@@ -2,12 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useControlFill } from '../surface';
-import { type ColorName, SPACING } from '../theme';
+import { type ColorName, createThemedStyles, SPACING } from '../theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -18,6 +17,8 @@ interface IconButtonProps {
   icon: LucideIcon;
   color?: ColorName;
   onPress: () => unknown;
+  /** Inverts a captioned button, to show that its choice is made. */
+  isActive?: boolean;
   isLocked?: boolean;
   isDisabled?: boolean;
 }
@@ -26,13 +27,17 @@ export function IconButton({
   label,
   caption,
   icon,
-  color,
+  color: regularColor,
   onPress,
+  isActive,
   isLocked,
   isDisabled,
 }: IconButtonProps): ReactNode {
   const { t } = useTranslation();
-  const fill = useControlFill();
+  const styles = useStyles();
+  const regularFill = useControlFill();
+  const fill = isActive ? styles.active : regularFill;
+  const color = isActive ? 'background' : regularColor;
   return (
     <Touchable
       label={label}
@@ -51,7 +56,8 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   button: { alignItems: 'center', maxWidth: '100%' },
   captioned: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
-});
+  active: { backgroundColor: colors.text },
+}));

@@ -5,18 +5,18 @@ import { StyleSheet } from 'react-native';
 import { SegmentBar } from '../display/SegmentBar';
 import { ListRow } from './ListRow';
 
-/** Something that waits for the user, and a link to it. */
-export interface HomeNotice {
+export interface NoticeRowProps {
   icon: LucideIcon;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   /** The progress of a task, from 0 to 1. */
   fraction?: number;
   isDanger?: boolean;
   onPress: () => unknown;
 }
 
-export function NoticeRow({ fraction, ...rowProps }: HomeNotice): ReactNode {
+/** Something that waits for the user, and a link to it. */
+export function NoticeRow({ fraction, ...rowProps }: NoticeRowProps): ReactNode {
   const bar = fraction !== undefined && (
     <SegmentBar segments={[{ size: fraction }]} total={1} style={styles.bar} />
   );

@@ -9,6 +9,7 @@ interface TitleBarButtonProps {
   label: string;
   spokenLabel?: string;
   icon: LucideIcon;
+  isLocked?: boolean;
   onPress: () => unknown;
 }
 

@@ -7,12 +7,13 @@ import { createSearchKey, splitSearchWords } from '@/utils/text';
 
 import { ListRow } from '../controls/ListRow';
 import { SearchField } from '../fields/SearchField';
+import { CardList } from '../layout/CardList';
+import { CardRows } from '../layout/CardRows';
 import { EmptyState } from '../layout/EmptyState';
-import { List } from '../layout/List';
 import { Sheet } from './Sheet';
 import { useSheet } from './use-sheet';
 
-const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const MAX_OPTIONS_WITHOUT_SEARCH = 9;
 
 export interface PickerOption<Value> {
   value: Value;
@@ -77,7 +78,7 @@ export function PickerSheet<Value>({
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
       <Sheet controller={sheet} title={title}>
-        {options.map(renderOption)}
+        <CardRows>{options.map(renderOption)}</CardRows>
         {children}
       </Sheet>
     );
@@ -85,7 +86,7 @@ export function PickerSheet<Value>({
   return (
     <Sheet controller={sheet} title={title} isScrollable={false} footer={children}>
       <SearchField value={search} onChangeText={setSearch} />
-      <List
+      <CardList
         data={matchingOptions}
         resetKey={search}
         // A constant key lets the list recycle the row.

@@ -8,8 +8,8 @@ import { ListRow } from '@/components/controls/ListRow';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Notice } from '@/components/display/Notice';
 import { SearchField } from '@/components/fields/SearchField';
+import { CardList } from '@/components/layout/CardList';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { List } from '@/components/layout/List';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
@@ -72,7 +72,7 @@ function NameList(): ReactNode {
     );
 
   return (
-    <List
+    <CardList
       data={matchingNames}
       resetKey={kind}
       renderItem={({ item }) => (

@@ -15,8 +15,8 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
-import { LowStockNotice } from '@/features/stock/LowStockNotice';
 
+import { Notices } from './Notices';
 import { RecentReels } from './RecentReels';
 
 function Links(): ReactNode {
@@ -50,7 +50,7 @@ export function HomeScreen(): ReactNode {
         style={isWide && !isShort && styles.tallButton}
         onPress={() => router.navigate('/calculator')}
       />
-      <LowStockNotice />
+      <Notices />
       {isWide && <Links />}
     </>
   );

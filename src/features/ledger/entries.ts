@@ -82,6 +82,11 @@ export function buildPropertyInputs(properties: Partial<ReelProperties>): EntryI
   return { ...NO_INPUTS, type: 'remeasured', properties };
 }
 
+/** A count found the reel as recorded, or did not find it. */
+export function buildPresenceInputs(type: 'counted' | 'missing'): EntryInputs {
+  return { ...NO_INPUTS, type };
+}
+
 export const EMPTY_DIMENSIONS = {
   coreDiameterMm: null,
   outerDiameterMm: null,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
+import { Notice } from '@/components/display/Notice';
 import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
 import { navigateBack } from '@/utils/navigation';
@@ -35,6 +36,7 @@ export function PaywallScreen(): ReactNode {
       {isPremium ? <PremiumStatus /> : <PlanOffer />}
       <RestorePurchasesButton />
       <ManageSubscriptionButton />
+      <Notice message={t('premium.alwaysFree')} />
       <Grid minCellWidth={160}>
         <Button
           variant="plain"

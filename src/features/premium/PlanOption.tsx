@@ -1,14 +1,12 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
-import { Icon } from '@/components/display/Icon';
+import { CheckMark } from '@/components/display/CheckMark';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
-import { createThemedStyles, SPACING } from '@/components/theme';
+import { SPACING } from '@/components/theme';
 
 import type { Product } from './billing-service';
 
@@ -28,7 +26,6 @@ export function PlanOption({
 }: PlanOptionProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const styles = useStyles();
   const name = t(`premium.plans.${period}.name`);
   const billedPrice = t(`premium.plans.${period}.billedPrice`, { price });
   const trial = trialDays > 0 ? t('premium.trial', { count: trialDays }) : null;
@@ -40,9 +37,9 @@ export function PlanOption({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.option, isChecked && styles.checked, !isLargeText && styles.row]}
+      style={[styles.option, !isLargeText && styles.row]}
     >
-      <Icon icon={isChecked ? CircleCheck : Circle} color={isChecked ? 'text' : 'muted'} />
+      <CheckMark shape="radio" isChecked={isChecked} />
       <View style={!isLargeText && styles.name}>
         <Text variant="heading">{name}</Text>
         {trial !== null && (
@@ -63,16 +60,9 @@ export function PlanOption({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  option: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderWidth: 2,
-    borderColor: colors.sunken,
-    backgroundColor: colors.card,
-  },
-  checked: { borderColor: colors.text },
+const styles = StyleSheet.create({
+  option: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flex: 1 },
   price: { alignItems: 'flex-end', maxWidth: '55%' },
-}));
+});

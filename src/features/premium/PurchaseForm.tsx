@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
+import { CardRows } from '@/components/layout/CardRows';
 import { SPACING } from '@/components/theme';
 
 import type { BillingService, Product, PurchaseResult } from './billing-service';
@@ -38,7 +39,7 @@ export function PurchaseForm({ billing, products, defaultProduct }: PurchaseForm
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('premium.plan')} style={styles.plans}>
+      <CardRows role="radiogroup" aria-label={t('premium.plan')}>
         {products.map((product) => (
           <PlanOption
             key={product.id}
@@ -48,7 +49,7 @@ export function PurchaseForm({ billing, products, defaultProduct }: PurchaseForm
             onPress={() => setSelectedProduct(product)}
           />
         ))}
-      </View>
+      </CardRows>
       {status === 'failed' && <Notice tone="error" message={t('premium.requestFailed')} />}
       {status === 'refused' && <Notice tone="error" message={t('premium.purchase.refused')} />}
       {(status === 'pending' || status === 'timedOut') && (
@@ -72,6 +73,5 @@ export function PurchaseForm({ billing, products, defaultProduct }: PurchaseForm
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: SPACING.sm },
   terms: { marginBottom: SPACING.sm },
 });

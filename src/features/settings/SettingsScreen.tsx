@@ -12,6 +12,7 @@ import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
 import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
+import { CardRows } from '@/components/layout/CardRows';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -58,24 +59,26 @@ function DataSection(): ReactNode {
 
   return (
     <Section title={t('settings.sections.data')}>
-      <ListRow
-        icon={Tags}
-        title={t('names.title')}
-        subtitle={t('names.subtitle')}
-        onPress={() => router.navigate('/names')}
-      />
-      <ListRow
-        icon={DatabaseBackup}
-        title={t('settings.backup.title')}
-        subtitle={describeLastBackup()}
-        onPress={() => router.navigate('/backup')}
-      />
-      <ListRow
-        icon={FileSpreadsheet}
-        title={t('settings.spreadsheets.title')}
-        subtitle={t('settings.spreadsheets.subtitle')}
-        onPress={() => router.navigate('/spreadsheets')}
-      />
+      <CardRows>
+        <ListRow
+          icon={Tags}
+          title={t('names.title')}
+          subtitle={t('names.subtitle')}
+          onPress={() => router.navigate('/names')}
+        />
+        <ListRow
+          icon={DatabaseBackup}
+          title={t('settings.backup.title')}
+          subtitle={describeLastBackup()}
+          onPress={() => router.navigate('/backup')}
+        />
+        <ListRow
+          icon={FileSpreadsheet}
+          title={t('settings.spreadsheets.title')}
+          subtitle={t('settings.spreadsheets.subtitle')}
+          onPress={() => router.navigate('/spreadsheets')}
+        />
+      </CardRows>
     </Section>
   );
 }
@@ -85,16 +88,18 @@ function AboutSection(): ReactNode {
   return (
     <Section title={t('settings.sections.about')}>
       <Notice message={t('settings.disclaimer')} />
-      <ListRow
-        icon={ShieldCheck}
-        title={t('legal.privacy.title')}
-        onPress={() => router.navigate('/privacy')}
-      />
-      <ListRow
-        icon={FileText}
-        title={t('legal.terms.title')}
-        onPress={() => router.navigate('/terms')}
-      />
+      <CardRows>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('legal.privacy.title')}
+          onPress={() => router.navigate('/privacy')}
+        />
+        <ListRow
+          icon={FileText}
+          title={t('legal.terms.title')}
+          onPress={() => router.navigate('/terms')}
+        />
+      </CardRows>
       <Text variant="caption" color="muted" align="center">
         {t('common.appName')} {Constants.expoConfig?.version}
       </Text>

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
-import { resolveNameId } from '@/features/catalog/names';
+import { buildNameCondition, resolveNameId } from '@/features/catalog/names';
 import type { Session, Transaction } from '@/utils/database/database';
 import { cableTypes } from '@/utils/database/schema/catalog';
 import { reels } from '@/utils/database/schema/reels';
@@ -15,7 +15,11 @@ export interface MinimumStatus {
   isLow: boolean;
 }
 
-export async function listMinimums(session: Session): Promise<MinimumStatus[]> {
+/** `cableTypeId` limits the list to one cable type. */
+export async function listMinimums(
+  session: Session,
+  cableTypeId?: number,
+): Promise<MinimumStatus[]> {
   const rows = await session
     .select({
       cableTypeId: cableTypes.id,
@@ -25,7 +29,7 @@ export async function listMinimums(session: Session): Promise<MinimumStatus[]> {
     })
     .from(cableTypes)
     .leftJoin(reels, and(eq(reels.cableTypeId, cableTypes.id), isNull(reels.archivedAt)))
-    .where(isNotNull(cableTypes.minimumMm))
+    .where(and(isNotNull(cableTypes.minimumMm), buildNameCondition(cableTypes.id, cableTypeId)))
     .groupBy(cableTypes.id);
   return rows.map((row) => ({ ...row, isLow: row.totalMm < row.minimumMm }));
 }

@@ -5,7 +5,7 @@ import { expectAtomic } from '@test/expect-atomic';
 import { insertKnownReel, insertReelA, insertUse, readNameId } from '@test/reels';
 
 import { listMinimums, setMinimum } from './minimums';
-import { listLocations, readStock, summarizeStock } from './stock-totals';
+import { listLocations, readStock } from './stock-totals';
 
 let database;
 beforeEach(async () => {
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function readSummary(location = null) {
   const locationId = location && (await readNameId(database, 'location', location));
-  return summarizeStock(await database.read(readStock), locationId);
+  return (await database.read((session) => readStock(session, { locationId }))).cableTypes;
 }
 
 function saveMinimum(cableType, minimumM) {
@@ -35,8 +35,14 @@ describe('totals', () => {
     await insertKnownReel(database, 40, { cableType: 'Cat6A', location: 'Van 1' });
     await insertKnownReel(database, 70, { cableType: 'Fibre', location: 'Yard' });
     expect(await readSummary('van 1')).toMatchObject([
-      { cableType: 'Cat6A', totalMm: 40_000, longestMm: 40_000, reelCount: 1 },
+      { name: 'Cat6A', totalMm: 40_000, longestMm: 40_000, reelCount: 1 },
     ]);
+  });
+
+  test('a location without reels selects all locations', async () => {
+    await insertKnownReel(database, 100, { location: 'Yard' });
+    const stock = await database.read((session) => readStock(session, { locationId: 99 }));
+    expect(stock).toMatchObject({ location: null, cableTypes: [{ totalMm: 100_000 }] });
   });
 
   test('an archived reel is excluded', async () => {
@@ -58,7 +64,7 @@ describe('totals', () => {
       await insertKnownReel(database, 10, { cableType });
     }
     await saveMinimum('Speaker', 50);
-    const cableTypes = (await readSummary()).map(({ cableType }) => cableType);
+    const cableTypes = (await readSummary()).map(({ name }) => name);
     expect(cableTypes).toEqual(['Speaker', 'NYY 5x6', 'NYY 5x10', null]);
   });
 
@@ -66,8 +72,30 @@ describe('totals', () => {
     for (const [index, location] of [null, 'Van 10', 'Van 2', 'Van 2'].entries()) {
       await insertKnownReel(database, 10, { location, cableType: `Type ${index}` });
     }
-    const locations = listLocations(await database.read(readStock));
-    expect(locations.map(({ label }) => label)).toEqual(['Van 2', 'Van 10', null]);
+    const locations = await database.read(listLocations);
+    expect(locations.map(({ name }) => name)).toEqual(['Van 2', 'Van 10', null]);
+  });
+});
+
+describe('segments', () => {
+  test('each reel that has cable is one segment, longest first', async () => {
+    await insertKnownReel(database, 40, { color: 'red' });
+    await insertKnownReel(database, 0);
+    await insertKnownReel(database, 100);
+    expect((await readSummary())[0].segments).toEqual([
+      [100_000, null],
+      [40_000, 'red'],
+    ]);
+  });
+
+  test('25 reels are merged by color', async () => {
+    for (let index = 0; index < 25; index += 1) {
+      await insertKnownReel(database, 10, { color: index < 5 ? 'red' : 'blue' });
+    }
+    expect((await readSummary())[0].segments).toEqual([
+      [200_000, 'blue'],
+      [50_000, 'red'],
+    ]);
   });
 });
 
@@ -98,7 +126,7 @@ describe('minimums', () => {
     await saveMinimum('Cat6A', 100);
     await database.write((transaction) => removeReel(transaction, reel.id));
     expect(await readSummary()).toMatchObject([
-      { cableType: 'Cat6A', totalMm: 0, reelCount: 0, minimum: { isLow: true } },
+      { name: 'Cat6A', totalMm: 0, reelCount: 0, minimum: { isLow: true } },
     ]);
   });
 

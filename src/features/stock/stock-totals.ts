@@ -1,110 +1,134 @@
-import { count, isNull, sql } from 'drizzle-orm';
+import { and, count, isNull, sql } from 'drizzle-orm';
 
-import { NO_NAME_ID, selectName } from '@/features/catalog/names';
+import { buildNameCondition, NO_NAME_ID, selectName } from '@/features/catalog/names';
 import type { Session } from '@/utils/database/database';
-import { reels } from '@/utils/database/schema/reels';
+import { type Reel, reels } from '@/utils/database/schema/reels';
 import { groupByKey } from '@/utils/group-by-key';
-import { createSortKey } from '@/utils/text';
 import { roundLengthMm } from '@/utils/units';
 
 import { listMinimums, type MinimumStatus } from './minimums';
+import { sortByName } from './sort-by-name';
 
-interface StockTotals {
+/** A phone's bar has no room for more. */
+const MAX_SEGMENT_COUNT = 24;
+
+type StockSegment = [lengthMm: number, color: Reel['color']];
+
+/** The unarchived reels of a cable type or a location. `name` is null for `NO_NAME_ID`. */
+export interface StockGroup {
+  id: number;
+  name: string | null;
   totalMm: number;
-  /** The total with each estimate at the low end of its range. */
-  lowEndMm: number;
-  longestMm: number;
   reelCount: number;
 }
 
-/** The unarchived reels of one cable type at one location. A label is null for `NO_NAME_ID`. */
-export interface StockGroup extends StockTotals {
-  cableTypeId: number;
-  cableType: string | null;
-  locationId: number;
-  location: string | null;
-}
-
-export interface Stock {
-  groups: StockGroup[];
-  minimums: MinimumStatus[];
-}
-
-export interface CableTypeStock extends StockTotals {
-  cableTypeId: number;
-  cableType: string | null;
-  /** One for each location, by descending total. */
-  groups: StockGroup[];
+export interface CableTypeStock extends StockGroup {
+  /** The total with each estimate at the low end of its range. */
+  lowEndMm: number;
+  longestMm: number;
+  /** One for each reel, longest first. Above `MAX_SEGMENT_COUNT` reels, one for each color. */
+  segments: StockSegment[];
   /** Covers all locations, whatever the location filter. */
   minimum: MinimumStatus | null;
 }
 
-export async function readStock(session: Session): Promise<Stock> {
-  const lengthMm = reels.currentLengthMm;
-  const groups = await session
+export interface Stock {
+  /** The locations that have reels. */
+  locations: StockGroup[];
+  /** The location that `cableTypes` covers, or null for all. */
+  location: StockGroup | null;
+  cableTypes: CableTypeStock[];
+}
+
+const NO_REELS = { totalMm: 0, reelCount: 0, lowEndMm: 0, longestMm: 0, segments: [] };
+
+const TOTAL_COLUMNS = {
+  totalMm: sql`total(${reels.currentLengthMm})`.mapWith(roundLengthMm),
+  reelCount: count(),
+};
+
+function mergeByColor(segments: StockSegment[]): StockSegment[] {
+  return [...groupByKey(segments, ([, color]) => color)].map(([color, group]) => [
+    group.reduce((sum, [lengthMm]) => sum + lengthMm, 0),
+    color,
+  ]);
+}
+
+function parseSegments(json: string): StockSegment[] {
+  const reelSegments = (JSON.parse(json) as StockSegment[]).filter(([lengthMm]) => lengthMm > 0);
+  const segments =
+    reelSegments.length > MAX_SEGMENT_COUNT ? mergeByColor(reelSegments) : reelSegments;
+  return segments.sort(([firstMm], [secondMm]) => secondMm - firstMm);
+}
+
+/** Totals each location, in natural order. `cableTypeId` limits the totals to one cable type. */
+export async function listLocations(session: Session, cableTypeId?: number): Promise<StockGroup[]> {
+  const locations = await session
     .select({
-      cableTypeId: sql<number>`coalesce(${reels.cableTypeId}, ${NO_NAME_ID})`,
-      cableType: selectName('cableType', reels.cableTypeId),
-      locationId: sql<number>`coalesce(${reels.locationId}, ${NO_NAME_ID})`,
-      location: selectName('location', reels.locationId),
-      totalMm: sql<number>`sum(${lengthMm})`,
-      lowEndMm: sql<number>`sum(max(0, ${lengthMm} - ${reels.marginBelowMm}))`,
-      longestMm: sql<number>`max(${lengthMm})`,
-      reelCount: count(),
+      id: sql<number>`coalesce(${reels.locationId}, ${NO_NAME_ID})`,
+      name: selectName('location', reels.locationId),
+      ...TOTAL_COLUMNS,
     })
     .from(reels)
-    .where(isNull(reels.archivedAt))
-    .groupBy(reels.cableTypeId, reels.locationId);
-  return { groups, minimums: await listMinimums(session) };
+    .where(and(isNull(reels.archivedAt), buildNameCondition(reels.cableTypeId, cableTypeId)))
+    .groupBy(reels.locationId);
+  return sortByName(locations);
 }
 
-/** Returns each distinct id with its label, in natural order and with the null label last. */
-function sortLabels(entries: [number, string | null][]): { id: number; label: string | null }[] {
-  return [...new Map(entries)]
-    .map(([id, label]) => ({
-      id,
-      label,
-      sortKey: label === null ? '\uffff' : createSortKey(label),
-    }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ id, label }) => ({ id, label }));
+interface StockFilter {
+  locationId: number | null;
+  cableTypeId?: number;
 }
 
-export function listLocations({ groups }: Stock): { id: number; label: string | null }[] {
-  return sortLabels(groups.map(({ locationId, location }) => [locationId, location]));
-}
+/** Low types come first. A type with a minimum is listed even where it has no reel. */
+async function listCableTypes(
+  session: Session,
+  { locationId, cableTypeId }: StockFilter,
+): Promise<CableTypeStock[]> {
+  const lengthMm = reels.currentLengthMm;
+  const rows = await session
+    .select({
+      id: sql<number>`coalesce(${reels.cableTypeId}, ${NO_NAME_ID})`,
+      name: selectName('cableType', reels.cableTypeId),
+      ...TOTAL_COLUMNS,
+      lowEndMm: sql`total(max(0, ${lengthMm} - ${reels.marginBelowMm}))`.mapWith(roundLengthMm),
+      longestMm: sql<number>`max(${lengthMm})`,
+      segments: sql`json_group_array(json_array(${lengthMm}, ${reels.color}))`.mapWith(
+        parseSegments,
+      ),
+    })
+    .from(reels)
+    .where(
+      and(
+        isNull(reels.archivedAt),
+        buildNameCondition(reels.cableTypeId, cableTypeId),
+        buildNameCondition(reels.locationId, locationId),
+      ),
+    )
+    .groupBy(reels.cableTypeId);
 
-function sumGroups(groups: StockGroup[]): StockTotals {
-  return {
-    totalMm: roundLengthMm(groups.reduce((sum, { totalMm }) => sum + totalMm, 0)),
-    lowEndMm: roundLengthMm(groups.reduce((sum, { lowEndMm }) => sum + lowEndMm, 0)),
-    longestMm: Math.max(0, ...groups.map(({ longestMm }) => longestMm)),
-    reelCount: groups.reduce((sum, { reelCount }) => sum + reelCount, 0),
-  };
-}
-
-/**
- * Totals each cable type at `locationId`, or at all locations when it is null. Low types come
- * first. A type with a minimum is listed even where it has no reel.
- */
-export function summarizeStock(stock: Stock, locationId: number | null): CableTypeStock[] {
-  const matchingGroups = stock.groups
-    .filter((group) => locationId === null || group.locationId === locationId)
-    .sort((first, second) => second.totalMm - first.totalMm);
-  const groupsByType = groupByKey(matchingGroups, ({ cableTypeId }) => cableTypeId);
-  const minimumsByType = new Map(stock.minimums.map((minimum) => [minimum.cableTypeId, minimum]));
-  const cableTypes = sortLabels(
-    [...stock.minimums, ...matchingGroups].map(({ cableTypeId, cableType }) => [
-      cableTypeId,
-      cableType,
-    ]),
-  ).map(({ id, label }) => {
-    const groups = groupsByType.get(id) ?? [];
-    const minimum = minimumsByType.get(id) ?? null;
-    return { cableTypeId: id, cableType: label, ...sumGroups(groups), groups, minimum };
-  });
+  const typesById = new Map<number, CableTypeStock>(
+    rows.map((row) => [row.id, { ...row, minimum: null }]),
+  );
+  for (const minimum of await listMinimums(session, cableTypeId)) {
+    const { cableTypeId: id, cableType: name } = minimum;
+    typesById.set(id, { ...(typesById.get(id) ?? createEmptyStock(id, name)), minimum });
+  }
+  const cableTypes = sortByName([...typesById.values()]);
   return [
     ...cableTypes.filter(({ minimum }) => minimum?.isLow),
     ...cableTypes.filter(({ minimum }) => !minimum?.isLow),
   ];
+}
+
+export function createEmptyStock(id: number, name: string | null): CableTypeStock {
+  return { id, name, ...NO_REELS, minimum: null };
+}
+
+/** A `filter.locationId` that has no reels, for example after a merge, selects all locations. */
+export async function readStock(session: Session, filter: StockFilter): Promise<Stock> {
+  const locations = await listLocations(session);
+  const location = locations.find(({ id }) => id === filter.locationId) ?? null;
+  const cableTypes = await listCableTypes(session, { ...filter, locationId: location?.id ?? null });
+  return { locations, location, cableTypes };
 }

@@ -5,33 +5,34 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import type { MinimumStatus } from './minimums';
 import type { CableTypeStock } from './stock-totals';
 
-interface StockDescription {
+export interface StockDescription {
   name: string;
-  reelsText: string;
-  estimateText: string | null;
+  /** The reel count, the longest piece and the low end of an estimated total. */
+  factsText: string;
   lowText: string | null;
 }
 
-/** Returns the texts that describe a cable type's stock. */
 export function useStockDescription(stock: CableTypeStock): StockDescription {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
-  const { cableType, reelCount, longestMm, lowEndMm, totalMm, minimum } = stock;
+  const { name, reelCount, longestMm, lowEndMm, totalMm, minimum } = stock;
 
   function formatLowText(status: MinimumStatus): string {
     return t(status.totalMm === totalMm ? 'stock.low.status' : 'stock.low.statusOverall', {
       total: formatLength(status.totalMm),
       minimum: formatLength(status.minimumMm),
+      shortfall: formatLength(status.minimumMm - status.totalMm),
     });
   }
 
-  const countText = t('stock.reelCount', { count: reelCount });
-  const longestText = t('stock.longest', { length: formatLength(longestMm) });
+  const facts = [
+    reelCount === 0 ? t('stock.noReels') : t('stock.reelCount', { count: reelCount }),
+    reelCount > 1 && t('stock.longest', { length: formatLength(longestMm) }),
+    lowEndMm < totalMm && t('stock.lowEnd', { length: formatLength(lowEndMm) }),
+  ];
   return {
-    name: cableType ?? t('reels.detail.noCableType'),
-    reelsText: reelCount === 0 ? t('stock.noReels') : `${countText} · ${longestText}`,
-    estimateText:
-      lowEndMm < totalMm ? t('stock.includesEstimates', { length: formatLength(lowEndMm) }) : null,
+    name: name ?? t('reels.detail.noCableType'),
+    factsText: facts.filter(Boolean).join(' · '),
     lowText: minimum?.isLow ? formatLowText(minimum) : null,
   };
 }

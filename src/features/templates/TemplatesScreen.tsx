@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { ListRow } from '@/components/controls/ListRow';
-import { List } from '@/components/layout/List';
+import { CardList } from '@/components/layout/CardList';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { useConfirm } from '@/components/overlays/Confirm';
@@ -82,7 +82,7 @@ export function TemplatesScreen(): ReactNode {
     <Screen title={t('templates.title')} isScrollable={false} footer={createButton}>
       <QueryView query={useTemplates()}>
         {(templates) => (
-          <List
+          <CardList
             data={templates}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <TemplateRow template={item} />}

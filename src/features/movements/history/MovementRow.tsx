@@ -1,6 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -25,6 +27,8 @@ const TYPE_ICONS = {
   remeasured: Ruler,
   duplicated: Copy,
   moved: Truck,
+  counted: ClipboardCheck,
+  missing: MapPinOff,
 };
 
 interface RowContentProps extends MovementTexts {

@@ -21,7 +21,7 @@ export interface ReelFilter {
   locationId?: number;
 }
 
-const LISTED_COLUMNS = {
+export const LISTED_COLUMNS = {
   id: reels.id,
   number: reels.number,
   name: reels.name,

@@ -16,15 +16,14 @@ import { NoteField } from '@/features/movements/editing/NoteField';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { getOpenFields } from './remeasure-fields';
-import type { ReelSheetProps } from './sheet-props';
 import { useReelMeasureForm } from './use-reel-measure-form';
-import { useSaveLength } from './use-save-length';
+import { type LengthSheetProps, useSaveLength } from './use-save-length';
 
-export function CorrectSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
+export function CorrectSheet({ reel, writeLength, onClosed }: LengthSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const sheet = useSheet(onClosed);
-  const saveLength = useSaveLength(reel, sheet);
+  const saveLength = useSaveLength(reel, sheet, writeLength);
   const length = useLengthInput({ allowsZero: true });
   const [note, setNote] = useState('');
 

@@ -31,9 +31,8 @@ import { useSettings } from '@/features/settings/SettingsProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { getOpenFields, getRemeasureMethod } from './remeasure-fields';
-import type { ReelSheetProps } from './sheet-props';
 import { useReelMeasureForm } from './use-reel-measure-form';
-import { useSaveLength } from './use-save-length';
+import { type LengthSheetProps, useSaveLength } from './use-save-length';
 
 const DIAGRAM_HEIGHT = 124;
 
@@ -47,13 +46,13 @@ function PinnedResult({ form }: { form: MeasureForm }): ReactNode {
   );
 }
 
-export function RemeasureSheet({ reel, onClosed }: ReelSheetProps): ReactNode {
+export function RemeasureSheet({ reel, writeLength, onClosed }: LengthSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const formatProperties = usePropertiesFormat(useSettings().defaultUnit);
   const sheet = useSheet(onClosed);
   const confirm = useConfirm();
-  const saveLength = useSaveLength(reel, sheet);
+  const saveLength = useSaveLength(reel, sheet, writeLength);
   const form = useReelMeasureForm(reel, {
     method: getRemeasureMethod(reel),
     keepsOuterDiameter: false,

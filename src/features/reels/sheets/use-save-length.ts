@@ -5,10 +5,18 @@ import { useConfirmIncrease } from '@/features/movements/editing/use-confirm-inc
 import { useSaveMovement } from '@/features/movements/editing/use-save-movement';
 import type { Reel } from '@/utils/database/schema/reels';
 
+import type { ReelSheetProps } from './sheet-props';
+
+export interface LengthSheetProps extends Pick<ReelSheetProps, 'reel' | 'onClosed'> {
+  /** Replaces `recordLength`, for a length that belongs to a batch. */
+  writeLength?: typeof recordLength;
+}
+
 /** Returns a function that stores a new length, after a question if the reel has never held as much. */
 export function useSaveLength(
   reel: Reel,
   sheet: SheetController,
+  writeLength = recordLength,
 ): (change: LengthChange) => Promise<void> {
   const confirmIncrease = useConfirmIncrease();
   const saveMovement = useSaveMovement(sheet);
@@ -17,7 +25,7 @@ export function useSaveLength(
     if (!(await confirmIncrease(reel, change.measurement))) return;
     await saveMovement(async (transaction) => {
       await rememberCable(transaction, { ...reel, ...change.measurement.properties }, reel);
-      return recordLength(transaction, reel.id, change);
+      return writeLength(transaction, reel.id, change);
     });
   };
 }

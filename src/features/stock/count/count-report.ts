@@ -1,3 +1,4 @@
+import { isEstimate } from '@/features/measure/range';
 import type {
   Report,
   ReportBlock,
@@ -7,24 +8,9 @@ import type {
 } from '@/features/reports/report';
 import type { ReportFormat } from '@/features/reports/use-report-format';
 import { groupByKey } from '@/utils/group-by-key';
-import { getDisplayedLengthMm, roundLengthMm } from '@/utils/units';
 
-interface CountRow {
-  number: number | null;
-  name: string;
-  cableType: string | null;
-  expectedMm: number;
-  /** Null for a reel that was not counted. */
-  foundMm: number | null;
-  isMissing: boolean;
-  isEstimate: boolean;
-}
-
-export interface CountResult {
-  location: string | null;
-  countedAt: number;
-  rows: CountRow[];
-}
+import { type CountLine, sumLines } from './count-lines';
+import type { FinishedCount } from './count-queries';
 
 function listLengthColumns({ t }: ReportFormat): ReportColumn[] {
   return (['expected', 'found', 'difference'] as const).map((key) => ({
@@ -34,24 +20,20 @@ function listLengthColumns({ t }: ReportFormat): ReportColumn[] {
   }));
 }
 
-/** Adds up the lengths as they are displayed, so that the table adds up too. */
-function createLengthCells(rows: CountRow[], format: ReportFormat): ReportCell[] {
+function createLengthCells(rows: CountLine[], format: ReportFormat): ReportCell[] {
   const { t, formatDelta, formatLength, lengthUnit } = format;
-  const sumLengthsMm = (getLengthMm: (row: CountRow) => number): number =>
-    roundLengthMm(
-      rows.reduce((sum, row) => sum + getDisplayedLengthMm(getLengthMm(row), lengthUnit), 0),
-    );
-  const expectedMm = sumLengthsMm((row) => row.expectedMm);
-  const foundMm = sumLengthsMm((row) => (row.isMissing ? 0 : (row.foundMm ?? 0)));
-  const hasEstimate = rows.some(({ isEstimate, isMissing }) => isEstimate && !isMissing);
+  const { expectedMm, foundMm, differenceMm } = sumLines(rows, lengthUnit);
+  const hasEstimate = rows.some(
+    ({ reel, status }) => reel && isEstimate(reel) && status !== 'missing',
+  );
   return [
     formatLength(expectedMm),
     { text: formatLength(foundMm), detail: hasEstimate ? t('reports.estimate') : null },
-    foundMm === expectedMm ? null : formatDelta(foundMm - expectedMm),
+    differenceMm === 0 ? null : formatDelta(differenceMm),
   ];
 }
 
-function createTypeTable(rows: CountRow[], format: ReportFormat): TableBlock {
+function createTypeTable(rows: CountLine[], format: ReportFormat): TableBlock {
   const { t } = format;
   const typeRows = [...groupByKey(rows, (row) => row.cableType)].map(([cableType, group]) => ({
     cells: [cableType ?? t('reports.noCableType'), ...createLengthCells(group, format)],
@@ -65,7 +47,7 @@ function createTypeTable(rows: CountRow[], format: ReportFormat): TableBlock {
   };
 }
 
-function createReelTable(title: string, rows: CountRow[], format: ReportFormat): TableBlock {
+function createReelTable(title: string, rows: CountLine[], format: ReportFormat): TableBlock {
   const { t } = format;
   return {
     type: 'table',
@@ -85,18 +67,18 @@ function createReelTable(title: string, rows: CountRow[], format: ReportFormat):
   };
 }
 
-export function buildCountReport(count: CountResult, format: ReportFormat): Report {
+export function buildCountReport(count: FinishedCount, format: ReportFormat): Report {
   const { t, formatFullDate } = format;
-  const rows = count.rows.filter(({ isMissing, foundMm }) => isMissing || foundMm !== null);
-  const missingRows = rows.filter(({ isMissing }) => isMissing);
-  const foundRows = rows.filter(({ isMissing }) => !isMissing);
+  const rows = count.lines;
+  const missingRows = rows.filter(({ status }) => status === 'missing');
+  const foundRows = rows.filter(({ status }) => status !== 'missing');
   const title = count.location ?? t('reports.kinds.count.title');
   const figures = [
     { label: t('reports.count.foundReels'), value: String(foundRows.length) },
     { label: t('reports.count.missingReels'), value: String(missingRows.length) },
   ];
   const blocks: ReportBlock[] = [
-    { type: 'title', text: title, detail: formatFullDate(count.countedAt) },
+    { type: 'title', text: title, detail: formatFullDate(count.finishedAt) },
     { type: 'figures', figures },
     createTypeTable(rows, format),
     createReelTable(t('reports.count.missingReels'), missingRows, format),

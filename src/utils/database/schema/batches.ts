@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-const BATCH_TYPES = ['pull', 'add', 'replace', 'move', 'archive', 'import'] as const;
+const BATCH_TYPES = ['pull', 'add', 'replace', 'move', 'archive', 'import', 'count'] as const;
 export type BatchType = (typeof BATCH_TYPES)[number];
 
 /** One action on several reels, which is undone as a whole. */

@@ -11,6 +11,8 @@ export const MOVEMENT_TYPES = [
   'remeasured',
   'duplicated',
   'moved',
+  'counted',
+  'missing',
 ] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 

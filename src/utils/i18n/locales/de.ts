@@ -1,6 +1,7 @@
 import { backup } from './de/backup';
 import { calculator } from './de/calculator';
 import { common } from './de/common';
+import { count } from './de/count';
 import { home } from './de/home';
 import { jobs } from './de/jobs';
 import { legal } from './de/legal';
@@ -22,6 +23,7 @@ export const de = {
   backup,
   calculator,
   common,
+  count,
   home,
   jobs,
   legal,

@@ -1,6 +1,7 @@
 import { backup } from './en/backup';
 import { calculator } from './en/calculator';
 import { common } from './en/common';
+import { count } from './en/count';
 import { home } from './en/home';
 import { jobs } from './en/jobs';
 import { legal } from './en/legal';
@@ -22,6 +23,7 @@ export const en = {
   backup,
   calculator,
   common,
+  count,
   home,
   jobs,
   legal,

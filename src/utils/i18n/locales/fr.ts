@@ -1,6 +1,7 @@
 import { backup } from './fr/backup';
 import { calculator } from './fr/calculator';
 import { common } from './fr/common';
+import { count } from './fr/count';
 import { home } from './fr/home';
 import { jobs } from './fr/jobs';
 import { legal } from './fr/legal';
@@ -22,6 +23,7 @@ export const fr = {
   backup,
   calculator,
   common,
+  count,
   home,
   jobs,
   legal,

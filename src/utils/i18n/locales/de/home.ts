@@ -10,6 +10,10 @@ export const home: Translation<typeof english> = {
     stock: 'Bestand',
     jobs: 'Aufträge',
   },
+  backupDue: {
+    title: 'Zeit für eine Sicherung',
+    subtitle: 'Änderungen sind seit 30 Tagen ungesichert',
+  },
   links: {
     reels: 'Alle',
     templates: 'Vorlagen',

@@ -10,6 +10,8 @@ export const movements: Translation<typeof english> = {
     remeasured: 'Neu gemessen',
     duplicated: 'Dupliziert',
     moved: 'Umgelagert',
+    counted: 'Gezählt',
+    missing: 'Nicht gefunden',
   },
   methods: {
     dimensions: 'Aus den Maßen',
@@ -81,6 +83,7 @@ export const movements: Translation<typeof english> = {
       move: 'Ganze Umlagerung zurücknehmen',
       archive: 'Archivierung zurücknehmen',
       import: 'Ganzen Import zurücknehmen',
+      count: 'Ganze Inventur zurücknehmen',
     },
     questions: {
       pull: 'Den ganzen Kabelzug zurücknehmen?',
@@ -89,6 +92,7 @@ export const movements: Translation<typeof english> = {
       move: 'Die ganze Umlagerung zurücknehmen?',
       archive: 'Die Archivierung zurücknehmen?',
       import: 'Den ganzen Import zurücknehmen?',
+      count: 'Ganze Inventur zurücknehmen?',
     },
     kept: 'Seitdem geändert, bleibt daher so:',
     more: 'und {{count}} weitere',

@@ -3,12 +3,15 @@ import type { premium as english } from '../en/premium';
 
 export const premium: Translation<typeof english> = {
   title: 'Cabletally Premium',
-  headline: 'Jede Trommel im Blick',
   benefits: {
-    reels: 'Trommeln mit Foto speichern',
-    ledger: 'Entnehmen, korrigieren, nachmessen',
-    stock: 'Geplante Schnitte abhaken',
-    templates: 'Vorlagen, Kopien und Import',
+    length: 'Wissen, was auf jeder Trommel ist',
+    billing: 'Alles Kabel je Auftrag abrechnen',
+    stock: 'Nachbestellen, bevor es knapp wird',
+  },
+  example: {
+    description: 'Beispiel einer erfassten Trommel mit Länge und letzter Entnahme',
+    reel: 'Beispiel: Baustromzuleitung',
+    job: 'Mühlenweg',
   },
   alwaysFree: 'Immer kostenlos: Rechner, Ansicht Ihrer Trommeln mit Verlauf, Export und Sicherung.',
   plan: 'Abo',

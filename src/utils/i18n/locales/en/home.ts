@@ -7,6 +7,10 @@ export const home = {
     stock: 'Stock',
     jobs: 'Jobs',
   },
+  backupDue: {
+    title: 'Time for a backup',
+    subtitle: 'Changes have gone 30 days without one',
+  },
   links: {
     reels: 'All reels',
     templates: 'Templates',

@@ -7,6 +7,8 @@ export const movements = {
     remeasured: 'Re-measured',
     duplicated: 'Duplicated',
     moved: 'Moved',
+    counted: 'Counted',
+    missing: 'Not found',
   },
   methods: {
     dimensions: 'From measurements',
@@ -78,6 +80,7 @@ export const movements = {
       move: 'Undo the whole move',
       archive: 'Undo the archiving',
       import: 'Undo the whole import',
+      count: 'Undo the whole count',
     },
     questions: {
       pull: 'Undo the whole pull?',
@@ -86,6 +89,7 @@ export const movements = {
       move: 'Undo the whole move?',
       archive: 'Undo the archiving?',
       import: 'Undo the whole import?',
+      count: 'Undo the whole count?',
     },
     kept: 'Changed since, so left as it is:',
     more: 'and {{count}} more',

@@ -1,11 +1,14 @@
 export const premium = {
   title: 'Cabletally Premium',
-  headline: 'Keep track of every reel',
   benefits: {
-    reels: 'Save reels, with a photo',
-    ledger: 'Log uses, correct, re-measure',
-    stock: 'Tick off planned cuts',
-    templates: 'Templates, copies and import',
+    length: 'Know what is left on every reel',
+    billing: 'Bill each job for all its cable',
+    stock: 'Reorder before you run short',
+  },
+  example: {
+    description: 'Example of a tracked reel, with its length and last use',
+    reel: 'Example: Site feeder',
+    job: 'Mill Lane',
   },
   alwaysFree: 'Always free: the calculator, viewing your reels and history, export and backup.',
   plan: 'Plan',

@@ -10,6 +10,10 @@ export const home: Translation<typeof english> = {
     stock: 'Stock',
     jobs: 'Chantiers',
   },
+  backupDue: {
+    title: 'Pensez à sauvegarder',
+    subtitle: 'Des modifications attendent depuis 30 jours',
+  },
   links: {
     reels: 'Tout voir',
     templates: 'Modèles',

@@ -10,6 +10,8 @@ export const movements: Translation<typeof english> = {
     remeasured: 'Nouvelle mesure',
     duplicated: 'Duplication',
     moved: 'Déplacement',
+    counted: 'Inventaire',
+    missing: 'Introuvable',
   },
   methods: {
     dimensions: 'D’après les dimensions',
@@ -81,6 +83,7 @@ export const movements: Translation<typeof english> = {
       move: 'Annuler tout le déplacement',
       archive: 'Annuler l’archivage',
       import: 'Annuler tout l’import',
+      count: 'Annuler tout l’inventaire',
     },
     questions: {
       pull: 'Annuler tout le tirage ?',
@@ -89,6 +92,7 @@ export const movements: Translation<typeof english> = {
       move: 'Annuler tout le déplacement ?',
       archive: 'Annuler l’archivage ?',
       import: 'Annuler tout l’import ?',
+      count: 'Annuler tout l’inventaire ?',
     },
     kept: 'Modifié depuis, donc laissé tel quel :',
     more: 'et {{count}} de plus',

@@ -3,12 +3,15 @@ import type { premium as english } from '../en/premium';
 
 export const premium: Translation<typeof english> = {
   title: 'Cabletally Premium',
-  headline: 'Suivez tous vos tourets',
   benefits: {
-    reels: 'Tourets enregistrés, avec photo',
-    ledger: 'Prélever, corriger, remesurer',
-    stock: 'Pointer les coupes d’un plan',
-    templates: 'Modèles, copies et import',
+    length: 'Sachez ce qui reste sur chaque touret',
+    billing: 'Facturez tout le câble d’un chantier',
+    stock: 'Commandez avant de manquer',
+  },
+  example: {
+    description: 'Exemple de touret suivi, avec sa longueur et son dernier prélèvement',
+    reel: 'Exemple : alimentation chantier',
+    job: 'Rue du Moulin',
   },
   alwaysFree:
     'Toujours gratuits : le calculateur, la lecture de vos tourets et de leur historique, l’export et la sauvegarde.',

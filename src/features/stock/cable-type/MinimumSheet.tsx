@@ -9,19 +9,16 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
 
-import { setMinimum } from './minimums';
+import { setMinimum } from '../minimums';
 
-export interface EditedMinimum {
+interface MinimumSheetProps {
   cableType: string;
   /** Null when the cable type has no minimum yet. */
   minimumMm: number | null;
+  onClosed: () => void;
 }
 
-export function MinimumSheet({
-  cableType,
-  minimumMm,
-  onClosed,
-}: EditedMinimum & { onClosed: () => void }): ReactNode {
+export function MinimumSheet({ cableType, minimumMm, onClosed }: MinimumSheetProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   const saveAndClose = useSaveAndClose(sheet);

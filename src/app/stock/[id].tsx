@@ -1,0 +1,1 @@
+export { CableTypeScreen as default } from '@/features/stock/cable-type/CableTypeScreen';

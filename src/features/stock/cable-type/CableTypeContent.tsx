@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardList } from '@/components/layout/CardList';
+import { QueryView } from '@/components/layout/QueryView';
+import { Section } from '@/components/layout/Section';
+import { SPACING } from '@/components/theme';
+import { type ListedReel, listReels, type ReelFilter } from '@/features/reels/list/queries';
+import { ReelRow } from '@/features/reels/list/ReelRow';
+import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
+import { useDatabasePages } from '@/utils/database/use-database-query';
+
+import type { CableTypeDetails } from './cable-type-records';
+import { CableTypeSummary } from './CableTypeSummary';
+
+function openReel({ id }: ListedReel): void {
+  router.navigate(`/reels/${id}`);
+}
+
+function renderReel({ item }: { item: ListedReel }): ReactElement {
+  return <ReelRow reel={item} onOpen={openReel} showsLocation />;
+}
+
+interface CableTypeContentProps {
+  details: CableTypeDetails;
+  /** Precedes the summary. */
+  children: ReactNode;
+}
+
+/** A cable type's summary above its reels, longest first as in its bar. */
+export function CableTypeContent({ details, children }: CableTypeContentProps): ReactNode {
+  const { t } = useTranslation();
+  const filter: ReelFilter = {
+    search: '',
+    sort: 'length',
+    cableTypeId: details.stock.id,
+    locationId: details.location?.id,
+  };
+  const pages = useDatabasePages<ListedReel>(['cableTypeReels', filter], (session, lastRow) =>
+    listReels(session, filter, lastRow),
+  );
+  const header = (
+    <View style={styles.header}>
+      {children}
+      <CableTypeSummary details={details} />
+      {details.stock.reelCount > 0 && <Section title={t('home.tabs.reels')} />}
+    </View>
+  );
+  return (
+    <ReelSheetHost>
+      <CardList
+        data={pages.isError ? [] : pages.data}
+        resetKey={JSON.stringify(filter)}
+        keyExtractor={({ id }) => id}
+        renderItem={renderReel}
+        onEndReached={pages.loadNextPage}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<QueryView query={pages}>{() => null}</QueryView>}
+      />
+    </ReelSheetHost>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.sm, paddingBottom: SPACING.sm } });

@@ -1,0 +1,47 @@
+import { eq } from 'drizzle-orm';
+
+import { NO_NAME_ID } from '@/features/catalog/names';
+import { getCableSize } from '@/features/measure/cable-choices';
+import type { Session, Transaction } from '@/utils/database/database';
+import type { CableSize } from '@/utils/database/schema/cable-size';
+import { cableTypes } from '@/utils/database/schema/catalog';
+
+import {
+  type CableTypeStock,
+  createEmptyStock,
+  listLocations,
+  readStock,
+  type Stock,
+} from '../stock-totals';
+
+/** `locations` has only this type's reels. */
+export interface CableTypeDetails extends Pick<Stock, 'locations' | 'location'> {
+  stock: CableTypeStock;
+  size: CableSize;
+}
+
+/** Returns null for an unknown `cableTypeId`. `NO_NAME_ID` gives the reels without a type. */
+export async function readCableType(
+  session: Session,
+  cableTypeId: number,
+  locationId: number | null,
+): Promise<CableTypeDetails | null> {
+  const [record] = await session.select().from(cableTypes).where(eq(cableTypes.id, cableTypeId));
+  if (!record && cableTypeId !== NO_NAME_ID) return null;
+  const stock = await readStock(session, { cableTypeId, locationId });
+  return {
+    stock: stock.cableTypes[0] ?? createEmptyStock(cableTypeId, record?.name ?? null),
+    size: getCableSize(record ?? {}),
+    locations: await listLocations(session, cableTypeId),
+    location: stock.location,
+  };
+}
+
+/** Reels keep their own copies of the size, so no length changes. */
+export async function setCableSize(
+  transaction: Transaction,
+  cableTypeId: number,
+  size: CableSize,
+): Promise<void> {
+  await transaction.update(cableTypes).set(size).where(eq(cableTypes.id, cableTypeId));
+}

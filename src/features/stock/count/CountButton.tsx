@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TitleBarButton } from '@/components/controls/TitleBarButton';
+import { usePickOption } from '@/components/overlays/use-pick-option';
+import { useSave } from '@/components/use-save';
+import { usePremiumGate } from '@/features/premium/use-premium-gate';
+
+import type { Stock } from '../stock-totals';
+import { useLocationOptions } from '../use-location-options';
+import { startCount } from './count-records';
+
+/** Starts or resumes the count of the location that `stock` shows, or else asks which to count. */
+export function CountButton({ stock: { locations, location } }: { stock: Stock }): ReactNode {
+  const { t } = useTranslation();
+  const { isLocked, runPremium } = usePremiumGate();
+  const pickOption = usePickOption();
+  const save = useSave();
+  const options = useLocationOptions(location ? [location] : locations);
+  if (options.length === 0) return null;
+
+  async function openCount(): Promise<void> {
+    const locationId =
+      options.length === 1 ? options[0]?.value : await pickOption(t('count.pickLocation'), options);
+    if (locationId === undefined) return;
+    const result = await save((transaction) => startCount(transaction, locationId));
+    if (result.isSaved) router.navigate(`/counts/${result.value}`);
+  }
+
+  return (
+    <TitleBarButton
+      label={t('count.action')}
+      icon={ClipboardCheck}
+      isLocked={isLocked}
+      onPress={() => runPremium(openCount)}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { CardList } from '@/components/layout/CardList';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { SPACING } from '@/components/theme';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+import { navigateBack } from '@/utils/navigation';
+
+import { ShareCountButton, UndoCountButton } from './count-buttons';
+import { type CableTypeDifference, type CountLine, listDifferences } from './count-lines';
+import type { FinishedCount } from './count-queries';
+import { MissingReelActions } from './MissingReelActions';
+import { DifferenceRow, MissingRow, ResultSummary } from './result-rows';
+
+type ResultItem =
+  | { kind: 'differencesHeading' }
+  | { kind: 'missingHeading' }
+  | { kind: 'difference'; difference: CableTypeDifference }
+  | { kind: 'missing'; line: CountLine };
+
+function buildItems(differences: CableTypeDifference[], missingLines: CountLine[]): ResultItem[] {
+  const items: ResultItem[] = [];
+  if (differences.length > 0) items.push({ kind: 'differencesHeading' });
+  for (const difference of differences) items.push({ kind: 'difference', difference });
+  if (missingLines.length > 0) items.push({ kind: 'missingHeading' });
+  for (const line of missingLines) items.push({ kind: 'missing', line });
+  return items;
+}
+
+function isHeading({ kind }: ResultItem): boolean {
+  return kind === 'differencesHeading' || kind === 'missingHeading';
+}
+
+interface CountResultProps {
+  count: FinishedCount;
+  title: string;
+}
+
+export function CountResult({ count, title }: CountResultProps): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { lengthUnit } = useLengthFormat();
+  const differences = listDifferences(count.lines, lengthUnit);
+  const missingLines = count.lines.filter(({ status }) => status === 'missing');
+  const unresolvedIds = missingLines
+    .filter(({ reel }) => reel?.archivedAt === null && reel.location === count.location)
+    .map(({ reelId }) => reelId);
+  const items = buildItems(differences, missingLines);
+  const summary = (
+    <ResultSummary
+      lines={count.lines}
+      finishedAt={count.finishedAt}
+      isUnchanged={items.length === 0}
+    />
+  );
+
+  function renderItem({ item }: { item: ResultItem }): ReactElement {
+    if (item.kind === 'difference') return <DifferenceRow difference={item.difference} />;
+    if (item.kind === 'missing') return <MissingRow line={item.line} location={count.location} />;
+    return (
+      <View style={styles.heading}>
+        <Section title={t(`count.result.${item.kind}`)} />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      trailing={<ShareCountButton count={count} />}
+      aside={isWide && summary}
+      footer={
+        unresolvedIds.length === 0 && (
+          <Button variant="primary" label={t('count.result.done')} onPress={navigateBack} />
+        )
+      }
+      isScrollable={false}
+    >
+      <CardList
+        data={items}
+        getItemType={({ kind }) => kind}
+        isOutsideCard={isHeading}
+        renderItem={renderItem}
+        ListHeaderComponent={isWide ? null : summary}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {unresolvedIds.length > 0 && <MissingReelActions reelIds={unresolvedIds} />}
+            <UndoCountButton count={count} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/layout/EmptyState';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { openTab } from '@/utils/navigation';
+
+import { readCount } from './count-queries';
+import { CountResult } from './CountResult';
+import { OpenCount } from './OpenCount';
+
+/** The checklist of an open count, or the result of a finished one. */
+export function CountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useDatabaseQuery(['count', id], (session) => readCount(session, Number(id)));
+  const count = query.data;
+  const location = count?.location;
+  const title = location ? t('count.titleAt', { location }) : t('count.title');
+
+  if (count?.finishedAt)
+    return <CountResult count={{ ...count, finishedAt: count.finishedAt }} title={title} />;
+  if (count) return <OpenCount count={count} title={title} />;
+  return (
+    <Screen title={title}>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon={ClipboardX}
+            title={t('count.notFound')}
+            action={{ label: t('stock.title'), onPress: () => openTab('/stock') }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

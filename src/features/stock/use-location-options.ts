@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PickerOption } from '@/components/overlays/PickerSheet';
+import { useLengthFormat } from '@/utils/i18n/length-format';
+
+import type { StockGroup } from './stock-totals';
+
+/** Returns a function that names a location, or all locations for null. */
+export function useLocationLabel(): (location: StockGroup | null) => string {
+  const { t } = useTranslation();
+  return (location) =>
+    location ? (location.name ?? t('stock.noLocation')) : t('stock.allLocations');
+}
+
+export function useLocationOptions(locations: StockGroup[]): PickerOption<number>[] {
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const formatLocation = useLocationLabel();
+  return locations.map((location) => ({
+    value: location.id,
+    label: formatLocation(location),
+    description: `${t('stock.reelCount', { count: location.reelCount })} · ${formatLength(location.totalMm)}`,
+  }));
+}
