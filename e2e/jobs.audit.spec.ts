@@ -62,7 +62,7 @@ defineAudit("A job's plan and its sheets", async ({ page, openPath, auditScreen,
   await pressControl(page.getByRole('checkbox', { name: 'W01' }));
   await pressButton(page, /^Site feeder/);
   await pressButton(page, t('reels.actions.use'));
-  await fillFields(page, { [t('reels.use.length')]: '100' });
+  await fillFields(page, { [t('reels.use.length')]: '120' });
   await confirmSheet(page, t('common.confirm'));
   await pressButton(page, t('common.back'));
   await page.reload();

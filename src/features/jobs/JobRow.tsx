@@ -20,16 +20,16 @@ export const JobRow = memo(function JobRow({ job, dateRange }: JobRowProps): Rea
   const { formatLength } = useLengthFormat();
   const { id, doneCount, cutCount, useCount, usedMm } = job;
   const name = job.name || t('movements.filters.noJob');
-  const details = [
-    cutCount > 0 && t('jobs.progress', { done: doneCount, count: cutCount }),
-    t('jobs.usage.useCount', { count: useCount }),
-  ].filter(Boolean);
+  const caption =
+    cutCount > 0
+      ? t('jobs.progress', { done: doneCount, count: cutCount })
+      : t('jobs.usage.useCount', { count: useCount });
 
   return (
     <LengthRow
-      label={[name, ...details, formatLength(usedMm)].join(', ')}
+      label={[name, caption, formatLength(usedMm)].join(', ')}
       title={name}
-      caption={details.join(' · ')}
+      caption={caption}
       lengthMm={usedMm}
       onPress={() =>
         router.push({ pathname: `/jobs/${id}`, params: serializeDateRange(dateRange) })

@@ -127,9 +127,12 @@ export function JobsScreen(): ReactNode {
             resetKey={JSON.stringify(filter)}
             isOutsideCard={isGroup}
             getItemType={(item) => typeof item}
-            renderItem={({ item }) =>
+            renderItem={({ item, index }) =>
               isGroup(item) ? (
-                <ListDivider title={item === 'noJob' ? null : t(`jobs.list.${item}`)} />
+                <ListDivider
+                  title={item === 'noJob' ? null : t(`jobs.list.${item}`)}
+                  isFirst={index === 0}
+                />
               ) : (
                 <JobRow job={item} dateRange={dateRange} />
               )

@@ -57,7 +57,7 @@ test('a new job is planned, cut with its slack, billed and finished', async () =
   await pressButton('Finish job');
   await pressButton('Back');
   expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
-  expect(getButton('Mill Lane, 2 of 2 cuts made, 2 uses, 88.0 m')).toBeOnTheScreen();
+  expect(getButton('Mill Lane, 2 of 2 cuts made, 88.0 m')).toBeOnTheScreen();
 });
 
 describe("last month's jobs, with uses on each side of midnight", () => {
@@ -190,7 +190,7 @@ describe('a plan of two 40 m cuts from a 100 m reel', () => {
 
   test('leaving the run editor unchanged returns to the checklist', async () => {
     await renderJob();
-    for (const name of ['More actions', 'Edit runs', /^Run 1, 2 × 40\.0 m/, 'Close', 'Close']) {
+    for (const name of ['More actions', 'Edit runs', /^Run 1, .*2 × 40\.0 m/, 'Close', 'Close']) {
       await pressButton(name);
     }
     await pressControl('checkbox', /1 of 2, 40\.0 m from Box 1/);

@@ -9,11 +9,22 @@ export function ListHeader({ children }: { children: ReactNode }): ReactNode {
   return children ? <View style={styles.header}>{children}</View> : null;
 }
 
+interface ListDividerProps {
+  title: string | null;
+  /** The divider starts its list. */
+  isFirst?: boolean;
+}
+
 /** The space between two cards of a list, with the heading of the second if it has one. */
-export function ListDivider({ title }: { title: string | null }): ReactNode {
+export function ListDivider({ title, isFirst }: ListDividerProps): ReactNode {
   if (title === null) return <View style={styles.gap} />;
   return (
-    <Text variant="heading" role="heading" aria-level={2} style={styles.heading}>
+    <Text
+      variant="heading"
+      role="heading"
+      aria-level={2}
+      style={[styles.heading, !isFirst && styles.spaced]}
+    >
       {title}
     </Text>
   );
@@ -22,5 +33,6 @@ export function ListDivider({ title }: { title: string | null }): ReactNode {
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   gap: { height: SPACING.sm },
-  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  spaced: { paddingTop: SPACING.md },
 });

@@ -25,10 +25,15 @@ export function Checklist({ plan, status, header }: ChecklistProps): ReactNode {
   const items = useMemo(() => buildChecklistItems(status.sections), [status]);
   const isFinished = plan.job.finishedAt !== null;
 
-  function renderItem({ item }: { item: ChecklistItem }): ReactElement {
+  function renderItem({ item, index }: { item: ChecklistItem; index: number }): ReactElement {
     switch (item.type) {
       case 'heading':
-        return <ListDivider title={item.cableType ?? t('reels.detail.noCableType')} />;
+        return (
+          <ListDivider
+            title={item.cableType ?? t('reels.detail.noCableType')}
+            isFirst={index === 0}
+          />
+        );
       case 'gap':
         return <ListDivider title={null} />;
       case 'reel':

@@ -60,7 +60,7 @@ export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProp
     <LengthRow
       role="checkbox"
       aria-checked={isChecked}
-      label={[title, caption, source, warning].filter(Boolean).join(', ')}
+      label={[title, caption, warning, source].filter(Boolean).join(', ')}
       accessibilityHint={t(
         isLocked ? 'common.locked' : `jobs.cut.${isChecked ? 'openHint' : 'recordHint'}`,
       )}

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { Notice } from '@/components/display/Notice';
+import { SegmentBar } from '@/components/display/SegmentBar';
+import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
+import { useLayout } from '@/components/layout/LayoutProvider';
 import { Row } from '@/components/layout/Row';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
@@ -17,12 +20,16 @@ interface PlanSummaryProps {
   status: PlanStatus;
 }
 
-/** What needs attention, and the settings. Those that are not set show until the first cut. */
+/** What needs attention, and the settings. On a phone, unset ones show until the first cut. */
 export function PlanSummary({ plan: { job, cuts }, status }: PlanSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const isStarted = cuts.some(isDone);
-  const settings = usePlanSettings(job).filter(({ isActive }) => isActive || !isStarted);
+  const { isWide, isShort } = useLayout();
+  const hasOwnPane = isWide && !isShort;
+  const doneCount = cuts.filter(isDone).length;
+  const settings = usePlanSettings(job).filter(
+    ({ isActive }) => isActive || doneCount === 0 || hasOwnPane,
+  );
   const flawCount = cuts.filter((cut) => cut.flaw !== null).length;
 
   if (job.finishedAt !== null) {
@@ -37,6 +44,12 @@ export function PlanSummary({ plan: { job, cuts }, status }: PlanSummaryProps): 
   }
   return (
     <>
+      {hasOwnPane && cuts.length > 0 && (
+        <Card>
+          <Text variant="title">{t('jobs.progress', { done: doneCount, count: cuts.length })}</Text>
+          <SegmentBar segments={[{ size: doneCount }]} total={cuts.length} />
+        </Card>
+      )}
       {(status.isOutdated || flawCount > 0) && (
         <Card>
           {status.isOutdated && <Notice tone="error" message={t('jobs.plan.outdated')} />}

@@ -17,29 +17,24 @@ import { useReservationFormat } from '@/features/reservations/use-reservations';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { LengthRow } from '../LengthRow';
-import { type Cut, isDone, isPending } from '../plan/job-plan';
+import { isPending } from '../plan/job-plan';
 import type { ReelStatus } from '../plan/plan-status';
 
 const THUMBNAIL_SIZE = 48;
 /** More cuts than this are too narrow to tell apart, and are drawn as one segment. */
 const MAX_SEGMENT_COUNT = 16;
 
-/** The reel's cable to scale: the done cuts, the pending cuts, then the remnant. */
+/** The cable that the job can count on, to scale: its pending cuts, then the remnant. */
 function CutBar({ status: { reel, cuts, remnantMm } }: { status: ReelStatus }): ReactNode {
-  const colors = useColors();
-
-  function listSegments(groupCuts: Cut[], color: string): { size: number; color: string }[] {
-    if (cuts.length > MAX_SEGMENT_COUNT) return [{ size: sumLengthsMm(groupCuts), color }];
-    return groupCuts.map((cut) => ({ size: cut.lengthMm, color }));
-  }
-
+  const color = getCableColor(reel?.color ?? null, useColors());
+  const pendingCuts = cuts.filter(isPending);
+  const pendingMm = sumLengthsMm(pendingCuts);
+  const sizes =
+    pendingCuts.length > MAX_SEGMENT_COUNT ? [pendingMm] : pendingCuts.map((cut) => cut.lengthMm);
   return (
     <SegmentBar
-      segments={[
-        ...listSegments(cuts.filter(isDone), colors.card),
-        ...listSegments(cuts.filter(isPending), getCableColor(reel?.color ?? null, colors)),
-      ]}
-      total={sumLengthsMm(cuts) + Math.max(0, remnantMm ?? 0)}
+      segments={sizes.map((size) => ({ size, color }))}
+      total={pendingMm + Math.max(0, remnantMm ?? 0)}
       style={styles.bar}
     />
   );
@@ -76,7 +71,7 @@ export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
 
   return (
     <LengthRow
-      label={[title, number, length, caption, warning, remnant, reserved]
+      label={[title, number, caption, warning, length, remnant, reserved]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.navigate(`/reels/${reelId}`)}

@@ -35,7 +35,7 @@ export function RunRow({ plan, run, unplaced }: RunRowProps): ReactNode {
 
   return (
     <LengthRow
-      label={[title, lengthLabel, ...details, warning].filter(Boolean).join(', ')}
+      label={[title, ...details, warning, lengthLabel].filter(Boolean).join(', ')}
       accessibilityHint={t('jobs.run.edit')}
       disabled={plan.job.finishedAt !== null}
       onPress={() =>

@@ -95,7 +95,7 @@ export function RunSheet({ initialPlan, run, cableType, onClosed }: RunSheetProp
     <Sheet
       controller={sheet}
       hasUnsavedText={form.hasUnsavedInput}
-      title={run ? t('jobs.run.edit') : t('jobs.run.addRuns')}
+      title={run ? t('jobs.run.edit') : t('jobs.run.addTitle')}
       hasInput
       footer={
         <Grid minCellWidth={MIN_FOOTER_BUTTON_WIDTH}>

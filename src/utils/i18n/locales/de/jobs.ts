@@ -81,8 +81,9 @@ export const jobs: Translation<typeof english> = {
   run: {
     defaultLabel: 'Strecke {{number}}',
     route: '{{origin}} nach {{destination}}',
-    addRuns: 'Strecken eintragen',
-    importList: 'Liste importieren',
+    addRuns: 'Strecken',
+    addTitle: 'Strecken eintragen',
+    importList: 'Importieren',
     editRuns: 'Strecken ändern',
     add: 'Eintragen',
     done: 'Fertig',

@@ -75,6 +75,7 @@ export const jobs = {
     defaultLabel: 'Run {{number}}',
     route: '{{origin}} to {{destination}}',
     addRuns: 'Add runs',
+    addTitle: 'Add runs',
     importList: 'Import list',
     editRuns: 'Edit runs',
     add: 'Add',

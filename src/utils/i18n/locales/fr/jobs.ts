@@ -80,8 +80,9 @@ export const jobs: Translation<typeof english> = {
   run: {
     defaultLabel: 'Tronçon {{number}}',
     route: '{{origin}} vers {{destination}}',
-    addRuns: 'Ajouter des tronçons',
-    importList: 'Importer une liste',
+    addRuns: 'Tronçons',
+    addTitle: 'Ajouter des tronçons',
+    importList: 'Importer',
     editRuns: 'Modifier les tronçons',
     add: 'Ajouter',
     done: 'Terminé',
