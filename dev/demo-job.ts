@@ -16,7 +16,7 @@ type DemoRun = Omit<RunDraft, 'color' | 'quantity'>;
 // prettier-ignore
 const PENDING_RUNS: DemoRun[] = [
   { label: 'W01', origin: 'Main board', destination: 'DB1', cableType: 'NYY-J 5×10', lengthMm: 120_000 },
-  { label: 'W02', origin: 'Main board', destination: 'DB2', cableType: 'NYY-J 5×10', lengthMm: 88_000 },
+  { label: 'W02', origin: 'Main board', destination: 'DB2', cableType: 'NYY-J 5×10', lengthMm: 48_000 },
   ...[1, 2, 3, 4, 5].map((room) => (
     { label: `D1${room}`, origin: 'Rack', destination: `Room 3.0${room}`, cableType: 'Cat6A', lengthMm: 68_000 }
   )),

@@ -60,12 +60,16 @@ defineAudit("A job's plan and its sheets", async ({ page, openPath, auditScreen,
   await confirmSheet(page, t('common.close'));
 
   await pressControl(page.getByRole('checkbox', { name: 'W01' }));
-  await pressButton(page, /^Site feeder/);
+  await pressButton(page, /^Pump supply/);
   await pressButton(page, t('reels.actions.use'));
-  await fillFields(page, { [t('reels.use.length')]: '120' });
+  await fillFields(page, { [t('reels.use.length')]: '10' });
   await confirmSheet(page, t('common.confirm'));
   await pressButton(page, t('common.back'));
-  await page.reload();
-  await getCutRow().waitFor();
   await auditScreen('job-outdated', { getRow: getCutRow });
+
+  await pressButton(page, t('jobs.more'));
+  await confirmSheet(page, t('jobs.finish.action'));
+  await openPath('/jobs/1?plan=expired');
+  await pressControl(page.getByRole('radio').first());
+  await auditScreen('job-finished');
 });

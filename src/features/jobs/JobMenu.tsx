@@ -8,35 +8,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/controls/Button';
+import type { ButtonProps } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { Sheet } from '@/components/overlays/Sheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
-import { useSheet } from '@/components/overlays/use-sheet';
 import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { ActionSheet } from '@/features/reels/sheets/ActionSheet';
 
 import { isPending, type JobPlan } from './plan/job-plan';
 import { RunListSheet } from './runs/RunListSheet';
 import { usePlanSettings } from './runs/use-plan-settings';
 import { useJobCommands } from './use-job-commands';
-
-interface MenuSheetProps {
-  title: string;
-  actions: ButtonProps[];
-  onClosed: () => void;
-}
-
-function MenuSheet({ title, actions, onClosed }: MenuSheetProps): ReactNode {
-  const sheet = useSheet(onClosed);
-  return (
-    <Sheet controller={sheet} title={title}>
-      {actions.map(({ onPress, ...action }) => (
-        <Button key={action.label} {...action} onPress={() => sheet.close().then(onPress)} />
-      ))}
-    </Sheet>
-  );
-}
 
 export function JobMenuButton({ plan }: { plan: JobPlan }): ReactNode {
   const { t } = useTranslation();
@@ -90,7 +72,7 @@ export function JobMenuButton({ plan }: { plan: JobPlan }): ReactNode {
 
   function openMenu(): void {
     showSheet((onClosed) => (
-      <MenuSheet title={job.name} actions={listActions()} onClosed={onClosed} />
+      <ActionSheet title={job.name} actions={listActions()} onClosed={onClosed} />
     ));
   }
 

@@ -7,7 +7,6 @@ import {
   insertPlan,
   insertRuns,
   insertStockReel,
-  readCutReelIds,
   readPlan,
   tickCut,
 } from '@test/cut-plan';
@@ -19,6 +18,7 @@ import {
   fillFields,
   getField,
   pressButton,
+  pressButtons,
   pressControl,
   setFilter,
   submitSheet,
@@ -190,11 +190,29 @@ describe('a plan of two 40 m cuts from a 100 m reel', () => {
 
   test('leaving the run editor unchanged returns to the checklist', async () => {
     await renderJob();
-    for (const name of ['More actions', 'Edit runs', /^Run 1, .*2 × 40\.0 m/, 'Close', 'Close']) {
-      await pressButton(name);
-    }
+    await pressButtons('More actions', 'Edit runs', /^Run 1, .*2 × 40\.0 m/, 'Close', 'Close');
     await pressControl('checkbox', /1 of 2, 40\.0 m from Box 1/);
     expect(getCut(/1 of 2/)).toBeChecked();
+  });
+
+  describe('Plan cuts in Stock', () => {
+    async function addRunFromStock(locationName, ...answers) {
+      await renderApp({ url: '/stock', database });
+      await setFilter('Location', locationName);
+      await pressButtons(/^NYM-J 3x1\.5, /, 'Plan cuts', 'Mill Lane', ...answers);
+      await fillFields({ Length: '10' });
+      await pressButton('Done');
+    }
+
+    test('carries its location, after a question', async () => {
+      await addRunFromStock(/^Yard/, 'Only Yard');
+      expect(getCut('Run 2, 10.0 m from Box 3')).toBeOnTheScreen();
+    });
+
+    test("clears the job's old location", async () => {
+      await addRunFromStock(/^All locations/);
+      expect(getButton('All locations')).toBeOnTheScreen();
+    });
   });
 
   describe('a done cut under a later one', () => {

@@ -21,7 +21,6 @@ import { openTab } from '@/utils/navigation';
 import { type DateRangeParams, parseDateRange } from './filters/date-range';
 import { DateRangeControl } from './filters/DateRangeControl';
 import { JobFilter, ReelFilter, TypeFilter } from './filters/filters';
-import { useJobSelection } from './filters/use-job-selection';
 import { getRowPlacement, MovementRow, type RowPlacement } from './history/MovementRow';
 import { type ListedMovement, listMovements } from './queries';
 
@@ -61,14 +60,14 @@ const LogRow = memo(function LogRow({
   );
 });
 
-/** The route parameters `job`, `from` and `to` set the initial filters. */
+/** The route parameters `from` and `to` set the initial filters. */
 export function MovementsScreen(): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const params = useLocalSearchParams<DateRangeParams>();
   const [type, setType] = useState<PickerOption<MovementType> | null>(null);
   const [reel, setReel] = useState<PickerOption<string> | null>(null);
-  const { selection: job, onChange: setJob } = useJobSelection();
+  const [job, setJob] = useState<PickerOption<number> | null>(null);
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
 
   const filter = { type: type?.value, reelId: reel?.value, jobId: job?.value, dateRange };

@@ -9,10 +9,10 @@ import { Notice } from '@/components/display/Notice';
 import { FileCard } from '@/components/layout/FileCard';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import type { PickerOption } from '@/components/overlays/PickerSheet';
 import { type DateRangeParams, parseDateRange } from '@/features/movements/filters/date-range';
 import { DateRangeControl } from '@/features/movements/filters/DateRangeControl';
 import { JobFilter } from '@/features/movements/filters/filters';
-import { useJobSelection } from '@/features/movements/filters/use-job-selection';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useExport } from '@/features/reports/csv/use-export';
 
@@ -46,14 +46,14 @@ export function SpreadsheetsScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<DateRangeParams & { first?: 'usage' }>();
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
-  const job = useJobSelection();
-  const exporter = useExport({ dateRange, jobId: job.selection?.value, job: job.selection?.label });
+  const [job, setJob] = useState<PickerOption<number> | null>(null);
+  const exporter = useExport({ dateRange, jobId: job?.value, job: job.selection?.label });
   const isUsageFirst = params.first === 'usage';
 
   const usageCard = (
     <ExportCard kind="usage" exporter={exporter} isPrimary={isUsageFirst}>
       <DateRangeControl value={dateRange} onChange={setDateRange} />
-      <JobFilter {...job} />
+      <JobFilter selection={job} onChange={setJob} />
     </ExportCard>
   );
   const exportSection = (

@@ -67,11 +67,10 @@ export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
   const warning = change === null || change === 'short' ? null : t(`jobs.reel.changes.${change}`);
   const remnant = countsOnReel && formatRemnant(remnantMm);
   const reserved = countsOnReel && formatReservations(reel.reservations);
-  const number = reel && t('reels.number', { number: reel.number });
 
   return (
     <LengthRow
-      label={[title, number, caption, warning, length, remnant, reserved]
+      label={[title, reel?.number, caption, warning, length, remnant, reserved]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.navigate(`/reels/${reelId}`)}

@@ -20,6 +20,7 @@ import { countDoneCuts, type JobPlan, type Run } from '../plan/job-plan';
 import { MAX_RUN_TEXT_LENGTH } from '../plan/run-limits';
 import { saveRuns } from '../plan/run-records';
 import { useJobPlan } from '../use-job-plan';
+import { usePlanFormat } from '../use-plan-format';
 import { CableFields } from './CableFields';
 import { useRunForm } from './use-run-form';
 
@@ -39,6 +40,7 @@ export function RunSheet({ initialPlan, run, cableType, onClosed }: RunSheetProp
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const { formatLength } = useLengthFormat();
+  const { formatCable } = usePlanFormat();
   const confirm = useConfirm();
   const save = useSave();
   const plan = useJobPlan(initialPlan.job.id).data ?? initialPlan;
@@ -51,8 +53,8 @@ export function RunSheet({ initialPlan, run, cableType, onClosed }: RunSheetProp
   async function addRun(): Promise<void> {
     const addedRun = await form.submitRun();
     if (!addedRun) return;
-    const size = `${addedRun.quantity} × ${formatLength(addedRun.lengthMm)}`;
-    setAddedMessage(t('jobs.run.added', { number: plan.runs.length + 1, run: size }));
+    const summary = `${addedRun.quantity} × ${formatLength(addedRun.lengthMm)} ${formatCable(addedRun)}`;
+    setAddedMessage(t('jobs.run.added', { number: plan.runs.length + 1, run: summary }));
     form.startNextRun();
     lengthFieldRef.current?.focus();
   }
@@ -117,7 +119,7 @@ export function RunSheet({ initialPlan, run, cableType, onClosed }: RunSheetProp
         ref={lengthFieldRef}
         label={t('jobs.run.length')}
         {...form.lengthInput.fieldProps}
-        autoFocus
+        autoFocus={run === undefined}
       >
         {addedMessage !== null && (
           <LiveRegion message={addedMessage}>

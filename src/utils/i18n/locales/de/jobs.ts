@@ -138,7 +138,7 @@ export const jobs: Translation<typeof english> = {
   order: {
     title: 'Zu bestellen',
     cable: '{{length}} {{cable}} bestellen',
-    cables: '{{total}} Kabel bestellen',
+    cables: '{{total}} Kabelsorten bestellen',
     unplaced_one: '{{count}} Strecke passt nicht',
     unplaced_other: '{{count}} Strecken passen nicht',
     longest: 'längste {{length}}',

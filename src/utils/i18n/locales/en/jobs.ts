@@ -131,7 +131,7 @@ export const jobs = {
   order: {
     title: 'To order',
     cable: 'Order {{length}} of {{cable}}',
-    cables: 'Order {{total}} cables',
+    cables: 'Order {{total}} kinds of cable',
     unplaced_one: '{{count}} run does not fit',
     unplaced_other: '{{count}} runs do not fit',
     longest: 'longest {{length}}',

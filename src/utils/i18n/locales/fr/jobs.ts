@@ -138,7 +138,7 @@ export const jobs: Translation<typeof english> = {
   order: {
     title: 'À commander',
     cable: 'Commander {{length}} de {{cable}}',
-    cables: 'Commander {{total}} câbles',
+    cables: 'Commander {{total}} sortes de câble',
     unplaced_one: '{{count}} tronçon non placé',
     unplaced_other: '{{count}} tronçons non placés',
     longest: 'le plus long {{length}}',
