@@ -1,5 +1,4 @@
 import {
-  confirmSheet,
   expect,
   fillFields,
   getButton,

@@ -38,6 +38,10 @@ export function pressTab(name: Name) {
   return pressControl('tab', name);
 }
 
+export async function pressButtons(...names: Name[]) {
+  for (const name of names) await pressButton(name);
+}
+
 /** Flushes the state updates that follow the handler's first `await`, and advances no timer. */
 export async function pressAsyncButton(name: Name) {
   const button = await findControl('button', name);

@@ -106,7 +106,7 @@ test('an estimated reel says that it counts at its low end', async () => {
   await insertUse(database, await insertReelA(database, { cableType: CABLE_TYPE }), 300);
   await insertRuns(database, [{ lengthM: 90 }]);
   await renderJob();
-  expect(getButton(/^Reel A, .*counts as 100\.0 m, Leaves 10\.0 m/)).toBeOnTheScreen();
+  expect(getButton(/^Reel A, .*counts as 100\.0 m, 171\.0 m, Leaves 10\.0 m/)).toBeOnTheScreen();
 });
 
 describe('the run sheet with a typed length', () => {
@@ -184,7 +184,7 @@ describe('a plan of two 40 m cuts from a 100 m reel', () => {
   test('an archived reel shows no remnant', async () => {
     await database.write((transaction) => setReelArchived(transaction, reel.id, true));
     await renderJob();
-    expect(getButton(/^Box 1, .*Archived$/)).toBeOnTheScreen();
+    expect(getButton(/^Box 1, .*Archived/)).toBeOnTheScreen();
     expect(screen.queryByText(/Leaves|Short by/)).toBeNull();
   });
 

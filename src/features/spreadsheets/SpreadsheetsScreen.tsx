@@ -47,7 +47,7 @@ export function SpreadsheetsScreen(): ReactNode {
   const params = useLocalSearchParams<DateRangeParams & { first?: 'usage' }>();
   const [dateRange, setDateRange] = useState(() => parseDateRange(params));
   const [job, setJob] = useState<PickerOption<number> | null>(null);
-  const exporter = useExport({ dateRange, jobId: job?.value, job: job.selection?.label });
+  const exporter = useExport({ dateRange, jobId: job?.value, job: job?.label });
   const isUsageFirst = params.first === 'usage';
 
   const usageCard = (

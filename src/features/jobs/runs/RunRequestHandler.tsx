@@ -60,7 +60,7 @@ export function RunRequestHandler({ plan, onStart }: RunRequestHandlerProps): nu
 
   const handleRequest = useEffectEvent(async (requestedType: string) => {
     const locationId = Number(params.locationId);
-    navigation.setParams({ cableType: undefined, locationId: undefined });
+    navigation.setParams({ cableType: '', locationId: '' });
     onStart();
     const locations = await read((session) => listNames(session, 'location'));
     if (!locations) return;
