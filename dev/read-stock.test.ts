@@ -1,19 +1,6 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { runFileCommand } from '@test/file-command';
 
-const directory = mkdtempSync(join(tmpdir(), 'read-stock-'));
-
-afterAll(() => rmSync(directory, { recursive: true }));
-
-function runReadStock(content, ...flags) {
-  const path = join(directory, 'stock.csv');
-  writeFileSync(path, content);
-  return spawnSync(process.execPath, ['--import', 'tsx', 'dev/read-stock.ts', path, ...flags], {
-    encoding: 'utf8',
-  });
-}
+const runReadStock = (content, ...flags) => runFileCommand('dev/read-stock.ts', content, flags);
 
 test('prints the reels as JSON', () => {
   expect(JSON.parse(runReadStock('Name,Ref,Length (m)\nRiser,007,12.5').stdout)).toEqual([

@@ -1,20 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import decodeQrCode from 'jsqr';
-import { readFileSync } from 'node:fs';
 
 import { renderReport } from '@/features/reports/layout/render-report';
-import { createFormatters } from '@/utils/i18n/format';
-import { createI18n } from '@/utils/i18n/i18n';
-import { getPaperSize } from '@/utils/printing/paper-size';
+import { createRenderOptions } from '@test/reports';
 
 import { expect, openApp, pressButton, test } from './support/app';
 import { readDownload } from './support/backup';
 
-const FONTS = {
-  regular: readFileSync('assets/fonts/Barlow-Medium.ttf'),
-  bold: readFileSync('assets/fonts/Barlow-Bold.ttf'),
-  number: readFileSync('assets/fonts/BarlowSemiCondensed-Bold.ttf'),
-};
 const PIXELS_PER_POINT = 4 / 3;
 const MARGIN_PT = 36;
 const TEXTS = [
@@ -27,9 +19,7 @@ const TEXTS = [
 ];
 
 async function showReport(page: Page, report, languageTag = 'en-GB') {
-  const appLocale = { language: 'en', languageTag, decimalMark: '.', groupSeparator: ',' } as const;
-  const locale = { ...appLocale, ...createFormatters(appLocale) };
-  const options = { t: createI18n('en').t, locale, paper: getPaperSize(languageTag), fonts: FONTS };
+  const options = createRenderOptions(languageTag);
   await page.setContent(await renderReport({ kind: 'usage', subject: null, ...report }, options));
   await page.evaluate(() => document.fonts.ready);
 }

@@ -31,6 +31,7 @@ export function useShareReport(): (buildReport: ReportBuilder) => Promise<void> 
   const { readAsset, printToFile } = usePrintService();
   const { setToast } = useOverlaySetters();
   const isPendingRef = useRef(false);
+  const pendingToast = { message: t('reports.preparing') };
 
   async function printAndShare(report: Report): Promise<void> {
     const paper = getPaperSize(locale.languageTag);
@@ -44,14 +45,14 @@ export function useShareReport(): (buildReport: ReportBuilder) => Promise<void> 
     const kindName = t(`reports.kinds.${report.kind}.fileName`);
     const fileName = `${createFileStem(kindName, report.subject, report.dateRange)}.${extension}`;
     await writeFile(files.exports, fileName, bytes);
-    setToast(null);
+    setToast((toast) => (toast === pendingToast ? null : toast));
     await files.shareExport(fileName, { mimeType });
   }
 
   return async (buildReport) => {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
-    setToast({ message: t('reports.preparing') });
+    setToast(pendingToast);
     try {
       await printAndShare(await buildReport(database));
     } catch (error) {

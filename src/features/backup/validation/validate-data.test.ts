@@ -6,6 +6,7 @@ import {
   getRejectionReason,
   MANIFEST_NAME,
 } from '@test/backup';
+import { insertKnownReel, insertOffcut, insertUse } from '@test/reels';
 
 let bytes;
 
@@ -15,6 +16,17 @@ beforeAll(async () => {
 
 test('a repacked backup with a valid edit is accepted', async () => {
   expect(await getRejectionReason(editLastRow(bytes, 'reels', 'name', 'Renamed'))).toBeNull();
+});
+
+test('a backup with a returned offcut is accepted', async () => {
+  const device = await createPopulatedDevice();
+  const { database } = device;
+  await insertOffcut(
+    database,
+    await insertUse(database, await insertKnownReel(database, 50), 9),
+    9,
+  );
+  expect(await getRejectionReason(await createBackupBytes(device))).toBeNull();
 });
 
 test.each([

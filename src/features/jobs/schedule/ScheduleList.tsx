@@ -1,14 +1,12 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SkippedRow } from '@/components/import/preview-rows';
 import { CardList } from '@/components/layout/CardList';
-import { Section } from '@/components/layout/Section';
-import { SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
+import { ListDivider } from '../list-parts';
 import { listPreviewItems, type PreviewItem } from './preview-items';
 import { formatSkippedTitle, formatSkipReason } from './read/messages';
 import { MissingRunRow, RunRow, UpdatedRunRow } from './run-rows';
@@ -34,11 +32,7 @@ export function ScheduleList({ draft, header }: ScheduleListProps): ReactNode {
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
     switch (item.type) {
       case 'heading':
-        return (
-          <View style={styles.heading}>
-            <Section title={t(`schedule.sections.${item.section}`)} />
-          </View>
-        );
+        return <ListDivider title={t(`schedule.sections.${item.section}`)} />;
       case 'skippedRow': {
         const reason = formatSkipReason(item.row, lengthUnit, { t, formatNumber });
         return <SkippedRow title={formatSkippedTitle(item.row, t)} reason={reason} />;
@@ -64,5 +58,3 @@ export function ScheduleList({ draft, header }: ScheduleListProps): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingVertical: SPACING.sm } });

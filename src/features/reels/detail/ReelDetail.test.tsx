@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createTestDatabase } from '@test/database';
 import { insertReelA, insertUse } from '@test/reels';
 import { renderApp } from '@test/render-app';
+import { readReportText } from '@test/reports';
 import {
   fillFields,
   getField,
@@ -108,4 +109,14 @@ test('a purchase after an expiry goes on to the use sheet', async () => {
   await pressButton('I used cable');
   await pressButton('Subscribe');
   expect(getField('Length used')).toBeOnTheScreen();
+});
+
+test('the report of an estimated reel says so, in the language of the app', async () => {
+  const settings = { language: 'de' };
+  const { files } = await renderApp({ url: `/reels/${reel.id}`, database, plan: 'free', settings });
+  await pressButton('Teilen');
+  await pressButton(/^Trommelbericht/);
+  expect(readReportText(files.sharedFiles[0])).toMatch(
+    /Restlänge \(Schätzung\) \| 471,0 m \| .*400 bis 500 m/,
+  );
 });

@@ -8,11 +8,12 @@ import { RULE_PT } from './table';
 import { type Box, getMaxHeightPt, layOutText, stackBoxes } from './text';
 
 export const LABEL_PADDING_PT = 14;
+export const LABEL_GAP_PT = 10;
 export const QR_SIZE_PT = 88;
 const LABELS_PER_ROW = 2;
 const ROWS_PER_SLICE = 4;
 const MAX_NUMBER_SIZE_PT = 112;
-const DIGIT_WIDTH_EM = 0.52;
+const DIGIT_WIDTH_EM = 0.55;
 
 /** Draws each horizontal run of dark modules as one stroke. The label's padding is the quiet zone. */
 function renderQrCode(text: string): Markup {
@@ -39,7 +40,7 @@ function layOutLabel({ number, name, lines, url }: ReelLabel, widthPt: number): 
   const top = markup`<div><b style="font-size:${sizePt}pt">${number}</b>${renderQrCode(url)}</div>`;
   return {
     content: markup`<td class="label">${top}${texts.content}</td>`,
-    heightPt: QR_SIZE_PT + texts.heightPt + 3 * LABEL_PADDING_PT + RULE_PT,
+    heightPt: QR_SIZE_PT + texts.heightPt + LABEL_GAP_PT + 2 * LABEL_PADDING_PT + RULE_PT,
   };
 }
 

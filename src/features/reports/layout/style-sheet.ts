@@ -4,7 +4,7 @@ import type { PaperSize } from '@/utils/printing/paper-size';
 
 import { FACT_LABEL_WIDTH_PT, FIGURE_PADDING_PT, PHOTO_SIZE_PT } from './blocks';
 import { createDataUrl, type Markup } from './html';
-import { LABEL_PADDING_PT, QR_SIZE_PT } from './labels';
+import { LABEL_GAP_PT, LABEL_PADDING_PT, QR_SIZE_PT } from './labels';
 import { BLOCK_GAP_PT } from './paginate';
 import { CELL_PADDING_PT, RULE_PT } from './table';
 import { TEXT_STYLES } from './text';
@@ -33,11 +33,11 @@ export function createStyleSheet({ widthPt, heightPt }: PaperSize, fonts: FontFi
   const textRules = Object.entries(TEXT_STYLES).map(
     ([name, { sizePt, linePt }]) => `.${name} { font-size: ${sizePt}pt; line-height: ${linePt}pt }`,
   );
-  // iOS has no `@page` margins, and scales a body of the paper's width to fit the paper.
+  // iOS scales a body of the paper's width to fit the paper.
   const source = `${[...fontRules, ...textRules].join('\n')}
 @page { size: ${widthPt}pt ${heightPt}pt; margin: 0 }
 * { box-sizing: border-box; margin: 0; font-weight: normal }
-html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact }
+html { text-rendering: geometricPrecision; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact }
 body { width: ${widthPt}pt; margin: auto; font-family: regular, sans-serif; color: ${text} }
 article { padding: ${PAGE_MARGIN_PT}pt ${PAGE_MARGIN_PT}pt 0 }
 article + article { page-break-before: always }
@@ -67,7 +67,7 @@ th { border-bottom: ${RULE_PT}pt solid ${text}; vertical-align: bottom }
 .continued > td { padding-top: 0; border-top: 0; color: ${muted} }
 .removed .body { text-decoration: line-through }
 tr > td.label { padding: ${LABEL_PADDING_PT}pt; border: ${RULE_PT}pt dashed ${edge} }
-.label > div { display: flex; justify-content: space-between; height: ${QR_SIZE_PT}pt; margin-bottom: ${LABEL_PADDING_PT}pt }
+.label > div { display: flex; justify-content: space-between; height: ${QR_SIZE_PT}pt; margin-bottom: ${LABEL_GAP_PT}pt }
 .label b { line-height: ${QR_SIZE_PT - LABEL_PADDING_PT}pt }
 .label svg { width: ${QR_SIZE_PT}pt; height: ${QR_SIZE_PT}pt; stroke: black; shape-rendering: crispEdges }`;
   return { source };

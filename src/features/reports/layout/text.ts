@@ -22,10 +22,11 @@ const SPACE_WIDTH_EM = 0.25;
 const MAX_CHARACTER_WIDTH_EM = 1.4;
 /** The widest glyph of each group in Barlow Medium and Bold. */
 const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
-  [/[\u00a0.,:;·'’!|iIjl]/, 0.33],
-  [/[-()/frt]/, 0.45],
+  [/[\u00a0.,:;·'’!|iIjl]/, 0.37],
+  [/[-()/frt]/, 0.48],
   [/[mwMW]/, 0.92],
-  [/[a-z\dà-åç-öù-ü×+−]/, 0.58],
+  [/\d/, 0.61],
+  [/[a-zà-åç-öù-ü×+−]/, 0.58],
   [/[A-ZÀ-ÅÇ-ÖÙ-Üß]/, 0.7],
   [/[!-ÿ]/, 1.05],
 ];
@@ -45,12 +46,11 @@ function measureWordEm(word: string): number {
   return wordEm;
 }
 
-/** Wraps at spaces. A word that is wider than a line starts a new one and breaks anywhere. */
-function countLines(paragraph: string, lineEm: number): number {
-  if (paragraph.length * MAX_CHARACTER_WIDTH_EM <= lineEm) return 1;
+/** A word that is wider than a line starts a new one and breaks anywhere. */
+function countWrappedLines(words: string[], lineEm: number): number {
   let lineCount = 0;
   let freeEm = 0;
-  for (const word of paragraph.split(' ')) {
+  for (const word of words) {
     const wordEm = measureWordEm(word);
     if (wordEm > freeEm) freeEm = 0;
     for (const pieceEm of wordEm > lineEm ? [...word].map(measureWordEm) : [wordEm]) {
@@ -62,7 +62,16 @@ function countLines(paragraph: string, lineEm: number): number {
     }
     freeEm -= SPACE_WIDTH_EM;
   }
-  return Math.max(1, lineCount);
+  return lineCount;
+}
+
+/** Browsers differ on breaking a line after punctuation, and either way can need more lines. */
+function countLines(paragraph: string, lineEm: number): number {
+  if (paragraph.length * MAX_CHARACTER_WIDTH_EM <= lineEm) return 1;
+  const lineCount = countWrappedLines(paragraph.split(' '), lineEm);
+  if (lineCount <= 1) return 1;
+  const pieces = paragraph.replace(/[-–/?!]/g, '$& ').split(' ');
+  return Math.max(lineCount, countWrappedLines(pieces, lineEm));
 }
 
 export function layOutText(

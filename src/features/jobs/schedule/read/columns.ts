@@ -99,7 +99,7 @@ function hasUnitSuffix(text: string): boolean {
   return typeof cell !== 'string' && cell.unit !== null;
 }
 
-/** Without a header, the text columns that hold no cable are the label, the origin and the end. */
+/** Without a header, the text columns that hold no cable are the label, origin and destination. */
 function guessTextColumns(columnTexts: string[][], numberIndexes: number[]): ScheduleColumns {
   const textIndexes = [...columnTexts.keys()].filter(
     (index) => columnTexts[index]?.length && !numberIndexes.includes(index),
@@ -112,6 +112,19 @@ function guessTextColumns(columnTexts: string[][], numberIndexes: number[]): Sch
     (index) => index !== cableType && index !== size,
   );
   return { label, cableType, size, ...(destination !== undefined && { origin, destination }) };
+}
+
+/** Beside another type column, one that is headed just `Cable` holds the labels. */
+function matchDetailColumns(headers: Header[], columnTexts: string[][]): ScheduleColumns {
+  const bareIndex = headers.findIndex(({ key }) => /^(cable|wire|kabel|leitung)$/.test(key));
+  const holdsTypes = isMajority(columnTexts[bareIndex] ?? [], (text) =>
+    CABLE_FAMILY_PATTERN.test(text),
+  );
+  const otherColumns = matchColumns(PATTERNS, headers, (_, index) => index !== bareIndex);
+  if (bareIndex < 0 || holdsTypes || otherColumns.cableType === undefined) {
+    return matchColumns(PATTERNS, headers);
+  }
+  return { ...otherColumns, label: bareIndex };
 }
 
 export function matchScheduleColumns({
@@ -149,17 +162,4 @@ export function matchScheduleColumns({
   const isCertain = lengthOptions.length === 1 && (hasLengthHeader || !headers.some(isFilled));
   if (isCertain) columns.length = lengthOptions[0];
   return { columns, lengthOptions, hasLengthHeader };
-}
-
-/** Beside another type column, one that is headed just `Cable` holds the labels. */
-function matchDetailColumns(headers: Header[], columnTexts: string[][]): ScheduleColumns {
-  const bareIndex = headers.findIndex(({ key }) => /^(cable|wire|kabel|leitung)$/.test(key));
-  const holdsTypes = isMajority(columnTexts[bareIndex] ?? [], (text) =>
-    CABLE_FAMILY_PATTERN.test(text),
-  );
-  const otherColumns = matchColumns(PATTERNS, headers, (_, index) => index !== bareIndex);
-  if (bareIndex < 0 || holdsTypes || otherColumns.cableType === undefined) {
-    return matchColumns(PATTERNS, headers);
-  }
-  return { ...otherColumns, label: bareIndex };
 }

@@ -11,7 +11,6 @@ export const reports: Translation<typeof english> = {
   estimateNote:
     'Eine Schätzung wird aus den Maßen der Trommel berechnet. Wicklung, Windungsabstand und Unregelmäßigkeiten können die echte Länge verändern.',
   reelNumber: 'Trommel Nr.',
-  noCableType: 'Kein Kabeltyp',
   kinds: {
     usage: {
       title: 'Verbrauchsbericht',

@@ -8,7 +8,6 @@ export const reports = {
   estimateNote:
     'An estimate is calculated from the reel’s measurements. Winding, turn spacing and irregularities can change the real length.',
   reelNumber: 'Reel no.',
-  noCableType: 'No cable type',
   kinds: {
     usage: {
       title: 'Usage report',

@@ -11,7 +11,6 @@ export const reports: Translation<typeof english> = {
   estimateNote:
     'Une estimation est calculée à partir des mesures du touret. L’enroulement, l’écart entre les spires et les irrégularités peuvent changer la longueur réelle.',
   reelNumber: 'Touret n°',
-  noCableType: 'Sans type de câble',
   kinds: {
     usage: {
       title: 'Relevé de consommation',
