@@ -18,7 +18,7 @@ export function UnknownTypeRow({ draft, unknownType }: UnknownTypeRowProps): Rea
   const { t } = useTranslation();
   const showSheet = useShowSheet();
   const { key, name, stockType } = unknownType;
-  const title = name ?? t('reports.noCableType');
+  const title = name ?? t('reels.detail.noCableType');
   const keepLabel = t(name === null ? 'schedule.types.keepBlank' : 'schedule.types.keepNew');
 
   function openPicker(): void {

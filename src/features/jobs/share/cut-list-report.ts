@@ -75,7 +75,7 @@ function createCutTable(section: CableTypeSection, cuts: Cut[], format: Format):
   const totalCells = [null, t('reports.total'), null, formatLength(sumLengthsMm(cuts))];
   return {
     type: 'table',
-    title: section.cableType ?? t('reports.noCableType'),
+    title: section.cableType ?? t('reels.detail.noCableType'),
     columns: [
       { label: '', weight: 4 },
       { label: t('reports.job.run'), weight: 42 },

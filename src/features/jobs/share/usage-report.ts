@@ -63,7 +63,7 @@ function refineLengthFormat(format: ReportFormat, uses: BilledUse[]): ReportForm
 
 function createTotalsTable(usage: JobUsage, { t, formatLength }: ReportFormat): TableBlock {
   const rows = usage.cableTypes.map(({ cableType, useCount, usedMm }) => ({
-    cells: [cableType ?? t('reports.noCableType'), String(useCount), formatLength(usedMm)],
+    cells: [cableType ?? t('reels.detail.noCableType'), String(useCount), formatLength(usedMm)],
   }));
   const totalCells = [t('reports.total'), String(usage.useCount), formatLength(usage.usedMm)];
   return {

@@ -1,4 +1,4 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { fromByteArray } from 'base64-js';
 import escapeHtml from 'escape-html';
 
 /** HTML that is safe to insert as it is. */
@@ -20,5 +20,5 @@ export function markup(strings: TemplateStringsArray, ...values: Content[]): Mar
 }
 
 export function createDataUrl(mimeType: string, bytes: Uint8Array): string {
-  return `data:${mimeType};base64,${toBase64(bytes as Uint8Array<ArrayBuffer>)}`;
+  return `data:${mimeType};base64,${fromByteArray(bytes)}`;
 }

@@ -36,7 +36,7 @@ function createLengthCells(rows: CountLine[], format: ReportFormat): ReportCell[
 function createTypeTable(rows: CountLine[], format: ReportFormat): TableBlock {
   const { t } = format;
   const typeRows = [...groupByKey(rows, (row) => row.cableType)].map(([cableType, group]) => ({
-    cells: [cableType ?? t('reports.noCableType'), ...createLengthCells(group, format)],
+    cells: [cableType ?? t('reels.detail.noCableType'), ...createLengthCells(group, format)],
   }));
   const totalCells = [t('reports.total'), ...createLengthCells(rows, format)];
   return {

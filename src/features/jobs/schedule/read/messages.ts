@@ -55,6 +55,6 @@ export function describeOmittedColumns(options: ScheduleOptions, t: TFunction): 
 }
 
 export function formatExceededLimit(limit: ExceededLimit, t: TFunction): string {
-  const cableType = limit.cableType ?? t('reports.noCableType');
+  const cableType = limit.cableType ?? t('reels.detail.noCableType');
   return t(`jobs.limits.${limit.scope}`, { ...limit, cableType });
 }
