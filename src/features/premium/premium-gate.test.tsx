@@ -5,7 +5,7 @@ import { templates } from '@/utils/database/schema/templates';
 import { createTestDatabase } from '@test/database';
 import { insertReelA, insertUse, REEL_A_MEASUREMENT } from '@test/reels';
 import { renderApp } from '@test/render-app';
-import { fillFields, pressAsyncButton } from '@test/screen-actions';
+import { fillFields, pressAsyncButton, pressButton } from '@test/screen-actions';
 
 const findPaywall = () => screen.findByRole('heading', { name: 'Cabletally Premium' });
 
@@ -19,7 +19,7 @@ describe('a free user', () => {
     const reel = await insertReelA(database);
     await insertUse(database, reel, 71);
     await renderApp({ database, url: `/reels/${reel.id}`, plan: 'free' });
-    for (const name of buttonNames) await pressAsyncButton(name);
+    for (const name of buttonNames) await pressButton(name);
   }
 
   test.each([

@@ -6,6 +6,7 @@ import { type ReactNode, useContext, useEffect } from 'react';
 
 import { COLORS, ColorSchemeContext } from '@/components/theme';
 
+import { StackScene } from './scenes';
 import { useStartupTasks } from './use-startup-tasks';
 
 const NAVIGATION_THEMES = {
@@ -31,7 +32,10 @@ export function Navigator(): ReactNode {
   return (
     <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <Stack
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+      />
     </ThemeProvider>
   );
 }

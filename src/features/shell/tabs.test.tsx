@@ -29,12 +29,22 @@ test('a tab keeps its search text', async () => {
   expect(getField('Search')).toHaveDisplayValue('box');
 });
 
-test('openTab from a screen above the tabs leaves one route in the stack', async () => {
-  await renderApp({ database });
-  await openPath('/movements');
+test('openTab from a deep link leaves one route in the stack', async () => {
+  await renderApp({ database, url: '/movements' });
   act(() => openTab('/stock'));
   await waitForIdle();
   expect(screen.getByRole('tab', { name: 'Stock' })).toBeSelected();
+  expect(router.canDismiss()).toBe(false);
+});
+
+test.each([
+  ['/usage', '/jobs'],
+  ['/cut-plan', '/jobs'],
+  ['/pull', '/reels'],
+  ['/stock/99', '/stock'],
+])('a link to %s opens the tab %s', async (url, expectedPathname) => {
+  await renderApp({ database, url });
+  expect(screen).toHavePathname(expectedPathname);
   expect(router.canDismiss()).toBe(false);
 });
 
@@ -52,6 +62,12 @@ describe('after a commit while Stock is hidden', () => {
 
   test('only the settings are read again', () => {
     expect(readSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('Home has the new length as soon as a back swipe starts', async () => {
+    fireEvent(screen.UNSAFE_getAllByType('RNSScreen')[0], 'willAppear');
+    await waitForIdle();
+    expect(screen.getByLabelText(/^Box 1, .*255\.0/, { includeHiddenElements: true })).toBeTruthy();
   });
 
   test('Stock is invisible until it has the new total', async () => {

@@ -6,13 +6,21 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused, useRoute } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 
 import type { Session } from './database';
 import { useDatabase } from './DatabaseProvider';
 import { PAGE_SIZE } from './paging';
 
-/** Screens share no query, so that each screen's queries can pause while it is not focused. */
+/** True while a back swipe uncovers the screen, which gets the focus only when the swipe ends. */
+export const IsAppearingContext = createContext(false);
+
+function useIsScreenVisible(): boolean {
+  const isAppearing = useContext(IsAppearingContext);
+  return useIsFocused() || isAppearing;
+}
+
+/** Screens share no query, so that each screen's queries can pause while it is not in view. */
 function getScreenKey(routeKey: string): string[] {
   return ['database', routeKey];
 }
@@ -42,7 +50,7 @@ interface DatabaseQueryOptions {
 }
 
 /**
- * Runs `query`, and again after every commit. A screen that is not focused waits until it is.
+ * Runs `query`, and again after every commit. A screen that is not in view waits until it is.
  * `key` must contain every input of `query`.
  */
 export function useDatabaseQuery<Result>(
@@ -51,11 +59,11 @@ export function useDatabaseQuery<Result>(
   { enabled = true, keepsPreviousData }: DatabaseQueryOptions = {},
 ): UseQueryResult<Result> {
   const database = useDatabase();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useQuery<Result>({
     queryKey: [...getScreenKey(useRoute().key), ...key],
     queryFn: () => database.read(query),
-    enabled: enabled && isFocused,
+    enabled: enabled && isVisible,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -75,12 +83,12 @@ export function useDatabasePages<Row>(
   pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
   const database = useDatabase();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...getScreenKey(useRoute().key), ...key],
     queryFn: ({ pageParam }) =>
       database.read((session) => queryPage(session, pageParam as Row | null)),
-    enabled: isFocused,
+    enabled: isVisible,
     initialPageParam: null as Row | null,
     getNextPageParam: (lastPage: Row[]) => (lastPage.length < pageSize ? null : lastPage.at(-1)),
     placeholderData: keepPreviousData,

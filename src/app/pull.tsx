@@ -1,0 +1,1 @@
+export { ReelsRedirect as default } from '@/features/shell/redirects';

@@ -1,0 +1,1 @@
+export { JobsRedirect as default } from '@/features/shell/redirects';
