@@ -53,7 +53,7 @@ function VerdictMessage({ neededMm, range }: { neededMm: number; range: LengthRa
 
 interface LengthNeededFieldProps extends Pick<
   NumberFieldProps,
-  'isLarge' | 'autoFocus' | 'onFocus'
+  'isLarge' | 'autoFocus' | 'onFocus' | 'children'
 > {
   needed: NumberInput;
   /** Null while there is no length to compare with. */
@@ -64,6 +64,7 @@ interface LengthNeededFieldProps extends Pick<
 export function LengthNeededField({
   needed,
   range,
+  children,
   ...fieldProps
 }: LengthNeededFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -75,6 +76,7 @@ export function LengthNeededField({
       {...fieldProps}
     >
       {range && needed.value !== null && <VerdictMessage neededMm={needed.value} range={range} />}
+      {children}
     </NumberField>
   );
 }

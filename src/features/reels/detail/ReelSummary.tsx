@@ -12,6 +12,10 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, SPACING } from '@/components/theme';
 import { getLengthRange, isEstimate } from '@/features/measure/range';
 import { useRangeFormat } from '@/features/measure/use-range-format';
+import {
+  useReelReservations,
+  useReservationFormat,
+} from '@/features/reservations/use-reservations';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
@@ -95,6 +99,7 @@ export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
   const styles = useStyles();
   const openSheet = useOpenReelSheet();
   const detailLines = useDetailLines(reel);
+  const reservationText = useReservationFormat()(useReelReservations(reel.id));
   const cableType = reel.cableType ?? t('reels.detail.noCableType');
   const thumbnail = <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />;
 
@@ -125,6 +130,11 @@ export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
       <Text variant="caption" size={16} color="muted">
         {detailLines.join('\n')}
       </Text>
+      {reservationText !== null && (
+        <Text variant="captionStrong" size={16} style={styles.note}>
+          {reservationText}
+        </Text>
+      )}
       {reel.note !== null && <Text style={styles.note}>{reel.note}</Text>}
       <SourceRow reel={reel} />
     </Card>
