@@ -11,6 +11,7 @@ const LIGHT_COLORS = {
   accent: '#FFB300',
   onAccent: '#16181D',
   cable: '#B4531A',
+  flange: '#E7E3DA',
   danger: '#8A1212',
   good: '#10502A',
   tabBar: '#16181D',
@@ -33,6 +34,8 @@ export const COLORS: Record<ColorScheme, Colors> = {
     muted: '#BCC1CB',
     edge: '#868C98',
     cable: '#E08A4C',
+    // Lighter than `sunken`, so that black cable shows against it.
+    flange: '#555B68',
     danger: '#FFABA4',
     good: '#7FD9A0',
     tabBar: '#000000',

@@ -79,11 +79,11 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 999,
-    backgroundColor: colors.sunken,
+    backgroundColor: colors.flange,
   },
   outline: { borderWidth: 1, borderColor: colors.edge },
   disc: { position: 'absolute', borderRadius: 999 },
-  layer: { borderWidth: 1, borderColor: colors.sunken, opacity: 0.5 },
+  layer: { borderWidth: 1, borderColor: colors.flange, opacity: 0.5 },
   // The border is the core, and the background inside it is the spindle hole.
   core: { borderColor: colors.card, backgroundColor: colors.text },
 }));

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigateBack } from '@/utils/navigation';
@@ -14,6 +14,7 @@ import { useOverlaySetters, useOverlayState } from '../overlays/OverlayProvider'
 import { SheetHost } from '../overlays/SheetHost';
 import { Toast } from '../overlays/Toast';
 import { createThemedStyles, SPACING } from '../theme';
+import { useAndroidBack } from '../use-android-back';
 import { useLayout } from './LayoutProvider';
 import { Panes } from './Panes';
 import { TitleBar } from './TitleBar';
@@ -58,20 +59,6 @@ function ScreenToast(): ReactNode {
   return isHidden ? null : <Toast toast={toast} />;
 }
 
-/** Android's Back button hides the keypad first, as it does the system keyboard. */
-function useHideKeypadOnBack(): void {
-  const isFocused = useIsFocused();
-  const { isKeypadVisible, finishEditing } = useFieldScope();
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !isKeypadVisible) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      finishEditing();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, isKeypadVisible, finishEditing]);
-}
-
 function useHideTabBar(isHidden: boolean): void {
   const navigation = useNavigation();
   useLayoutEffect(() => {
@@ -99,10 +86,11 @@ function ScreenLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useLayout();
-  const { isKeypadVisible } = useFieldScope();
+  const { isKeypadVisible, finishEditing } = useFieldScope();
   const [dockHeight, setDockHeight] = useState(0);
   const hasBottomTabs = isTabRoot && !isWide;
-  useHideKeypadOnBack();
+  // Back hides the keypad first, as it does the system keyboard.
+  useAndroidBack(isKeypadVisible, finishEditing);
   useHideTabBar(hasBottomTabs && Boolean(footer));
 
   const paddingLeft = isTabRoot && isWide ? 0 : insets.left;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_CUT_COUNT } from '@/features/jobs/planner/plan-cuts';
+import { createBatch } from '@/features/ledger/batches';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { isRemovable } from '@/features/ledger/entries';
 import { readHistory } from '@/features/ledger/history-records';
@@ -10,6 +11,7 @@ import {
   createReel,
   createReels,
   duplicateReel,
+  moveReels,
   setReelArchived,
 } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
@@ -45,11 +47,12 @@ const jacketMark = fc.option(
     { noNullPrototype: true },
   ),
 );
+// Replay can recalculate a winding, so its dimensions must be ones that the form accepts.
 const properties = fc.record({
-  coreDiameterMm: dimensionMm,
-  outerDiameterMm: dimensionMm,
-  widthMm: dimensionMm,
-  cableDiameterMm: fc.option(dimensionMm),
+  coreDiameterMm: fc.double({ min: 0.001, max: 1000, noNaN: true }),
+  outerDiameterMm: fc.double({ min: 2000, max: 5000, noNaN: true }),
+  widthMm: fc.double({ min: 500, max: 5000, noNaN: true }),
+  cableDiameterMm: fc.option(fc.double({ min: 0.001, max: 400, noNaN: true })),
   fillCoefficient,
   isCalibrated: fc.boolean(),
 });
@@ -57,7 +60,15 @@ const measurement = fc
   .record({ lengthMm, properties, jacketMark })
   .map((fields) => ({ ...REEL_A_MEASUREMENT, ...fields }));
 const operation = fc.record({
-  type: fc.constantFrom('used', 'corrected', 'remeasured', 'duplicated', 'removed', 'archived'),
+  type: fc.constantFrom(
+    'used',
+    'corrected',
+    'remeasured',
+    'duplicated',
+    'removed',
+    'archived',
+    'moved',
+  ),
   measurement,
   note: text,
 });
@@ -86,6 +97,8 @@ async function applyOperation(transaction, reelId, { type, measurement, note }) 
       return recordUse(transaction, reelId, { ...measurement, lengthUnit: 'm', job: note, note });
     case 'duplicated':
       return duplicateReel(transaction, reelId, { name: 'Copy', photoFileName: null });
+    case 'moved':
+      return moveReels(transaction, [reelId], 'Van 9', await createBatch(transaction, 'move'));
     case 'archived':
       return setReelArchived(transaction, reelId, true);
     case 'removed': {

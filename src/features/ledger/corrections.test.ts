@@ -350,7 +350,7 @@ describe('recalculating with a 25 mm cable after a use of 235.5 m', () => {
   });
 
   test('leaves the same on a copy', async () => {
-    [reel] = await database.write((transaction) =>
+    reel = await database.write((transaction) =>
       duplicateReel(transaction, reel.id, { name: 'Copy', photoFileName: null }),
     );
     await recalculateLength();
@@ -363,7 +363,7 @@ describe('recalculating with a 25 mm cable after a use of 235.5 m', () => {
 test('a copy does not follow an edit of its original', async () => {
   reel = await insertKnownReel(database, 500);
   const use = await insertUse(database, reel, 210);
-  [reel] = await database.write((transaction) =>
+  reel = await database.write((transaction) =>
     duplicateReel(transaction, reel.id, { name: 'Copy', photoFileName: null }),
   );
   await editLength(use, 120);

@@ -28,8 +28,7 @@ const runWrite = (write, ...parameters) =>
   database.write((transaction) => write(transaction, reel.id, ...parameters));
 const readLengthMm = async () => (await reloadReel(database, reel)).currentLengthMm;
 const readHistory = (target = reel) => readMovements(database, target);
-const createCopy = async () =>
-  (await runWrite(duplicateReel, [{ name: 'Copy', photoFileName: null }]))[0];
+const createCopy = () => runWrite(duplicateReel, { name: 'Copy', photoFileName: null });
 
 describe('a use', () => {
   test('subtracts its length', async () => {

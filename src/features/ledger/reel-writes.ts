@@ -173,6 +173,7 @@ export function setReelArchived(
   transaction: Transaction,
   reelId: string,
   isArchived: boolean,
+  batchId: number | null = null,
 ): Promise<void> {
-  return updateReels(transaction, [{ reelId, isArchived }]);
+  return updateReels(transaction, [{ reelId, isArchived }], batchId);
 }

@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 test('the first row is the newest movement', () => {
   expect(getHistoryLabels()[0]).toMatch(
-    /^Used, Box 2, Mill Lane, .*:20.*, −71\.0\sm, 234\.0\sm left, Today$/,
+    /^Used, Box 2, No\.\s2 · Mill Lane, .*:20.*, −71\.0\sm, 234\.0\sm left, Today$/,
   );
 });
 

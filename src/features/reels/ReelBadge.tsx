@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/display/Text';
 import { createThemedStyles } from '@/components/theme';
 
-/** A reel's number. The enclosing control's label says it with `reels.number`. */
+/** The number that is written on a reel's flange. */
 export function ReelBadge({ number }: { number: number }): ReactNode {
   const styles = useStyles();
   return (

@@ -16,10 +16,12 @@ interface ReelIdentityProps {
   reel: ThumbnailReel & Pick<Reel, 'name' | 'number'>;
   /** The caption after the number: a string or nested `Text`. */
   children?: ReactNode;
+  /** Shown on a line of its own. */
+  location?: string | null;
 }
 
 /** A reel's thumbnail, name and number. Place it in a row, whose spare width it takes. */
-export function ReelIdentity({ reel, children }: ReelIdentityProps): ReactNode {
+export function ReelIdentity({ reel, location, children }: ReelIdentityProps): ReactNode {
   const { width, isLargeText } = useLayout();
   const hasThumbnail = !isLargeText && width >= MIN_WIDTH_WITH_THUMBNAIL;
   return (
@@ -33,6 +35,11 @@ export function ReelIdentity({ reel, children }: ReelIdentityProps): ReactNode {
             {children}
           </Text>
         </View>
+        {location ? (
+          <Text variant="caption" color="muted">
+            {location}
+          </Text>
+        ) : null}
       </View>
     </>
   );

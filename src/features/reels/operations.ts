@@ -10,8 +10,8 @@ import {
   createReels,
   duplicateReel,
   type NewReel,
+  setReelArchived,
   updateReelDetails,
-  updateReels,
 } from '@/features/ledger/reel-writes';
 import type { Database, Transaction } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
@@ -79,7 +79,7 @@ export function replaceReel(
       const newReel = buildSuccessor({ ...reel, photoFileName }, history, lengthMm);
       const batchId = await createBatch(transaction, 'replace');
       const [successor] = await createReels(transaction, [newReel], batchId);
-      await updateReels(transaction, [{ reelId: reel.id, isArchived: true }], batchId);
+      await setReelArchived(transaction, reel.id, true, batchId);
       return { successor: successor as Reel, batchId };
     }),
   );

@@ -144,6 +144,13 @@ describeOnPlatform('android', 'Back', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('leaves Select before it leaves the reel list', async () => {
+    await renderApp({ url: '/reels', seed: 'demo' });
+    await pressButton('Select');
+    await pressAndroidBack();
+    expect(getButton('Select')).toBeOnTheScreen();
+  });
+
   test('hides the keypad before it leaves a form', async () => {
     await renderApp();
     await openPath('/templates/new');

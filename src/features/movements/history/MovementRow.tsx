@@ -8,6 +8,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Truck from 'lucide-react-native/icons/truck';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
@@ -122,13 +123,16 @@ export const MovementRow = memo(function MovementRow({
   startsDay,
   onPress,
 }: MovementRowProps): ReactNode {
+  const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const styles = useStyles();
   const day = useDayFormat().formatDay(movement.occurredAt);
   const texts = useMovementFormat()(movement);
-  const { job } = movement;
+  const { job, reelNumber: number } = movement;
   const subject = reelLabel ?? job;
-  const detailLines = reelLabel && job ? [job, ...texts.detailLines] : texts.detailLines;
+  const logLine =
+    reelLabel && [number && t('reels.number', { number }), job].filter(Boolean).join(' · ');
+  const detailLines = logLine ? [logLine, ...texts.detailLines] : texts.detailLines;
   const labelParts = [texts.typeName, subject, ...detailLines, texts.change, texts.result, day];
 
   return (

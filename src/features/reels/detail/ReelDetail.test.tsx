@@ -36,13 +36,13 @@ describe('on Home', () => {
   test('a use takes two taps plus the digits', async () => {
     expect(screen.getByText('Leaves 400.0 m on Reel A')).toBeOnTheScreen();
     await pressButton('Confirm');
-    expect(getButton('Reel A, No. 1, 400.0 m')).toBeOnTheScreen();
+    expect(getButton('Reel A, 1, 400.0 m')).toBeOnTheScreen();
   });
 
   test('Undo in the toast takes back the use', async () => {
     await pressButton('Confirm');
     await pressButton('Undo');
-    expect(getButton('Reel A, No. 1, 471.0 m')).toBeOnTheScreen();
+    expect(getButton('Reel A, 1, 471.0 m')).toBeOnTheScreen();
   });
 });
 

@@ -72,7 +72,9 @@ function SourceRow({ reel }: { reel: Reel }): ReactNode {
     <View style={[styles.row, styles.sourceRow]}>
       <View style={[styles.source, { flexBasis: MIN_SOURCE_WIDTH * fontScale }]}>
         {hasCable && isEstimate(reel) && (
-          <Text variant="strong">{range.charAt(0).toUpperCase() + range.slice(1)}</Text>
+          <Text variant="strong" size={17}>
+            {range.charAt(0).toUpperCase() + range.slice(1)}
+          </Text>
         )}
         <Text variant="caption" color="muted">
           {t(isEstimate(reel) ? 'reels.detail.estimated' : 'reels.detail.known', {
@@ -86,7 +88,9 @@ function SourceRow({ reel }: { reel: Reel }): ReactNode {
           onPress={() => openSheet('lengthNeeded', reel)}
           style={styles.link}
         >
-          <Text variant="strong">{label}</Text>
+          <Text variant="strong" size={17}>
+            {label}
+          </Text>
           <Icon icon={ChevronRight} size={22} />
         </Touchable>
       )}

@@ -74,7 +74,7 @@ export const ReelRow = memo(function ReelRow({
   const styles = useStyles();
   const { width, isLargeText } = useLayout();
   const openSheet = useOpenReelSheet();
-  const { caption, label } = useRowTexts(reel, showsLocation);
+  const { caption, location, label } = useRowTexts(reel, showsLocation, isLow);
   const isUsable = reel.archivedAt === null;
   const isLengthInButton =
     isUsable && !isLargeText && (hasMenu || width < MIN_WIDTH_FOR_SEPARATE_LENGTH);
@@ -82,13 +82,13 @@ export const ReelRow = memo(function ReelRow({
   return (
     <View style={[styles.row, !hasMenu && styles.inset, isLargeText && styles.largeRow]}>
       <Touchable
-        label={isLow ? `${label}, ${t('reels.low')}` : label}
+        label={label}
         onPress={() => onOpen(reel)}
         style={[styles.summary, isLargeText ? styles.largeSummary : styles.flexible]}
       >
-        <ReelIdentity reel={reel}>
+        <ReelIdentity reel={reel} location={location}>
           {caption}
-          {isLow && caption !== '' && ' · '}
+          {isLow && caption !== null && ' · '}
           {isLow && (
             <Text variant="captionStrong" color="danger" isNested>
               {t('reels.low')}
@@ -125,7 +125,8 @@ export const SelectableReelRow = memo(function SelectableReelRow({
 }: SelectableReelRowProps): ReactNode {
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const { caption, label } = useRowTexts(reel, showsLocation);
+  const { caption, location, label } = useRowTexts(reel, showsLocation);
+  const checkMark = <CheckMark shape="checkbox" isChecked={isChecked} />;
   return (
     <Touchable
       role="checkbox"
@@ -134,9 +135,12 @@ export const SelectableReelRow = memo(function SelectableReelRow({
       onPress={() => onToggle(reel.id)}
       style={[styles.summary, styles.inset, isLargeText && styles.largeSummary]}
     >
-      <CheckMark shape="checkbox" isChecked={isChecked} />
-      <ReelIdentity reel={reel}>{caption}</ReelIdentity>
+      {!isLargeText && checkMark}
+      <ReelIdentity reel={reel} location={location}>
+        {caption}
+      </ReelIdentity>
       <LengthText lengthMm={reel.currentLengthMm} size={LENGTH_FONT_SIZE} />
+      {isLargeText && checkMark}
     </Touchable>
   );
 });
@@ -148,16 +152,17 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    paddingVertical: SPACING.md,
+    minHeight: 72,
+    paddingVertical: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
   },
-  largeSummary: { flexWrap: 'wrap', width: '100%' },
+  largeSummary: { flexWrap: 'wrap', justifyContent: 'space-between', width: '100%' },
   flexible: { flex: 1 },
   inset: { paddingRight: SPACING.md },
   lengthButton: {
     alignItems: 'center',
-    minWidth: 80,
+    minWidth: 88,
     paddingHorizontal: SPACING.xs + 2,
     backgroundColor: colors.sunken,
   },

@@ -4,29 +4,33 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import type { ListedReel } from './queries';
 
-/** Returns the caption that follows a row's number, and the row's accessible name. */
-export function useRowTexts(
-  reel: ListedReel,
-  showsLocation: boolean,
-): { caption: string; label: string } {
+interface RowTexts {
+  /** The cable type or, if the name already gives that, the color. */
+  caption: string | null;
+  location: string | null;
+  /** The accessible name. It starts with the visible texts in order, for voice control. */
+  label: string;
+}
+
+export function useRowTexts(reel: ListedReel, showsLocation: boolean, isLow = false): RowTexts {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { name, number, cableType, color, currentLengthMm } = reel;
-  const location = showsLocation && reel.location;
-  const cableTexts = [cableType, color && t(`reels.colors.${color}`)].filter(
+  const location = showsLocation ? reel.location : null;
+  const [caption = null, spokenDetail] = [cableType, color && t(`reels.colors.${color}`)].filter(
     (text) => text && !name.toLowerCase().includes(text.toLowerCase()),
   );
-  return {
-    // The color's name has room only where the reel's name already gives the cable type.
-    caption: [cableTexts[0], location].filter(Boolean).join(' · '),
-    label: [
-      name,
-      t('reels.number', { number }),
-      ...cableTexts,
-      location,
-      formatLength(currentLengthMm),
-    ]
-      .filter(Boolean)
-      .join(', '),
-  };
+  const labelParts = [
+    name,
+    number,
+    caption,
+    isLow && t('reels.low'),
+    location,
+    formatLength(currentLengthMm),
+    spokenDetail,
+  ];
+  const label = labelParts.filter(Boolean).join(', ');
+  return caption === null
+    ? { caption: location, location: null, label }
+    : { caption, location, label };
 }

@@ -1,10 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
 import { recordUse } from '@/features/ledger/ledger';
+import { insertPlan, insertStockReel } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertReelA, insertUse } from '@test/reels';
 import { renderApp } from '@test/render-app';
 import { fillFields, pressButton } from '@test/screen-actions';
+import { expectAlert } from '@test/screen-queries';
 
 let database;
 beforeEach(async () => {
@@ -36,6 +38,26 @@ test('a shortfall under the displayed precision is not shown as zero', async () 
   await pressButton('Is it enough?');
   await fillFields({ 'Length needed': '196.3' });
   expect(await screen.findByText(/missing/)).toHaveTextContent('0.1 m missing');
+});
+
+describe('a 100 m reel of which a job has reserved 60 m', () => {
+  beforeEach(async () => {
+    const reel = await insertStockReel(database, 100);
+    await insertPlan(database, [{ lengthM: 60 }]);
+    await renderReel(reel);
+  });
+
+  test('shows the reservation', () => {
+    expect(screen.getByText('60.0 m reserved for Mill Lane')).toBeOnTheScreen();
+  });
+
+  test('warns in Is it enough? only above 40 m', async () => {
+    await pressButton('Is it enough?');
+    await fillFields({ 'Length needed': '40' });
+    expect(screen.queryByRole('alert')).toBeNull();
+    await fillFields({ 'Length needed': '41' });
+    expectAlert('Takes from the 60.0 m reserved for Mill Lane');
+  });
 });
 
 test.each([

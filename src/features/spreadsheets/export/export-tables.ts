@@ -84,6 +84,8 @@ const movementTable: ExportTable = {
     t('movements.marks.start'),
     t('movements.marks.end'),
     t('movements.marks.unit'),
+    t('spreadsheets.headers.movedFrom'),
+    t('spreadsheets.headers.movedTo'),
   ],
   async countPages(session) {
     const [row] = await session.select({ lastSequence: max(movements.sequence) }).from(movements);
@@ -109,6 +111,8 @@ const movementTable: ExportTable = {
         removedAt: movements.removedAt,
         reelNumber: movements.reelNumber,
         marks: movements.marks,
+        fromLocation: selectName('location', movements.fromLocationId),
+        toLocation: selectName('location', movements.toLocationId),
       })
       .from(movements)
       .innerJoin(
@@ -138,6 +142,8 @@ const movementTable: ExportTable = {
       movement.marks?.start ?? null,
       movement.marks?.end ?? null,
       movement.marks?.unit ?? null,
+      movement.fromLocation,
+      movement.toLocation,
     ]);
   },
 };

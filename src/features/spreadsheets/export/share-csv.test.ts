@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { editMovement, setMovementRemoved } from '@/features/ledger/corrections';
-import { createReels } from '@/features/ledger/reel-writes';
+import { createReels, updateReelDetails } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createMonthRange } from '@/features/movements/filters/date-range';
 import { createTestDatabase } from '@test/database';
@@ -52,6 +52,16 @@ test('a clamped use has its delta and its entered length', async () => {
     'Used (m)': '120',
     Job: 'Depot',
     Note: "'-1 floor",
+  });
+});
+
+test('a move has both locations', async () => {
+  for (const location of ['Yard', 'Van 1'])
+    await database.write((transaction) => updateReelDetails(transaction, reel.id, { location }));
+  expect((await exportRecords('movements'))[2]).toMatchObject({
+    Movement: 'Moved',
+    'Moved from': 'Yard',
+    'Moved to': 'Van 1',
   });
 });
 

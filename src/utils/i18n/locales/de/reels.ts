@@ -145,7 +145,7 @@ export const reels: Translation<typeof english> = {
     hidden_other: 'Darunter {{count}} nicht angezeigte Trommeln',
   },
   pull: {
-    repeat: 'Erneut von denselben {{reelCount}} Trommeln',
+    repeat: 'Gleiche {{reelCount}} Trommeln erneut',
     hint: 'Von jeder der {{reelCount}} Trommeln',
     uses: 'Je {{length}} von {{reelCount}} Trommeln',
     leaves: 'Rest {{length}}',

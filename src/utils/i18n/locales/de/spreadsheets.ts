@@ -41,6 +41,8 @@ export const spreadsheets: Translation<typeof english> = {
     useCount: 'Entnahmen',
     from: 'Von',
     to: 'Bis',
+    movedFrom: 'Umgelagert von',
+    movedTo: 'Umgelagert nach',
   },
   exports: {
     section: 'Exportieren',

@@ -38,6 +38,8 @@ export const spreadsheets = {
     useCount: 'Uses',
     from: 'From',
     to: 'To',
+    movedFrom: 'Moved from',
+    movedTo: 'Moved to',
   },
   exports: {
     section: 'Export',

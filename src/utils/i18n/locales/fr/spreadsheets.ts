@@ -41,6 +41,8 @@ export const spreadsheets: Translation<typeof english> = {
     useCount: 'Prélèvements',
     from: 'Du',
     to: 'Au',
+    movedFrom: 'Déplacé de',
+    movedTo: 'Déplacé vers',
   },
   exports: {
     section: 'Exporter',
