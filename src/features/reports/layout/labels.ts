@@ -1,4 +1,4 @@
-import createQrCode from 'qrcode-generator';
+import { toQR } from 'toqr';
 
 import type { ReelLabel } from '../report';
 import { type Markup, markup } from './html';
@@ -14,16 +14,14 @@ const LABELS_PER_ROW = 2;
 const ROWS_PER_SLICE = 4;
 const MAX_NUMBER_SIZE_PT = 112;
 const DIGIT_WIDTH_EM = 0.55;
+const ERROR_CORRECTION_LEVEL_M = 0;
 
 /** Draws each horizontal run of dark modules as one stroke. The label's padding is the quiet zone. */
 function renderQrCode(text: string): Markup {
-  const code = createQrCode(0, 'M');
-  code.addData(text);
-  code.make();
-  const size = code.getModuleCount();
-  const indexes = [...Array(size).keys()];
-  const strokes = indexes.flatMap((row) => {
-    const bits = indexes.map((column) => Number(code.isDark(row, column))).join('');
+  const modules = toQR(text, ERROR_CORRECTION_LEVEL_M);
+  const size = Math.sqrt(modules.length);
+  const strokes = [...Array(size).keys()].flatMap((row) => {
+    const bits = modules.subarray(row * size, (row + 1) * size).join('');
     return [...bits.matchAll(/1+/g)].map((run) => `M${run.index} ${row}.5h${run[0].length}`);
   });
   return markup`<svg viewBox="0 0 ${size} ${size}"><path d="${strokes.join('')}"/></svg>`;

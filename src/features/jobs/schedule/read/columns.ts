@@ -45,7 +45,7 @@ const PATTERNS = {
     new RegExp(`^(cable|wire|run|kabel|leitungs?|strecken?) ?${NUMBER_WORD}$`),
     new RegExp(`^(${NUMBER_WORD}|repere)( de| du)? (cable|liaison|troncon)$`),
     /^(label|tag|run|repere|troncon|liaison|(kabel)?kenn(zeichen|zeichnung|ung)|bmk|strecke)$/,
-    new RegExp(`^(circuit|ckt|feeder|stromkreis) ?${NUMBER_WORD}?$`),
+    new RegExp(`^(circuit|ckt|feeder|drop|outlet|stromkreis) ?${NUMBER_WORD}?$`),
     new RegExp(`^(${NUMBER_WORD}|bezeichnung|designation|libelle)$`),
     /^(description|beschreibung|item( no)?|pos(ition)?|lfd nr)$/,
   ],
@@ -59,6 +59,7 @@ const PATTERNS = {
       `^(to|dest(ination)?|end|load|vers|arrivee|aboutissant|nach|ziel|bis|ende)${END_WORD}$`,
     ),
     /^(a|jusqu'a|zu)$/,
+    /^(from to|von nach|route|room|location|local|raum)$/,
   ],
   quantity: [
     /^(qty|quantity|count|runs|sets|pulls|pieces|pcs|no off|(no|number)( of)? (runs|cables|pulls))$/,
@@ -71,10 +72,12 @@ const LENGTH_PATTERN =
   /\b(length|len|lgth|distance|longueur|long|lg|metrage|lineaire|\w*lae?nge)\b|^((total|qty|quantity|qte|quantite|menge|run|route|strecke) )?UNIT$/;
 /** A limit, an allowance, a price or a mark has a length word too. */
 const OTHER_AMOUNT_PATTERN =
-  /\b(max\w*|min|limit|zul\w*|slack|spare|extra|tails?|mou|reserve\w*|zugabe|price|cost|prix|preis|per|marks?|drum|reel|touret|trommel\w*)\b|[%€$£]/;
+  /\b(max\w*|min|limit|zul\w*|slack|spare|extra|tails?|mou|reserve\w*|zugabe|price|cost|prix|preis|marks?|drum|reel|touret|trommel\w*)\b|[%€$£]/;
 const TOTAL_PATTERN = /\b(totale?|gesamt\w*|summe)\b/;
 const CABLE_FAMILY_PATTERN =
   /\b(ny[myc]|n2x|nhx|cat[ .]?\d|th[hw]n|xhhw|swa|t&e|624\dy|r2v|u-?1000|h0[357]|fp ?200|nm-?b|liy|j-y|fib(re|er)|coax|rg-?\d)/i;
+const CABLE_NAME_PATTERN =
+  /^(cable|wire|(kabel|leitungs?) ?(bezeichnung)?|designation( du)? cable)$/;
 const SIZE_PATTERN = /^\d+ ?[gx×] ?\d[\d.,]*$/i;
 
 function isLengthHeader({ key }: Header): boolean {
@@ -116,7 +119,7 @@ function guessTextColumns(columnTexts: string[][], numberIndexes: number[]): Sch
 
 /** Beside another type column, one that is headed just `Cable` holds the labels. */
 function matchDetailColumns(headers: Header[], columnTexts: string[][]): ScheduleColumns {
-  const bareIndex = headers.findIndex(({ key }) => /^(cable|wire|kabel|leitung)$/.test(key));
+  const bareIndex = headers.findIndex(({ key }) => CABLE_NAME_PATTERN.test(key));
   const holdsTypes = isMajority(columnTexts[bareIndex] ?? [], (text) =>
     CABLE_FAMILY_PATTERN.test(text),
   );
@@ -124,7 +127,8 @@ function matchDetailColumns(headers: Header[], columnTexts: string[][]): Schedul
   if (bareIndex < 0 || holdsTypes || otherColumns.cableType === undefined) {
     return matchColumns(PATTERNS, headers);
   }
-  return { ...otherColumns, label: bareIndex };
+  const hasOtherLabel = columnTexts[otherColumns.label ?? -1]?.some((text) => !isNumberText(text));
+  return hasOtherLabel ? otherColumns : { ...otherColumns, label: bareIndex };
 }
 
 export function matchScheduleColumns({
@@ -156,6 +160,10 @@ export function matchScheduleColumns({
     lengthIndexes = [columns.quantity];
     delete columns.quantity;
   }
+
+  // Beside `Length (m)`, a column of `pcs` is the unit of the quantity.
+  const hasHeaderUnit = lengthIndexes.some((index) => parsedHeaders[index]?.unit);
+  if (hasHeaderUnit && !getTexts(columns.unit).some(parseUnitText)) delete columns.unit;
 
   const hasLengthHeader = lengthIndexes.length > 0;
   const lengthOptions = hasLengthHeader ? lengthIndexes : numberIndexes.filter(isFree);

@@ -33,6 +33,8 @@ test.each([
   'Label,From,To,Cable,Length (m),Qty,Total length (m)\nK7,UV1,Pump,NYY-J 5x6,41.5,2,83',
   'Label,From,To,Cable,Qty,Total length (m)\nK7,UV1,Pump,NYY-J 5x6,2,83',
   'Label,From,To,Cable,Max length (m),Length (m),Qty\nK7,UV1,Pump,NYY-J 5x6,90,41.5,2',
+  'Pos.;Kabelbezeichnung;Von;Raum;Kabeltyp;Länge (m);Anzahl\n1;K7;UV1;Pump;NYY-J 5x6;41,5;2',
+  'Drop,From,Room,Type,Length per run (m),Qty,Unit\nK7,UV1,Pump,NYY-J 5x6,41.5,2,pcs',
 ])('reads %j', async (content) => {
   expect(await parseContent(content)).toMatchObject({ runs: [RUN], isUnitAssumed: false });
 });
