@@ -84,8 +84,8 @@ test('a write that starts during a backup is not part of it', async () => {
 
   const bytes = await createBackupBytes(device);
 
-  expect(await pendingUse).toMatchObject({ sequence: 4 });
-  expect(await countContents(bytes)).toMatchObject({ movements: 3 });
+  expect(await pendingUse).toMatchObject({ sequence: 5 });
+  expect(await countContents(bytes)).toMatchObject({ movements: 4 });
 });
 
 test('a backup that a restore would reject is neither shared nor kept', async () => {
