@@ -6,7 +6,6 @@ import {
   openApp,
   pressButton,
   pressControl,
-  selectRadio,
   test,
 } from './support/app';
 import { openFilter, pickOption } from './support/filters';

@@ -35,7 +35,6 @@ import { ROWS_PER_BATCH } from './format/row-batches';
 const text = fc.string({ unit: fc.constantFrom(...'aZ9 é×"\'\\\n\t\0\v,[{电🔌'), maxLength: 12 });
 const name = text.map((suffix) => `R${suffix}`);
 const lengthMm = fc.integer({ min: 1, max: MAX_LENGTH_MM * 100 }).map((value) => value / 100);
-const dimensionMm = fc.double({ min: 0.001, max: 5000, noNaN: true });
 const fillCoefficient = fc.double({ min: 0.5, max: 1, noNaN: true });
 const jacketMark = fc.option(
   fc.record(
