@@ -10,12 +10,13 @@ import {
   buildMeasurementInputs,
   buildPropertyInputs,
   buildUseInputs,
+  type Entry,
   getChangedProperties,
   type UseAmount,
 } from './entries';
 import { type Addition, appendEntries, rewriteHistories } from './history-records';
 import type { EntryDate } from './placement';
-import { getReel, markReelViewed } from './reel-records';
+import { getReel, getReels, markReelsViewed } from './reel-records';
 import { reviseEntry } from './revisions';
 
 export interface Use extends UseAmount {
@@ -31,32 +32,40 @@ export interface LengthChange {
   note?: string | null;
 }
 
-async function appendEntry(
-  transaction: Transaction,
-  addition: Addition,
-  batchId: number | null = null,
-): Promise<Movement> {
-  const [movement] = await appendEntries(transaction, [addition], batchId);
+async function appendEntry(transaction: Transaction, addition: Addition): Promise<Movement> {
+  const [movement] = await appendEntries(transaction, [addition]);
   return movement as Movement;
 }
 
-/** Subtracts a used length, clamping at zero, and makes the reel a recent one. */
+/** Subtracts a used length from each of several distinct reels, clamping at zero, and makes them recent. */
+export async function appendUses(
+  transaction: Transaction,
+  reelIds: string[],
+  { job, note, date, ...amount }: Use,
+  batchId: number | null,
+): Promise<Movement[]> {
+  const reels = await getReels(transaction, reelIds);
+  const jobId = await resolveNameId(transaction, 'job', job);
+  const inputs = buildUseInputs(amount);
+  const additions = reels.map((reel) => ({ reel, inputs, jobId, note }));
+  const uses = await appendEntries(transaction, additions, batchId);
+  await markReelsViewed(transaction, reelIds);
+  if (!date) return uses;
+  await rewriteHistories(transaction, reelIds, (history) =>
+    reviseEntry(history, (history.at(-1) as Entry).sequence, { date }, Date.now()),
+  );
+  const datedUses: Movement[] = [];
+  for (const { sequence } of uses) datedUses.push(await getMovement(transaction, sequence));
+  return datedUses;
+}
+
 export async function recordUse(
   transaction: Transaction,
   reelId: string,
-  { job, note, date, ...amount }: Use,
-  batchId: number | null = null,
+  use: Use,
 ): Promise<Movement> {
-  const reel = await getReel(transaction, reelId);
-  const jobId = await resolveNameId(transaction, 'job', job);
-  const inputs = buildUseInputs(amount);
-  const movement = await appendEntry(transaction, { reel, inputs, jobId, note }, batchId);
-  await markReelViewed(transaction, reelId);
-  if (!date) return movement;
-  await rewriteHistories(transaction, [reelId], (history) =>
-    reviseEntry(history, movement.sequence, { date }, Date.now()),
-  );
-  return getMovement(transaction, movement.sequence);
+  const [movement] = await appendUses(transaction, [reelId], use, null);
+  return movement as Movement;
 }
 
 /** Replaces the length with a correction or a new measurement. */

@@ -33,8 +33,19 @@ export function findReels(session: Session, reelIds: readonly string[]): Promise
     .orderBy(reels.nameKey, reels.number);
 }
 
-export async function markReelViewed(transaction: Transaction, reelId: string): Promise<void> {
-  await transaction.update(reels).set({ lastViewedAt: Date.now() }).where(eq(reels.id, reelId));
+export async function getReels(session: Session, reelIds: readonly string[]): Promise<Reel[]> {
+  const foundReels = await findReels(session, reelIds);
+  const foundIds = new Set(foundReels.map(({ id }) => id));
+  const missingId = reelIds.find((id) => !foundIds.has(id));
+  if (missingId !== undefined) throw new Error(`Reel ${missingId} does not exist`);
+  return foundReels;
+}
+
+export async function markReelsViewed(transaction: Transaction, reelIds: string[]): Promise<void> {
+  await transaction
+    .update(reels)
+    .set({ lastViewedAt: Date.now() })
+    .where(isInList(reels.id, reelIds));
 }
 
 /** The reel's movements remain. The caller removes the photo file after the commit. */

@@ -9,7 +9,7 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
-import { markReelViewed } from '@/features/ledger/reel-records';
+import { markReelsViewed } from '@/features/ledger/reel-records';
 import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-sheet';
 import { getRowPlacement, MovementRow } from '@/features/movements/history/MovementRow';
 import { listMovements } from '@/features/movements/queries';
@@ -27,7 +27,7 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
   useEffect(() => {
     if (!isLoaded) return;
     database
-      .write((transaction) => markReelViewed(transaction, reelId))
+      .write((transaction) => markReelsViewed(transaction, [reelId]))
       .catch((error: unknown) => console.warn(`Marking reel ${reelId} as viewed failed`, error));
   }, [database, isLoaded, reelId]);
 }

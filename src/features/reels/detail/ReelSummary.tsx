@@ -26,8 +26,8 @@ import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 
 const THUMBNAIL_SIZE = 92;
 const MAX_LENGTH_FONT_SIZE = 88;
-/** Holds the longest length at the smallest size of `BigLength`. */
-const MIN_LENGTH_WIDTH = 196;
+/** At the smallest size of `BigLength`. A length that needs more room pushes the thumbnail down. */
+const LENGTH_CHARACTER_WIDTH = 24;
 const MIN_SOURCE_WIDTH = 150;
 
 /** Returns the caption lines under the length: the reel's details, then its marks and calibration. */
@@ -102,9 +102,11 @@ export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const openSheet = useOpenReelSheet();
+  const { formatLength } = useLengthFormat();
   const detailLines = useDetailLines(reel);
   const reservationText = useReservationFormat()(useReelReservations(reel.id));
   const cableType = reel.cableType ?? t('reels.detail.noCableType');
+  const lengthWidth = formatLength(reel.currentLengthMm).length * LENGTH_CHARACTER_WIDTH;
   const thumbnail = <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />;
 
   return (
@@ -116,7 +118,7 @@ export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
         <Text variant="strong">{cableType}</Text>
       </View>
       <View style={styles.row}>
-        <View style={styles.length}>
+        <View style={[styles.length, { flexBasis: lengthWidth }]}>
           <BigLength
             lengthMm={reel.currentLengthMm}
             maxFontSize={MAX_LENGTH_FONT_SIZE}
@@ -148,7 +150,7 @@ export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, paddingTop: SPACING.md, paddingBottom: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  length: { flexGrow: 1, flexBasis: MIN_LENGTH_WIDTH },
+  length: { flexGrow: 1 },
   note: { marginTop: SPACING.xs },
   sourceRow: { marginTop: SPACING.md, borderTopWidth: 1, borderColor: colors.sunken },
   source: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.sm },

@@ -19,12 +19,13 @@ import { RepeatPullRow } from './RepeatPullRow';
 import type { ReelFilterState } from './use-reel-filter';
 
 type ChipProps<Key extends keyof ReelFilter> = Pick<ReelFilter, Key> &
-  Pick<ReelFilterState, 'changeFilter'>;
+  Pick<ReelFilterState, 'changeFilter'> & { hasChevron: boolean };
 
 const LocationChip = memo(function LocationChip({
   locations,
   locationId,
   changeFilter,
+  hasChevron,
 }: ChipProps<'locationId'> & { locations: Name[] }): ReactNode {
   const { t } = useTranslation();
   const showSheet = useShowSheet();
@@ -58,13 +59,17 @@ const LocationChip = memo(function LocationChip({
       spokenLabel={t('movements.filters.value', { name: title, value: selectedName ?? allLabel })}
       icon={MapPin}
       isActive={locationId !== undefined}
-      opensPicker
+      opensPicker={hasChevron}
       onPress={openPicker}
     />
   );
 });
 
-const SortChip = memo(function SortChip({ sort, changeFilter }: ChipProps<'sort'>): ReactNode {
+const SortChip = memo(function SortChip({
+  sort,
+  changeFilter,
+  hasChevron,
+}: ChipProps<'sort'>): ReactNode {
   const { t } = useTranslation();
   const showSheet = useShowSheet();
   const title = t('reels.list.sort');
@@ -87,7 +92,7 @@ const SortChip = memo(function SortChip({ sort, changeFilter }: ChipProps<'sort'
       label={label}
       spokenLabel={t('movements.filters.value', { name: title, value: label })}
       icon={ArrowUpDown}
-      opensPicker
+      opensPicker={hasChevron}
       onPress={openPicker}
     />
   );
@@ -101,6 +106,9 @@ export function ReelFilterBar({
   const { t } = useTranslation();
   const { locations, hasArchivedReels, todaysPullReels } = options;
   const { isArchived } = filter;
+  const hasArchiveChip = hasArchivedReels || isArchived;
+  // Three chips fit on one line of a phone only without chevrons.
+  const chipProps = { changeFilter, hasChevron: !hasArchiveChip };
   return (
     <View style={styles.bar}>
       <SearchField
@@ -110,14 +118,10 @@ export function ReelFilterBar({
       />
       <Row>
         {locations.length > 0 && (
-          <LocationChip
-            locations={locations}
-            locationId={filter.locationId}
-            changeFilter={changeFilter}
-          />
+          <LocationChip locations={locations} locationId={filter.locationId} {...chipProps} />
         )}
-        <SortChip sort={filter.sort} changeFilter={changeFilter} />
-        {(hasArchivedReels || isArchived) && (
+        <SortChip sort={filter.sort} {...chipProps} />
+        {hasArchiveChip && (
           <Chip
             label={t('reels.list.archived')}
             spokenLabel={isArchived ? t('reels.list.clearArchived') : undefined}
