@@ -11,6 +11,7 @@ import {
   focusField,
   getField,
   pressButton,
+  pressButtons,
   pressControl,
   pressKeys,
   selectRadio,
@@ -44,10 +45,6 @@ function renderCalculator(options = {}) {
 async function restartCalculator() {
   screen.unmount();
   await renderCalculator();
-}
-
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
 }
 
 function listUnits(groupName, options = {}) {

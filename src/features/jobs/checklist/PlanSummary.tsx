@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
@@ -20,15 +20,17 @@ interface PlanSummaryProps {
   status: PlanStatus;
 }
 
-/** What needs attention, and the settings. On a phone, unset ones show until the first cut. */
+/** What needs attention, and the settings. On a phone, a started job hides the unset ones. */
 export function PlanSummary({ plan: { job, cuts }, status }: PlanSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const { isWide, isShort } = useLayout();
   const hasOwnPane = isWide && !isShort;
   const doneCount = cuts.filter(isDone).length;
+  // Hiding the settings at the first tick would move the rows under the user's thumb.
+  const [wasStarted] = useState(doneCount > 0);
   const settings = usePlanSettings(job).filter(
-    ({ isActive }) => isActive || doneCount === 0 || hasOwnPane,
+    ({ isActive }) => isActive || !wasStarted || hasOwnPane,
   );
   const flawCount = cuts.filter((cut) => cut.flaw !== null).length;
 

@@ -26,7 +26,7 @@ export interface ReelStatus {
   cuts: Cut[];
   /**
    * The length left after the pending cuts of every open job. It is negative when they no longer
-   * fit, and null when this job takes nothing more from the reel.
+   * fit, and null when this job can take nothing from the reel.
    */
   remnantMm: number | null;
   /** Why the pending cuts need another reel. */
@@ -58,7 +58,7 @@ function checkReel(
   pendingCuts: readonly Cut[],
   job: Job,
 ): Pick<ReelStatus, 'remnantMm' | 'change'> {
-  if (pendingCuts.length === 0 || job.finishedAt !== null) return { remnantMm: null, change: null };
+  if (job.finishedAt !== null) return { remnantMm: null, change: null };
   if (reel === null) return { remnantMm: null, change: 'deleted' };
   const removal = findRemoval(reel, pendingCuts);
   if (removal) return { remnantMm: null, change: removal };
@@ -74,7 +74,9 @@ export function getPlanStatus(plan: JobPlan): PlanStatus {
     return [...groupByKey(typeCuts, (cut) => cut.reelId)].flatMap(([reelId, cuts]) => {
       if (reelId === null) return [];
       const reel = reelsById.get(reelId) ?? null;
-      return { reelId, reel, cuts, ...checkReel(reel, cuts.filter(isPending), plan.job) };
+      const pendingCuts = cuts.filter(isPending);
+      const { remnantMm, change } = checkReel(reel, pendingCuts, plan.job);
+      return { reelId, reel, cuts, remnantMm, change: pendingCuts.length > 0 ? change : null };
     });
   }
 

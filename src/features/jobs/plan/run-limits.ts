@@ -5,8 +5,8 @@ import { sumValues } from '../planner/packing';
 import { MAX_CUT_COUNT } from '../planner/plan-cuts';
 import type { Run } from './job-plan';
 
-export const MAX_JOB_CUT_COUNT = 2000;
-export const MAX_TYPE_CUT_COUNT = MAX_CUT_COUNT;
+const MAX_JOB_CUT_COUNT = 2000;
+const MAX_TYPE_CUT_COUNT = MAX_CUT_COUNT;
 /** For a run's label, origin and destination. */
 export const MAX_RUN_TEXT_LENGTH = 60;
 
