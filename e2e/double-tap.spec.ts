@@ -101,7 +101,8 @@ test.describe('the use sheet', () => {
   test.beforeEach(({ page }) => openApp(page, '/?plan=premium&seed=demo'));
 
   test('a double tap on Confirm does not press the Undo that replaces it', async ({ page }) => {
-    await getUseButton(page).tap();
+    await pressButton(page, /^Site feeder, /);
+    await pressButton(page, 'I used cable');
     await pressKeys(page, '1');
     const { y } = await getCenter(getButton(page, 'Confirm'));
     await doubleTapOnto(page, { x: 310, y }, '[aria-label=Undo]');

@@ -39,11 +39,10 @@ defineAudit('Stock and its sheets', async ({ page, openPath, auditScreen, t }) =
 });
 
 defineAudit('A count and its result', async ({ page, openPath, auditScreen, t }) => {
-  const getUnansweredRow = () => getButton(page, /, No\. \d+, .*m$/).first();
   await openPath('/stock?seed=demo&plan=premium');
   await pressButton(page, t('count.action'));
   await pressButton(page, /^Van 1/);
-  await pressControl(getUnansweredRow());
+  await pressRow(page, 'Data pull box');
   await auditScreen('count-answers');
   await pressButton(page, t('count.choices.correct'));
   await getField(page, t('reels.correct.length')).fill('5');
@@ -52,7 +51,7 @@ defineAudit('A count and its result', async ({ page, openPath, auditScreen, t })
   await openPath('/');
   await auditScreen('home-notices');
   await pressButton(page, /^Count Van 1/);
-  await auditScreen('count');
+  await auditScreen('count', { getRow: () => getButton(page, /: Data pull box/) });
   await pressButton(page, t('count.finish'));
   await pressButton(page, t('count.unanswered.missing'));
   await auditScreen('count-result');

@@ -89,7 +89,11 @@ export function StockList({
       renderItem={({ item }) => (
         <StockCard stock={item} isSelected={item.id === selectedTypeId} onOpen={onOpenType} />
       )}
-      ListHeaderComponent={<StockHeader stock={stock} onLocationChange={onLocationChange} />}
+      ListHeaderComponent={
+        stock.cableTypes.length > 0 ? (
+          <StockHeader stock={stock} onLocationChange={onLocationChange} />
+        ) : null
+      }
       ListFooterComponent={<LastCount locationId={locationId} />}
       ListEmptyComponent={NoStock}
     />

@@ -9,13 +9,14 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Truck from 'lucide-react-native/icons/truck';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
+import { CardSegment } from '@/components/layout/CardSegment';
 import { useLayout } from '@/components/layout/LayoutProvider';
-import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
+import { SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
 
 import { useDayFormat } from '../use-day-format';
@@ -47,7 +48,6 @@ function RowContent({
   result,
 }: RowContentProps): ReactNode {
   const { isLargeText } = useLayout();
-  const styles = useStyles();
   const isRemoved = movement.removedAt !== null;
   const color = isRemoved ? 'muted' : 'text';
   return (
@@ -83,7 +83,6 @@ function RowContent({
 /** A movement as in its row, for a sheet. */
 export function MovementSummary({ movement }: { movement: NamedMovement }): ReactNode {
   const { isLargeText } = useLayout();
-  const styles = useStyles();
   const texts = useMovementFormat()(movement);
   return (
     <View accessible style={!isLargeText && styles.columns}>
@@ -125,7 +124,6 @@ export const MovementRow = memo(function MovementRow({
 }: MovementRowProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const styles = useStyles();
   const day = useDayFormat().formatDay(movement.occurredAt);
   const texts = useMovementFormat()(movement);
   const { job, reelNumber: number } = movement;
@@ -136,8 +134,7 @@ export const MovementRow = memo(function MovementRow({
   const labelParts = [texts.typeName, subject, ...detailLines, texts.change, texts.result, day];
 
   return (
-    <View style={[styles.card, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
-      {!isFirst && <View style={styles.hairline} />}
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       {startsDay && (
         <Text variant="captionStrong" color="muted" style={styles.day}>
           {day}
@@ -150,19 +147,15 @@ export const MovementRow = memo(function MovementRow({
       >
         <RowContent {...texts} movement={movement} subject={subject} detailLines={detailLines} />
       </Touchable>
-    </View>
+    </CardSegment>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  card: { paddingHorizontal: SPACING.md, backgroundColor: colors.card },
-  cardTop: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  cardBottom: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-  hairline: { height: 1, backgroundColor: colors.sunken },
-  day: { paddingTop: SPACING.md },
-  row: { paddingVertical: SPACING.sm },
+const styles = StyleSheet.create({
+  day: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
+  row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
   description: { flex: 1 },
   lengths: { alignItems: 'flex-end' },
   removed: { textDecorationLine: 'line-through' },
-}));
+});

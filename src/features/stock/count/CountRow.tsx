@@ -45,7 +45,7 @@ export const CountRow = memo(function CountRow({ line, reel, answers }: CountRow
   const differenceText = useDifferenceText(line);
   const { formatLength } = useLengthFormat();
   const cableText = useRowTexts(reel, false).caption;
-  const reelLabel = `${reel.name}, ${t('reels.number', { number: reel.number })}`;
+  const reelLabel = `${reel.name}, ${reel.number}`;
   const labelParts = [reelLabel, differenceText ?? cableText, formatLength(reel.currentLengthMm)];
   const isAnswered = line.status !== 'unanswered';
   const status = line.status === 'unanswered' ? 'same' : line.status;

@@ -12,7 +12,7 @@ export const home: Translation<typeof english> = {
   },
   backupDue: {
     title: 'Zeit für eine Sicherung',
-    subtitle: 'Änderungen sind seit 30 Tagen ungesichert',
+    subtitle: 'Seit 30 Tagen ungesichert',
   },
   links: {
     reels: 'Alle',

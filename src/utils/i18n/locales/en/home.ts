@@ -9,7 +9,7 @@ export const home = {
   },
   backupDue: {
     title: 'Time for a backup',
-    subtitle: 'Changes have gone 30 days without one',
+    subtitle: '30 days of changes without one',
   },
   links: {
     reels: 'All reels',

@@ -12,7 +12,7 @@ export const home: Translation<typeof english> = {
   },
   backupDue: {
     title: 'Pensez à sauvegarder',
-    subtitle: 'Des modifications attendent depuis 30 jours',
+    subtitle: '30 jours sans sauvegarde',
   },
   links: {
     reels: 'Tout voir',
