@@ -3,3 +3,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* As on a phone, a hidden screen keeps its layout, and its list therefore keeps its position. */
+#root [aria-hidden='true']:has(main) {
+  display: flex !important;
+  content-visibility: hidden;
+}

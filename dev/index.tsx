@@ -5,7 +5,6 @@ import './browser.css';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
 
 import { ServicesProvider } from '@/features/shell/ServicesProvider';
 
@@ -14,11 +13,7 @@ import { isBrowser } from './environment';
 import { routeContext } from './route-context';
 import { services } from './services';
 
-if (isBrowser) {
-  hideAppBehindModals();
-  // Detaches the hidden tabs, as is the default on a phone.
-  enableScreens();
-}
+if (isBrowser) hideAppBehindModals();
 
 export function App(): ReactNode {
   return (

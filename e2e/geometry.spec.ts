@@ -6,10 +6,12 @@ import {
   openApp,
   pressButton,
   pressControl,
+  pressTab,
   test,
 } from './support/app';
 import { openFilter, pickOption } from './support/filters';
 import { expectAlert, expectLength, REEL_A_FIELDS } from './support/reels';
+import { scrollToRow } from './support/scroll';
 
 test('tapping a dimension in the diagram focuses its field', async ({ page }) => {
   await openApp(page, '/calculator');
@@ -65,6 +67,16 @@ test('sorting by length brings a long reel from the end into view', async ({ pag
   await openFilter(page, 'Sort by');
   await pickOption(page, 'Length');
   await expect(getButton(page, /^Yard sockets,/)).toBeInViewport();
+});
+
+test('a tab keeps its scroll position', async ({ page }) => {
+  await openApp(page, '/reels?seed=demo');
+  const row = getButton(page, /^Van sockets, /);
+  await scrollToRow(page, row);
+  const expectedBox = await row.boundingBox();
+  await pressTab(page, 'Stock');
+  await pressTab(page, 'Reels');
+  expect(await row.boundingBox()).toEqual(expectedBox);
 });
 
 test('a tablet shows the detail beside the list', async ({ page }) => {
