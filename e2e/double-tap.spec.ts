@@ -96,7 +96,7 @@ test('a quick 1, 1, 2 types 112', async ({ page }) => {
 });
 
 test.describe('the use sheet', () => {
-  const getUseButton = (page) => getButton(page, /^Use cable from/).first();
+  const getUseButton = (page) => getButton(page, /Use cable from/).first();
 
   test.beforeEach(({ page }) => openApp(page, '/?plan=premium&seed=demo'));
 

@@ -54,7 +54,7 @@ describe('with a delivery of four reels', () => {
     await pressButton('Archived');
     await chooseMenuAction('Bring back');
     await pressButton('All reels');
-    expect(getButton('Use cable from Lighting')).toBeOnTheScreen();
+    expect(getButton(/Use cable from Lighting$/)).toBeOnTheScreen();
   });
 
   test('switching to feet changes the displayed lengths', async () => {

@@ -14,6 +14,7 @@ import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { ReelIdentity } from '../ReelIdentity';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
@@ -32,6 +33,7 @@ interface RowProps {
 function UseButton({ reel, showsLength }: { reel: ListedReel; showsLength: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { formatLength } = useLengthFormat();
   const { isLocked } = usePremiumGate();
   const openSheet = useOpenReelSheet();
   const caption = t('reels.actions.useShort');
@@ -44,6 +46,7 @@ function UseButton({ reel, showsLength }: { reel: ListedReel; showsLength: boole
   return (
     <Touchable
       {...props}
+      label={`${formatLength(reel.currentLengthMm)}, ${props.label}`}
       accessibilityHint={isLocked ? t('common.locked') : undefined}
       style={styles.lengthButton}
     >
