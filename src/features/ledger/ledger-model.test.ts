@@ -13,7 +13,7 @@ import { insertKnownReel, insertReelA, readMovements, reloadReel } from '@test/r
 
 import { createBatch, undoBatch } from './batches';
 import { editMovement, setMovementRemoved } from './corrections';
-import { recordLength, recordUse } from './ledger';
+import { appendUses, recordLength, recordUse } from './ledger';
 
 const FIRST_DAY = 5;
 const NAMES = { job: ['Dock', 'Mill', 'Oak'], cableType: ['Cat5', 'Cat6', 'Cat7'] };
@@ -98,16 +98,12 @@ const OPERATIONS = {
   },
   async pull(transaction, { model, ...step }) {
     const batchId = await createBatch(transaction, 'pull');
-    const events = [];
-    for (const reel of model.reels) {
-      const movement = await recordUse(
-        transaction,
-        reel.id,
-        { ...step.amount, job: step.job },
-        batchId,
-      );
-      events.push({ ...createUseEvent(movement, reel, step, model.today), batchId });
-    }
+    const reelIds = model.reels.map(({ id }) => id);
+    const uses = await appendUses(transaction, reelIds, { ...step.amount, job: step.job }, batchId);
+    const events = model.reels.map((reel) => {
+      const use = uses.find(({ reelId }) => reelId === reel.id);
+      return { ...createUseEvent(use, reel, step, model.today), batchId };
+    });
     return () => model.reels.forEach((reel, index) => reel.events.push(events[index]));
   },
   async undoPull(transaction, { model, event: { batchId } }) {

@@ -9,10 +9,10 @@ import {
   reloadReel,
 } from '@test/reels';
 
-import { createBatch, planUndo, undoBatch } from './batches';
+import { planUndo, undoBatch } from './batches';
 import { editMovement, setMovementRemoved } from './corrections';
-import { recordUse } from './ledger';
 import { undoReturn } from './offcuts';
+import { recordPull } from './pull';
 import { deleteReelRecord, findReel } from './reel-records';
 import { duplicateReel, updateReelDetails } from './reel-writes';
 
@@ -163,11 +163,10 @@ describe('undoing a pull of 30 m from two reels, of which one has a return of 10
   beforeEach(async () => {
     const otherReel = await insertKnownReel(database, 500);
     const amount = { lengthMm: 30_000, lengthUnit: 'm', job: 'Oak' };
-    const pulledUse = await database.write(async (transaction) => {
-      batchId = await createBatch(transaction, 'pull');
-      await recordUse(transaction, otherReel.id, amount, batchId);
-      return recordUse(transaction, reel.id, amount, batchId);
-    });
+    batchId = await database.write((transaction) =>
+      recordPull(transaction, [otherReel.id, reel.id], amount),
+    );
+    const [pulledUse] = await readMovements(database, reel);
     await insertOffcut(database, pulledUse, 10);
   });
 
