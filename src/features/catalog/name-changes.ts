@@ -11,6 +11,7 @@ import { reels } from '@/utils/database/schema/reels';
 import { createGroupKey, createSearchKey } from '@/utils/text';
 import { normalizeText } from '@/utils/text-fields';
 
+import { deletePendingCuts, mergeOpenCounts } from './merge-records';
 import { NAME_TABLES, type NameKind } from './names';
 
 /** A column that holds the id of a name, in the rows that match `condition`. */
@@ -124,10 +125,14 @@ async function mergeJobValues(
   if (!source || !target) throw new Error(`Job ${sourceId} or ${targetId} does not exist`);
   const targetRunCount = await transaction.$count(cutRuns, eq(cutRuns.jobId, targetId));
   const other = targetRunCount > 0 ? target : source;
+  const finishedAt = source.finishedAt === null ? null : target.finishedAt;
+  // Other jobs may have reserved the cable of a finished job.
+  const finishedJob = [source, target].find((job) => job.finishedAt !== null);
+  if (finishedJob && finishedAt === null) await deletePendingCuts(transaction, finishedJob.id);
   await transaction
     .update(jobs)
     .set({
-      finishedAt: source.finishedAt === null ? null : target.finishedAt,
+      finishedAt,
       locationId: source.locationId === other.locationId ? source.locationId : null,
       slackPercent: Math.max(source.slackPercent ?? 0, other.slackPercent ?? 0),
       slackMm: Math.max(source.slackMm ?? 0, other.slackMm ?? 0),
@@ -144,6 +149,7 @@ export async function mergeNames(
 ): Promise<void> {
   if (sourceId === targetId) throw new RangeError(`sourceId and targetId are both ${sourceId}`);
   if (kind === 'cableType') await mergeCableTypeValues(transaction, sourceId, targetId);
+  if (kind === 'location') await mergeOpenCounts(transaction, sourceId, targetId);
   if (kind === 'job') await mergeJobValues(transaction, sourceId, targetId);
   for (const { column, condition } of REFERENCES[kind]) {
     await transaction.run(

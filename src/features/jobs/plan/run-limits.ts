@@ -32,7 +32,7 @@ function groupByCableType(runs: readonly CountedRun[]): Map<string, [CountedRun,
 
 /**
  * Checks `runs` as they would be after `drafts` are saved. A count that a merge took past its
- * limit is accepted while it does not grow.
+ * limit is accepted while it does not grow. One run alone never passes the limit.
  */
 export function findExceededLimit(
   runs: readonly Run[],
@@ -48,7 +48,8 @@ export function findExceededLimit(
   const oldGroups = groupByCableType(runs);
   for (const [key, group] of groupByCableType(newRuns)) {
     const count = sumQuantities(group);
-    if (count > Math.max(MAX_TYPE_CUT_COUNT, sumQuantities(oldGroups.get(key) ?? []))) {
+    const maxCount = Math.max(MAX_TYPE_CUT_COUNT, sumQuantities(oldGroups.get(key) ?? []));
+    if (count > maxCount || group.some((run) => run.quantity > MAX_TYPE_CUT_COUNT)) {
       return {
         scope: 'cableType',
         cableType: group[0].cableType ?? '',

@@ -151,6 +151,13 @@ describe('merging', () => {
       expect(await readCutReelIds(database)).toEqual(Array(600).fill(reel.id));
     });
 
+    test('rejects one run of 600 in their place', async () => {
+      const [run, otherRun] = (await readPlan(database)).runs;
+      const mutation = (transaction, jobId) =>
+        saveRuns(transaction, jobId, [{ ...run, quantity: 600 }], [otherRun.id]);
+      await expect(changeJob(database, mutation)).rejects.toThrow('may have 500 cuts');
+    });
+
     test('leaves the runs editable', async () => {
       await editFirstRun({ quantity: 299 });
       expect(await readCuts(database)).toHaveLength(599);
