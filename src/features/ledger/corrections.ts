@@ -38,6 +38,12 @@ export const MOVEMENT_COLUMNS = {
   returnedMm: RETURNED_MM,
 };
 
+/** A movement that has just been recorded. */
+export interface RecordedMovement extends Movement {
+  /** The entries of the same reel that recording it removed. */
+  replacedSequences?: number[];
+}
+
 export interface MovementEdit extends Revision {
   job?: string | null;
   note?: string | null;
@@ -99,6 +105,19 @@ export async function setMovementRemoved(
     if (!isRemovable(entry)) throw new Error(`Movement ${sequence} is not removable`);
     return replaceEntry(history, { ...entry, removedAt: isRemoved ? Date.now() : null });
   });
+}
+
+/** Removes a recorded movement, and puts back the entries that it replaced. */
+export async function undoMovement(
+  transaction: Transaction,
+  { reelId, sequence, replacedSequences = [] }: RecordedMovement,
+): Promise<void> {
+  await rewriteHistories(transaction, [reelId], (history) =>
+    history.map((entry) => {
+      if (entry.sequence === sequence) return { ...entry, removedAt: Date.now() };
+      return replacedSequences.includes(entry.sequence) ? { ...entry, removedAt: null } : entry;
+    }),
+  );
 }
 
 /**

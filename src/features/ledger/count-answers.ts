@@ -5,6 +5,7 @@ import type { Session, Transaction } from '@/utils/database/database';
 import { batches } from '@/utils/database/schema/batches';
 import { type Movement, movements } from '@/utils/database/schema/movements';
 
+import type { RecordedMovement } from './corrections';
 import { buildMeasurementInputs, buildPresenceInputs } from './entries';
 import { appendEntries, rewriteHistories } from './history-records';
 import type { LengthChange } from './ledger';
@@ -30,22 +31,24 @@ export async function assertCountIsOpen(session: Session, batchId: number): Prom
   }
 }
 
+/** Returns the sequences of the removed entries. */
 export async function removeCountAnswer(
   transaction: Transaction,
   batchId: number,
   reelId: string,
-): Promise<void> {
+): Promise<number[]> {
   await assertCountIsOpen(transaction, batchId);
   const answers = await transaction
     .select({ sequence: movements.sequence })
     .from(movements)
     .where(and(eq(movements.batchId, batchId), eq(movements.reelId, reelId), IS_STANDING_ANSWER));
-  if (answers.length === 0) return;
+  if (answers.length === 0) return [];
   const sequences = new Set(answers.map(({ sequence }) => sequence));
   const removedAt = Date.now();
   await rewriteHistories(transaction, [reelId], (history) =>
     history.map((entry) => (sequences.has(entry.sequence) ? { ...entry, removedAt } : entry)),
   );
+  return [...sequences];
 }
 
 /** Appends `answer` to the reel's history, and removes its earlier answer in the same count. */
@@ -54,8 +57,8 @@ export async function recordCountAnswer(
   batchId: number,
   reelId: string,
   answer: CountAnswer,
-): Promise<Movement> {
-  await removeCountAnswer(transaction, batchId, reelId);
+): Promise<RecordedMovement> {
+  const replacedSequences = await removeCountAnswer(transaction, batchId, reelId);
   const reel = await getReel(transaction, reelId);
   const addition =
     typeof answer === 'string'
@@ -65,5 +68,5 @@ export async function recordCountAnswer(
           note: answer.note,
         };
   const [movement] = await appendEntries(transaction, [{ reel, ...addition }], batchId);
-  return movement as Movement;
+  return { ...(movement as Movement), replacedSequences };
 }

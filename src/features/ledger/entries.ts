@@ -1,7 +1,7 @@
 // The entries of a reel's history: the part of each movement that replay reads.
 import { keepsCalibration } from '@/features/measure/calibration';
 import type { Measurement } from '@/features/measure/measurement';
-import type { Movement, UseMarks } from '@/utils/database/schema/movements';
+import type { MeasurementDetails, Movement, UseMarks } from '@/utils/database/schema/movements';
 import type { LedgerState, MeasureMethod, ReelProperties } from '@/utils/database/schema/reels';
 import { type LengthUnit, MAX_LENGTH_MM, roundLengthMm } from '@/utils/units';
 
@@ -23,6 +23,8 @@ export type EntryLengths = Pick<Movement, 'deltaMm' | 'lengthBeforeMm' | 'length
 export type Entry = EntryInputs &
   EntryLengths &
   Pick<Movement, 'sequence' | 'position' | 'occurredAt' | 'precedesCreation' | 'removedAt'>;
+
+export type EntryMeasurement = Measurement & Pick<MeasurementDetails, 'isFullLength'>;
 
 export interface UseAmount {
   lengthMm: number;
@@ -61,10 +63,10 @@ export function buildUseInputs({ lengthMm, lengthUnit, marks = null }: UseAmount
 /** `reel` is the reel that was measured, or null for a new one. */
 export function buildMeasurementInputs(
   type: 'created' | 'corrected' | 'remeasured',
-  { method, lengthMm, properties, ...details }: Measurement,
+  { method, lengthMm, properties, ...details }: EntryMeasurement,
   reel: ReelProperties | null,
 ): EntryInputs {
-  const { marginBelowMm, marginAboveMm, readings, jacketMark, innerMark } = details;
+  const { marginBelowMm, marginAboveMm, readings, jacketMark, innerMark, isFullLength } = details;
   const usesCalibration =
     reel !== null && properties.fillCoefficient !== undefined && keepsCalibration(reel, properties);
   return {
@@ -72,7 +74,7 @@ export function buildMeasurementInputs(
     type,
     method,
     enteredMm: validateLengthMm(lengthMm),
-    measurement: { marginBelowMm, marginAboveMm, readings, jacketMark, innerMark },
+    measurement: { marginBelowMm, marginAboveMm, readings, jacketMark, innerMark, isFullLength },
     properties: usesCalibration ? { isCalibrated: true, ...properties } : properties,
   };
 }

@@ -5,7 +5,7 @@ import type { Transaction } from '@/utils/database/database';
 import type { Movement } from '@/utils/database/schema/movements';
 import type { ReelProperties } from '@/utils/database/schema/reels';
 
-import { getMovement } from './corrections';
+import { getMovement, type RecordedMovement } from './corrections';
 import {
   buildMeasurementInputs,
   buildPropertyInputs,
@@ -73,7 +73,7 @@ export async function recordLength(
   transaction: Transaction,
   reelId: string,
   { type, measurement, note }: LengthChange,
-): Promise<Movement> {
+): Promise<RecordedMovement> {
   const reel = await getReel(transaction, reelId);
   const inputs = buildMeasurementInputs(type, measurement, reel);
   return appendEntry(transaction, { reel, inputs, note });

@@ -30,6 +30,11 @@ async function readStandingMoves() {
     .reverse();
 }
 
+test('a move skips a reel that was deleted after it was selected', async () => {
+  await runMove('Van 1', ['deleted-reel-id', reel.id]);
+  expect((await reloadReel(database, reel)).location).toBe('Van 1');
+});
+
 test('a move records both locations', async () => {
   await runMove('Van 1');
   expect(await readStandingMoves()).toEqual([['Yard', 'Van 1']]);

@@ -17,14 +17,15 @@ export interface EntryDate {
 }
 
 /**
- * Returns the last entry that set the length on `day`. A typed starting length does not count,
- * because a use comes off it on either side.
+ * Returns the last entry that set the length on `day`. A typed or full starting length does not
+ * count, because a use comes off it on either side.
  */
 export function findMeasurementOnDay(history: readonly Entry[], day: number): Entry | undefined {
   return history.findLast(
     (entry) =>
       setsLength(entry) &&
       isSameDay(entry.occurredAt, day) &&
+      !entry.measurement?.isFullLength &&
       !(entry.type === 'created' && isTypedMethod(entry.method)),
   );
 }
@@ -70,11 +71,13 @@ export function placeEntry(
       ? 1 + others.filter((other) => other.precedesCreation).length
       : 1 + (predecessor ? others.indexOf(predecessor) : 0);
   const nextPosition = others[index]?.position ?? Infinity;
+  // A reel that starts at its full length was full before every entry, whatever their dates.
+  const startsFull = others[0]?.measurement?.isFullLength === true;
   others.splice(index, 0, {
     ...entry,
     position: Math.min(endOfDay(dayStart).getTime(), now, nextPosition - 1),
     occurredAt: setHours(dayStart, NOON_HOUR).getTime(),
-    precedesCreation: predecessor?.precedesCreation ?? true,
+    precedesCreation: predecessor?.precedesCreation ?? !startsFull,
   });
   return separatePositions(others);
 }

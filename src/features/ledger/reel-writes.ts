@@ -1,5 +1,4 @@
 // Creates reels and changes their details, in the caller's transaction.
-import type { Measurement } from '@/features/measure/measurement';
 import type { Transaction } from '@/utils/database/database';
 import { insertRows } from '@/utils/database/insert-rows';
 import { reelChanges, RESTORABLE_FIELDS } from '@/utils/database/schema/batches';
@@ -12,6 +11,7 @@ import {
   buildMeasurementInputs,
   DUPLICATION_INPUTS,
   type EntryInputs,
+  type EntryMeasurement,
   MOVE_INPUTS,
 } from './entries';
 import { type Addition, appendEntries, insertMovements } from './history-records';
@@ -25,7 +25,7 @@ export interface NewReel {
   /** Defaults to a new id. No movement may refer to it yet. */
   id?: string;
   details: ReelDetails;
-  measurement: Measurement;
+  measurement: EntryMeasurement;
   isArchived?: boolean;
 }
 
@@ -150,15 +150,16 @@ export async function updateReels(
   await appendEntries(transaction, additions, batchId);
 }
 
-/** A null `location` means none. A reel that is already at `location` gets no entry. */
-export function moveReels(
+/** A null `location` means none. A reel that is deleted or already at `location` gets no entry. */
+export async function moveReels(
   transaction: Transaction,
   reelIds: readonly string[],
   location: string | null,
   batchId: number,
 ): Promise<void> {
-  const updates = reelIds.map((reelId) => ({ reelId, details: { location } }));
-  return updateReels(transaction, updates, batchId);
+  const storedReels = await findReels(transaction, reelIds);
+  const updates = storedReels.map(({ id }) => ({ reelId: id, details: { location } }));
+  await updateReels(transaction, updates, batchId);
 }
 
 export function updateReelDetails(

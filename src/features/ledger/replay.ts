@@ -86,7 +86,7 @@ function applyProperties(state: LedgerState, { properties }: DatedInputs): Ledge
 function applyMeasurement(
   state: LedgerState,
   entry: DatedInputs,
-  { inheritedState, innerMark, ...details }: MeasurementDetails,
+  { inheritedState, innerMark, isFullLength, ...details }: MeasurementDetails,
 ): LedgerState {
   const lengthMm = entry.enteredMm ?? 0;
   return {

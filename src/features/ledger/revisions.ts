@@ -96,7 +96,8 @@ export function redoLastMeasurement(
 ): Entry {
   const entry = history.findLast(setsLength);
   if (!entry) throw new Error('The history has no measurement');
-  const inputs = buildMeasurementInputs('remeasured', measurement, reel);
+  const isFullLength = entry.measurement?.isFullLength;
+  const inputs = buildMeasurementInputs('remeasured', { ...measurement, isFullLength }, reel);
   const revisedEntry = { ...entry, ...inputs, type: entry.type };
   const inherited = entry.measurement?.inheritedState;
   if (!inherited || !inputs.measurement) return revisedEntry;

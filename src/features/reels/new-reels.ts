@@ -69,5 +69,8 @@ export function buildSuccessor(reel: Reel, history: Entry[], lengthMm: number | 
     fillCoefficient: reel.isCalibrated ? null : reel.fillCoefficient,
     isCalibrated: false,
   });
-  return { details: { ...reel, reference: null }, measurement: { ...measurement, properties } };
+  return {
+    details: { ...reel, reference: null },
+    measurement: { ...measurement, properties, isFullLength: true },
+  };
 }

@@ -1,3 +1,6 @@
+import { addDays } from 'date-fns/addDays';
+
+import { validateData } from '@/features/backup/validation/validate-data';
 import { undoBatch } from '@/features/ledger/batches';
 import { editMovement, setMovementRemoved } from '@/features/ledger/corrections';
 import { recordLength } from '@/features/ledger/ledger';
@@ -157,6 +160,19 @@ describe('replacing an empty reel', () => {
       currentLengthMm: 471_000,
       marginBelowMm: 71_000,
     });
+  });
+
+  test('takes a back-dated use off an estimated full length', async () => {
+    const { successor } = await emptyAndReplace(reel);
+    await insertUse(database, successor, 30, { date: { day: addDays(Date.now(), -2).getTime() } });
+    expect((await reloadReel(database, successor)).currentLengthMm).toBe(441_000);
+  });
+
+  test('passes the validation of a backup', async () => {
+    await emptyAndReplace(reel);
+    await expect(
+      database.read((session) => validateData(session, () => {})),
+    ).resolves.toBeUndefined();
   });
 
   test('takes a changed length as known', async () => {

@@ -70,6 +70,7 @@ const MEASUREMENT_SCHEMA = v.strictObject({
   readings: READINGS_SCHEMA,
   jacketMark: v.nullable(JACKET_MARK_SCHEMA),
   innerMark: v.nullable(INNER_MARK_SCHEMA),
+  isFullLength: v.optional(v.boolean()),
   inheritedState: v.optional(INHERITED_STATE_SCHEMA),
 } satisfies Entries<MeasurementDetails>);
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SheetController } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
-import { setMovementRemoved } from '@/features/ledger/corrections';
+import { type RecordedMovement, undoMovement } from '@/features/ledger/corrections';
 import type { Transaction } from '@/utils/database/database';
-import type { Movement } from '@/utils/database/schema/movements';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { useUndoToast } from '../use-undo';
@@ -13,7 +12,7 @@ import { useUndoToast } from '../use-undo';
 export function useSaveMovement(
   sheet: SheetController,
   onSaved?: () => void,
-): (write: (transaction: Transaction) => Promise<Movement>) => Promise<void> {
+): (write: (transaction: Transaction) => Promise<RecordedMovement>) => Promise<void> {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const save = useSave();
@@ -28,7 +27,7 @@ export function useSaveMovement(
       type !== 'used' || enteredMm === null
         ? t('reels.lengthSet', { name, length: formatLength(lengthAfterMm) })
         : t('reels.use.done', { name, length: formatLength(enteredMm) });
-    showUndoToast(message, (transaction) => setMovementRemoved(transaction, result.value, true));
+    showUndoToast(message, (transaction) => undoMovement(transaction, result.value));
     await sheet.close();
   };
 }

@@ -1,7 +1,8 @@
 import { validateData } from '@/features/backup/validation/validate-data';
+import { mergeNames } from '@/features/catalog/name-changes';
 import { NO_NAME_ID } from '@/features/catalog/names';
 import { undoBatch } from '@/features/ledger/batches';
-import { setMovementRemoved } from '@/features/ledger/corrections';
+import { setMovementRemoved, undoMovement } from '@/features/ledger/corrections';
 import { recordCountAnswer, removeCountAnswer } from '@/features/ledger/count-answers';
 import { deleteReelRecord } from '@/features/ledger/reel-records';
 import { createKnownMeasurement } from '@/features/measure/measurement';
@@ -138,6 +139,13 @@ describe('answers', () => {
     });
   });
 
+  test('undoing a second answer restores the first', async () => {
+    await saveAnswer(lighting, 86);
+    const answer = await saveAnswer(lighting, 8);
+    await database.write((transaction) => undoMovement(transaction, answer));
+    expect(await readLengthM(lighting)).toBe(86);
+  });
+
   test('a removed answer leaves the line unanswered, with its earlier length', async () => {
     await saveAnswer(lighting, 86);
     await database.write((transaction) => removeCountAnswer(transaction, countId, lighting.id));
@@ -157,6 +165,16 @@ describe('answers', () => {
       database.read((session) => validateData(session, jest.fn())),
     ).resolves.toBeUndefined();
   });
+});
+
+test('merging two locations gives one open count with the answers of both', async () => {
+  await saveAnswer(yardBox, 'counted');
+  countId = await database.write((transaction) => startCount(transaction, vanBox.locationId));
+  await saveAnswer(vanBox, 'counted');
+  await database.write((transaction) =>
+    mergeNames(transaction, 'location', vanBox.locationId, yardId),
+  );
+  expect(await database.read(readOpenCountProgress)).toMatchObject({ answeredCount: 2 });
 });
 
 describe('a reel found from elsewhere', () => {

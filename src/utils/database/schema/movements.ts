@@ -29,6 +29,8 @@ export interface MeasurementDetails extends Pick<
   LedgerState,
   'marginBelowMm' | 'marginAboveMm' | 'readings' | 'jacketMark' | 'innerMark'
 > {
+  /** The starting length is the full length of a replaced reel, so it lacks no earlier use. */
+  isFullLength?: boolean;
   /** For a copy, the state that it takes from its original. */
   inheritedState?: Pick<
     LedgerState,
