@@ -38,6 +38,14 @@ const runUndo = () => database.write((transaction) => undoBatch(transaction, bat
 const readKeptChanges = async () =>
   (await database.read((session) => planUndo(session, batchId))).keptChanges;
 
+test('an import that changes a location and a length writes both entries', async () => {
+  expect(await readMovements(database, savedReel)).toMatchObject([
+    { type: 'corrected', batchId },
+    { type: 'moved', batchId, fromLocation: 'Yard', toLocation: 'Van 1' },
+    { type: 'created' },
+  ]);
+});
+
 test('undo deletes a reel that the batch created, with its history', async () => {
   await runUndo();
   expect(await database.read((session) => findReel(session, newReel.id))).toBeNull();
