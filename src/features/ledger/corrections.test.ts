@@ -232,6 +232,13 @@ describe('a back-dated use of 30 m', () => {
   });
 });
 
+test('a correction dated before the creation leaves the starting length', async () => {
+  setClock(THURSDAY);
+  reel = await insertReelA(database);
+  await runEdit(await insertCorrection(300), { date: { day: TUESDAY } });
+  expect(await readLengthM()).toBe(471);
+});
+
 test('a use comes off a measured reel although the clock has gone back', async () => {
   setClock(THURSDAY);
   reel = await insertReelA(database);

@@ -147,9 +147,9 @@ export function isTypedMethod(method: MeasureMethod | null): boolean {
   return method === 'known' || method === 'import';
 }
 
-/** True for a measurement or a correction that has not been removed. */
-export function setsLength({ measurement, removedAt }: Entry): boolean {
-  return measurement !== null && removedAt === null;
+/** True for a measurement or a correction that counts in the replay. */
+export function setsLength({ measurement, removedAt, precedesCreation }: Entry): boolean {
+  return measurement !== null && removedAt === null && !precedesCreation;
 }
 
 export function isRemovable({ type, enteredMm }: EntryInputs): boolean {

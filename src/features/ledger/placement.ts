@@ -4,7 +4,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { type Entry, isTypedMethod, setsLength } from './entries';
+import { type Entry, getUnloggedMm, isTypedMethod, setsLength } from './entries';
 
 /** Noon stays on its date when the device changes time zone. */
 const NOON_HOUR = 12;
@@ -17,16 +17,19 @@ export interface EntryDate {
 }
 
 /**
- * Returns the last entry that set the length on `day`. A typed or full starting length does not
- * count, because a use comes off it on either side.
+ * True when the length after `entry` already lacks the cable used before it: for a measurement, a
+ * correction, and a use whose marks show a gap. A use comes off a typed start on either side.
  */
+function accountsForEarlierUses(entry: Entry): boolean {
+  if (entry.type === 'used') return entry.removedAt === null && getUnloggedMm(entry) > 0;
+  const isTypedStart = entry.type === 'created' && isTypedMethod(entry.method);
+  return setsLength(entry) && !isTypedStart && !entry.measurement?.isFullLength;
+}
+
+/** Returns the last entry that set the length on `day`. */
 export function findMeasurementOnDay(history: readonly Entry[], day: number): Entry | undefined {
   return history.findLast(
-    (entry) =>
-      setsLength(entry) &&
-      isSameDay(entry.occurredAt, day) &&
-      !entry.measurement?.isFullLength &&
-      !(entry.type === 'created' && isTypedMethod(entry.method)),
+    (entry) => accountsForEarlierUses(entry) && isSameDay(entry.occurredAt, day),
   );
 }
 

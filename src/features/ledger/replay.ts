@@ -134,6 +134,8 @@ function updateCalibration(before: LedgerState, measured: LedgerState): LedgerSt
 /** Returns the state after one more entry, and that entry's lengths. */
 export function applyEntry(state: LedgerState, entry: DatedInputs): Step {
   if (entry.type === 'used') return applyUse(state, entry);
+  // The starting length supersedes a correction that is dated before it.
+  if (entry.precedesCreation) return createStep(state, state, state.currentLengthMm);
   if (!entry.measurement) {
     return createStep(state, applyProperties(state, entry), state.currentLengthMm);
   }

@@ -20,7 +20,7 @@ interface DateSheetProps {
   initialDay: number;
   /** The other entries of each reel concerned. */
   histories: Entry[][];
-  /** Receives null for `initialDay`, which leaves the entry where it is. */
+  /** Receives null when the entry stays where it is. */
   onSelect: (date: EntryDate | null) => void;
   onClosed: () => void;
 }
@@ -47,12 +47,11 @@ export function DateSheet({
   }
 
   function selectDay(day: number): void {
-    if (isSameDay(day, initialDay)) return submitDate(null);
     const measurement = histories
       .map((history) => findMeasurementOnDay(history, day))
       .find(Boolean);
     if (measurement) setQuestion({ day, measurement });
-    else submitDate({ day });
+    else submitDate(isSameDay(day, initialDay) ? null : { day });
   }
 
   function renderContent(): ReactNode {

@@ -19,6 +19,7 @@ import { useDayFormat } from '../use-day-format';
 import { UsePreview } from './previews';
 import { PullOutcomes, PullSummary } from './pull-previews';
 import { findLastUse, findTodaysJob } from './recent-uses';
+import { fitsUnloggedLength, UnloggedUseButton } from './UnloggedUseButton';
 import { useAmountInput } from './use-amount-input';
 import { useEntryDetails } from './use-entry-details';
 import { getOnlyItem, type ReelOutcome, useSaveUse } from './use-save-use';
@@ -141,7 +142,11 @@ export function UseSheet({
         ) : (
           <PullSummary outcomes={outcomes} amount={amount} />
         )}
-        {lastUse && <LastUse use={lastUse} />}
+        {lastUse && amount && !dateChoice && fitsUnloggedLength(amount, lastUse) ? (
+          <UnloggedUseButton lastUse={lastUse} details={details} />
+        ) : (
+          lastUse && <LastUse use={lastUse} />
+        )}
       </UseFields>
       {!onlyOutcome && <PullOutcomes outcomes={outcomes} />}
     </Sheet>

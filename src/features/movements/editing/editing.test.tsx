@@ -244,6 +244,18 @@ describe('on a reel with marks 500 and 0', () => {
     );
   });
 
+  test('the unlogged 60 m can be logged on the same day without coming off twice', async () => {
+    jest.setSystemTime(FRIDAY);
+    await insertUseByMarks(database, reel, 440, 400);
+    await renderReel();
+    await pressButton('I used cable');
+    await pressButton('By length');
+    await fillFields({ 'Length used': '60' });
+    await pressButton('This is the unlogged cable');
+    await pressButton('Confirm');
+    expectLength('400.0 metres');
+  });
+
   test('the marks of a use can be edited', async () => {
     await insertUseByMarks(database, reel, 500, 400);
     await renderReel();

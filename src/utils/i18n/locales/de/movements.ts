@@ -63,6 +63,7 @@ export const movements: Translation<typeof english> = {
     correctionTitle: 'Korrektur ändern',
     startLength: 'Anfangslänge',
     lastUse: 'Zuletzt: {{details}}',
+    isUnlogged: 'Das ist die fehlende Buchung',
     clearJob: 'Auftrag entfernen',
     addNote: 'Notiz',
     goes: '{{name}} geht von {{before}} auf {{after}}',

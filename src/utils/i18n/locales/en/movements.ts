@@ -60,6 +60,7 @@ export const movements = {
     correctionTitle: 'Edit correction',
     startLength: 'Starting length',
     lastUse: 'Last use: {{details}}',
+    isUnlogged: 'This is the unlogged cable',
     clearJob: 'Clear job',
     addNote: 'Add note',
     goes: '{{name}} goes from {{before}} to {{after}}',

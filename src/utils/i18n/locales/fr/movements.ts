@@ -63,6 +63,7 @@ export const movements: Translation<typeof english> = {
     correctionTitle: 'Modifier la correction',
     startLength: 'Longueur de départ',
     lastUse: 'Dernier : {{details}}',
+    isUnlogged: 'C’est le câble non enregistré',
     clearJob: 'Retirer le chantier',
     addNote: 'Note',
     goes: '{{name}} passe de {{before}} à {{after}}',
