@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
   container: { backgroundColor: colors.tabBar },
   bar: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs + 2 },
   rail: { gap: SPACING.sm, padding: SPACING.sm },
-  tab: { alignItems: 'center', gap: 2 },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: SPACING.xs },
   barTab: { flex: 1 },
   railTab: { width: RAIL_TAB_WIDTH, minHeight: RAIL_TAB_HEIGHT },
   selected: { backgroundColor: colors.onTabBar },
