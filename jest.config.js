@@ -52,7 +52,7 @@ function createNativeProject(platform, testPattern) {
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     resolver: 'react-native-worklets/jest/resolver.js',
-    // Babel compiles the app, as in a release. For the libraries it would need over a minute.
+    // Babel is many times slower, so it compiles only what needs its plugins, such as worklets.
     transform: {
       '/node_modules/(react-native|@react-native/virtualized-lists)/.+\\.js$': createSwcTransformer(
         platform,
@@ -62,7 +62,8 @@ function createNativeProject(platform, testPattern) {
         platform,
         SWC_PARSERS.javascript,
       ),
-      '/node_modules/.+\\.tsx?$': createSwcTransformer(platform),
+      '/src/features/measure/diagram/.+\\.tsx$': ['babel-jest', { caller }],
+      '\\.tsx?$': createSwcTransformer(platform),
       '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
     transformIgnorePatterns: [

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
 
 /** Runs the axe rules with `ruleIds`, or all of them for `'all'`. */
 export async function findAxeViolations(page: Page, ruleIds: string[] | 'all') {
-  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  if (await page.evaluate(() => !('axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
   return page.evaluate(
     async (runOnly) => {
       function isPartlyScrolledOut(element) {
