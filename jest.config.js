@@ -75,7 +75,8 @@ function createNativeProject(platform, testPattern) {
 }
 
 module.exports = {
-  // The first test of a file also waits for Babel to compile the app.
+  maxWorkers: '100%',
+  // The first test of a file also waits for the app to compile.
   testTimeout: 600_000,
   projects: [
     {

@@ -10,7 +10,7 @@ export const legal: Translation<typeof english> = {
     sections: {
       storage: {
         title: 'Was gespeichert wird',
-        body: 'Cabletally speichert Ihre Trommeln, Fotos, den Verlauf, Vorlagen, den Schnittplan, Einstellungen und den Abo-Status im eigenen Speicher auf diesem Gerät. Nichts davon wird versendet.',
+        body: 'Cabletally speichert Ihre Trommeln, Fotos, den Verlauf, Vorlagen, Aufträge, Einstellungen und den Abo-Status im eigenen Speicher auf diesem Gerät. Nichts davon wird versendet.',
       },
       photos: {
         title: 'Kamera und Fotos',

@@ -38,7 +38,7 @@ export const backup = {
   preview: {
     replaced: 'Replaces, on this device',
     explanation:
-      'Settings, stock minimums and the cut plan are replaced too. All of it is kept, so you can take this back.',
+      'Settings, stock minimums and jobs are replaced too. All of it is kept, so you can take this back.',
     snapshotLoss: 'The data replaced on {{date}} will no longer be kept.',
   },
   phases: { writing: 'Backing up', checking: 'Checking the file', restoring: 'Restoring' },

@@ -7,7 +7,7 @@ export const legal = {
     sections: {
       storage: {
         title: 'What is stored',
-        body: 'Cabletally keeps your reels, photos, history, templates, cut plan, settings and subscription status in its own storage on this device. It sends none of them anywhere.',
+        body: 'Cabletally keeps your reels, photos, history, templates, jobs, settings and subscription status in its own storage on this device. It sends none of them anywhere.',
       },
       photos: {
         title: 'Camera and photos',

@@ -42,7 +42,7 @@ export const backup: Translation<typeof english> = {
   preview: {
     replaced: 'Remplace, sur cet appareil',
     explanation:
-      'Les réglages, les stocks minimums et le plan de coupe sont aussi remplacés. Tout est conservé pour pouvoir revenir en arrière.',
+      'Les réglages, les stocks minimums et les chantiers sont aussi remplacés. Tout est conservé pour pouvoir revenir en arrière.',
     snapshotLoss: 'Les données remplacées le {{date}} ne seront plus conservées.',
   },
   phases: {

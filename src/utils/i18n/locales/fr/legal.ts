@@ -10,7 +10,7 @@ export const legal: Translation<typeof english> = {
     sections: {
       storage: {
         title: 'Données stockées',
-        body: 'Cabletally conserve vos tourets, photos, historique, modèles, plan de coupe, réglages et l’état de votre abonnement dans son propre espace sur cet appareil. Rien de cela n’est envoyé.',
+        body: 'Cabletally conserve vos tourets, photos, historique, modèles, chantiers, réglages et l’état de votre abonnement dans son propre espace sur cet appareil. Rien de cela n’est envoyé.',
       },
       photos: {
         title: 'Appareil photo et photos',
