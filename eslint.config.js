@@ -61,6 +61,9 @@ module.exports = defineConfig([
         {},
         ...typescriptEslint.configs.recommendedTypeChecked.map((config) => config.rules),
       ),
+      // The type check covers these in the files that it includes.
+      '@typescript-eslint/no-redeclare': 'off',
+      'import/no-unresolved': 'off',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
