@@ -53,7 +53,13 @@ export async function insertDemoJob(transaction: Transaction): Promise<number> {
   const { runs } = await getJobPlan(transaction, jobId);
   const doneCuts = runs
     .slice(PENDING_RUNS.length)
-    .map(({ id, lengthMm }, index) => ({ ...uses[index], runId: id, pieceNumber: 1, lengthMm }));
+    .map(({ id, lengthMm }, index) => ({
+      ...uses[index],
+      runId: id,
+      pieceNumber: 1,
+      lengthMm,
+      runLengthMm: lengthMm,
+    }));
   await insertRows(transaction, plannedCuts, doneCuts);
   return jobId;
 }

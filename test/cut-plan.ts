@@ -69,3 +69,10 @@ export async function tickCut(database, cutIndex, job = JOB) {
   const cuts = await readCuts(database, job);
   return database.write((transaction) => recordCut(transaction, cuts[cutIndex]));
 }
+
+export async function editFirstRun(database, fields) {
+  const [run] = (await readPlan(database)).runs;
+  await changeJob(database, (transaction, jobId) =>
+    saveRuns(transaction, jobId, [{ ...run, ...fields }]),
+  );
+}

@@ -3,15 +3,18 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Transaction } from '@/utils/database/database';
 import { batches, reelChanges } from '@/utils/database/schema/batches';
+import { IS_USE_OF_CUT_SQL } from '@/utils/database/schema/cut-plan';
 import { movements } from '@/utils/database/schema/movements';
 
 /** Makes the job's pending cuts unplanned, so that they reserve nothing until it is planned again. */
 export async function deletePendingCuts(transaction: Transaction, jobId: number): Promise<void> {
   await transaction.run(
-    sql`DELETE FROM planned_cuts
-      WHERE run_id IN (SELECT id FROM cut_runs WHERE job_id = ${jobId}) AND NOT EXISTS (
-        SELECT 1 FROM movements WHERE sequence = movement_sequence AND removed_at IS NULL
-      )`,
+    sql`DELETE FROM planned_cuts WHERE id IN (
+      SELECT planned_cuts.id FROM cut_runs
+      JOIN planned_cuts ON planned_cuts.run_id = cut_runs.id
+      LEFT JOIN movements ON ${sql.raw(IS_USE_OF_CUT_SQL)}
+      WHERE cut_runs.job_id = ${jobId} AND movements.sequence IS NULL
+    )`,
   );
 }
 

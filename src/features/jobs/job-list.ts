@@ -1,7 +1,9 @@
 import { NO_NAME_ID } from '@/features/catalog/names';
 import type { DateRange } from '@/features/movements/filters/date-range';
 import { type JobUsage, listUsedJobs, sumJobUsage } from '@/features/movements/usage';
+import { SERVES_RUN_SQL } from '@/features/reservations/done-cuts';
 import type { Session } from '@/utils/database/database';
+import { IS_USE_OF_CUT_SQL } from '@/utils/database/schema/cut-plan';
 import { matchesSearch } from '@/utils/text';
 
 /** Summing only a page of jobs keeps the cost independent of the history's length. */
@@ -25,6 +27,14 @@ export interface JobListFilter {
 
 const NO_JOB = { id: NO_NAME_ID, name: '', isFinished: false, doneCount: 0, cutCount: 0 };
 
+const RUN_PROGRESS_SQL = `
+  SELECT cut_runs.job_id, count(movements.sequence) AS done_count,
+    max(0, quantity - count(movements.sequence) FILTER (WHERE ${SERVES_RUN_SQL})) AS pending_count
+  FROM cut_runs
+  LEFT JOIN planned_cuts ON planned_cuts.run_id = cut_runs.id
+  LEFT JOIN movements ON ${IS_USE_OF_CUT_SQL}
+  GROUP BY cut_runs.id`;
+
 /** The newest of the jobs without a use come first, then the others by their latest use. */
 const LIST_JOBS_SQL = `
   SELECT id, name, finished_at NOT NULL, coalesce(done_count, 0), coalesce(cut_count, 0), (
@@ -32,11 +42,8 @@ const LIST_JOBS_SQL = `
     WHERE type = 'used' AND removed_at IS NULL AND job_id = jobs.id
   ) AS last_used_at
   FROM jobs LEFT JOIN (
-    SELECT job_id AS id, sum(quantity) AS cut_count, sum((
-      SELECT count(*) FROM planned_cuts JOIN movements ON sequence = movement_sequence
-      WHERE run_id = cut_runs.id AND removed_at IS NULL
-    )) AS done_count
-    FROM cut_runs GROUP BY job_id
+    SELECT job_id AS id, sum(done_count) AS done_count, sum(done_count + pending_count) AS cut_count
+    FROM (${RUN_PROGRESS_SQL}) GROUP BY job_id
   ) USING (id)
   ORDER BY last_used_at NOT NULL, last_used_at DESC, id DESC`;
 

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Slack } from '@/features/reservations/cut-length';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
-import type { Run, Slack } from './plan/job-plan';
+import type { Cut, Run } from './plan/job-plan';
 import type { Order } from './plan/order-list';
 
 /** An order names at most this many other locations, and as many other jobs. */
@@ -13,6 +14,8 @@ const MAX_SOURCE_COUNT = 3;
 export interface PlanFormat {
   /** The run's label, or a numbered one when the user gave none. */
   formatRunLabel: (run: Pick<Run, 'label' | 'number'>) => string;
+  /** `2 of 3`, or null for a run of one piece. */
+  formatPiece: (cut: Pick<Cut, 'run' | 'pieceNumber'>) => string | null;
   /** `Main board to DB1` */
   formatRoute: (run: Pick<Run, 'origin' | 'destination'>) => string | null;
   /** `THHN 12 (Red)` */
@@ -31,6 +34,11 @@ export function usePlanFormat(): PlanFormat {
   return useMemo<PlanFormat>(
     () => ({
       formatRunLabel: ({ label, number }) => label || t('jobs.run.defaultLabel', { number }),
+      formatPiece({ run: { quantity }, pieceNumber: number }) {
+        if (quantity === 1) return null;
+        // A replacement, or a done cut after a reduction, has a number above the quantity.
+        return t('jobs.cut.piece', { number, total: Math.max(quantity, number) });
+      },
       formatRoute({ origin, destination }) {
         if (origin === null || destination === null) return origin ?? destination;
         return t('jobs.run.route', { origin, destination });

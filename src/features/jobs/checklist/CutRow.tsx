@@ -28,15 +28,13 @@ interface CutRowProps {
 export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
-  const { formatRunLabel, formatRoute } = usePlanFormat();
+  const { formatPiece, formatRunLabel, formatRoute } = usePlanFormat();
   const { isLocked, runPremium } = usePremiumGate();
   const openEntrySheet = useOpenEntrySheet();
   const save = useSave();
-  const { run, pieceNumber, lengthMm, useSequence: sequence, flaw } = cut;
+  const { run, lengthMm, useSequence: sequence, flaw } = cut;
   const isChecked = sequence !== null;
   const isBlocked = !isChecked && (isFinished || reel === null || !canRecordCut(cut, reel));
-  // A done cut keeps its number when the quantity is reduced below it.
-  const pieceCount = Math.max(run.quantity, pieceNumber);
 
   function submitCut(): void {
     if (sequence !== null) openEntrySheet({ sequence });
@@ -44,12 +42,7 @@ export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProp
   }
 
   const title = formatRunLabel(run);
-  const caption = [
-    pieceCount > 1 && t('jobs.cut.piece', { number: pieceNumber, total: pieceCount }),
-    formatRoute(run),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const caption = [formatPiece(cut), formatRoute(run)].filter(Boolean).join(' · ');
   const warning = flaw && t(`jobs.cut.${flaw}`, { length: formatLength(run.lengthMm) });
   const source = t('jobs.cut.source', {
     length: formatLength(lengthMm),

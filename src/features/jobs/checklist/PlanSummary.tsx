@@ -10,7 +10,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Row } from '@/components/layout/Row';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 
-import { isDone, type JobPlan } from '../plan/job-plan';
+import { countOpenFlaws, isDone, type JobPlan } from '../plan/job-plan';
 import type { PlanStatus } from '../plan/plan-status';
 import { usePlanSettings } from '../runs/use-plan-settings';
 import { OrderNotice } from './OrderList';
@@ -32,7 +32,7 @@ export function PlanSummary({ plan: { job, cuts }, status }: PlanSummaryProps): 
   const settings = usePlanSettings(job).filter(
     ({ isActive }) => isActive || !wasStarted || hasOwnPane,
   );
-  const flawCount = cuts.filter((cut) => cut.flaw !== null).length;
+  const flawCount = countOpenFlaws(cuts);
 
   if (job.finishedAt !== null) {
     return (

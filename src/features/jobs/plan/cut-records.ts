@@ -34,7 +34,7 @@ export async function recordCut(transaction: Transaction, displayedCut: Cut): Pr
   const movement = await recordUse(transaction, reel.id, use);
   await transaction
     .update(plannedCuts)
-    .set({ movementSequence: movement.sequence, lengthMm })
+    .set({ movementSequence: movement.sequence, lengthMm, runLengthMm: cut.run.lengthMm })
     .where(eq(plannedCuts.id, cut.id));
   return movement;
 }

@@ -1,16 +1,11 @@
 // A job's runs, and the rules that turn them into cuts.
-import { roundForDisplay } from '@/features/measure/round-for-display';
+import type { Slack } from '@/features/reservations/cut-length';
 import { type Reservation, sumLengthsMm } from '@/features/reservations/reservations';
 import type { cutRuns } from '@/utils/database/schema/cut-plan';
 import type { Reel } from '@/utils/database/schema/reels';
 import { type LengthUnit, roundLengthMm } from '@/utils/units';
 
 export const MAX_SLACK_PERCENT = 100;
-
-export interface Slack {
-  slackPercent: number;
-  slackMm: number;
-}
 
 export interface Job extends Slack {
   id: number;
@@ -44,7 +39,9 @@ export interface Cut {
   isPlanned: boolean;
   /** Null while the cut is pending. */
   useSequence: number | null;
-  /** Why a done cut no longer serves its run. */
+  /** The longest run that the cut serves. Zero while it is pending. */
+  coveredMm: number;
+  /** Why a done cut no longer serves its run, which then has one more cut to make. */
   flaw: CutFlaw | null;
 }
 
@@ -82,16 +79,6 @@ export interface JobPlan {
   reels: PlanReel[];
 }
 
-/** Rounds up to the displayed precision, so that the displayed cuts add up to what is planned. */
-export function getCutLengthMm(
-  runLengthMm: number,
-  { slackPercent, slackMm }: Slack,
-  lengthUnit: LengthUnit,
-): number {
-  const exactMm = roundLengthMm(runLengthMm * (1 + slackPercent / 100) + slackMm);
-  return roundLengthMm(roundForDisplay(exactMm, lengthUnit, 'up'));
-}
-
 export function isDone(cut: Cut): boolean {
   return cut.useSequence !== null;
 }
@@ -105,19 +92,39 @@ export function isUnplaced(cut: Cut): boolean {
   return cut.isPlanned && cut.reelId === null;
 }
 
+/** True for a done cut that counts towards its run's quantity. */
+export function servesRun(cut: Cut): boolean {
+  return isDone(cut) && cut.flaw === null;
+}
+
+/** Excludes the cuts that have a flaw. */
 export function countDoneCuts(cuts: readonly Cut[], runId: number): number {
-  return cuts.filter((cut) => cut.run.id === runId && isDone(cut)).length;
+  return cuts.filter((cut) => cut.run.id === runId && servesRun(cut)).length;
 }
 
 export function needsPlanning({ job, cuts }: JobPlan): boolean {
   return job.finishedAt === null && cuts.some((cut) => !cut.isPlanned);
 }
 
-type Piece = Pick<Cut, 'lengthMm' | 'cableTypeId'>;
+export type RunRevision = Pick<Run, 'lengthMm' | 'cableTypeId'>;
 
-export function findCutFlaw(use: Piece, run: Piece): CutFlaw | null {
-  if (use.cableTypeId !== run.cableTypeId) return 'otherType';
-  return use.lengthMm < run.lengthMm ? 'tooShort' : null;
+export function findCutFlaw(
+  doneCut: Pick<Cut, 'coveredMm' | 'cableTypeId'>,
+  run: RunRevision,
+): CutFlaw | null {
+  if (doneCut.cableTypeId !== run.cableTypeId) return 'otherType';
+  return doneCut.coveredMm < run.lengthMm ? 'tooShort' : null;
+}
+
+/** Counts those of one run's cuts that serve it both before and after `revision`. */
+export function countKeptCuts(runCuts: readonly Cut[], revision: RunRevision): number {
+  return runCuts.filter((cut) => servesRun(cut) && findCutFlaw(cut, revision) === null).length;
+}
+
+/** Counts the cuts with a flaw whose runs still have a cut to make. */
+export function countOpenFlaws(cuts: readonly Cut[]): number {
+  const pendingRunIds = new Set(cuts.filter(isPending).map((cut) => cut.run.id));
+  return cuts.filter((cut) => cut.flaw !== null && pendingRunIds.has(cut.run.id)).length;
 }
 
 export function hasCable(reel: PlanReel, { cableTypeId, color }: Run): boolean {

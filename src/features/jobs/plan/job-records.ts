@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import { deleteName } from '@/features/catalog/name-changes';
+import type { Slack } from '@/features/reservations/cut-length';
 import type { Transaction } from '@/utils/database/database';
 import { jobs } from '@/utils/database/schema/catalog';
 import { cutRuns } from '@/utils/database/schema/cut-plan';
 
-import type { Job, Slack } from './job-plan';
+import type { Job } from './job-plan';
 import { releaseUnfitCuts } from './plan-records';
 
 export type JobChanges = Partial<Slack & Pick<Job, 'locationId'>>;

@@ -3,12 +3,14 @@ import { and, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle
 import { selectName } from '@/features/catalog/names';
 import { getLengthRange } from '@/features/measure/range';
 import { roundForDisplay } from '@/features/measure/round-for-display';
-import { IS_USE_OF_CUT, listOtherJobReservations } from '@/features/reservations/reservations';
+import { getCutLengthMm } from '@/features/reservations/cut-length';
+import { COVERED_MM_SQL } from '@/features/reservations/done-cuts';
+import { listOtherJobReservations } from '@/features/reservations/reservations';
 import { readSettings } from '@/features/settings/settings';
 import type { Session } from '@/utils/database/database';
 import { isInList } from '@/utils/database/in-list';
 import { jobs } from '@/utils/database/schema/catalog';
-import { cutRuns, plannedCuts } from '@/utils/database/schema/cut-plan';
+import { cutRuns, IS_USE_OF_CUT_SQL, plannedCuts } from '@/utils/database/schema/cut-plan';
 import { type Movement, movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
 import { groupByKey } from '@/utils/group-by-key';
@@ -17,15 +19,18 @@ import { type LengthUnit, roundLengthMm } from '@/utils/units';
 import {
   type Cut,
   findCutFlaw,
-  getCutLengthMm,
+  isDone,
+  isPending,
   type Job,
   type JobPlan,
   type PlanReel,
   type Run,
+  servesRun,
 } from './job-plan';
 
 type CutRow = typeof plannedCuts.$inferSelect & {
   use: Pick<Movement, 'sequence' | 'reelId' | 'cableTypeId' | 'enteredMm'> | null;
+  coveredMm: number | null;
 };
 
 async function findJob(session: Session, jobId: number): Promise<Job | null> {
@@ -66,10 +71,14 @@ async function listRuns(session: Session, runCondition: SQL): Promise<Run[]> {
 function listCutRows(session: Session, runCondition: SQL): Promise<CutRow[]> {
   const { sequence, reelId, cableTypeId, enteredMm } = movements;
   return session
-    .select({ ...getTableColumns(plannedCuts), use: { sequence, reelId, cableTypeId, enteredMm } })
+    .select({
+      ...getTableColumns(plannedCuts),
+      use: { sequence, reelId, cableTypeId, enteredMm },
+      coveredMm: sql.raw(COVERED_MM_SQL).mapWith(Number),
+    })
     .from(cutRuns)
     .innerJoin(plannedCuts, eq(plannedCuts.runId, cutRuns.id))
-    .leftJoin(movements, IS_USE_OF_CUT)
+    .leftJoin(movements, sql.raw(IS_USE_OF_CUT_SQL))
     .where(runCondition)
     .orderBy(plannedCuts.pieceNumber);
 }
@@ -85,35 +94,37 @@ function buildCut(run: Run, pieceNumber: number, lengthMm: number, row?: CutRow)
     reelId: row?.reelId ?? null,
     isPlanned: row?.lengthMm === lengthMm,
     useSequence: null,
+    coveredMm: 0,
     flaw: null,
   };
   if (!row?.use) return pendingCut;
 
   const { sequence, reelId, cableTypeId, enteredMm } = row.use;
-  const piece = { reelId, cableTypeId, lengthMm: enteredMm ?? row.lengthMm };
-  const flaw = findCutFlaw(piece, run);
-  // A real length below the planned one is no flaw while the run has not grown.
-  const isAccepted = flaw === 'tooShort' && lengthMm <= row.lengthMm;
-  return {
+  const doneCut = {
     ...pendingCut,
-    ...piece,
+    reelId,
+    cableTypeId,
+    lengthMm: enteredMm ?? row.lengthMm,
     isPlanned: true,
     useSequence: sequence,
-    flaw: isAccepted ? null : flaw,
+    coveredMm: row.coveredMm ?? 0,
   };
+  return { ...doneCut, flaw: findCutFlaw(doneCut, run) };
 }
 
-/** The quantity is filled by the done cuts, then by the stored ones, then by new ones. */
+/** The quantity is filled by the done cuts that serve the run, then by stored ones, then by new ones. */
 function buildRunCuts(run: Run, lengthMm: number, rows: readonly CutRow[]): Cut[] {
-  const doneRows = rows.filter((row) => row.use);
-  const pendingCount = Math.max(0, run.quantity - doneRows.length);
-  const keptRows = [...doneRows, ...rows.filter((row) => !row.use).slice(0, pendingCount)];
-  const cuts = keptRows.map((row) => buildCut(run, row.pieceNumber, lengthMm, row));
-  const takenNumbers = new Set(keptRows.map((row) => row.pieceNumber));
-  for (let pieceNumber = 1; cuts.length < run.quantity; pieceNumber += 1) {
-    if (!takenNumbers.has(pieceNumber)) cuts.push(buildCut(run, pieceNumber, lengthMm));
+  const storedCuts = rows.map((row) => buildCut(run, row.pieceNumber, lengthMm, row));
+  const doneCuts = storedCuts.filter(isDone);
+  const pendingCount = Math.max(0, run.quantity - doneCuts.filter(servesRun).length);
+  const pendingCuts = storedCuts.filter(isPending).slice(0, pendingCount);
+  const takenNumbers = new Set(storedCuts.map((cut) => cut.pieceNumber));
+  for (let pieceNumber = 1; pendingCuts.length < pendingCount; pieceNumber += 1) {
+    if (!takenNumbers.has(pieceNumber)) pendingCuts.push(buildCut(run, pieceNumber, lengthMm));
   }
-  return cuts.sort((first, second) => first.pieceNumber - second.pieceNumber);
+  return [...doneCuts, ...pendingCuts].sort(
+    (first, second) => first.pieceNumber - second.pieceNumber,
+  );
 }
 
 async function listPlanReels(

@@ -4,6 +4,7 @@ import {
   buildRunDraft,
   CABLE_TYPE,
   changeJob,
+  editFirstRun,
   insertPlan,
   insertRuns,
   insertStockReel,
@@ -17,7 +18,7 @@ import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
 import { readJobTotals, readNameId } from '@test/reels';
 
-import { isDone } from './job-plan';
+import { isDone, isPending } from './job-plan';
 import { saveRuns } from './run-records';
 
 let database;
@@ -26,13 +27,6 @@ beforeEach(async () => {
   database = await createTestDatabase();
   reel = await insertStockReel(database, 100);
 });
-
-async function editFirstRun(fields) {
-  const [run] = (await readPlan(database)).runs;
-  await changeJob(database, (transaction, jobId) =>
-    saveRuns(transaction, jobId, [{ ...run, ...fields }]),
-  );
-}
 
 async function deleteFirstRun() {
   const [run] = (await readPlan(database)).runs;
@@ -64,7 +58,7 @@ test('the 2,001st run of a job is rejected', async () => {
 
 test('a run that grows past its reel displaces no other', async () => {
   await insertPlan(database, [{ lengthM: 40 }, { lengthM: 50 }]);
-  await editFirstRun({ lengthMm: 70_000 });
+  await editFirstRun(database, { lengthMm: 70_000 });
   expect(await readCutReelIds(database)).toEqual([null, reel.id]);
 });
 
@@ -94,13 +88,18 @@ describe('a run of 3 × 20 m with two cuts made', () => {
   });
 
   test('rejects a quantity of 1', async () => {
-    await expect(editFirstRun({ quantity: 1 })).rejects.toThrow(
+    await expect(editFirstRun(database, { quantity: 1 })).rejects.toThrow(
       'quantity must be an integer of at least 2, got 1',
     );
   });
 
+  test('has one cut to make when it becomes 1 × 30 m', async () => {
+    await editFirstRun(database, { lengthMm: 30_000, quantity: 1 });
+    expect((await readCuts(database)).filter(isPending)).toMatchObject([{ lengthMm: 31_500 }]);
+  });
+
   test('is complete at a quantity of 2', async () => {
-    await editFirstRun({ quantity: 2 });
+    await editFirstRun(database, { quantity: 2 });
     expect((await readCuts(database)).map(isDone)).toEqual([true, true]);
   });
 
@@ -109,13 +108,13 @@ describe('a run of 3 × 20 m with two cuts made', () => {
     [{ lengthMm: 21_100 }, 'tooShort'],
     [{ cableType: 'Cat6A' }, 'otherType'],
   ])('keeps those cuts after the edit %j, with the flaw %s', async (fields, flaw) => {
-    await editFirstRun(fields);
+    await editFirstRun(database, fields);
     const doneCut = { lengthMm: 21_000, flaw };
-    expect(await readCuts(database)).toMatchObject([doneCut, { flaw: null }, doneCut]);
+    expect((await readCuts(database)).filter(isDone)).toMatchObject([doneCut, doneCut]);
   });
 
   test('gives a cut the edited length once its use is removed', async () => {
-    await editFirstRun({ lengthMm: 30_000 });
+    await editFirstRun(database, { lengthMm: 30_000 });
     await changeJob(database, (transaction) => setMovementRemoved(transaction, use, true));
     expect((await tickCut(database, 0)).enteredMm).toBe(31_500);
   });
@@ -159,7 +158,7 @@ describe('merging', () => {
     });
 
     test('leaves the runs editable', async () => {
-      await editFirstRun({ quantity: 299 });
+      await editFirstRun(database, { quantity: 299 });
       expect(await readCuts(database)).toHaveLength(599);
     });
   });

@@ -9,7 +9,7 @@ import { groupByKey } from '@/utils/group-by-key';
 import { trimToNull } from '@/utils/text';
 import { roundLengthMm } from '@/utils/units';
 
-import { isDone, type JobPlan, type Run } from './job-plan';
+import { countKeptCuts, type Cut, type JobPlan, type Run, type RunRevision } from './job-plan';
 import { getJobPlan } from './plan-queries';
 import { releaseUnfitCuts } from './plan-records';
 import { findExceededLimit, MAX_RUN_TEXT_LENGTH } from './run-limits';
@@ -32,26 +32,34 @@ function normalizeRunText(field: string, text: string | null): string | null {
 }
 
 function validateDrafts(
-  { job, runs, cuts }: JobPlan,
+  { job, runs }: JobPlan,
   drafts: readonly RunDraft[],
   deletedRunIds: readonly number[],
 ): void {
   const runIds = new Set(runs.map((run) => run.id));
-  const doneCutsByRunId = groupByKey(cuts.filter(isDone), (cut): RunDraft['id'] => cut.run.id);
-  for (const { id, lengthMm, quantity } of drafts) {
+  for (const { id, lengthMm } of drafts) {
     if (id !== undefined && !runIds.has(id)) throw new Error(`Job ${job.id} has no run ${id}`);
     if (validateLengthMm(lengthMm) === 0) throw new RangeError('lengthMm must be greater than 0');
-    const minQuantity = doneCutsByRunId.get(id)?.length ?? 1;
-    if (!Number.isInteger(quantity) || quantity < minQuantity) {
-      throw new RangeError(
-        `quantity must be an integer of at least ${minQuantity}, got ${quantity}`,
-      );
-    }
   }
   const exceeded = findExceededLimit(runs, drafts, deletedRunIds);
   if (exceeded) {
     const { scope, limit, count } = exceeded;
     throw new RangeError(`A ${scope} may have ${limit} cuts, got ${count}`);
+  }
+}
+
+function validateQuantities(
+  cuts: readonly Cut[],
+  drafts: readonly (RunDraft & RunRevision)[],
+): void {
+  const cutsByRunId = groupByKey(cuts, (cut): RunDraft['id'] => cut.run.id);
+  for (const { id, quantity, ...revision } of drafts) {
+    const minQuantity = Math.max(1, countKeptCuts(cutsByRunId.get(id) ?? [], revision));
+    if (!Number.isInteger(quantity) || quantity < minQuantity) {
+      throw new RangeError(
+        `quantity must be an integer of at least ${minQuantity}, got ${quantity}`,
+      );
+    }
   }
 }
 
@@ -78,6 +86,7 @@ export async function saveRuns(
     origin: normalizeRunText('origin', draft.origin),
     destination: normalizeRunText('destination', draft.destination),
   }));
+  validateQuantities(plan.cuts, rows);
   const storedRows = rows.filter(({ id }) => id !== undefined);
   const newRows = rows.filter(({ id }) => id === undefined);
   await updateRows(transaction, cutRuns, [...DRAFT_KEYS, 'cableTypeId'], storedRows);

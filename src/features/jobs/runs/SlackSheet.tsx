@@ -8,10 +8,11 @@ import { useLengthInput, useNumberInput } from '@/components/fields/use-number-i
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
+import { getCutLengthMm } from '@/features/reservations/cut-length';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { convertToMm } from '@/utils/units';
 
-import { getCutLengthMm, type Job, MAX_SLACK_PERCENT } from '../plan/job-plan';
+import { type Job, MAX_SLACK_PERCENT } from '../plan/job-plan';
 import { updateJob } from '../plan/job-records';
 
 /** In the user's length unit. */

@@ -14,7 +14,13 @@ function createRow(label, lengthM, fields = {}) {
 function merge(storedRows, rows, skippedLabels = []) {
   const runs = storedRows.map((row, index) => ({ ...row, id: index + 1, cableTypeId: 1 }));
   const cuts = runs.flatMap((run) =>
-    Array(run.doneCount ?? 0).fill({ run, lengthMm: run.lengthMm, cableTypeId: 1, useSequence: 1 }),
+    Array(run.doneCount ?? 0).fill({
+      run,
+      coveredMm: run.lengthMm,
+      cableTypeId: 1,
+      useSequence: 1,
+      flaw: null,
+    }),
   );
   return mergeSchedule({ rows, runs, cuts, skippedLabels, cableTypes: CABLE_TYPES });
 }
@@ -69,6 +75,11 @@ test('a quantity does not drop below the cuts made', () => {
   expect(merge([run], [createRow('W1', 40)]).updates).toMatchObject([
     { draft: { quantity: 3 }, keepsExtraCuts: true },
   ]);
+});
+
+test('a quantity drops below the cuts made when they are now too short', () => {
+  const run = createRow('W1', 40, { quantity: 4, doneCount: 3 });
+  expect(merge([run], [createRow('W1', 45)]).updates).toMatchObject([{ draft: { quantity: 1 } }]);
 });
 
 describe('with missing runs of which none, one and both pieces are cut', () => {

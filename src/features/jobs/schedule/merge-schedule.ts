@@ -3,7 +3,14 @@ import type { Name } from '@/features/catalog/names';
 import { groupByKey } from '@/utils/group-by-key';
 import { createGroupKey, foldText } from '@/utils/text';
 
-import { type Cut, type CutFlaw, findCutFlaw, isDone, type Run } from '../plan/job-plan';
+import {
+  countKeptCuts,
+  type Cut,
+  type CutFlaw,
+  findCutFlaw,
+  type Run,
+  servesRun,
+} from '../plan/job-plan';
 import type { RunDraft } from '../plan/run-records';
 
 /** Stands for a cable type that is not stored yet. */
@@ -85,7 +92,7 @@ function pairRows(rows: RunDraft[], runs: Run[]): Map<RunDraft, Run> {
 }
 
 /** What the row leaves blank stays, such as a colour that was chosen in the app. */
-function reviseRun(run: Run, row: RunDraft, doneCount: number): RunDraft {
+function reviseRun(run: Run, row: RunDraft): RunDraft {
   const cableType = row.cableType ?? run.cableType;
   const keepsType = createGroupKey(cableType) === createGroupKey(run.cableType);
   return {
@@ -95,25 +102,31 @@ function reviseRun(run: Run, row: RunDraft, doneCount: number): RunDraft {
     color: row.color ?? (keepsType ? run.color : null),
     origin: row.origin ?? run.origin,
     destination: row.destination ?? run.destination,
-    quantity: Math.max(row.quantity, doneCount),
   };
 }
 
 export function mergeSchedule(input: MergeInput): ScheduleMerge {
   const { rows, runs, cuts, cableTypes, skippedLabels } = input;
-  const doneCutsByRunId = groupByKey(cuts.filter(isDone), (cut) => cut.run.id);
+  const doneCutsByRunId = groupByKey(cuts.filter(servesRun), (cut) => cut.run.id);
   const listDoneCuts = (run: Run): Cut[] => doneCutsByRunId.get(run.id) ?? [];
   const typeIdsByKey = new Map(cableTypes.map(({ id, name }) => [createGroupKey(name), id]));
 
   function createUpdate(run: Run, row: RunDraft): RunUpdate {
     const doneCuts = listDoneCuts(run);
-    const draft = reviseRun(run, row, doneCuts.length);
+    const draft = reviseRun(run, row);
     const cableTypeId =
       draft.cableType === null
         ? null
         : (typeIdsByKey.get(createGroupKey(draft.cableType)) ?? NEW_CABLE_TYPE_ID);
-    const flaws = doneCuts.flatMap((cut) => findCutFlaw(cut, { ...draft, cableTypeId }) ?? []);
-    return { run, draft, flaw: flaws[0] ?? null, keepsExtraCuts: draft.quantity > row.quantity };
+    const revision = { lengthMm: draft.lengthMm, cableTypeId };
+    const flaws = doneCuts.flatMap((cut) => findCutFlaw(cut, revision) ?? []);
+    const quantity = Math.max(row.quantity, countKeptCuts(doneCuts, revision));
+    return {
+      run,
+      draft: { ...draft, quantity },
+      flaw: flaws[0] ?? null,
+      keepsExtraCuts: quantity > row.quantity,
+    };
   }
 
   // Among equal runs, those that have been cut are paired first.

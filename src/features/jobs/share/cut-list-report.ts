@@ -47,11 +47,11 @@ function createReelCell({ reel, change, remnantMm }: ReelStatus, format: Format)
 }
 
 function createCutRow(cut: Cut, reelCell: ReportCell, format: Format): ReportRow {
-  const { t, formatLength, formatRoute, formatRunLabel } = format;
-  const { run, pieceNumber, flaw } = cut;
+  const { t, formatLength, formatPiece, formatRoute, formatRunLabel } = format;
+  const { run, flaw } = cut;
   const labelParts = [
     formatRunLabel(run),
-    run.quantity > 1 && t('jobs.cut.piece', { number: pieceNumber, total: run.quantity }),
+    formatPiece(cut),
     run.color && t(`reels.colors.${run.color}`),
   ];
   const flawText = flaw && t(`jobs.cut.${flaw}`, { length: formatLength(run.lengthMm) });

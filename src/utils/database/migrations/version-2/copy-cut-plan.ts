@@ -51,4 +51,10 @@ export async function copyCutPlan(connection: SqlConnection): Promise<void> {
     `DELETE FROM planned_cuts
     WHERE movement_sequence IS NULL AND (SELECT planned_at FROM cut_plans) IS NULL`,
   );
+  // A run that is longer than its ticked cut has grown since the cut.
+  await connection.execute(
+    `UPDATE planned_cuts
+    SET run_length_mm = min(length_mm, (SELECT length_mm FROM cut_runs WHERE id = run_id))
+    WHERE movement_sequence IS NOT NULL`,
+  );
 }

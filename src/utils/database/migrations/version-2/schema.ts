@@ -125,6 +125,7 @@ export const TABLE_STATEMENTS = [
     length_mm REAL NOT NULL,
     quantity INTEGER NOT NULL
   ) STRICT`,
+  'ALTER TABLE planned_cuts ADD COLUMN run_length_mm REAL',
   'ALTER TABLE templates ADD COLUMN cable_diameter_tolerance_mm REAL',
   'ALTER TABLE templates ADD COLUMN cable_width_tolerance_mm REAL',
   'ALTER TABLE templates ADD COLUMN cable_thickness_tolerance_mm REAL',

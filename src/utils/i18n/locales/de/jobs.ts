@@ -40,8 +40,10 @@ export const jobs: Translation<typeof english> = {
     again: 'Neu planen',
     outdated:
       'Ihre Trommeln haben sich geändert. Planen Sie neu: Was geschnitten ist oder noch passt, bleibt.',
-    flaws_one: '{{count}} erledigter Schnitt passt nicht mehr zu seiner Strecke.',
-    flaws_other: '{{count}} erledigte Schnitte passen nicht mehr zu ihrer Strecke.',
+    flaws_one:
+      '{{count}} erledigter Schnitt passt nicht mehr zu seiner Strecke. Sie ist neu zu schneiden.',
+    flaws_other:
+      '{{count}} erledigte Schnitte passen nicht mehr zu ihren Strecken. Sie sind neu zu schneiden.',
   },
   restart: {
     action: 'Ganz neu planen',

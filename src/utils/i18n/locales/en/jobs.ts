@@ -35,8 +35,9 @@ export const jobs = {
     planning: 'Planning the cuts',
     again: 'Plan again',
     outdated: 'Your reels have changed. Plan again: what is cut or still fits stays.',
-    flaws_one: '{{count}} cut already made no longer matches its run.',
-    flaws_other: '{{count}} cuts already made no longer match their runs.',
+    flaws_one: '{{count}} cut already made no longer matches its run, which is to be cut again.',
+    flaws_other:
+      '{{count}} cuts already made no longer match their runs, which are to be cut again.',
   },
   restart: {
     action: 'Plan from scratch',

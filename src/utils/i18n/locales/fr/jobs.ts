@@ -40,8 +40,9 @@ export const jobs: Translation<typeof english> = {
     again: 'Replanifier',
     outdated:
       'Vos tourets ont changé. Replanifiez\u00a0: ce qui est coupé ou tient encore est conservé.',
-    flaws_one: '{{count}} coupe déjà faite ne correspond plus à son tronçon.',
-    flaws_other: '{{count}} coupes déjà faites ne correspondent plus à leur tronçon.',
+    flaws_one: '{{count}} coupe déjà faite ne correspond plus à son tronçon, qui est à recouper.',
+    flaws_other:
+      '{{count}} coupes déjà faites ne correspondent plus à leurs tronçons, qui sont à recouper.',
   },
   restart: {
     action: 'Tout replanifier',
