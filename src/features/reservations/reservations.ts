@@ -84,6 +84,12 @@ export async function listReelReservations(
   return reservations.filter((reservation) => reservation.reelId === reelId);
 }
 
-export function listOtherJobReservations(session: Session, jobId: number): Promise<Reservation[]> {
-  return listReservations(session, 'jobs.id != ?', [jobId]);
+export function listOtherJobReservations(
+  session: Session,
+  jobId: number,
+  cableTypeIds: readonly number[],
+): Promise<Reservation[]> {
+  const runConditionSql =
+    'jobs.id != ? AND cut_runs.cable_type_id IN (SELECT value FROM json_each(?))';
+  return listReservations(session, runConditionSql, [jobId, JSON.stringify(cableTypeIds)]);
 }

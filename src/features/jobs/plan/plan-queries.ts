@@ -162,7 +162,8 @@ async function listPlanReels(
     .from(reels)
     .where(or(isInStock, isInList(reels.id, [...reelIds])))
     .orderBy(reels.nameKey, reels.number);
-  const reservations = await listOtherJobReservations(session, jobId);
+  const reelTypeIds = new Set(rows.flatMap((row) => row.cableTypeId ?? []));
+  const reservations = await listOtherJobReservations(session, jobId, [...reelTypeIds]);
   const reservationsByReelId = groupByKey(reservations, ({ reelId }) => reelId);
   return rows.map((row) => {
     const { lowMm } = getLengthRange(row.currentLengthMm, row);
