@@ -3,6 +3,7 @@ import type { LedgerState } from '@/utils/database/schema/reels';
 import { roundLengthMm } from '@/utils/units';
 
 import { buildUseInputs, type Entry, getUnloggedMm, setsLength, type UseAmount } from './entries';
+import { findNewOveruse, type Overuse } from './overuse';
 import { type EntryDate, placeEntry } from './placement';
 import { findMarkGapMm } from './reel-mark';
 import { getUseOutcome } from './remaining-length';
@@ -14,11 +15,18 @@ export interface EntryContext {
   stateBefore: LedgerState;
   entry: Entry;
   laterEntries: Entry[];
+  /** Caused among the preceding entries by moving `entry` behind them. */
+  earlierOveruse: Overuse | null;
 }
 
-export interface UseEffect {
+export interface EntryEffect {
   /** The reel's length after all its entries. */
   finalLengthMm: number;
+  /** Another use that fits the reel now, and would not. */
+  causedOveruse: Overuse | null;
+}
+
+export interface UseEffect extends EntryEffect {
   /** The length on the reel when the use took place. */
   availableMm: number;
   exceedsLength: boolean;
@@ -50,10 +58,13 @@ export function getEntryContext(
 ): EntryContext {
   const entries = date ? placeEntry(history, entry, date, Infinity) : history;
   const index = entries.findIndex(({ sequence }) => sequence === entry.sequence);
+  const earlierEntries = entries.slice(0, index);
+  const replay = replayHistory(earlierEntries);
   return {
-    stateBefore: replayHistory(entries.slice(0, index)).state,
+    stateBefore: replay.state,
     entry: entries[index] as Entry,
     laterEntries: entries.slice(index + 1),
+    earlierOveruse: findNewOveruse(earlierEntries, replay.entries),
   };
 }
 
@@ -64,14 +75,18 @@ export function getNewUseContext(
   date: EntryDate | undefined,
 ): EntryContext {
   if (history && date) return getEntryContext(history, PENDING_USE, date);
-  return { stateBefore: reel, entry: PENDING_USE, laterEntries: [] };
+  return { stateBefore: reel, entry: PENDING_USE, laterEntries: [], earlierOveruse: null };
 }
 
-/** Returns the reel's length with `entry` in place of the context's own, or with none for null. */
-export function previewLengthMm(context: EntryContext, entry: Entry | null): number {
-  const { stateBefore, laterEntries } = context;
+/** Replays the history with `entry` in place of the context's own, or with none for null. */
+export function previewEntry(context: EntryContext, entry: Entry | null): EntryEffect {
+  const { stateBefore, laterEntries, earlierOveruse } = context;
   const state = entry ? applyEntry(stateBefore, entry).state : stateBefore;
-  return replayHistory(laterEntries, state).state.currentLengthMm;
+  const replay = replayHistory(laterEntries, state);
+  return {
+    finalLengthMm: replay.state.currentLengthMm,
+    causedOveruse: earlierOveruse ?? findNewOveruse(laterEntries, replay.entries),
+  };
 }
 
 /** Without `amount`, the use keeps its own. */
@@ -83,7 +98,7 @@ export function previewUse(context: EntryContext, amount: UseAmount | undefined)
   const availableMm = roundLengthMm(lengths.lengthAfterMm - lengths.deltaMm);
   const isCounted = isAlreadyCounted(stateBefore, use);
   return {
-    finalLengthMm: previewLengthMm(context, use),
+    ...previewEntry(context, use),
     availableMm,
     exceedsLength:
       !isCounted && getUseOutcome(availableMm, enteredMm ?? 0, lengthUnit ?? 'm').exceedsLength,

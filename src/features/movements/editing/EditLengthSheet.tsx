@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NumberField } from '@/components/fields/NumberField';
 import { useLengthInput } from '@/components/fields/use-number-input';
 import { Sheet } from '@/components/overlays/Sheet';
-import { previewLengthMm } from '@/features/ledger/preview';
+import { previewEntry } from '@/features/ledger/preview';
 import { redoCalibration, reviseAmount } from '@/features/ledger/revisions';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { createKnownMeasurement } from '@/features/measure/measurement';
@@ -14,6 +14,7 @@ import { DateButton, NoteRow } from './detail-controls';
 import { PreviewText } from './previews';
 import { RemovalControls } from './RemovalControls';
 import { useConfirmIncrease } from './use-confirm-increase';
+import { useConfirmOveruse } from './use-confirm-overuse';
 import { type EntrySheetProps, useEntryEditor } from './use-entry-editor';
 
 /** Edits a typed starting length or a correction. */
@@ -22,6 +23,7 @@ export function EditLengthSheet(props: EntrySheetProps): ReactNode {
   const { lengthUnit } = useLengthFormat();
   const editor = useEntryEditor(props);
   const confirmIncrease = useConfirmIncrease();
+  const { confirmEntry } = useConfirmOveruse();
   const { movement, context, details } = editor;
   const isCreation = movement.type === 'created';
   const length = useLengthInput({ allowsZero: true, initialMm: movement.enteredMm });
@@ -31,17 +33,18 @@ export function EditLengthSheet(props: EntrySheetProps): ReactNode {
   const amount = isChanged && lengthMm !== null ? { lengthMm, lengthUnit } : undefined;
   const calibration = amount ? redoCalibration(movement, amount.lengthMm) : null;
   const isValid = lengthMm !== null && calibration?.measurement !== null;
-  const finalLengthMm = isValid
-    ? previewLengthMm(context, amount ? reviseAmount(context.entry, amount) : context.entry)
+  const effect = isValid
+    ? previewEntry(context, amount ? reviseAmount(context.entry, amount) : context.entry)
     : null;
 
   async function submitEdit(): Promise<void> {
-    if (finalLengthMm === null) return length.markRequired();
+    if (effect === null) return length.markRequired();
     if (amount && !isCreation) {
       const measurement = createKnownMeasurement(amount.lengthMm);
       if (!(await confirmIncrease(context.stateBefore, measurement))) return;
     }
-    await editor.saveEdit(amount, finalLengthMm);
+    if (!(await confirmEntry(editor.reelName, effect))) return;
+    await editor.saveEdit(amount, effect.finalLengthMm);
   }
 
   return (
@@ -59,7 +62,7 @@ export function EditLengthSheet(props: EntrySheetProps): ReactNode {
         isLarge
         autoFocus
       >
-        {finalLengthMm !== null && <PreviewText message={editor.describeChange(finalLengthMm)} />}
+        {effect && <PreviewText message={editor.describeChange(effect.finalLengthMm)} />}
         <CalibrationNotice calibration={calibration} />
       </NumberField>
       <NoteRow details={details}>

@@ -21,7 +21,7 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const editor = useEntryEditor(props);
-  const confirmOveruse = useConfirmOveruse();
+  const { confirmUse } = useConfirmOveruse();
   const { movement, context, details } = editor;
   const { use, offcuts } = useOffcuts(movement);
   const [savedAmount] = useState({
@@ -40,7 +40,7 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
     if (!amount) return input.markRequired();
     if (isBelowReturns) return;
     const affectsLength = newAmount !== undefined || details.dateChoice !== null;
-    if (affectsLength && !(await confirmOveruse(editor.reelName, amount.lengthMm, effect))) return;
+    if (affectsLength && !(await confirmUse(editor.reelName, amount.lengthMm, effect))) return;
     await editor.saveEdit(newAmount, effect.finalLengthMm);
   }
 

@@ -8,11 +8,12 @@ import { Text } from '@/components/display/Text';
 import { useSave } from '@/components/use-save';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { isRemovable } from '@/features/ledger/entries';
-import { getEntryContext, previewLengthMm } from '@/features/ledger/preview';
+import { getEntryContext, previewEntry } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { useBatchUndo } from '../use-batch-undo';
 import { useUndoToast } from '../use-undo';
+import { useConfirmOveruse } from './use-confirm-overuse';
 import type { EntryEditor } from './use-entry-editor';
 
 interface RemovalControlsProps {
@@ -28,13 +29,15 @@ export function RemovalControls({ editor, hasReturns = false }: RemovalControlsP
   const { confirmUndo } = useBatchUndo();
   const save = useSave();
   const showUndoToast = useUndoToast();
-  const lengthMm = useMemo(
-    () => previewLengthMm(getEntryContext(history, movement, undefined), null),
+  const { confirmEntry } = useConfirmOveruse();
+  const effect = useMemo(
+    () => previewEntry(getEntryContext(history, movement, undefined), null),
     [history, movement],
   );
-  const values = { name, length: formatLength(lengthMm) };
+  const values = { name, length: formatLength(effect.finalLengthMm) };
 
   async function removeEntry(): Promise<void> {
+    if (!(await confirmEntry(name, effect))) return;
     const { isSaved } = await save((transaction) =>
       setMovementRemoved(transaction, movement, true),
     );

@@ -86,6 +86,11 @@ describe('after uses of 210 and 50 m from 500 m on Monday', () => {
     expectAlert(/Feeder has 290\.0/);
   });
 
+  test('an edit that leaves too little for a later use is questioned', async () => {
+    await submitSheet(/^Created, /, { 'Starting length': '250' });
+    expectAlert(/Feeder would have had 40\.0\sm for the 50\.0\sm/);
+  });
+
   test('a removal previews the new length', async () => {
     await pressButton(/^Used, .*−210/);
     expectText('Without it, Feeder has 450.0 m.');

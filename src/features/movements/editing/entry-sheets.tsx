@@ -7,7 +7,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { isRemovable } from '@/features/ledger/entries';
-import { previewLengthMm } from '@/features/ledger/preview';
+import { previewEntry, previewUse } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { MovementSummary } from '../history/MovementRow';
@@ -15,6 +15,7 @@ import { useDayFormat } from '../use-day-format';
 import { NoteField } from './NoteField';
 import { PreviewText } from './previews';
 import { RemovalControls } from './RemovalControls';
+import { useConfirmOveruse } from './use-confirm-overuse';
 import { type EntrySheetProps, useEntryEditor } from './use-entry-editor';
 
 /** Shows a measurement, a dimension edit or a duplicate, and edits its note. */
@@ -28,7 +29,9 @@ export function EntryNoteSheet(props: EntrySheetProps): ReactNode {
       controller={editor.sheet}
       title={formatDay(movement.occurredAt)}
       hasUnsavedText={details.hasUnsavedText}
-      onConfirm={() => editor.saveEdit(undefined, previewLengthMm(context, context.entry))}
+      onConfirm={() =>
+        editor.saveEdit(undefined, previewEntry(context, context.entry).finalLengthMm)
+      }
     >
       <MovementSummary movement={{ ...movement, note: null }} />
       {movement.type === 'created' && <Notice message={t('movements.edit.measuredStart')} />}
@@ -44,12 +47,18 @@ export function RemovedEntrySheet(props: EntrySheetProps): ReactNode {
   const { formatLength } = useLengthFormat();
   const { movement, reelName: name, context, sheet, describeChange } = useEntryEditor(props);
   const saveAndClose = useSaveAndClose(sheet);
-  const lengthMm = previewLengthMm(context, context.entry);
+  const { confirmEntry, confirmUse } = useConfirmOveruse();
+  const effect = previewEntry(context, context.entry);
 
-  function restoreEntry(): Promise<void> {
-    return saveAndClose(
+  async function restoreEntry(): Promise<void> {
+    const isConfirmed =
+      movement.type === 'used'
+        ? await confirmUse(name, movement.enteredMm ?? 0, previewUse(context, undefined))
+        : await confirmEntry(name, effect);
+    if (!isConfirmed) return;
+    await saveAndClose(
       (transaction) => setMovementRemoved(transaction, movement, false),
-      t('reels.lengthSet', { name, length: formatLength(lengthMm) }),
+      t('reels.lengthSet', { name, length: formatLength(effect.finalLengthMm) }),
     );
   }
 
@@ -61,7 +70,7 @@ export function RemovedEntrySheet(props: EntrySheetProps): ReactNode {
       onConfirm={isRemovable(movement) ? restoreEntry : undefined}
     >
       <MovementSummary movement={movement} />
-      <PreviewText message={describeChange(lengthMm)} />
+      <PreviewText message={describeChange(effect.finalLengthMm)} />
     </Sheet>
   );
 }

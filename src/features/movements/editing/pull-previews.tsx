@@ -11,7 +11,7 @@ import type { UseAmount } from '@/features/ledger/entries';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 
 import { PreviewText } from './previews';
-import type { ReelOutcome } from './use-save-use';
+import { isShort, type ReelOutcome } from './use-save-use';
 
 const MAX_LISTED_COUNT = 12;
 
@@ -26,7 +26,7 @@ export function PullSummary({ outcomes, amount }: PullSummaryProps): ReactNode {
   const reelCount = outcomes.length;
   if (!amount) return <Text color="muted">{t('reels.pull.hint', { reelCount })}</Text>;
   const length = formatLength(amount.lengthMm);
-  const shortCount = outcomes.filter(({ effect }) => effect?.exceedsLength).length;
+  const shortCount = outcomes.filter(isShort).length;
   if (shortCount > 0)
     return <Notice tone="error" message={t('reels.pull.short', { count: shortCount, length })} />;
   return <PreviewText message={t('reels.pull.uses', { reelCount, length })} />;

@@ -1,25 +1,49 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/Confirm';
-import type { UseEffect } from '@/features/ledger/preview';
+import type { EntryEffect, UseEffect } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useLocale } from '@/utils/i18n/LocaleProvider';
 
-/** Returns a function that resolves to whether a use may be saved. It asks only about an overuse. */
-export function useConfirmOveruse(): (
-  reelName: string,
-  usedMm: number,
-  effect: UseEffect,
-) => Promise<boolean> {
+/** Each resolves to whether the change may be saved, and asks only about an overuse. */
+interface OveruseQuestions {
+  /** For a change to any entry, which can leave too little for another use. */
+  confirmEntry: (reelName: string, effect: EntryEffect) => Promise<boolean>;
+  /** For a use, which can also exceed the reel itself. */
+  confirmUse: (reelName: string, usedMm: number, effect: UseEffect) => Promise<boolean>;
+}
+
+export function useConfirmOveruse(): OveruseQuestions {
   const { t } = useTranslation();
+  const { formatDate } = useLocale();
   const { formatLength } = useLengthFormat();
   const confirm = useConfirm();
-  return async (name, usedMm, { exceedsLength, availableMm }) => {
-    if (!exceedsLength) return true;
-    const values = { name, used: formatLength(usedMm), length: formatLength(availableMm) };
+
+  function askQuestion(message: string): Promise<boolean> {
     return confirm({
       title: t('reels.use.overuseTitle'),
-      message: t('reels.use.overuseMessage', values),
+      message,
       confirmLabel: t('common.confirm'),
     });
-  };
+  }
+
+  async function confirmEntry(name: string, { causedOveruse }: EntryEffect): Promise<boolean> {
+    if (!causedOveruse) return true;
+    return askQuestion(
+      t('movements.edit.causedOveruse', {
+        name,
+        length: formatLength(causedOveruse.availableMm),
+        used: formatLength(causedOveruse.usedMm),
+        date: formatDate(causedOveruse.occurredAt),
+      }),
+    );
+  }
+
+  function confirmUse(name: string, usedMm: number, effect: UseEffect): Promise<boolean> {
+    if (!effect.exceedsLength) return confirmEntry(name, effect);
+    const values = { name, used: formatLength(usedMm), length: formatLength(effect.availableMm) };
+    return askQuestion(t('reels.use.overuseMessage', values));
+  }
+
+  return { confirmEntry, confirmUse };
 }

@@ -21,6 +21,11 @@ export interface ReelOutcome {
   effect: UseEffect | null;
 }
 
+/** True when the reel lacks the cable for the use, or would then lack it for a later one. */
+export function isShort({ effect }: ReelOutcome): boolean {
+  return effect !== null && (effect.exceedsLength || effect.causedOveruse !== null);
+}
+
 export function getOnlyItem<Item>(items: Item[]): Item | undefined {
   return items.length === 1 ? items[0] : undefined;
 }
@@ -34,12 +39,12 @@ export function useSaveUse(
   const { formatLength } = useLengthFormat();
   const { showUndoToast } = useBatchUndo();
   const confirm = useConfirm();
-  const confirmOveruse = useConfirmOveruse();
+  const { confirmUse } = useConfirmOveruse();
   const save = useSave();
   const saveMovement = useSaveMovement(sheet, onSaved);
 
   async function confirmShortReels(outcomes: ReelOutcome[], length: string): Promise<boolean> {
-    const shortOutcomes = outcomes.filter(({ effect }) => effect?.exceedsLength);
+    const shortOutcomes = outcomes.filter(isShort);
     const count = shortOutcomes.length;
     if (count === 0) return true;
     const names = shortOutcomes
@@ -66,7 +71,7 @@ export function useSaveUse(
   }
 
   async function saveSingleUse({ reel, effect }: ReelOutcome, use: Use): Promise<void> {
-    if (effect && !(await confirmOveruse(reel.name, use.lengthMm, effect))) return;
+    if (effect && !(await confirmUse(reel.name, use.lengthMm, effect))) return;
     await saveMovement((transaction) => recordUse(transaction, reel.id, use));
   }
 

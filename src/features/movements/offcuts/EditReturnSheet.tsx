@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/overlays/Sheet';
 import type { NamedMovement } from '@/features/ledger/corrections';
-import { previewLengthMm } from '@/features/ledger/preview';
+import { previewEntry } from '@/features/ledger/preview';
 import { getBilledMm } from '@/features/ledger/returns';
 import { reviseAmount } from '@/features/ledger/revisions';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { roundLengthMm } from '@/utils/units';
 
 import { NoteRow } from '../editing/detail-controls';
+import { useConfirmOveruse } from '../editing/use-confirm-overuse';
 import { type EntrySheetProps, useEntryEditor } from '../editing/use-entry-editor';
 import { OffcutLengthField } from './OffcutLengthField';
 import { UndoReturnButton } from './UndoReturnButton';
@@ -24,6 +25,7 @@ export function EditReturnSheet({
   const { t } = useTranslation();
   const { lengthUnit } = useLengthFormat();
   const { movement, context, details, sheet, saveEdit } = useEntryEditor(props);
+  const { confirmEntry } = useConfirmOveruse();
   const offcut = useOffcuts(sourceUse).offcuts.find(({ reelId }) => reelId === movement.reelId);
   const availableMm = roundLengthMm(getBilledMm(sourceUse) + (movement.enteredMm ?? 0));
   const input = useReturnInput(availableMm, movement.enteredMm);
@@ -33,7 +35,8 @@ export function EditReturnSheet({
     if (input.value === null) return input.markRequired();
     const amount = isChanged ? { lengthMm: input.value, lengthUnit } : undefined;
     const entry = amount ? reviseAmount(context.entry, amount) : context.entry;
-    await saveEdit(amount, previewLengthMm(context, entry));
+    const effect = previewEntry(context, entry);
+    if (await confirmEntry(props.reelName, effect)) await saveEdit(amount, effect.finalLengthMm);
   }
 
   return (

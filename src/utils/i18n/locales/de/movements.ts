@@ -69,6 +69,8 @@ export const movements: Translation<typeof english> = {
     goes: '{{name}} geht von {{before}} auf {{after}}',
     stays: '{{name}} bleibt bei {{after}}',
     superseded: 'Die Länge wurde nach dieser Entnahme gesetzt.',
+    causedOveruse:
+      '{{name}} hätte für die Entnahme von {{used}} am {{date}} nur {{length}} gehabt. Danach ist die Trommel leer, und alles zählt weiter als Verbrauch.',
     unrelatedMarks: 'Diese Marken passen nicht zur letzten Marke.',
     removeUse: 'Entnahme entfernen',
     removeEntry: 'Buchung entfernen',

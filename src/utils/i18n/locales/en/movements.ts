@@ -66,6 +66,8 @@ export const movements = {
     goes: '{{name}} goes from {{before}} to {{after}}',
     stays: '{{name}} stays at {{after}}',
     superseded: 'Its length was set after this use.',
+    causedOveruse:
+      '{{name}} would have had {{length}} for the {{used}} used on {{date}}. That use then leaves it empty, and all of it still counts as usage.',
     unrelatedMarks: 'These marks do not follow the reel’s last one.',
     removeUse: 'Remove this use',
     removeEntry: 'Remove this entry',

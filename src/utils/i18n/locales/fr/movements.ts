@@ -69,6 +69,8 @@ export const movements: Translation<typeof english> = {
     goes: '{{name}} passe de {{before}} à {{after}}',
     stays: '{{name}} reste à {{after}}',
     superseded: 'Sa longueur a été fixée après ce prélèvement.',
+    causedOveruse:
+      '{{name}} n’aurait eu que {{length}} pour le prélèvement de {{used}} du {{date}}. Ce prélèvement le videra, et comptera toujours en entier dans la consommation.',
     unrelatedMarks: 'Ces repères ne suivent pas le dernier du touret.',
     removeUse: 'Retirer ce prélèvement',
     removeEntry: 'Retirer ce mouvement',
