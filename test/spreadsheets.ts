@@ -40,11 +40,13 @@ export async function planContent(database, content, nameMatchAnswer = null) {
 export async function importContent(
   database,
   content,
-  { selectsAll = false, nameMatchAnswer = null } = {},
+  { selectsAll = false, nameMatchAnswer = null, updatesPastUses = false } = {},
 ) {
   const plan = await planContent(database, content, nameMatchAnswer);
   const changes = selectsAll ? plan.changes : plan.changes.filter(isSelectedByDefault);
-  return database.write((transaction) => applyImport(transaction, { ...plan, changes }));
+  return database.write((transaction) =>
+    applyImport(transaction, { ...plan, changes, updatesPastUses }),
+  );
 }
 
 export function listAllReels(database) {

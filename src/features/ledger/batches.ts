@@ -14,6 +14,7 @@ import { type ReelRecord, reels } from '@/utils/database/schema/reels';
 import { updateRows } from '@/utils/database/update-rows';
 
 import { rewriteHistories } from './history-records';
+import { restoreMovementTypes } from './past-uses';
 import { buildTextKeys, DETAIL_KEYS } from './reel-details';
 import { RETURNED_MM } from './returns';
 
@@ -181,6 +182,7 @@ export async function undoBatch(transaction: Transaction, batchId: number): Prom
     [...DETAIL_KEYS, 'archivedAt', 'updatedAt'],
     plan.restoredReels.map((reel) => ({ ...reel, ...buildTextKeys(reel), updatedAt: now })),
   );
+  await restoreMovementTypes(transaction, batchId);
   await transaction.delete(reelChanges).where(eq(reelChanges.batchId, batchId));
 
   const sequences = new Set(plan.removedMovements.map(({ sequence }) => sequence));

@@ -16,15 +16,10 @@ import {
   reloadReel,
 } from '@test/reels';
 
-import {
-  editMovement,
-  replaceLastMeasurement,
-  setMovementRemoved,
-  updatePastCableType,
-} from './corrections';
+import { editMovement, replaceLastMeasurement, setMovementRemoved } from './corrections';
 import { getUnloggedMm } from './entries';
 import { recordLength, recordProperties } from './ledger';
-import { duplicateReel, updateReelDetails } from './reel-writes';
+import { duplicateReel, updateReels } from './reel-writes';
 import { getRemainingFraction } from './remaining-length';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [4, 5, 6, 7].map((day) =>
@@ -380,10 +375,11 @@ test('a copy does not follow an edit of its original', async () => {
 test("past uses can follow a reel's new cable type", async () => {
   reel = await insertKnownReel(database, 500, { cableType: 'Cat5e' });
   await insertUse(database, reel, 10);
-  await database.write(async (transaction) => {
-    await updateReelDetails(transaction, reel.id, { cableType: 'Cat6' });
-    await updatePastCableType(transaction, reel.id, reel.cableTypeId);
-  });
+  await database.write((transaction) =>
+    updateReels(transaction, [
+      { reelId: reel.id, details: { cableType: 'Cat6' }, updatesPastUses: true },
+    ]),
+  );
   expect((await readHistory())[0].cableTypeId).toBe((await readReel()).cableTypeId);
 });
 

@@ -1,5 +1,5 @@
 // Edits, removes and restores the entries of a history, in the caller's transaction.
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import { resolveNameId, selectName } from '@/features/catalog/names';
 import type { Measurement } from '@/features/measure/measurement';
@@ -134,17 +134,4 @@ export async function replaceLastMeasurement(
   const movement = await getMovement(transaction, entry.sequence);
   await rewriteHistories(transaction, [reelId], (history) => replaceEntry(history, entry));
   await saveOriginal(transaction, movement);
-}
-
-/** Gives the reel's present cable type to its movements that have `oldCableTypeId`. */
-export async function updatePastCableType(
-  transaction: Transaction,
-  reelId: string,
-  oldCableTypeId: number | null,
-): Promise<void> {
-  const { cableTypeId } = await getReel(transaction, reelId);
-  await transaction
-    .update(movements)
-    .set({ cableTypeId })
-    .where(and(eq(movements.reelId, reelId), sql`${movements.cableTypeId} IS ${oldCableTypeId}`));
 }

@@ -16,6 +16,7 @@ import {
 } from './entries';
 import { type Addition, appendEntries, insertMovements } from './history-records';
 import type { LengthChange } from './ledger';
+import { retypeMovements } from './past-uses';
 import { createDetailsConverter, DETAIL_KEYS, type ReelDetails } from './reel-details';
 import { reserveReelNumbers } from './reel-numbers';
 import { findReels, getReel } from './reel-records';
@@ -34,6 +35,8 @@ export interface ReelUpdate {
   details?: Partial<ReelDetails>;
   isArchived?: boolean;
   lengthChange?: LengthChange | null;
+  /** The reel's past uses get its new cable type. */
+  updatesPastUses?: boolean;
 }
 
 async function insertReels(
@@ -127,13 +130,24 @@ export async function updateReels(
   const changes: (typeof reelChanges.$inferInsert)[] = [];
   const moves: Addition[] = [];
   const additions: Addition[] = [];
-  for (const { reelId, oldReel, details, isArchived, lengthChange } of requests) {
+  for (const { reelId, oldReel, details, isArchived, lengthChange, updatesPastUses } of requests) {
     const archivedAt = getArchivedAt(oldReel, isArchived, now);
     const reel = { ...oldReel, ...convertDetails(details), archivedAt, updatedAt: now };
     updatedReels.push(reel);
+    const retypedSequences =
+      updatesPastUses && reel.cableTypeId !== oldReel.cableTypeId
+        ? await retypeMovements(transaction, oldReel, reel.cableTypeId)
+        : null;
     for (const field of RESTORABLE_FIELDS) {
       if (batchId === null || reel[field] === oldReel[field]) continue;
-      changes.push({ batchId, reelId, field, oldValue: oldReel[field], newValue: reel[field] });
+      changes.push({
+        batchId,
+        reelId,
+        field,
+        oldValue: oldReel[field],
+        newValue: reel[field],
+        retypedSequences: field === 'cableTypeId' ? retypedSequences : null,
+      });
     }
     if (reel.locationId !== oldReel.locationId) {
       const locations = { fromLocationId: oldReel.locationId, toLocationId: reel.locationId };

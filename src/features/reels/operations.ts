@@ -1,7 +1,7 @@
 // The changes to a reel that span the database and the photo files.
 import { rememberCable } from '@/features/catalog/cable-sizes/own-cables';
 import { createBatch } from '@/features/ledger/batches';
-import { replaceLastMeasurement, updatePastCableType } from '@/features/ledger/corrections';
+import { replaceLastMeasurement } from '@/features/ledger/corrections';
 import { readHistory } from '@/features/ledger/history-records';
 import { recordLength, recordProperties } from '@/features/ledger/ledger';
 import type { ReelDetails } from '@/features/ledger/reel-details';
@@ -11,7 +11,7 @@ import {
   duplicateReel,
   type NewReel,
   setReelArchived,
-  updateReelDetails,
+  updateReels,
 } from '@/features/ledger/reel-writes';
 import type { Database, Transaction } from '@/utils/database/database';
 import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
@@ -111,12 +111,13 @@ export async function editReel(
   const keepsPhoto = photo !== null && 'fileName' in photo;
   await writeWithPhotoCopies(photos, keepsPhoto ? null : photo, 1, ([photoFileName = null]) =>
     database.write(async (transaction) => {
-      await updateReelDetails(
-        transaction,
-        reel.id,
-        keepsPhoto ? details : { ...details, photoFileName },
-      );
-      if (updatesPastUses) await updatePastCableType(transaction, reel.id, reel.cableTypeId);
+      await updateReels(transaction, [
+        {
+          reelId: reel.id,
+          details: keepsPhoto ? details : { ...details, photoFileName },
+          updatesPastUses,
+        },
+      ]);
       await writeDimensions(transaction, reel.id, properties, recalculation);
       await rememberCable(transaction, await getReel(transaction, reel.id), reel);
     }),

@@ -105,6 +105,7 @@ const SCHEMAS_BY_COLUMN = new Map<SQLiteColumn, v.GenericSchema>([
   [reels.innerMark, INNER_MARK_SCHEMA],
   [reelChanges.oldValue, FIELD_VALUE_SCHEMA],
   [reelChanges.newValue, FIELD_VALUE_SCHEMA],
+  [reelChanges.retypedSequences, v.array(FINITE_SCHEMA)],
   [movements.marks, USE_MARKS_SCHEMA],
   [movements.measurement, MEASUREMENT_SCHEMA],
   [movements.properties, PROPERTIES_SCHEMA],

@@ -1,11 +1,9 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/components/use-read';
 import { readHistory } from '@/features/ledger/history-records';
-import type { Session } from '@/utils/database/database';
-import { movements } from '@/utils/database/schema/movements';
+import { countPastUses } from '@/features/ledger/past-uses';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { createGroupKey } from '@/utils/text';
@@ -20,21 +18,6 @@ interface EditQuestions {
   /** Resolves to null when the user closes a question or a read fails, which cancels the save. */
   askQuestions: (edit: DimensionEdit | null, cableType: string) => Promise<EditAnswers | null>;
   questionSheet: ReactNode;
-}
-
-async function countUsesOfCableType(session: Session, { id, cableTypeId }: Reel): Promise<number> {
-  const [row] = await session
-    .select({ count: sql<number>`count(*)` })
-    .from(movements)
-    .where(
-      and(
-        eq(movements.reelId, id),
-        // The unary plus keeps SQLite on the reel's index.
-        sql`+${movements.type} = 'used' AND +${movements.cableTypeId} IS ${cableTypeId}`,
-        isNull(movements.removedAt),
-      ),
-    );
-  return row?.count ?? 0;
 }
 
 /** The questions at Save: whether to recalculate the length, and whether past uses change type. */
@@ -55,7 +38,7 @@ export function useEditQuestions(reel: Reel): EditQuestions {
 
   async function askToUpdatePastUses(cableType: string): Promise<boolean | null> {
     if (createGroupKey(cableType) === createGroupKey(reel.cableType)) return false;
-    const count = await read((session) => countUsesOfCableType(session, reel));
+    const count = await read((session) => countPastUses(session, [reel.id]));
     if (count === undefined) return null;
     if (count === 0) return false;
     const noType = t('reelForm.pastUses.noType');

@@ -20,6 +20,7 @@ import type { FinishedImport } from './ImportResult';
 import { PreviewList } from './PreviewList';
 import type { SavedStock } from './saved-reels';
 import { useImportDraft } from './use-import-draft';
+import { usePastUsesQuestion } from './use-past-uses-question';
 
 interface ImportPreviewProps {
   file: StockFile;
@@ -39,14 +40,17 @@ export function ImportPreview({
   const { isLocked, runPremium } = usePremiumGate();
   const save = useSave();
   const draft = useImportDraft(file, savedStock);
+  const { askToUpdatePastUses, questionSheet } = usePastUsesQuestion();
   const [progress, setProgress] = useState<number | null>(null);
   const { additions } = draft.plan;
   useDiscardGuard(draft.isSelectionEdited && progress === null);
 
   async function confirmImport(): Promise<void> {
     const changes = [...draft.selectedChanges];
+    const updatesPastUses = await askToUpdatePastUses(changes);
+    if (updatesPastUses === null) return;
     const result = await save((transaction) =>
-      applyImport(transaction, { additions, changes }, setProgress),
+      applyImport(transaction, { additions, changes, updatesPastUses }, setProgress),
     );
     if (result.isSaved) onImported({ batchId: result.value, draft });
     else setProgress(null);
@@ -97,6 +101,7 @@ export function ImportPreview({
         header={isWide ? null : options}
         placeholder={isWide ? placeholder : null}
       />
+      {questionSheet}
     </Screen>
   );
 }

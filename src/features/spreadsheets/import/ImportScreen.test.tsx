@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createMemoryFile } from '@test/memory-file-service';
+import { insertKnownReel, insertUse, readMovements, readNameId } from '@test/reels';
 import { renderApp } from '@test/render-app';
 import {
   doubleTapButton,
@@ -69,6 +70,16 @@ describe('into an empty database', () => {
     await pressButton('Confirm');
     await pressButton('See all reels');
     expect(getButton(/^Riser, /)).toBeOnTheScreen();
+  });
+
+  test('a new cable type asks whether past uses follow', async () => {
+    const reel = await insertKnownReel(app.database, 100, { reference: 'R-1', cableType: 'Cat5e' });
+    await insertUse(app.database, reel, 10);
+    await chooseFile('Reference,Cable type,Length (m)\nR-1,Cat6,90\n');
+    await pressButton('Confirm');
+    await pressButton('Change past uses');
+    const [use] = await readMovements(app.database, reel);
+    expect(use.cableTypeId).toBe(await readNameId(app.database, 'cableType', 'Cat6'));
   });
 
   test('only a ticked length changes', async () => {

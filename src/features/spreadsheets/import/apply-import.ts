@@ -7,13 +7,24 @@ import type { ReelChange } from './reel-changes';
 
 const CHUNK_SIZE = 500;
 
+interface ImportWrites extends Pick<ImportPlan, 'additions' | 'changes'> {
+  /** The past uses of each reel whose cable type changes get the new one. */
+  updatesPastUses?: boolean;
+}
+
 /** Merges the changes of each reel into one update. */
-function buildUpdates(changes: ReelChange[]): ReelUpdate[] {
+function buildUpdates(changes: ReelChange[], updatesPastUses: boolean): ReelUpdate[] {
   const updates = new Map<string, ReelUpdate>();
   for (const { reel, update } of changes) {
     const earlierUpdate = updates.get(reel.id);
     const details = { ...earlierUpdate?.details, ...update.details };
-    updates.set(reel.id, { ...earlierUpdate, ...update, reelId: reel.id, details });
+    updates.set(reel.id, {
+      ...earlierUpdate,
+      ...update,
+      reelId: reel.id,
+      details,
+      updatesPastUses,
+    });
   }
   return [...updates.values()];
 }
@@ -24,11 +35,11 @@ function buildUpdates(changes: ReelChange[]): ReelUpdate[] {
  */
 export async function applyImport(
   transaction: Transaction,
-  { additions, changes }: Pick<ImportPlan, 'additions' | 'changes'>,
+  { additions, changes, updatesPastUses = false }: ImportWrites,
   onProgress?: (fraction: number) => void,
 ): Promise<number> {
   const batchId = await createBatch(transaction, 'import');
-  const updates = buildUpdates(changes);
+  const updates = buildUpdates(changes, updatesPastUses);
   const totalCount = additions.length + updates.length;
   for (let offset = 0; offset < additions.length; offset += CHUNK_SIZE) {
     onProgress?.(offset / totalCount);

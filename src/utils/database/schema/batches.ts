@@ -34,4 +34,6 @@ export const reelChanges = sqliteTable('reel_changes', {
   field: text('field', { enum: RESTORABLE_FIELDS }).notNull(),
   oldValue: text('old_value', { mode: 'json' }).$type<string | number>(),
   newValue: text('new_value', { mode: 'json' }).$type<string | number>(),
+  /** For a change of cable type, the movements that followed it. */
+  retypedSequences: text('retyped_sequences', { mode: 'json' }).$type<number[]>(),
 });

@@ -80,7 +80,8 @@ export const TABLE_STATEMENTS = [
     reel_id TEXT NOT NULL REFERENCES reels (id) ON DELETE CASCADE,
     field TEXT NOT NULL,
     old_value TEXT,
-    new_value TEXT
+    new_value TEXT,
+    retyped_sequences TEXT
   ) STRICT`,
   `CREATE TABLE new_movements (
     sequence INTEGER PRIMARY KEY NOT NULL,

@@ -81,6 +81,10 @@ export const spreadsheets: Translation<typeof english> = {
     choose: 'Datei wählen',
     chooseAnother: 'Andere Datei wählen',
     reading: 'Datei wird gelesen',
+    pastUses_one:
+      'Diese Datei ändert den Kabeltyp einer Trommel mit {{count}} Entnahme. Soll sie zum neuen Typ zählen?',
+    pastUses_other:
+      '{{count}} Entnahmen stammen von Trommeln, deren Kabeltyp diese Datei ändert. Sollen sie zum neuen Typ zählen?',
     saving: 'Trommeln werden gespeichert',
     done: 'Import abgeschlossen',
     showReels: 'Trommeln ansehen',

@@ -77,6 +77,10 @@ export const spreadsheets = {
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     reading: 'Reading the file',
+    pastUses_one:
+      'This file changes the cable type of a reel that has {{count}} use. Should that use count as the new type?',
+    pastUses_other:
+      '{{count}} uses are from reels whose cable type this file changes. Should they count as the new type?',
     saving: 'Saving reels',
     done: 'Import complete',
     showReels: 'See all reels',

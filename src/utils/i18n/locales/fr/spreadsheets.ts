@@ -81,6 +81,10 @@ export const spreadsheets: Translation<typeof english> = {
     choose: 'Choisir un fichier',
     chooseAnother: 'Choisir un autre fichier',
     reading: 'Lecture du fichier',
+    pastUses_one:
+      'Ce fichier change le type de câble d’un touret qui a {{count}} prélèvement. Doit-il compter dans le nouveau type\u00a0?',
+    pastUses_other:
+      '{{count}} prélèvements viennent de tourets dont ce fichier change le type de câble. Doivent-ils compter dans le nouveau type\u00a0?',
     saving: 'Enregistrement des tourets',
     done: 'Import terminé',
     showReels: 'Voir les tourets',
