@@ -31,6 +31,7 @@ const reelTable: ExportTable = {
     t('spreadsheets.headers.number'),
     t('spreadsheets.fields.color'),
     t('spreadsheets.fields.note'),
+    `${t('spreadsheets.fields.marginBasis')} (${lengthUnit})`,
   ],
   async readPage(session, { t, lengthUnit }) {
     const yesLabel = t('spreadsheets.yes');
@@ -53,6 +54,7 @@ const reelTable: ExportTable = {
       reel.number,
       reel.color && colorLabels[reel.color],
       reel.note,
+      isEstimate(reel) ? convertFromMm(reel.currentLengthMm, lengthUnit) : null,
     ]);
   },
 };

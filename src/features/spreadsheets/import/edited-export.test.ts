@@ -67,8 +67,34 @@ test('an edited length is a known length', async () => {
   });
 });
 
+describe('on a device that lacks the reel', () => {
+  async function importRiserLength(lengthText) {
+    const otherDatabase = await createTestDatabase();
+    await importContent(
+      otherDatabase,
+      (await exportReels()).replace(',470.75,', `,${lengthText},`),
+    );
+    return reloadReel(otherDatabase, riser);
+  }
+
+  beforeEach(() => insertUse(database, riser, 0.25));
+
+  test('an edited length is a known length', async () => {
+    expect(await importRiserLength('40')).toMatchObject({ marginBelowMm: 0, marginAboveMm: 0 });
+  });
+
+  test('a rounded length keeps its margins', async () => {
+    expect(await importRiserLength('471')).toMatchObject({
+      currentLengthMm: 471_000,
+      marginBelowMm: 71_000,
+    });
+  });
+});
+
 test('a newer estimate from another device keeps its margins', async () => {
-  const text = (await exportReels()).replace('471,71,29,2027-03-04', '200,30,12,2027-03-09');
+  const text = (await exportReels())
+    .replace('471,71,29,2027-03-04', '200,30,12,2027-03-09')
+    .replace(/,471$/m, ',200');
   await importContent(database, text, { selectsAll: true });
   expect(await reloadReel(database, riser)).toMatchObject({
     marginBelowMm: 30_000,

@@ -55,6 +55,7 @@ const HEADER_PATTERNS = {
   ],
   marginBelow: [/^(margin below|marge inferieure|toleranz nach unten)( UNIT)?$/],
   marginAbove: [/^(margin above|marge superieure|toleranz nach oben)( UNIT)?$/],
+  marginBasis: [/^(margins apply to|marges valables pour|toleranzen gelten fur)( UNIT)?$/],
   archived: [/^(archived|archive|archiviert)$/],
 };
 

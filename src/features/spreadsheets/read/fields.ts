@@ -23,6 +23,7 @@ export const FIELDS = [
   'note',
   'marginBelow',
   'marginAbove',
+  'marginBasis',
   'date',
   'archived',
   'id',

@@ -1,5 +1,6 @@
 import { listMarkSpans, MAX_MARK } from '@/features/measure/jacket-marks';
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
+import { type Margins, NO_MARGINS } from '@/features/measure/range';
 import { parseHeader } from '@/utils/spreadsheet/header';
 import { type LengthColumn, parseLengthColumn } from '@/utils/spreadsheet/length-column';
 import type { NumberAmbiguities, NumberAnswers } from '@/utils/spreadsheet/number-questions';
@@ -13,7 +14,14 @@ import { areLengthsClose, findSharedUnit } from './number-columns';
 import type { Problem } from './row-problem';
 
 const MARK_FIELDS = ['innerMark', 'outerMark'] as const;
-const AMOUNT_FIELDS = ['length', 'totalLength', 'used', 'marginBelow', 'marginAbove'] as const;
+const AMOUNT_FIELDS = [
+  'length',
+  'totalLength',
+  'used',
+  'marginBelow',
+  'marginAbove',
+  'marginBasis',
+] as const;
 type NumberField = (typeof MARK_FIELDS | typeof AMOUNT_FIELDS)[number];
 
 /** The values of one row, in mm. */
@@ -38,6 +46,15 @@ function listMarkReadings({ innerMark, outerMark }: RowValues, unit: LengthUnit)
   }));
 }
 
+/** An export repeats an estimate's length as `marginBasis`. A length edited since is a known one. */
+function getMargins(
+  { marginBelow = 0, marginAbove = 0, marginBasis }: RowValues,
+  lengthMm: number,
+): Margins {
+  const isEdited = marginBasis !== undefined && !areLengthsClose(lengthMm, marginBasis);
+  return isEdited ? NO_MARGINS : { marginBelowMm: marginBelow, marginAboveMm: marginAbove };
+}
+
 function buildMeasurement(values: RowValues, markUnit: LengthUnit): Measurement | Problem | null {
   const markReadings = listMarkReadings(values, markUnit);
   const statedMm = values.length ?? values.totalLength;
@@ -58,8 +75,7 @@ function buildMeasurement(values: RowValues, markUnit: LengthUnit): Measurement 
     // Marks that contradict the length are out of date.
     ...markReadings.find((reading) => areLengthsClose(lengthMm, reading.lengthMm)),
     lengthMm,
-    marginBelowMm: values.marginBelow ?? 0,
-    marginAboveMm: values.marginAbove ?? 0,
+    ...getMargins(values, lengthMm),
   };
 }
 

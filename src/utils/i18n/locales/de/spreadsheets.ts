@@ -24,6 +24,7 @@ export const spreadsheets: Translation<typeof english> = {
     date: 'Datum der Zeile',
     marginBelow: 'Toleranz nach unten',
     marginAbove: 'Toleranz nach oben',
+    marginBasis: 'Toleranzen gelten für',
     archived: 'Archiviert',
     id: 'Cabletally-ID',
   },

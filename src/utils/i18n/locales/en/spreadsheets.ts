@@ -21,6 +21,7 @@ export const spreadsheets = {
     date: 'Date of the row',
     marginBelow: 'Margin below',
     marginAbove: 'Margin above',
+    marginBasis: 'Margins apply to',
     archived: 'Archived',
     id: 'Cabletally ID',
   },

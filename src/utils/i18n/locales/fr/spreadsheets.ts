@@ -24,6 +24,7 @@ export const spreadsheets: Translation<typeof english> = {
     date: 'Date de la ligne',
     marginBelow: 'Marge inférieure',
     marginAbove: 'Marge supérieure',
+    marginBasis: 'Marges valables pour',
     archived: 'Archivé',
     id: 'Identifiant Cabletally',
   },
