@@ -2,7 +2,7 @@ import { renameName } from '@/features/catalog/name-changes';
 import { undoBatch } from '@/features/ledger/batches';
 import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
 import { createTestDatabase } from '@test/database';
-import { insertKnownReel, insertReelA, reloadReel } from '@test/reels';
+import { insertKnownReel, insertReelA, insertUse, reloadReel } from '@test/reels';
 import { exportCsv, importContent, listAllReels, planContent } from '@test/spreadsheets';
 
 import { listPastImports } from './past-imports';
