@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
+import { preventTapRepeat } from '@/components/controls/double-tap';
 import { IconButton } from '@/components/controls/IconButton';
 import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -46,6 +47,8 @@ export function ImportPreview({
   useDiscardGuard(draft.isSelectionEdited && progress === null);
 
   async function confirmImport(): Promise<void> {
+    // `save` would do this only after the question's read.
+    preventTapRepeat();
     const changes = [...draft.selectedChanges];
     const updatesPastUses = await askToUpdatePastUses(changes);
     if (updatesPastUses === null) return;
