@@ -2,7 +2,7 @@
 import { findExceededLimit } from '@/features/jobs/plan/run-limits';
 import type { ScheduleColumns } from '@/features/jobs/schedule/read/columns';
 import {
-  describeOmittedColumns,
+  describeOmissions,
   formatExceededLimit,
   formatSkippedTitle,
   formatSkipReason,
@@ -62,8 +62,7 @@ async function printRuns(source: ReadableFile, args: Arguments): Promise<void> {
     const reason = formatSkipReason(row, args.assumedUnit, messageContext);
     console.warn(`${formatSkippedTitle(row, t)}: ${reason}`);
   }
-  const omission = describeOmittedColumns(options, t);
-  if (omission) console.warn(omission);
+  for (const message of describeOmissions(options, schedule, t)) console.warn(message);
   if (schedule.isUnitAssumed)
     console.warn(`Lengths without a unit were read as ${args.assumedUnit}.`);
   console.log(JSON.stringify(schedule.runs, ['label', 'cableType', 'lengthMm', 'quantity'], 2));

@@ -10,7 +10,7 @@ import { SheetSelection } from '@/components/import/SheetSelection';
 import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/components/theme';
 
-import { describeOmittedColumns, formatExceededLimit } from './read/messages';
+import { describeOmissions, formatExceededLimit } from './read/messages';
 import { ScheduleColumns } from './ScheduleColumns';
 import { LengthQuestion, MissingRunsQuestion } from './ScheduleQuestions';
 import type { ScheduleDraft } from './use-schedule-draft';
@@ -25,7 +25,6 @@ function ScheduleSummary({ draft }: { draft: ScheduleDraft }): ReactNode {
     skipped: schedule.skippedRows.length,
   };
   const changeCount = counts.added + counts.updated + merge.missingRuns.length;
-  const omission = describeOmittedColumns(options, t);
   return (
     <Card>
       <Text variant="strong">{file.name}</Text>
@@ -34,7 +33,9 @@ function ScheduleSummary({ draft }: { draft: ScheduleDraft }): ReactNode {
       {counts.unchanged > 0 && changeCount === 0 && (
         <Notice tone="good" message={t('schedule.upToDate')} />
       )}
-      {omission !== null && <Notice message={omission} />}
+      {describeOmissions(options, schedule, t).map((message) => (
+        <Notice key={message} message={message} />
+      ))}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { setReelArchived } from '@/features/ledger/reel-writes';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertKnownReel, insertUse, reloadReel, readMovements } from '@test/reels';
+import { insertKnownReel, insertUse, readMovements, reloadReel } from '@test/reels';
 import { importContent, listAllReels, planContent } from '@test/spreadsheets';
 
 const HEADER = 'Name,Reference,Location,Length (m)\n';
@@ -123,4 +123,14 @@ describe('reels that share an article number', () => {
 test('an import is atomic', async () => {
   const content = `${HEADER}Riser,R-1,Store,80\nSpur,R-2,Store,5`;
   await expectAtomic(database, () => importContent(database, content, { selectsAll: true }));
+});
+
+test.each(['-', 'n/a'])('the reference %j identifies no reel', async (reference) => {
+  await importContent(database, `Name,Reference,Length (m)\nSpur,${reference},120`);
+  await importContent(database, `Name,Reference,Length (m)\nTrunk,${reference},80`);
+  expect(await listAllReels(database)).toMatchObject([
+    { name: 'Riser' },
+    { name: 'Spur' },
+    { name: 'Trunk' },
+  ]);
 });

@@ -1,9 +1,9 @@
 import type { Reel } from '@/utils/database/schema/reels';
 import { joinCableType } from '@/utils/spreadsheet/cable-type';
+import { findDateField, removePlaceholder } from '@/utils/spreadsheet/detail-cells';
 import { parseJacketColor } from '@/utils/spreadsheet/jacket-color';
-import { MONTH_DATE_PATTERN } from '@/utils/spreadsheet/length-column';
 import type { Sheet } from '@/utils/spreadsheet/sheet';
-import { getCell, getCellText, type TableRow } from '@/utils/spreadsheet/table';
+import { getCellText, type TableRow } from '@/utils/spreadsheet/table';
 import { truncateText } from '@/utils/text';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
@@ -27,18 +27,6 @@ const YES_PATTERN = /^(yes|y|oui|ja|true|vrai|wahr|x|1|archived|archivé|archivi
 /** An export leaves the cell blank for a reel that is not archived. */
 const NO_PATTERN = /^(no|n|non|nein|false|faux|falsch|0|)$/i;
 
-/** A spreadsheet program turns the size `12/2` or the reference `3-4` into a date. */
-function findDateProblem(row: TableRow, columns: StockColumns): Problem | null {
-  for (const field of [...DETAIL_FIELDS, 'cores', 'size'] as const) {
-    const text = getCellText(row, columns[field]);
-    const isDateText = field === 'size' && MONTH_DATE_PATTERN.test(text);
-    if (isDateText || getCell(row, columns[field]) instanceof Date) {
-      return { code: 'date', field, text };
-    }
-  }
-  return null;
-}
-
 function parseYesNo(text: string): boolean | null {
   if (YES_PATTERN.test(text)) return true;
   return NO_PATTERN.test(text) ? false : null;
@@ -49,23 +37,24 @@ export function parseRowDetails(
   sheet: Sheet,
   columns: StockColumns,
 ): RowDetails | Problem {
-  const dateProblem = findDateProblem(row, columns);
-  if (dateProblem) return dateProblem;
+  const dateField = findDateField(row, columns, [...DETAIL_FIELDS, 'cores', 'size']);
+  if (dateField)
+    return { code: 'date', field: dateField, text: getCellText(row, columns[dateField]) };
 
   const getText = (field: Field): string =>
     columns[field] === WORKSHEET_NAME_INDEX
       ? (sheet.worksheetName?.trim() ?? '')
       : getCellText(row, columns[field]);
-  const getValue = (field: Field): string => getText(field).replace(/^([-–—]|n\/a)$/i, '');
+  const getValue = (field: Field): string => removePlaceholder(getText(field));
   const [cores, size, colorText] = [getValue('cores'), getValue('size'), getValue('color')];
   // A size alone would make one cable type of every 2.5 mm² cable.
-  const type = getText('cableType') || (cores || size ? getText('name') : '');
+  const type = getValue('cableType') || (cores || size ? getText('name') : '');
   const sizeHeader = sheet.headers[columns.size ?? -1] ?? '';
   const texts = {
     name: getText('name') || null,
-    reference: getText('reference') || null,
+    reference: getValue('reference') || null,
     cableType: joinCableType({ type, cores, size, sizeHeader }) || null,
-    location: getText('location') || null,
+    location: getValue('location') || null,
   };
   for (const field of DETAIL_FIELDS) {
     const limit = MAX_TEXT_LENGTHS[field];

@@ -11,7 +11,7 @@ import { listColumnTexts } from '@/utils/spreadsheet/table';
 import { convertFromMm, type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
 
 import { type ExceededLimit, MAX_RUN_TEXT_LENGTH } from '../../plan/run-limits';
-import { getColumns, type ScheduleOptions, type SkippedRow } from './schedule-rows';
+import { getColumns, type Schedule, type ScheduleOptions, type SkippedRow } from './schedule-rows';
 
 export function formatSkippedTitle(row: SkippedRow, t: TFunction): string {
   return [formatRowPosition(row, t), shortenCellText(row.label)].filter(Boolean).join(' · ');
@@ -41,7 +41,7 @@ export function formatSkipReason(
 }
 
 /** Names the columns that have values and are not read. Null when there are none. */
-export function describeOmittedColumns(options: ScheduleOptions, t: TFunction): string | null {
+function describeOmittedColumns(options: ScheduleOptions, t: TFunction): string | null {
   const names = options.sheets.flatMap(({ layout }) => {
     const readIndexes = Object.values(getColumns(options, layout));
     return layout.headers.flatMap((header, index) =>
@@ -54,7 +54,20 @@ export function describeOmittedColumns(options: ScheduleOptions, t: TFunction): 
   return t('spreadsheets.omissions.columns', { names: formatNames(names) });
 }
 
+/** Describes what is in the file and is not read, apart from the skipped rows. */
+export function describeOmissions(
+  options: ScheduleOptions,
+  { unknownColors }: Schedule,
+  t: TFunction,
+): string[] {
+  const colorMessage =
+    unknownColors.length > 0
+      ? t('spreadsheets.omissions.colors', { names: formatNames(unknownColors) })
+      : null;
+  return [describeOmittedColumns(options, t), colorMessage].filter((message) => message !== null);
+}
+
 export function formatExceededLimit(limit: ExceededLimit, t: TFunction): string {
-  const cableType = limit.cableType ?? t('reels.detail.noCableType');
+  const cableType = limit.cableType || t('reels.detail.noCableType');
   return t(`jobs.limits.${limit.scope}`, { ...limit, cableType });
 }

@@ -68,6 +68,25 @@ test('a quantity in metres is the length', async () => {
   expect(runs).toMatchObject([{ lengthMm: 120_000, quantity: 1 }]);
 });
 
+test.each(['-', 'n/a'])('%j as the cores and size is no part of the cable type', async (text) => {
+  const { runs } = await parseContent(
+    `Label,Type,Cores,Size,Length (m)\nA,Cat6,${text},${text},40`,
+  );
+  expect(runs).toMatchObject([{ cableType: 'Cat6' }]);
+});
+
+test('a row whose size was turned into a date is skipped', async () => {
+  const { skippedRows } = await parseContent('Label,Type,Size,Length (ft)\nA,NM-B,2-Dec,40');
+  expect(skippedRows).toMatchObject([{ code: 'date', field: 'size', text: '2-Dec' }]);
+});
+
+test('an unknown color is reported', async () => {
+  const { unknownColors } = await parseContent(
+    'Label,Colour,Length (m)\nA,Tan,40\nB,Red,30\nC,,20',
+  );
+  expect(unknownColors).toEqual(['Tan']);
+});
+
 test('two length columns are a question', async () => {
   const { sheets } = await readContent('Label,Design length,Installed length\nA,40,43');
   expect(sheets[0].layout.lengthOptions).toEqual([1, 2]);
@@ -89,6 +108,7 @@ test.each([
   [`${'A'.repeat(61)},Cat6,40,1`, 'tooLong'],
   ['Total,,40,', 'total'],
   ['Summe,Cat6,40,', 'total'],
+  ['Subtotal Cat6,Cat6,40,', 'total'],
   [',,40,', 'total'],
 ])('the row %j is skipped as %s', async (row, code) => {
   expect(await parseContent(`Label,Type,Length (m),Qty\nB,Cat6,40,1\n${row}`)).toMatchObject({

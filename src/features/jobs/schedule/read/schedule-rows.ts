@@ -1,5 +1,6 @@
 import { joinCableType } from '@/utils/spreadsheet/cable-type';
 import { parseCount } from '@/utils/spreadsheet/count-cell';
+import { findDateField, removePlaceholder } from '@/utils/spreadsheet/detail-cells';
 import { parseHeader } from '@/utils/spreadsheet/header';
 import { parseJacketColor } from '@/utils/spreadsheet/jacket-color';
 import {
@@ -50,6 +51,8 @@ export interface SkippedRow extends Problem {
 export interface Schedule extends NumberAmbiguities {
   runs: RunDraft[];
   skippedRows: SkippedRow[];
+  /** The texts of the colors that no reel can have. Their runs accept any color. */
+  unknownColors: string[];
 }
 
 export function getColumns(options: ScheduleOptions, layout: ScheduleLayout): ScheduleColumns {
@@ -65,7 +68,9 @@ function isTotalRow(row: TableRow, columns: ScheduleColumns): boolean {
   const plainCount = details.filter((text) => text !== '' && !hasTotalWord(text)).length;
   const texts = row.cells.map(formatCell);
   if (plainCount === 0) return texts.some(hasTotalWord) || details.length > 1;
-  return plainCount === 1 && texts.some(isTotalLabel);
+  // A subtotal's label can repeat its cable type, as in `Total Cat6`.
+  const labelWithoutType = getCellText(row, label).replace(getCellText(row, cableType), '').trim();
+  return plainCount === 1 && [...texts, labelWithoutType].some(isTotalLabel);
 }
 
 function parseRow(
@@ -75,9 +80,10 @@ function parseRow(
   length: LengthResult,
 ): RunDraft | Problem {
   const getText = (field: ScheduleField): string => getCellText(row, columns[field]);
+  const getValue = (field: ScheduleField): string => removePlaceholder(getText(field));
   const getHeader = (field: ScheduleField): string => sheet.headers[columns[field] ?? -1] ?? '';
   const getEnd = (field: ScheduleField): string | null =>
-    trimToNull(truncateText(getText(field), MAX_RUN_TEXT_LENGTH));
+    trimToNull(truncateText(getValue(field), MAX_RUN_TEXT_LENGTH));
 
   if (isTotalRow(row, columns)) return { code: 'total', field: 'length' };
   if (hasShiftedCells(row, sheet, columns.length)) return { code: 'extraCells', field: 'length' };
@@ -91,11 +97,13 @@ function parseRow(
   const lengthMm = roundLengthMm((length.lengthMm ?? 0) / divisor);
   if (lengthMm === 0) return { code: 'missingLength', field: 'length' };
 
-  const label = getText('label');
+  const dateField = findDateField(row, columns, ['cableType', 'cores', 'size']);
+  if (dateField) return { code: 'date', field: dateField };
+  const label = getValue('label');
   const cableType = joinCableType({
-    type: getText('cableType'),
-    cores: getText('cores'),
-    size: getText('size'),
+    type: getValue('cableType'),
+    cores: getValue('cores'),
+    size: getValue('size'),
     sizeHeader: getHeader('size'),
   });
   if (label.length > MAX_RUN_TEXT_LENGTH) return { code: 'tooLong', field: 'label' };
@@ -115,6 +123,7 @@ export function parseSchedule(options: ScheduleOptions): Schedule {
   const schedule: Schedule = {
     runs: [],
     skippedRows: [],
+    unknownColors: [],
     ambiguousCell: null,
     isUnitAssumed: false,
   };
@@ -143,6 +152,8 @@ export function parseSchedule(options: ScheduleOptions): Schedule {
         schedule.skippedRows.push({ ...result, worksheetName, line: row.line, label, text });
       } else {
         schedule.runs.push(result);
+        const colorText = removePlaceholder(getCellText(row, columns.color));
+        if (result.color === null && colorText !== '') schedule.unknownColors.push(colorText);
       }
     });
   }
