@@ -35,7 +35,6 @@ const toolingZone = {
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this API on every platform.';
 const BUNDLE_SIZE_IMPORTS = [
-  { name: 'lucide-react-native', allowTypeImports: true, message: 'Import icons one by one.' },
   { name: 'date-fns', allowTypeImports: true, message: 'Import functions one by one.' },
 ];
 

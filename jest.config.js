@@ -46,11 +46,6 @@ function createNativeProject(platform, testPattern) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [testPattern],
-    moduleNameMapper: {
-      ...baseProject.moduleNameMapper,
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    },
     resolver: 'react-native-worklets/jest/resolver.js',
     // Babel is many times slower, so it compiles only what needs its plugins, such as worklets.
     transform: {

@@ -47,6 +47,7 @@ export const FONTS = {
   bold: 'Barlow-Bold',
   number: 'BarlowSemiCondensed-Bold',
 } as const;
+export const ICON_FONT = 'Lucide';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 14;

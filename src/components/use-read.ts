@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useToast } from './overlays/Toast';
 

@@ -1,8 +1,8 @@
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Database, Transaction } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { preventTapRepeat } from './controls/double-tap';
 import { playSavedHaptic } from './controls/haptics';

@@ -1,10 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from '../display/Icon';
+import { useTranslation } from '@/utils/i18n/use-translation';
+
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useLayout } from '../layout/LayoutProvider';
 import { useControlFill } from '../surface';
@@ -31,7 +30,7 @@ export interface ButtonProps {
   /** Replaces `label` as the accessible name. It must contain `label`. */
   spokenLabel?: string;
   onPress: () => unknown;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** A screen has one `primary` button. */
   variant?: keyof typeof LABEL_COLORS;
   size?: keyof typeof SIZES;
@@ -60,7 +59,7 @@ export function Button({
   const { minHeight, fontSize, iconSize } = SIZES[size];
   const color = LABEL_COLORS[variant];
   const hasRoomForIcon = useLayout().fontScale <= MAX_SCALE_WITH_ICON;
-  const visibleIcon = isLocked ? Lock : hasRoomForIcon && icon;
+  const visibleIcon = isLocked ? 'lock' : hasRoomForIcon && icon;
 
   return (
     <Touchable

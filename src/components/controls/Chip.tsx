@@ -1,8 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 
-import { Icon } from '../display/Icon';
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useControlFill } from '../surface';
 import { createThemedStyles, SPACING } from '../theme';
@@ -12,7 +10,7 @@ interface ChipProps {
   label: string;
   /** Replaces `label` as the accessible name. It must contain `label`. */
   spokenLabel?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** Shows that the chip's filter is applied. */
   isActive?: boolean;
   opensPicker?: boolean;
@@ -41,7 +39,7 @@ export function Chip({
       <Text variant="strong" size={17} color={color}>
         {label}
       </Text>
-      {opensPicker && <Icon icon={ChevronDown} color={color} size={18} />}
+      {opensPicker && <Icon icon="chevron-down" color={color} size={18} />}
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../display/Icon';
+import { useTranslation } from '@/utils/i18n/use-translation';
+
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useControlFill } from '../surface';
 import { type ColorName, createThemedStyles, SPACING } from '../theme';
@@ -14,7 +13,7 @@ interface IconButtonProps {
   label: string;
   /** A word shown under the icon. It also gives the button a fill. */
   caption?: string;
-  icon: LucideIcon;
+  icon: IconName;
   color?: ColorName;
   onPress: () => unknown;
   /** Inverts a captioned button, to show that its choice is made. */
@@ -46,7 +45,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, caption !== undefined && [styles.captioned, fill]]}
     >
-      <Icon icon={isLocked ? Lock : icon} color={color} size={caption === undefined ? 26 : 21} />
+      <Icon icon={isLocked ? 'lock' : icon} color={color} size={caption === undefined ? 26 : 21} />
       {caption !== undefined && (
         <Text variant="captionStrong" color={color}>
           {caption}

@@ -1,13 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/utils/i18n/use-translation';
+
 import { CheckMark } from '../display/CheckMark';
-import { Icon } from '../display/Icon';
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useLayout } from '../layout/LayoutProvider';
 import { useRowFill } from '../surface';
@@ -17,7 +14,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
-  icon?: LucideIcon;
+  icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   /** For a button, shows that its filter is applied. */
   isChecked?: boolean;
@@ -49,7 +46,7 @@ export function ListRow({
   const { isLargeText } = useLayout();
   const styles = useStyles();
   const fill = useRowFill();
-  const chevron = isExpanded ? ChevronDown : ChevronRight;
+  const chevron = isExpanded ? 'chevron-down' : 'chevron-right';
   const isInverted = role === 'button' && isChecked;
   const regularColor = isDanger ? 'danger' : 'text';
   const color = isInverted ? 'background' : regularColor;
@@ -79,7 +76,7 @@ export function ListRow({
       </View>
       {!isLargeText && trailing}
       {role === 'button' || isLocked ? (
-        <Icon icon={isLocked ? Lock : chevron} color={detailColor} />
+        <Icon icon={isLocked ? 'lock' : chevron} color={detailColor} />
       ) : (
         <CheckMark shape={role} isChecked={isChecked} />
       )}

@@ -1,12 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '../display/Icon';
 import { SegmentBar } from '../display/SegmentBar';
 import { ListRow } from './ListRow';
 
 export interface NoticeRowProps {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   subtitle?: string;
   /** The progress of a task, from 0 to 1. */

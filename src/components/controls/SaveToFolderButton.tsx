@@ -1,8 +1,7 @@
-import FolderDown from 'lucide-react-native/icons/folder-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFileService } from '@/utils/files/file-service-context';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { Button, type ButtonProps } from './Button';
 
@@ -17,5 +16,7 @@ export function SaveToFolderButton({ subject, ...props }: SaveToFolderButtonProp
   const { canSaveToDirectory } = useFileService();
   if (!canSaveToDirectory) return null;
   const label = t('common.saveToFolder');
-  return <Button {...props} icon={FolderDown} label={label} spokenLabel={`${label}, ${subject}`} />;
+  return (
+    <Button {...props} icon="folder-down" label={label} spokenLabel={`${label}, ${subject}`} />
+  );
 }

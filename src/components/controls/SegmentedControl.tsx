@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { Icon } from '../display/Icon';
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useControlFill } from '../surface';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
@@ -12,7 +11,7 @@ interface SegmentedControlProps<Value> {
   /** The accessible name of the radio group. */
   label: string;
   /** An option's `spokenLabel` replaces its `label` as the accessible name. */
-  options: readonly { value: Value; label: string; spokenLabel?: string; icon?: LucideIcon }[];
+  options: readonly { value: Value; label: string; spokenLabel?: string; icon?: IconName }[];
   value: Value | null;
   onChange: (value: Value) => unknown;
   style?: StyleProp<ViewStyle>;

@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import type { IconName } from '../display/Icon';
 import { useLayout } from '../layout/LayoutProvider';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 interface TitleBarButtonProps {
   label: string;
   spokenLabel?: string;
-  icon: LucideIcon;
+  icon: IconName;
   isLocked?: boolean;
   onPress: () => unknown;
 }

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +16,7 @@ export function CheckMark({ shape, isChecked }: CheckMarkProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.mark, styles[shape], isChecked && styles.checked]}>
-      {isChecked && <Icon icon={Check} color="background" size={20} />}
+      {isChecked && <Icon icon="check" color="background" size={20} />}
     </View>
   );
 }

@@ -1,6 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,9 +7,9 @@ import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 const TONES = {
-  info: { icon: Info, color: 'muted' },
-  good: { icon: CircleCheck, color: 'good' },
-  error: { icon: TriangleAlert, color: 'danger' },
+  info: { icon: 'info', color: 'muted' },
+  good: { icon: 'circle-check', color: 'good' },
+  error: { icon: 'triangle-alert', color: 'danger' },
 } as const;
 
 interface NoticeProps {

@@ -1,8 +1,7 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
@@ -38,7 +37,7 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
 
   return (
     <View style={[fieldStyles.frame, styles.row, isFocused && fieldStyles.active]}>
-      <Icon icon={Search} color="muted" />
+      <Icon icon="search" color="muted" />
       <View {...frameProps} style={styles.inputFrame}>
         <TextInput
           ref={inputRef}
@@ -58,7 +57,7 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
         />
       </View>
       {value !== '' && (
-        <IconButton label={t('common.clearSearch')} icon={X} onPress={() => onChangeText('')} />
+        <IconButton label={t('common.clearSearch')} icon="x" onPress={() => onChangeText('')} />
       )}
     </View>
   );

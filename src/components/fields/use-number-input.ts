@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { parseNumber } from '@/utils/parse-number';
 import { convertFromMm, convertToMm, MAX_LENGTH_MM, roundLengthMm } from '@/utils/units';
 

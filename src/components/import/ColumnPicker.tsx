@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { formatColumnLabel, formatColumnSample } from '@/utils/spreadsheet/messages';
 import type { TableRow } from '@/utils/spreadsheet/table';
 

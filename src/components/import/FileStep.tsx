@@ -1,8 +1,6 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LiveRegion } from '../display/LiveRegion';
 import { Text } from '../display/Text';
@@ -19,12 +17,12 @@ interface FilePromptProps {
 
 function FilePrompt({ prompt, state, onChooseFile }: FilePromptProps): ReactNode {
   const { t } = useTranslation();
-  const action = { variant: 'primary', icon: FolderOpen, onPress: onChooseFile } as const;
+  const action = { variant: 'primary', icon: 'folder-open', onPress: onChooseFile } as const;
   if (state.status === 'failed') {
     return (
       <LiveRegion role="alert" message={state.message}>
         <EmptyState
-          icon={TriangleAlert}
+          icon="triangle-alert"
           title={t('spreadsheets.fileErrors.title')}
           message={state.message}
           action={{ ...action, label: t('spreadsheets.import.chooseAnother') }}
@@ -34,7 +32,7 @@ function FilePrompt({ prompt, state, onChooseFile }: FilePromptProps): ReactNode
   }
   const isBusy = state.status === 'reading';
   const label = t(`spreadsheets.import.${isBusy ? 'reading' : 'choose'}`);
-  return <EmptyState icon={FileSpreadsheet} {...prompt} action={{ ...action, label, isBusy }} />;
+  return <EmptyState icon="file-spreadsheet" {...prompt} action={{ ...action, label, isBusy }} />;
 }
 
 interface FileStepProps extends FilePromptProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { DECIMAL_MARKS } from '@/utils/spreadsheet/length-column';
-import type { NumberAnswers, NumberAmbiguities } from '@/utils/spreadsheet/number-questions';
+import type { NumberAmbiguities, NumberAnswers } from '@/utils/spreadsheet/number-questions';
 import { LENGTH_UNITS } from '@/utils/units';
 
 import { SegmentedControl } from '../controls/SegmentedControl';

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { yieldToEventLoop } from '@/utils/delay';
 import type { ReadableFile } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createId } from '@/utils/ids';
 import { formatFileError } from '@/utils/spreadsheet/messages';
 import { ImportFileError } from '@/utils/spreadsheet/table';

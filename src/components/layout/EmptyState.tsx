@@ -1,15 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../controls/Button';
-import { Icon } from '../display/Icon';
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { createThemedStyles, SPACING } from '../theme';
 import { Card } from './Card';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   message?: string;
   action?: ButtonProps;

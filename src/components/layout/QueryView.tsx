@@ -1,7 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { SPACING, useColors } from '../theme';
 import { useIsSettled } from '../use-is-settled';
@@ -35,7 +35,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   if (query.isError) {
     return (
       <EmptyState
-        icon={TriangleAlert}
+        icon="triangle-alert"
         title={t('common.loadFailed')}
         action={{ label: t('common.retry'), onPress: query.refetch }}
       />

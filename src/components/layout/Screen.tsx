@@ -1,10 +1,9 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from '../controls/IconButton';
@@ -100,7 +99,7 @@ function ScreenLayout({
   const maxWidth = hasTwoPanes || isFullWidth ? MAX_TWO_PANE_WIDTH : MAX_ONE_PANE_WIDTH;
   const visibleFooter = hidesFooterForKeypad && isKeypadVisible ? null : footer;
   const backButton = !isTabRoot && (
-    <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigateBack} />
+    <IconButton label={t('common.back')} icon="arrow-left" onPress={navigateBack} />
   );
 
   return (

@@ -1,9 +1,9 @@
 import { act, renderHook, screen, within } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createI18n } from '@/utils/i18n/i18n';
+import { TranslationContext } from '@/utils/i18n/use-translation';
 
 import { LayoutProvider } from '../layout/LayoutProvider';
 import { useConfirm } from './Confirm';
@@ -46,7 +46,7 @@ function TestSheet({ children = null }) {
 
 function OuterSheet({ children }) {
   return (
-    <I18nextProvider i18n={createI18n('en')}>
+    <TranslationContext value={createI18n('en')}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <LayoutProvider>
           <OverlayProvider>
@@ -54,7 +54,7 @@ function OuterSheet({ children }) {
           </OverlayProvider>
         </LayoutProvider>
       </SafeAreaInsetsContext>
-    </I18nextProvider>
+    </TranslationContext>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { Button } from '../controls/Button';
 import { LiveRegion } from '../display/LiveRegion';

@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createSearchKey, splitSearchWords } from '@/utils/text';
 
 import { ListRow } from '../controls/ListRow';
+import type { IconName } from '../display/Icon';
 import { SearchField } from '../fields/SearchField';
 import { CardList } from '../layout/CardList';
 import { CardRows } from '../layout/CardRows';
@@ -19,7 +18,7 @@ export interface PickerOption<Value> {
   value: Value;
   label: string;
   description?: string | null;
-  icon?: LucideIcon;
+  icon?: IconName;
 }
 
 interface PickerSheetProps<Value> {
@@ -91,7 +90,7 @@ export function PickerSheet<Value>({
         resetKey={search}
         // A constant key lets the list recycle the row.
         renderItem={({ item }) => renderOption(item, 0)}
-        ListEmptyComponent={<EmptyState icon={SearchX} title={t('common.noMatches')} />}
+        ListEmptyComponent={<EmptyState icon="search-x" title={t('common.noMatches')} />}
       />
     </Sheet>
   );

@@ -1,10 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useId, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
@@ -166,7 +166,7 @@ export function Sheet({
                         <TitleBar
                           title={title}
                           trailing={
-                            <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
+                            <IconButton label={t('common.close')} icon="x" onPress={requestClose} />
                           }
                         />
                         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}

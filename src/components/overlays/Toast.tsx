@@ -1,9 +1,7 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
@@ -49,7 +47,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
         message={message}
         style={[styles.message, isLargeText && styles.fullWidth]}
       >
-        <Icon icon={isError ? TriangleAlert : CircleCheck} color="background" size={22} />
+        <Icon icon={isError ? 'triangle-alert' : 'circle-check'} color="background" size={22} />
         <Text variant="strong" size={17} color="background" maxScale={MAX_TEXT_SCALE}>
           {message}
         </Text>
@@ -62,7 +60,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
           </Text>
         </Touchable>
       ) : (
-        <IconButton label={t('common.dismiss')} icon={X} color="background" onPress={runAction} />
+        <IconButton label={t('common.dismiss')} icon="x" color="background" onPress={runAction} />
       )}
     </View>
   );

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useConfirm } from './Confirm';
 

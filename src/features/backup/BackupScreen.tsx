@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { lastBackupTime } from '@/features/settings/last-backup';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { countDeviceContents } from './contents';
 import { ContentsSummary } from './ContentsSummary';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
@@ -7,6 +6,7 @@ import { Grid } from '@/components/layout/Grid';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { CONTENT_KINDS, type ContentCounts } from './contents';
 

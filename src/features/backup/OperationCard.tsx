@@ -1,23 +1,17 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Share from 'lucide-react-native/icons/share';
-import Shield from 'lucide-react-native/icons/shield';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { SaveToFolderButton } from '@/components/controls/SaveToFolderButton';
 import { FileCard } from '@/components/layout/FileCard';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { OperationStatus } from './OperationStatus';
 import type { OperationKind, OperationState } from './use-operation';
 
 const APPEARANCES = {
-  backUp: { badge: Shield, button: { icon: Share, variant: 'primary', size: 'large' } },
-  restore: { badge: ArchiveRestore, button: { icon: FolderOpen } },
-  takeBack: { badge: RotateCcw, button: { icon: Undo2 } },
+  backUp: { badge: 'shield', button: { icon: 'share', variant: 'primary', size: 'large' } },
+  restore: { badge: 'archive-restore', button: { icon: 'folder-open' } },
+  takeBack: { badge: 'rotate-ccw', button: { icon: 'undo-2' } },
 } as const;
 
 interface OperationCardProps {

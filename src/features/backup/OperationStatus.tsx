@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Notice } from '@/components/display/Notice';
 import { TaskProgressBar } from '@/components/display/TaskProgressBar';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { OperationKind, OperationState, Outcome } from './use-operation';
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Grid } from '@/components/layout/Grid';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type ContentCounts, countBackupContents } from './contents';
 import { ContentsSummary } from './ContentsSummary';

@@ -1,8 +1,8 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/Toast';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { BackupError, type BackupErrorReason } from './backup-error';
 import type { ProgressListener } from './progress';

@@ -1,7 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
@@ -19,6 +17,7 @@ import { TopLayerRow } from '@/features/measure/result/RangeHint';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ImperialUnitsOffer } from './ImperialUnitsOffer';
 import { PinnedResult, UnpinnedResult } from './ResultCard';
@@ -46,7 +45,7 @@ function SaveAsReelButton({ form, position }: SaveAsReelButtonProps): ReactNode 
   return (
     <Button
       label={t('calculator.saveAsReel')}
-      icon={Save}
+      icon="save"
       variant={isKeypadVisible ? 'secondary' : 'primary'}
       isLocked={isLocked}
       onPress={openReelForm}

@@ -1,8 +1,5 @@
 import { useLocales } from 'expo-localization';
-import Ruler from 'lucide-react-native/icons/ruler';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -14,6 +11,7 @@ import { useSettings, useUpdateSettings } from '@/features/settings/SettingsProv
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { defineDeviceState } from '@/utils/database/device-state';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /** True once the user has accepted the offer, declined it, or calculated a length without it. */
 const isImperialOfferOver = defineDeviceState<boolean>('isImperialOfferOver');
@@ -60,14 +58,14 @@ export function ImperialUnitsOffer({ form, onAccepted }: ImperialUnitsOfferProps
     <Card style={styles.offer}>
       <Button
         label={t('calculator.useImperial')}
-        icon={Ruler}
+        icon="ruler"
         variant="plain"
         onPress={acceptOffer}
         style={styles.acceptButton}
       />
       <IconButton
         label={t('calculator.keepMetric')}
-        icon={X}
+        icon="x"
         onPress={() => setStatus('answered')}
       />
     </Card>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
@@ -16,6 +15,7 @@ import { RangeHint } from '@/features/measure/result/RangeHint';
 import { RESULT_ROW_HEIGHT, useResultHeight } from '@/features/measure/result/use-result-height';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 const HINT_HEIGHT = MIN_TARGET_SIZE + 1;
 /** `cardHeight` includes the margins. */

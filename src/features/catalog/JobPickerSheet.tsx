@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 import { useMatchingNames } from './use-matching-names';

@@ -1,7 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/controls/ListRow';
@@ -16,6 +13,7 @@ import { SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Session } from '@/utils/database/database';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createSortKey, matchesSearch } from '@/utils/text';
 
 import { listNames, type Name, NAME_KINDS, type NameKind } from './names';
@@ -66,9 +64,9 @@ function NameList(): ReactNode {
   );
   const emptyState =
     search === '' ? (
-      <EmptyState icon={Tags} title={t(`names.empty.${kind}`)} message={t('names.empty.message')} />
+      <EmptyState icon="tags" title={t(`names.empty.${kind}`)} message={t('names.empty.message')} />
     ) : (
-      <EmptyState icon={SearchX} title={t('common.noMatches')} />
+      <EmptyState icon="search-x" title={t('common.noMatches')} />
     );
 
   return (

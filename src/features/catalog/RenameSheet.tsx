@@ -1,6 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
@@ -9,6 +7,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useRead } from '@/components/use-read';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createGroupKey } from '@/utils/text';
 
 import { deleteName, mergeNames, type NameUsage, renameName } from './name-changes';
@@ -87,7 +86,7 @@ export function RenameSheet({ kind, id, name, usage, onClosed }: RenameSheetProp
       />
       <Notice message={t(usage.isReferenced ? 'names.hint' : 'names.unused')} />
       {!usage.isReferenced && (
-        <Button variant="danger" icon={Trash} label={t('common.delete')} onPress={submitDeletion} />
+        <Button variant="danger" icon="trash" label={t('common.delete')} onPress={submitDeletion} />
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 import type { NameKind } from './names';

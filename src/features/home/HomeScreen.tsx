@@ -1,10 +1,5 @@
 import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
-import Layers from 'lucide-react-native/icons/layers';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -15,6 +10,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { Notices } from './Notices';
 import { RecentReels } from './RecentReels';
@@ -25,12 +21,12 @@ function Links(): ReactNode {
     <Grid>
       <Button
         label={t('home.links.templates')}
-        icon={Layers}
+        icon="layers"
         onPress={() => router.navigate('/templates')}
       />
       <Button
         label={t('home.links.movements')}
-        icon={History}
+        icon="history"
         onPress={() => router.navigate('/movements')}
       />
     </Grid>
@@ -44,7 +40,7 @@ export function HomeScreen(): ReactNode {
     <>
       <Button
         label={t('home.calculate')}
-        icon={Ruler}
+        icon="ruler"
         variant="primary"
         size="hero"
         style={isWide && !isShort && styles.tallButton}
@@ -62,7 +58,7 @@ export function HomeScreen(): ReactNode {
   const settingsButton = (
     <TitleBarButton
       label={t('home.links.settings')}
-      icon={Settings}
+      icon="settings"
       onPress={() => router.navigate('/settings')}
     />
   );

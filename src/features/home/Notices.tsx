@@ -1,9 +1,5 @@
 import { router } from 'expo-router';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NoticeRow, type NoticeRowProps } from '@/components/controls/NoticeRow';
 import { CardRows } from '@/components/layout/CardRows';
@@ -12,6 +8,7 @@ import { useOpenJob } from '@/features/jobs/use-open-job';
 import { useOpenCountNotice } from '@/features/stock/count/use-count-notices';
 import { useLowCableTypes } from '@/features/stock/use-low-stock';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 const MAX_NOTICE_COUNT = 2;
@@ -21,7 +18,7 @@ function useOpenJobNotice(): NoticeRowProps | null {
   const job = useOpenJob();
   if (!job) return null;
   return {
-    icon: HardHat,
+    icon: 'hard-hat',
     title: job.name,
     subtitle: t('jobs.progress', { done: job.doneCount, count: job.cutCount }),
     fraction: job.doneCount / job.cutCount,
@@ -34,7 +31,7 @@ function useBackupNotice(): NoticeRowProps | null {
   const { data: isDue } = useDatabaseQuery(['isBackupDue'], isBackupDue);
   if (!isDue) return null;
   return {
-    icon: DatabaseBackup,
+    icon: 'database-backup',
     title: t('home.backupDue.title'),
     subtitle: t('home.backupDue.subtitle'),
     onPress: () => router.navigate('/backup'),
@@ -47,7 +44,7 @@ function useLowStockNotice(): NoticeRowProps | null {
   const [firstType] = lowTypes;
   if (!firstType) return null;
   return {
-    icon: TriangleAlert,
+    icon: 'triangle-alert',
     isDanger: true,
     title: t('stock.low.notice', { count: lowTypes.length, cableType: firstType.cableType }),
     onPress: () => openTab('/stock'),

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -13,6 +11,7 @@ import { type ListedReel, listRecentReels } from '@/features/reels/list/queries'
 import { ReelRow } from '@/features/reels/list/ReelRow';
 import { useLowCableTypeIds } from '@/features/stock/use-low-stock';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 function openReel({ id }: ListedReel): void {
@@ -27,7 +26,7 @@ export function RecentReels(): ReactNode {
     <Button
       variant="plain"
       label={t('home.links.reels')}
-      icon={ChevronRight}
+      icon="chevron-right"
       style={styles.link}
       onPress={() => openTab('/reels')}
     />

@@ -1,12 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Shuffle from 'lucide-react-native/icons/shuffle';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -14,6 +6,7 @@ import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { ActionSheet } from '@/features/reels/sheets/ActionSheet';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { isPending, type JobPlan } from './plan/job-plan';
 import { RunListSheet } from './runs/RunListSheet';
@@ -39,30 +32,30 @@ export function JobMenuButton({ plan }: { plan: JobPlan }): ReactNode {
       isOpen &&
         runs.length > 0 && {
           label: t('jobs.run.editRuns'),
-          icon: ListChecks,
+          icon: 'list-checks',
           onPress: openRunList,
         },
       ...(isOpen ? settings : []),
       isOpen &&
         cuts.some(isPending) && {
           label: t('jobs.restart.action'),
-          icon: Shuffle,
+          icon: 'shuffle',
           onPress: confirmRestart,
         },
       {
         label: t('names.rename'),
-        icon: Pencil,
+        icon: 'pencil',
         isLocked,
         onPress: () => openRenameSheet('job', job),
       },
       {
         label: t(isOpen ? 'jobs.finish.action' : 'jobs.finish.reopen'),
-        icon: isOpen ? Check : RotateCcw,
+        icon: isOpen ? 'check' : 'rotate-ccw',
         onPress: toggleFinished,
       },
       !job.hasMovements && {
         label: t('common.delete'),
-        icon: Trash,
+        icon: 'trash',
         variant: 'danger',
         onPress: confirmDeletion,
       },
@@ -76,5 +69,5 @@ export function JobMenuButton({ plan }: { plan: JobPlan }): ReactNode {
     ));
   }
 
-  return <IconButton label={t('jobs.more')} icon={Ellipsis} onPress={openMenu} />;
+  return <IconButton label={t('jobs.more')} icon="ellipsis" onPress={openMenu} />;
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentBar } from '@/components/display/SegmentBar';
 import { type DateRange, serializeDateRange } from '@/features/movements/filters/date-range';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { ListedJob } from './job-list';
 import { LengthRow } from './LengthRow';

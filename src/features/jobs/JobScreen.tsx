@@ -1,7 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
@@ -12,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { NO_NAME_ID } from '@/features/catalog/names';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 import { Checklist } from './checklist/Checklist';
@@ -146,7 +145,7 @@ export function JobScreen(): ReactNode {
       <QueryView query={query}>
         {() => (
           <EmptyState
-            icon={Unlink}
+            icon="unlink"
             title={t('jobs.missing.title')}
             message={t('jobs.missing.message')}
             action={{ label: t('movements.filters.allJobs'), onPress: () => openTab('/jobs') }}

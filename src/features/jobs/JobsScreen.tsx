@@ -1,10 +1,5 @@
 import { router } from 'expo-router';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -22,6 +17,7 @@ import { type DateRange, serializeDateRange } from '@/features/movements/filters
 import { DateRangeControl } from '@/features/movements/filters/DateRangeControl';
 import { jobs } from '@/utils/database/schema/catalog';
 import { useDatabasePages, useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { JOB_PAGE_SIZE, type ListedJob, listJobPage } from './job-list';
 import { JobRow } from './JobRow';
@@ -51,7 +47,7 @@ function isGroup(item: ListedJob | Group): item is Group {
 function NewJobButton(): ReactNode {
   const { t } = useTranslation();
   const pickJob = usePickJob();
-  return <TitleBarButton label={t('jobs.list.newJob')} icon={Plus} onPress={() => pickJob()} />;
+  return <TitleBarButton label={t('jobs.list.newJob')} icon="plus" onPress={() => pickJob()} />;
 }
 
 function NoJobs(): ReactNode {
@@ -59,7 +55,7 @@ function NoJobs(): ReactNode {
   const pickJob = usePickJob();
   return (
     <EmptyState
-      icon={HardHat}
+      icon="hard-hat"
       title={t('names.empty.job')}
       message={t('jobs.list.emptyMessage')}
       action={{ label: t('jobs.list.start'), variant: 'primary', onPress: () => pickJob() }}
@@ -100,13 +96,13 @@ export function JobsScreen(): ReactNode {
         <View style={styles.dates}>
           <DateRangeControl value={dateRange} onChange={setDateRange} />
         </View>
-        <IconButton label={t('jobs.list.export')} caption="CSV" icon={Share} onPress={openExport} />
+        <IconButton label={t('jobs.list.export')} caption="CSV" icon="share" onPress={openExport} />
       </View>
     </>
   );
   const noMatches = (
     <EmptyState
-      icon={SearchX}
+      icon="search-x"
       title={t(search === '' ? 'jobs.usage.noneInRange' : 'common.noMatches')}
       action={{ label: t('movements.filters.clear'), onPress: clearFilters }}
     />

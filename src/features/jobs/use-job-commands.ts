@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useToast } from '@/components/overlays/Toast';
 import { useSave } from '@/components/use-save';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import type { Job } from './plan/job-plan';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Slack } from '@/features/reservations/cut-length';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Cut, Run } from './plan/job-plan';
 import type { Order } from './plan/order-list';

@@ -1,24 +1,20 @@
-import Circle from 'lucide-react-native/icons/circle';
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { CABLE_FIELDS } from './fields';
 import type { MeasureActions } from './use-measure-state';
 
 const SHAPES = [
-  { value: 'round', icon: Circle },
-  { value: 'flat', icon: RectangleHorizontal },
+  { value: 'round', icon: 'circle' },
+  { value: 'flat', icon: 'rectangle-horizontal' },
 ] as const;
-const SHEET_ICONS = { cablePicker: Search, acrossTurns: RulerDimensionLine };
+const SHEET_ICONS = { cablePicker: 'search', acrossTurns: 'ruler-dimension-line' } as const;
 
 interface CableControlsProps {
   isFlat: boolean;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/display/Icon';
@@ -9,6 +8,7 @@ import { NumberField, type NumberFieldProps } from '@/components/fields/NumberFi
 import type { NumberInput } from '@/components/fields/use-number-input';
 import { Row } from '@/components/layout/Row';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { roundLengthMm } from '@/utils/units';
 
 import { getVerdict, type LengthRange } from './range';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Notice } from '@/components/display/Notice';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type MarkDirection, type MarkSpan, selectMarkSpan } from './jacket-marks';
 

@@ -1,11 +1,10 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { useFieldScope } from '@/components/fields/keypad/FieldScope';
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import {
   DIMENSION_UNITS,
   isImperialUnit,
@@ -123,7 +122,7 @@ export const MeasureFieldRow = memo(function MeasureFieldRow({
       }
       errorAction={
         offersTurns && (
-          <Button label={t('measure.countTurns')} icon={RotateCw} onPress={switchToTurns} />
+          <Button label={t('measure.countTurns')} icon="rotate-cw" onPress={switchToTurns} />
         )
       }
       {...fieldProps}

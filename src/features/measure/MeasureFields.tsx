@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { useFieldScope } from '@/components/fields/keypad/FieldScope';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { MAX_LENGTH_MM } from '@/utils/units';
 
 import { CableControls } from './CableControls';

@@ -1,23 +1,18 @@
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import Hash from 'lucide-react-native/icons/hash';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Weight from 'lucide-react-native/icons/weight';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { useFieldScope } from '@/components/fields/keypad/FieldScope';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { InputMethod } from './fields';
 import type { MeasureActions } from './use-measure-state';
 
 const METHODS = [
-  { value: 'dimensions', icon: Ruler },
-  { value: 'rim', icon: ArrowDownToLine },
-  { value: 'turns', icon: RotateCw },
-  { value: 'marks', icon: Hash },
-  { value: 'weight', icon: Weight },
+  { value: 'dimensions', icon: 'ruler' },
+  { value: 'rim', icon: 'arrow-down-to-line' },
+  { value: 'turns', icon: 'rotate-cw' },
+  { value: 'marks', icon: 'hash' },
+  { value: 'weight', icon: 'weight' },
 ] as const;
 
 interface MethodSelectorProps {

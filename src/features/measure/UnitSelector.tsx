@@ -1,6 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -8,6 +6,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { useControlFill } from '@/components/surface';
 import { MIN_TARGET_SIZE, RADIUS } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import type { Unit } from '@/utils/units';
 
 /** The widest label, `mm`, with its padding. */
@@ -57,7 +56,7 @@ export function UnitSelector<Value extends Unit>({
       {isCollapsed && (
         <IconButton
           label={t('measure.moreUnits', { field: fieldLabel })}
-          icon={Ellipsis}
+          icon="ellipsis"
           onPress={() => setIsExpanded(true)}
         />
       )}

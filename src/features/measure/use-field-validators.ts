@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { type NumberValidator, useLengthValidator } from '@/components/fields/use-number-input';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { removeFloatNoise } from '@/utils/rounding';
 
 import type { FieldUnit } from './draft';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { CableSize } from '@/utils/database/schema/cable-size';
 import type { ReelProperties } from '@/utils/database/schema/reels';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { convertFromMm, isImperialUnit, type Unit } from '@/utils/units';
 
 /** Each resolves 0.1 mm or less. */

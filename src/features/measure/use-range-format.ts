@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type LengthRange, roundRangeOutward } from './range';
 

@@ -1,7 +1,4 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -11,6 +8,7 @@ import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, MIN_TARGET_SIZE, SPACING } from '@/components/theme';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import {
   createDayRange,
@@ -90,7 +88,7 @@ export function DayPicker({
         <View style={[styles.row, isLandscape && styles.flexible]}>
           <IconButton
             label={t('movements.dates.previousMonth')}
-            icon={ChevronLeft}
+            icon="chevron-left"
             onPress={() => setMonth(shiftRange(month, -1))}
           />
           <LiveRegion message={formatMonth(month.from)} style={styles.flexible}>
@@ -100,7 +98,7 @@ export function DayPicker({
           </LiveRegion>
           <IconButton
             label={t('movements.dates.nextMonth')}
-            icon={ChevronRight}
+            icon="chevron-right"
             isDisabled={month.to > lastDay}
             onPress={() => setMonth(shiftRange(month, 1))}
           />

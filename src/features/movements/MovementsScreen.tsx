@@ -1,8 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -16,6 +13,7 @@ import { useToast } from '@/components/overlays/Toast';
 import { SPACING } from '@/components/theme';
 import type { MovementType } from '@/utils/database/schema/movements';
 import { useDatabasePages } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 import { type DateRangeParams, parseDateRange } from './filters/date-range';
@@ -98,13 +96,13 @@ export function MovementsScreen(): ReactNode {
   const emptyState =
     type || reel || job || dateRange ? (
       <EmptyState
-        icon={SearchX}
+        icon="search-x"
         title={t('movements.noMatches')}
         action={{ label: t('movements.filters.clear'), onPress: clearFilters }}
       />
     ) : (
       <EmptyState
-        icon={History}
+        icon="history"
         title={t('movements.empty.title')}
         message={t('movements.empty.message')}
         action={{ label: t('movements.empty.action'), onPress: () => openTab('/reels') }}

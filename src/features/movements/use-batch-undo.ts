@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useToast } from '@/components/overlays/Toast';
 import { useRead } from '@/components/use-read';
@@ -8,6 +6,7 @@ import { type KeptChange, planUndo, undoBatch, type UndoPlan } from '@/features/
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { removeFiles } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 const MAX_LISTED_COUNT = 8;
 

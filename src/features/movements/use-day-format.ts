@@ -1,9 +1,9 @@
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { useTranslation } from 'react-i18next';
 
 import type { Movement } from '@/utils/database/schema/movements';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 interface DayFormat {
   /** `Today`, `Yesterday` or `Tue 5 Jan` */

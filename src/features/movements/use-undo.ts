@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '@/components/overlays/Toast';
 import { useSave } from '@/components/use-save';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Transaction } from '@/utils/database/database';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 type Mutation = (transaction: Transaction) => Promise<void>;
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { getDisplayedLengthMm } from '@/utils/units';
 
 /** Returns a function that describes the gap before a use by marks, or returns null for none. */

@@ -1,6 +1,4 @@
-import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/display/Icon';
@@ -10,6 +8,7 @@ import { Text } from '@/components/display/Text';
 import { CardRows } from '@/components/layout/CardRows';
 import { SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { convertToMm } from '@/utils/units';
 
 // In the user's length unit.
@@ -33,7 +32,7 @@ export function ExampleReel(): ReactNode {
         <ReelGauge fraction={REMAINING_LENGTH / FULL_LENGTH} size={64} />
       </View>
       <View style={styles.row}>
-        <Icon icon={Scissors} size={20} />
+        <Icon icon="scissors" size={20} />
         <Text variant="captionStrong" style={styles.flexible}>
           {`${t('movements.types.used')} · ${t('premium.example.job')}`}
         </Text>

@@ -1,10 +1,9 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { useToast } from '@/components/overlays/Toast';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { usePremium } from './PremiumProvider';
 
@@ -29,6 +28,6 @@ export function ManageSubscriptionButton(): ReactNode {
 
   if (!billing) return null;
   return (
-    <Button label={t('premium.manage.action')} icon={ExternalLink} onPress={openSubscriptions} />
+    <Button label={t('premium.manage.action')} icon="external-link" onPress={openSubscriptions} />
   );
 }

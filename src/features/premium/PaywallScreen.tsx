@@ -1,13 +1,12 @@
 import { router, Stack } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { Notice } from '@/components/display/Notice';
 import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
@@ -29,7 +28,7 @@ export function PaywallScreen(): ReactNode {
   return (
     <Screen
       title={t('premium.title')}
-      leading={<IconButton label={t('common.close')} icon={X} onPress={navigateBack} />}
+      leading={<IconButton label={t('common.close')} icon="x" onPress={navigateBack} />}
       aside={<PremiumBenefits />}
     >
       <Stack.Screen options={SCREEN_OPTIONS} />

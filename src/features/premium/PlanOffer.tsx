@@ -1,14 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import Store from 'lucide-react-native/icons/store';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useColors } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { usePremium } from './PremiumProvider';
 import { PurchaseForm } from './PurchaseForm';
@@ -39,7 +37,7 @@ export function PlanOffer(): ReactNode {
   if (query.isError) {
     return (
       <EmptyState
-        icon={WifiOff}
+        icon="wifi-off"
         title={t('premium.unreachable.title')}
         message={t('premium.unreachable.message')}
         action={{ label: t('common.retry'), variant: 'primary', onPress: query.refetch }}
@@ -49,7 +47,7 @@ export function PlanOffer(): ReactNode {
   if (!billing || !defaultProduct) {
     return (
       <EmptyState
-        icon={Store}
+        icon="store"
         title={t('premium.unavailable.title')}
         message={t('premium.unavailable.message')}
       />

@@ -1,12 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ExampleReel } from './ExampleReel';
 
@@ -21,7 +20,7 @@ export function PremiumBenefits(): ReactNode {
       <View style={styles.benefits}>
         {BENEFITS.map((name) => (
           <View key={name} style={styles.row}>
-            <Icon icon={Check} color="good" size={22} />
+            <Icon icon="check" color="good" size={22} />
             <Text variant="strong">{t(`premium.benefits.${name}`)}</Text>
           </View>
         ))}

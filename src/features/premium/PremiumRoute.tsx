@@ -1,9 +1,8 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { usePremiumGate } from './use-premium-gate';
 
@@ -23,7 +22,7 @@ export function PremiumRoute({ title, children }: PremiumRouteProps): ReactNode 
   return (
     <Screen title={title}>
       <EmptyState
-        icon={Lock}
+        icon="lock"
         title={t('premium.locked.title')}
         message={t('premium.locked.message')}
         action={{

@@ -1,13 +1,11 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Row';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getSubscriptionStatus } from './entitlement';
 import { usePremium } from './PremiumProvider';
@@ -23,7 +21,7 @@ export function PremiumStatus(): ReactNode {
   return (
     <Card>
       <Row>
-        <Icon icon={isPremium ? BadgeCheck : Lock} color={color} />
+        <Icon icon={isPremium ? 'badge-check' : 'lock'} color={color} />
         <Text variant="heading" color={color}>
           {t(`premium.status.${status}.title`)}
         </Text>

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
 import { CardRows } from '@/components/layout/CardRows';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { BillingService, Product, PurchaseResult } from './billing-service';
 import { PlanOption } from './PlanOption';

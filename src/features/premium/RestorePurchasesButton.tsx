@@ -1,9 +1,8 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { useToast } from '@/components/overlays/Toast';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { usePremium } from './PremiumProvider';
 import { useStoreRequest } from './use-store-request';
@@ -27,7 +26,7 @@ export function RestorePurchasesButton(): ReactNode {
   return (
     <Button
       label={t('premium.restore.action')}
-      icon={RotateCcw}
+      icon="rotate-ccw"
       isBusy={restore.isPending}
       onPress={restore.sendRequest}
     />

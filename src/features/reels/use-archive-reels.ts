@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useRead } from '@/components/use-read';
 import { useSave } from '@/components/use-save';
@@ -8,6 +6,7 @@ import { findReels } from '@/features/ledger/reel-records';
 import { updateReels } from '@/features/ledger/reel-writes';
 import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /**
  * Returns a function that archives reels or brings them back, and resolves to whether it did. It

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useToast } from '@/components/overlays/Toast';
 import { useSaveOperation } from '@/components/use-save';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { buildCopyName } from './copy-names';
 import { copyReel, deleteReel } from './operations';

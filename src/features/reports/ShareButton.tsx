@@ -1,18 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { ListRow } from '@/components/controls/ListRow';
+import type { IconName } from '@/components/display/Icon';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useSheet } from '@/components/overlays/use-sheet';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 export interface ShareOption {
   title: string;
   subtitle: string;
-  icon: LucideIcon;
+  icon: IconName;
   onShare: () => Promise<void>;
 }
 
@@ -39,7 +38,7 @@ export function ShareButton({ options }: ShareButtonProps): ReactNode {
   return (
     <IconButton
       label={t('reports.share')}
-      icon={Share}
+      icon="share"
       onPress={() => showSheet((onClosed) => <ShareSheet options={options} onClosed={onClosed} />)}
     />
   );

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOverlaySetters } from '@/components/overlays/OverlayProvider';
 import type { Database } from '@/utils/database/database';
@@ -7,6 +6,7 @@ import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { writeFile } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { getPaperSize } from '@/utils/printing/paper-size';
 import { usePrintService } from '@/utils/printing/print-service';
 

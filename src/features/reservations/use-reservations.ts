@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { listReelReservations, type Reservation, sumLengthsMm } from './reservations';
 

@@ -1,12 +1,11 @@
-import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { Section } from '@/components/layout/Section';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { THEME_PREFERENCES } from '@/utils/database/schema/settings';
 import { LANGUAGE_PREFERENCES, type LanguagePreference } from '@/utils/i18n/locale';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ChoiceSetting } from './ChoiceSetting';
 import { useSettings, useUpdateSettings } from './SettingsProvider';
@@ -34,7 +33,7 @@ export function DisplaySection(): ReactNode {
         onChange={(theme) => updateSettings({ theme })}
       />
       <ListRow
-        icon={Languages}
+        icon="languages"
         title={t('settings.language')}
         subtitle={getLanguageLabel(settings.language)}
         onPress={() => setIsPickerOpen(true)}

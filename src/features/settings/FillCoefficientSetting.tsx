@@ -1,7 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
@@ -10,6 +8,7 @@ import { useNumberReader } from '@/components/fields/use-number-input';
 import { DEFAULT_FILL_COEFFICIENT } from '@/features/measure/formulas';
 import { useFillCoefficientValidator } from '@/features/measure/use-field-validators';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useSettings, useUpdateSettings } from './SettingsProvider';
 
@@ -76,7 +75,7 @@ export function FillCoefficientSetting(): ReactNode {
       {text !== standardValue && (
         <Button
           label={t('settings.fillCoefficient.reset', { value: standardValue })}
-          icon={RotateCcw}
+          icon="rotate-ccw"
           onPress={resetCoefficient}
         />
       )}

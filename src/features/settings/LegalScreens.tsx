@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 function LegalScreen({ page }: { page: 'privacy' | 'terms' }): ReactNode {
   const { t } = useTranslation();

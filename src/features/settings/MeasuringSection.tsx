@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/layout/Section';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { DIMENSION_UNITS, LENGTH_UNITS } from '@/utils/units';
 
 import { ChoiceSetting } from './ChoiceSetting';

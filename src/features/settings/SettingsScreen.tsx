@@ -1,12 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
@@ -22,6 +16,7 @@ import { PremiumStatus } from '@/features/premium/PremiumStatus';
 import { RestorePurchasesButton } from '@/features/premium/RestorePurchasesButton';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { DisplaySection } from './DisplaySection';
 import { lastBackupTime } from './last-backup';
@@ -61,19 +56,19 @@ function DataSection(): ReactNode {
     <Section title={t('settings.sections.data')}>
       <CardRows>
         <ListRow
-          icon={Tags}
+          icon="tags"
           title={t('names.title')}
           subtitle={t('names.subtitle')}
           onPress={() => router.navigate('/names')}
         />
         <ListRow
-          icon={DatabaseBackup}
+          icon="database-backup"
           title={t('settings.backup.title')}
           subtitle={describeLastBackup()}
           onPress={() => router.navigate('/backup')}
         />
         <ListRow
-          icon={FileSpreadsheet}
+          icon="file-spreadsheet"
           title={t('settings.spreadsheets.title')}
           subtitle={t('settings.spreadsheets.subtitle')}
           onPress={() => router.navigate('/spreadsheets')}
@@ -90,12 +85,12 @@ function AboutSection(): ReactNode {
       <Notice message={t('settings.disclaimer')} />
       <CardRows>
         <ListRow
-          icon={ShieldCheck}
+          icon="shield-check"
           title={t('legal.privacy.title')}
           onPress={() => router.navigate('/privacy')}
         />
         <ListRow
-          icon={FileText}
+          icon="file-text"
           title={t('legal.terms.title')}
           onPress={() => router.navigate('/terms')}
         />

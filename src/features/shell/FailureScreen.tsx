@@ -1,8 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/layout/EmptyState';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { StandaloneScreen } from './StandaloneScreen';
 
@@ -22,7 +21,7 @@ function FailureMessage({ cause, onRetry }: FailureScreenProps): ReactNode {
   const retryAction = { label: t('common.retry'), variant: 'primary', onPress: onRetry } as const;
   return (
     <EmptyState
-      icon={TriangleAlert}
+      icon="triangle-alert"
       title={t(MESSAGE_KEYS[cause].title)}
       message={t(MESSAGE_KEYS[cause].message)}
       action={cause === 'newerDatabase' ? undefined : retryAction}

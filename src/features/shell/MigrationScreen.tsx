@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { StandaloneScreen } from './StandaloneScreen';
 

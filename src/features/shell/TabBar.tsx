@@ -1,10 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import House from 'lucide-react-native/icons/house';
-import ListIcon from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -13,8 +8,9 @@ import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
-const TAB_ICONS = { index: House, reels: ListIcon, stock: ChartBar, jobs: HardHat };
+const TAB_ICONS = { index: 'house', reels: 'list', stock: 'chart-bar', jobs: 'hard-hat' } as const;
 type TabName = keyof typeof TAB_ICONS;
 export const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 

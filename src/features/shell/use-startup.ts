@@ -1,7 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
-import { FONTS } from '@/components/theme';
+import { FONTS, ICON_FONT } from '@/components/theme';
 import { type CachedEntitlement, entitlementCache } from '@/features/premium/entitlement';
 import { readSettings } from '@/features/settings/settings';
 import type { Database } from '@/utils/database/database';
@@ -11,6 +11,7 @@ import type { Settings } from '@/utils/database/schema/settings';
 import boldFont from '../../../assets/fonts/Barlow-Bold.ttf';
 import regularFont from '../../../assets/fonts/Barlow-Medium.ttf';
 import numberFont from '../../../assets/fonts/BarlowSemiCondensed-Bold.ttf';
+import iconFont from '../../../assets/fonts/Lucide.ttf';
 import { type Services, useServices } from './ServicesProvider';
 
 /** The splash screen covers a migration that ends sooner than this. */
@@ -34,6 +35,7 @@ async function loadFonts(): Promise<void> {
       [FONTS.regular]: regularFont,
       [FONTS.bold]: boldFont,
       [FONTS.number]: numberFont,
+      [ICON_FONT]: iconFont,
     });
   } catch (error) {
     console.warn('Font loading failed; text uses the system font', error);

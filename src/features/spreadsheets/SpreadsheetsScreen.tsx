@@ -1,8 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Import from 'lucide-react-native/icons/import';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
@@ -15,6 +12,7 @@ import { DateRangeControl } from '@/features/movements/filters/DateRangeControl'
 import { JobFilter } from '@/features/movements/filters/filters';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useExport } from '@/features/reports/csv/use-export';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ExportCard } from './export/ExportCard';
 import { UndoImportButton } from './import/UndoImportButton';
@@ -25,13 +23,13 @@ function ImportSection({ isPrimary }: { isPrimary: boolean }): ReactNode {
   return (
     <Section title={t('spreadsheets.import.section')}>
       <FileCard
-        icon={FileSpreadsheet}
+        icon="file-spreadsheet"
         title={t('spreadsheets.import.cardTitle')}
         description={t('spreadsheets.import.description')}
       >
         <Button
           variant={isPrimary ? 'primary' : 'secondary'}
-          icon={Import}
+          icon="import"
           label={t('spreadsheets.import.title')}
           isLocked={isLocked}
           onPress={() => runPremium(() => router.navigate('/import'))}

@@ -1,11 +1,10 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { Row } from '@/components/layout/Row';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Stock } from './stock-totals';
 import { useLocationLabel, useLocationOptions } from './use-location-options';
@@ -49,7 +48,7 @@ export function LocationFilter({
       <Chip
         label={value}
         spokenLabel={t('movements.filters.value', { name, value })}
-        icon={MapPin}
+        icon="map-pin"
         isActive={location !== null}
         opensPicker
         onPress={openPicker}

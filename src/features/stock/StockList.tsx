@@ -1,7 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -12,6 +9,7 @@ import { SPACING } from '@/components/theme';
 import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useCreateReelAction } from '@/features/reels/list/use-create-reel-action';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useLastCountNotice, useOpenCountNotice } from './count/use-count-notices';
 import { LocationFilter } from './LocationFilter';
@@ -36,7 +34,7 @@ function StockHeader({ stock: { locations, location }, onLocationChange }: Heade
           <Button
             label={t('names.rename')}
             spokenLabel={`${t('names.rename')} ${locationName}`}
-            icon={Pencil}
+            icon="pencil"
             isLocked={isLocked}
             onPress={() => openRenameSheet('location', { id: location.id, name: locationName })}
           />
@@ -62,7 +60,7 @@ function NoStock(): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={Warehouse}
+      icon="warehouse"
       title={t('stock.empty.title')}
       message={t('stock.empty.message')}
       action={{ ...useCreateReelAction(), variant: 'primary' }}

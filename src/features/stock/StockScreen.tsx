@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/components/layout/LayoutProvider';
@@ -8,6 +7,7 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { CableTypePane } from './cable-type/CableTypeScreen';
 import { CountButton } from './count/CountButton';

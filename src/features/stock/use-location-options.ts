@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { PickerOption } from '@/components/overlays/PickerSheet';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { StockGroup } from './stock-totals';
 

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import Layers from 'lucide-react-native/icons/layers';
 import { memo, type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { TitleBarButton } from '@/components/controls/TitleBarButton';
@@ -13,6 +11,7 @@ import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import type { Template } from '@/utils/database/schema/templates';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { NoTemplates } from './NoTemplates';
 import { useTemplates } from './use-templates';
@@ -56,7 +55,11 @@ export const ApplyTemplateButton = memo(function ApplyTemplateButton({
     runPremium(() => router.navigate('/templates/new'));
   }
 
-  const trigger = { label: t('templates.apply'), icon: Layers, onPress: () => setIsOpen(true) };
+  const trigger = {
+    label: t('templates.apply'),
+    icon: 'layers',
+    onPress: () => setIsOpen(true),
+  } as const;
   return (
     <>
       {isInTitleBar ? (

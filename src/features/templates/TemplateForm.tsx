@@ -1,5 +1,4 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
@@ -13,6 +12,7 @@ import { fillDraft } from '@/features/measure/draft-changes';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Template } from '@/utils/database/schema/templates';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { MAX_TEMPLATE_NAME_LENGTH, saveTemplate } from './templates';

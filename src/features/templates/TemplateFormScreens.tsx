@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { TemplateForm } from './TemplateForm';
 import { useTemplates } from './use-templates';
@@ -33,7 +32,7 @@ export function EditTemplateScreen(): ReactNode {
     return (
       <Screen title={title}>
         <QueryView query={query}>
-          {() => <EmptyState icon={Unlink} title={t('templates.missing')} action={action} />}
+          {() => <EmptyState icon="unlink" title={t('templates.missing')} action={action} />}
         </QueryView>
       </Screen>
     );

@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -19,6 +16,7 @@ import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import type { Template } from '@/utils/database/schema/templates';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { NoTemplates } from './NoTemplates';
 import { deleteTemplate } from './templates';
@@ -57,7 +55,7 @@ function TemplateRow({ template }: { template: Template }): ReactNode {
       </View>
       <IconButton
         label={t('templates.deleteNamed', { name })}
-        icon={Trash}
+        icon="trash"
         color="danger"
         isLocked={isLocked}
         onPress={() => runPremium(confirmDelete)}
@@ -72,7 +70,7 @@ export function TemplatesScreen(): ReactNode {
   const createButton = (
     <Button
       label={t('templates.create')}
-      icon={Plus}
+      icon="plus"
       variant="primary"
       isLocked={isLocked}
       onPress={() => runPremium(() => router.navigate('/templates/new'))}

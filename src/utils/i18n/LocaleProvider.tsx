@@ -1,12 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { createContext, type ReactNode, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { useRequiredContext } from '@/utils/required-context';
 
 import { createFormatters, type Formatters } from './format';
 import { createI18n } from './i18n';
 import { type AppLocale, type LanguagePreference, resolveLocale } from './locale';
+import { TranslationContext } from './use-translation';
 
 const LocaleContext = createContext<(AppLocale & Formatters) | null>(null);
 
@@ -25,7 +25,7 @@ export function LocaleProvider({ preference, children }: LocaleProviderProps): R
 
   return (
     <LocaleContext value={locale}>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      <TranslationContext value={i18n}>{children}</TranslationContext>
     </LocaleContext>
   );
 }

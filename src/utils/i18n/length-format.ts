@@ -1,9 +1,9 @@
 import { createContext, useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { convertFromMm, LENGTH_FRACTION_DIGITS, type LengthUnit } from '@/utils/units';
 
 import { useLocale } from './LocaleProvider';
+import { useTranslation } from './use-translation';
 
 export const LengthUnitContext = createContext<LengthUnit>('m');
 

@@ -1,9 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import { playKeyHaptic } from '../../controls/haptics';
 import { Touchable } from '../../controls/Touchable';
-import { Icon } from '../../display/Icon';
+import { Icon, type IconName } from '../../display/Icon';
 import { Text } from '../../display/Text';
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
 
@@ -12,8 +11,9 @@ const MAX_TEXT_SCALE = 1.4;
 
 interface KeyProps {
   label: string;
-  /** Replaces the label on the key's face. */
-  face?: string | LucideIcon;
+  /** Each of these replaces the label on the key. */
+  face?: string;
+  icon?: IconName;
   variant?: 'number' | 'word' | 'primary';
   /** The number of cells that the key covers in its row or column. */
   span?: number;
@@ -23,6 +23,7 @@ interface KeyProps {
 export function Key({
   label,
   face = label,
+  icon,
   variant = 'number',
   span = 1,
   onPress,
@@ -35,7 +36,7 @@ export function Key({
   }
 
   function renderFace(): ReactNode {
-    if (typeof face !== 'string') return <Icon icon={face} size={26} />;
+    if (icon) return <Icon icon={icon} size={26} />;
     if (variant !== 'number')
       return (
         <Text

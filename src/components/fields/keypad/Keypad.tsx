@@ -1,10 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { MIN_TARGET_SIZE } from '../../theme';
 import type { KeypadKey } from './apply-key';
@@ -64,7 +62,7 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
   const backspaceKey = (
     <Key
       label={t('common.keypad.backspace')}
-      face={Delete}
+      icon="delete"
       onPress={() => pressKey({ type: 'backspace' })}
     />
   );
@@ -106,7 +104,7 @@ export const Keypad = memo(function Keypad({ layout }: { layout: KeypadLayout })
       {hasSideKeys && !showsFractions && (
         <View style={styles.sideKeys}>
           {backspaceKey}
-          <Key label={t('common.keypad.hide')} face={ChevronDown} onPress={finishEditing} />
+          <Key label={t('common.keypad.hide')} icon="chevron-down" onPress={finishEditing} />
           <Key
             label={t('common.keypad.next')}
             variant={layout === 'primaryNext' ? 'primary' : 'word'}

@@ -1,9 +1,8 @@
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/layout/CardList';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ListDivider, ListHeader } from '../list-parts';
 import type { JobPlan } from '../plan/job-plan';
@@ -62,7 +61,7 @@ export function Checklist({ plan, status, header }: ChecklistProps): ReactNode {
       ListEmptyComponent={
         plan.runs.length > 0 || isFinished ? null : (
           <EmptyState
-            icon={ListPlus}
+            icon="list-plus"
             title={t('jobs.plan.emptyTitle')}
             message={t('jobs.plan.emptyMessage')}
           />

@@ -1,6 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CheckMark } from '@/components/display/CheckMark';
 import { Icon } from '@/components/display/Icon';
@@ -8,6 +6,7 @@ import { useSave } from '@/components/use-save';
 import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LengthRow } from '../LengthRow';
 import { recordCut } from '../plan/cut-records';
@@ -61,7 +60,7 @@ export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProp
       onPress={submitCut}
       leading={
         isLocked && !isChecked ? (
-          <Icon icon={Lock} size={LOCK_SIZE} />
+          <Icon icon="lock" size={LOCK_SIZE} />
         ) : (
           <CheckMark shape="checkbox" isChecked={isChecked} />
         )

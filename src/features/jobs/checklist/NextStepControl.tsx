@@ -1,11 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { ProgressBar } from '@/components/display/ProgressBar';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { isDone, type Job, type JobPlan, needsPlanning } from '../plan/job-plan';
 import type { PlanStatus } from '../plan/plan-status';
@@ -33,14 +30,14 @@ export function NextStepControl({ step, job, planner }: NextStepControlProps): R
   const { toggleFinished } = useJobCommands(job);
   switch (step) {
     case 'reopen':
-      return <Button label={t('jobs.finish.reopen')} icon={RotateCcw} onPress={toggleFinished} />;
+      return <Button label={t('jobs.finish.reopen')} icon="rotate-ccw" onPress={toggleFinished} />;
     case 'wait':
       return <ProgressBar label={t('jobs.plan.planning')} fraction={planner.progress} />;
     case 'planAgain':
       return (
         <Button
           label={t('jobs.plan.again')}
-          icon={Scissors}
+          icon="scissors"
           variant="primary"
           onPress={planner.planAgain}
         />
@@ -49,7 +46,7 @@ export function NextStepControl({ step, job, planner }: NextStepControlProps): R
       return (
         <Button
           label={t('jobs.finish.action')}
-          icon={Check}
+          icon="check"
           variant="primary"
           onPress={toggleFinished}
         />

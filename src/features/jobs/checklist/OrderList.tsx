@@ -1,7 +1,4 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -17,6 +14,7 @@ import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Job } from '../plan/job-plan';
 import { updateJob } from '../plan/job-records';
@@ -73,7 +71,7 @@ function OrderSheet({
         ))}
       </CardRows>
       {orders.some((order) => order.otherLocations.length > 0) && (
-        <Button label={t('jobs.order.useAllLocations')} icon={MapPin} onPress={clearLocation} />
+        <Button label={t('jobs.order.useAllLocations')} icon="map-pin" onPress={clearLocation} />
       )}
     </Sheet>
   );
@@ -109,7 +107,7 @@ export function OrderNotice({ job, orders }: OrderListProps): ReactNode {
         ];
   return (
     <ListRow
-      icon={TriangleAlert}
+      icon="triangle-alert"
       title={title}
       subtitle={lines.filter(Boolean).join('\n')}
       isDanger

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { Notice } from '@/components/display/Notice';
@@ -9,6 +8,7 @@ import { Card } from '@/components/layout/Card';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { Row } from '@/components/layout/Row';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { countOpenFlaws, isDone, type JobPlan } from '../plan/job-plan';
 import type { PlanStatus } from '../plan/plan-status';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SegmentBar } from '@/components/display/SegmentBar';
@@ -15,6 +14,7 @@ import { ReelThumbnail } from '@/features/reels/ReelThumbnail';
 import { sumLengthsMm } from '@/features/reservations/reservations';
 import { useReservationFormat } from '@/features/reservations/use-reservations';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LengthRow } from '../LengthRow';
 import { isPending } from '../plan/job-plan';

@@ -1,8 +1,4 @@
-import Cable from 'lucide-react-native/icons/cable';
-import Palette from 'lucide-react-native/icons/palette';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { Notice } from '@/components/display/Notice';
@@ -12,6 +8,7 @@ import { useShowSheet } from '@/components/overlays/SheetHost';
 import { SuggestionField } from '@/features/catalog/SuggestionField';
 import type { JacketColor } from '@/utils/database/schema/reels';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createGroupKey } from '@/utils/text';
 
 import { listCableChoices } from './cable-choices';
@@ -54,7 +51,7 @@ export function CableFields({ cableType, color, error, onChange }: CableFieldsPr
     showSheet((onClosed) => (
       <PickerSheet<string | null>
         title={t('reels.fields.cableType')}
-        options={[...options, { value: null, label: t('jobs.run.newCableType'), icon: Plus }]}
+        options={[...options, { value: null, label: t('jobs.run.newCableType'), icon: 'plus' }]}
         value={cableType}
         onSelect={selectCableType}
         onClosed={onClosed}
@@ -94,7 +91,7 @@ export function CableFields({ cableType, color, error, onChange }: CableFieldsPr
             name: t('reels.fields.cableType'),
             value: typeLabel,
           })}
-          icon={Cable}
+          icon="cable"
           opensPicker
           onPress={openTypePicker}
         />
@@ -105,7 +102,7 @@ export function CableFields({ cableType, color, error, onChange }: CableFieldsPr
               name: t('jobs.run.color'),
               value: formatColor(color),
             })}
-            icon={Palette}
+            icon="palette"
             opensPicker
             onPress={openColorPicker}
           />

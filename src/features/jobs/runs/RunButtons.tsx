@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Grid } from '@/components/layout/Grid';
 import { useShowSheet } from '@/components/overlays/SheetHost';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { JobPlan } from '../plan/job-plan';
 import { RunSheet } from './RunSheet';
@@ -18,13 +16,13 @@ export function RunButtons({ plan }: { plan: JobPlan }): ReactNode {
     <Grid>
       <Button
         label={t('jobs.run.addRuns')}
-        icon={Plus}
+        icon="plus"
         variant={plan.runs.length === 0 ? 'primary' : 'secondary'}
         onPress={() => showSheet((onClosed) => <RunSheet initialPlan={plan} onClosed={onClosed} />)}
       />
       <Button
         label={t('jobs.run.importList')}
-        icon={FileSpreadsheet}
+        icon="file-spreadsheet"
         onPress={() => router.push({ pathname: '/schedule', params: { jobId: plan.job.id } })}
       />
     </Grid>

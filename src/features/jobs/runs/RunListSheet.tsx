@@ -1,7 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -13,6 +10,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createSearchKey, splitSearchWords } from '@/utils/text';
 
 import type { JobPlan } from '../plan/job-plan';
@@ -66,7 +64,7 @@ export function RunListSheet({ initialPlan, onClosed }: RunListSheetProps): Reac
   const deleteButton = (
     <Button
       label={t('jobs.run.deleteAll')}
-      icon={Trash}
+      icon="trash"
       variant="danger"
       onPress={confirmDeletion}
       style={styles.deleteButton}
@@ -84,7 +82,7 @@ export function RunListSheet({ initialPlan, onClosed }: RunListSheetProps): Reac
         renderItem={({ item }) => <RunRow plan={plan} run={item} />}
         ListEmptyComponent={
           <EmptyState
-            icon={SearchX}
+            icon="search-x"
             title={t(runs.length > 0 ? 'common.noMatches' : 'jobs.plan.emptyTitle')}
           />
         }

@@ -1,12 +1,12 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/Confirm';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useRead } from '@/components/use-read';
 import { useSave } from '@/components/use-save';
 import { listNames, type Name } from '@/features/catalog/names';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { trimToNull, truncateText } from '@/utils/text';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 

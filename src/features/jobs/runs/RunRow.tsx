@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LengthRow } from '../LengthRow';
 import { countDoneCuts, type JobPlan, type Run } from '../plan/job-plan';

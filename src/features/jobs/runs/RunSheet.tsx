@@ -1,7 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { LiveRegion } from '@/components/display/LiveRegion';
@@ -15,6 +12,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { countDoneCuts, type JobPlan, type Run } from '../plan/job-plan';
 import { MAX_RUN_TEXT_LENGTH } from '../plan/run-limits';
@@ -80,12 +78,12 @@ export function RunSheet({ initialPlan, run, cableType, onClosed }: RunSheetProp
   const primaryButton = run ? (
     <Button label={t('common.save')} variant="primary" onPress={saveAndClose} />
   ) : (
-    <Button label={t('jobs.run.add')} icon={Plus} variant="primary" onPress={addRun} />
+    <Button label={t('jobs.run.add')} icon="plus" variant="primary" onPress={addRun} />
   );
   const secondaryButton = run ? (
     <Button
       label={t('common.delete')}
-      icon={Trash}
+      icon="trash"
       variant="danger"
       onPress={() => confirmDeletion(run)}
     />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Text } from '@/components/display/Text';
@@ -10,6 +9,7 @@ import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { getCutLengthMm } from '@/features/reservations/cut-length';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { convertToMm } from '@/utils/units';
 
 import { type Job, MAX_SLACK_PERCENT } from '../plan/job-plan';

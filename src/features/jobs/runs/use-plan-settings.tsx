@@ -1,13 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Ruler from 'lucide-react-native/icons/ruler';
-import { useTranslation } from 'react-i18next';
-
+import type { IconName } from '@/components/display/Icon';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useSave } from '@/components/use-save';
 import { listNames } from '@/features/catalog/names';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Job } from '../plan/job-plan';
 import { updateJob } from '../plan/job-records';
@@ -16,7 +13,7 @@ import { SlackSheet } from './SlackSheet';
 
 interface PlanSetting {
   label: string;
-  icon: LucideIcon;
+  icon: IconName;
   /** The setting differs from its default. */
   isActive: boolean;
   onPress: () => void;
@@ -50,15 +47,15 @@ export function usePlanSettings(job: Job): PlanSetting[] {
     ));
   }
 
-  const slack = {
+  const slack: PlanSetting = {
     label: slackLabel ?? t('jobs.slack.add'),
-    icon: Ruler,
+    icon: 'ruler',
     isActive: slackLabel !== null,
     onPress: () => showSheet((onClosed) => <SlackSheet job={job} onClosed={onClosed} />),
   };
-  const location = {
+  const location: PlanSetting = {
     label: job.location === null ? allLabel : t('jobs.location.value', { location: job.location }),
-    icon: MapPin,
+    icon: 'map-pin',
     isActive: job.location !== null,
     onPress: openLocationPicker,
   };

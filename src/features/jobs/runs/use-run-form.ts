@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   type NumberInput,
@@ -8,6 +7,7 @@ import {
 } from '@/components/fields/use-number-input';
 import { useToast } from '@/components/overlays/Toast';
 import { useSave } from '@/components/use-save';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createGroupKey } from '@/utils/text';
 
 import { countDoneCuts, type JobPlan, type Run } from '../plan/job-plan';

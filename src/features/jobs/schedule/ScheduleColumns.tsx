@@ -1,11 +1,10 @@
-import Columns from 'lucide-react-native/icons/columns-3';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { Notice } from '@/components/display/Notice';
 import { ColumnPicker } from '@/components/import/ColumnPicker';
 import { Grid } from '@/components/layout/Grid';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { formatColumnLabel } from '@/utils/spreadsheet/messages';
 
 import { SCHEDULE_FIELDS } from './read/columns';
@@ -26,7 +25,7 @@ export function ScheduleColumns({ draft, layout }: LayoutProps): ReactNode {
         <Notice tone="error" message={t('schedule.missingLengthColumn')} />
       )}
       <ListRow
-        icon={Columns}
+        icon="columns-3"
         title={t('spreadsheets.columns.title')}
         subtitle={source && t('spreadsheets.columns.summary', { source })}
         isExpanded={isExpanded}

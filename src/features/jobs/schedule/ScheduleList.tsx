@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SkippedRow } from '@/components/import/preview-rows';
 import { CardList } from '@/components/layout/CardList';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ListDivider } from '../list-parts';
 import { listPreviewItems, type PreviewItem } from './preview-items';

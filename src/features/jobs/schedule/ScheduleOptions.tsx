@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/display/Notice';
@@ -9,6 +8,7 @@ import { OutcomeCounts } from '@/components/import/OutcomeCounts';
 import { SheetSelection } from '@/components/import/SheetSelection';
 import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { describeOmissions, formatExceededLimit } from './read/messages';
 import { ScheduleColumns } from './ScheduleColumns';

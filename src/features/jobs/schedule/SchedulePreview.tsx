@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -9,6 +7,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
 import { useToast } from '@/components/overlays/Toast';
 import { useSave } from '@/components/use-save';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { ScheduleFile } from './read/read-schedule-file';
 import { saveSchedule, type ScheduleTarget } from './schedule-records';
@@ -44,7 +43,7 @@ export function SchedulePreview({ file, target, onChooseFile }: SchedulePreviewP
     <Screen
       title={t('spreadsheets.preview.title')}
       isScrollable={false}
-      trailing={<IconButton label={chooseLabel} icon={FolderOpen} onPress={onChooseFile} />}
+      trailing={<IconButton label={chooseLabel} icon="folder-open" onPress={onChooseFile} />}
       aside={isWide && options}
       footer={
         <Button

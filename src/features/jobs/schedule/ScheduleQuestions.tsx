@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { QuestionCard } from '@/components/import/QuestionCard';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { formatColumnLabel, formatColumnSample, formatNames } from '@/utils/spreadsheet/messages';
 
 import { usePlanFormat } from '../use-plan-format';

@@ -1,8 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useLocalSearchParams } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { FileStep } from '@/components/import/FileStep';
@@ -11,6 +9,7 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { useToast } from '@/components/overlays/Toast';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { readPastedRows, readScheduleFile } from './read/read-schedule-file';
 import { readScheduleTarget } from './schedule-records';
@@ -61,7 +60,7 @@ export function ScheduleScreen(): ReactNode {
       state={state}
       onChooseFile={chooseFile}
     >
-      <Button icon={ClipboardPaste} label={t('schedule.paste')} onPress={pasteRows} />
+      <Button icon="clipboard-paste" label={t('schedule.paste')} onPress={pasteRows} />
     </FileStep>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { UnknownType } from './type-matches';
 import type { ScheduleDraft } from './use-schedule-draft';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PreviewRow } from '@/components/import/preview-rows';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { RunDraft } from '../plan/run-records';
 import { usePlanFormat } from '../use-plan-format';

@@ -1,6 +1,3 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
 import { usageTable } from '@/features/reports/csv/usage-table';
@@ -24,7 +21,7 @@ export function ShareJobButton({
   const { t } = format;
 
   const usageOption: ShareOption = {
-    icon: FileText,
+    icon: 'file-text',
     title: t('reports.kinds.usage.title'),
     subtitle: t('reports.job.usageHint'),
     onShare: () =>
@@ -33,7 +30,7 @@ export function ShareJobButton({
       ),
   };
   const cutListOption: ShareOption = {
-    icon: ListChecks,
+    icon: 'list-checks',
     title: t('reports.kinds.cutList.title'),
     subtitle: t('reports.job.cutListHint'),
     onShare: () =>
@@ -43,7 +40,7 @@ export function ShareJobButton({
       }),
   };
   const csvOption: ShareOption = {
-    icon: FileSpreadsheet,
+    icon: 'file-spreadsheet',
     title: t('reports.job.csv'),
     subtitle: t('reports.job.csvHint'),
     onShare: () => startExport(usageTable, 'shareSheet'),

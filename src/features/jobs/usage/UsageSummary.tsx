@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LengthText } from '@/components/display/LengthText';
@@ -8,6 +7,7 @@ import { CardRows } from '@/components/layout/CardRows';
 import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/components/theme';
 import { DateRangeControl } from '@/features/movements/filters/DateRangeControl';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { UsageState } from './use-job-usage';
 

@@ -1,6 +1,4 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/layout/EmptyState';
 import { List } from '@/components/layout/List';
@@ -9,6 +7,7 @@ import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-s
 import { getRowPlacement, MovementRow } from '@/features/movements/history/MovementRow';
 import { type ListedMovement, listMovements } from '@/features/movements/queries';
 import { useDatabasePages } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ListHeader } from '../list-parts';
 import type { UsageState } from './use-job-usage';
@@ -37,7 +36,7 @@ export function UseList({
   const allTimeAction = { label: t('jobs.usage.showAllTime'), onPress: () => setDateRange(null) };
   const emptyState = (
     <EmptyState
-      icon={ReceiptText}
+      icon="receipt-text"
       title={t(dateRange ? 'jobs.usage.noneInRange' : 'jobs.usage.none')}
       message={t('jobs.usage.hint')}
       action={dateRange ? allTimeAction : undefined}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, View } from 'react-native';
+
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { MeasureForm } from '../use-measure-form';
 import { buildMarksScene, buildWeightScene } from './end-scenes';

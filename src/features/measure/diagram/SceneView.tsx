@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { FONTS, useColors } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { MeasureField } from '../fields';
 import { Highlight } from './Highlight';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BigLength } from '@/components/display/BigLength';
 import { Text } from '@/components/display/Text';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { hasEntry } from '../draft-changes';
 import { isEstimate } from '../range';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
 import { createThemedStyles, SPACING, useColors } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getLengthRange, getVerdict, type LengthWithMargins, roundRangeOutward } from '../range';
 import { useRangeFormat } from '../use-range-format';

@@ -1,9 +1,7 @@
-import Layers2 from 'lucide-react-native/icons/layers-2';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { TopLayerFraction } from '../draft';
 import { isWindingMethod } from '../fields';
@@ -24,7 +22,7 @@ export const RangeHint = memo(function RangeHint({ step, actions }: RangeHintPro
   return (
     <ListRow
       title={t(`measure.steps.${step}`)}
-      icon={Lightbulb}
+      icon="lightbulb"
       onPress={() => actions.setOpenSheet(step)}
     />
   );
@@ -43,7 +41,7 @@ const TopLayerButton = memo(function TopLayerButton({
     <ListRow
       title={t('measure.topLayer.title')}
       subtitle={formatFraction(fraction)}
-      icon={Layers2}
+      icon="layers-2"
       onPress={() => actions.setOpenSheet('topLayer')}
     />
   );

@@ -1,12 +1,8 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 /** The result stays pinned above the keypad, so its text cannot grow without limit. */
 export const MAX_RESULT_TEXT_SCALE = 1.15;
 
 export const VERDICT_STYLES = {
-  enough: { icon: CircleCheck, color: 'good' },
-  tight: { icon: TriangleAlert, color: 'text' },
-  short: { icon: CircleX, color: 'danger' },
+  enough: { icon: 'circle-check', color: 'good' },
+  tight: { icon: 'triangle-alert', color: 'text' },
+  short: { icon: 'circle-x', color: 'danger' },
 } as const;

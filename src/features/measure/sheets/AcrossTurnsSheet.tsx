@@ -1,5 +1,4 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveRegion } from '@/components/display/LiveRegion';
@@ -9,6 +8,7 @@ import { useNumberInput } from '@/components/fields/use-number-input';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { removeFloatNoise } from '@/utils/rounding';
 import { convertToMm, DIMENSION_UNITS, isImperialUnit, type Unit } from '@/utils/units';
 

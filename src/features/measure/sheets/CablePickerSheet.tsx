@@ -1,7 +1,4 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -18,6 +15,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { createThemedStyles, SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type CableChoice, type CableFamily, hasCableSize } from '../cable-choices';
 import { applyCable } from '../draft-changes';
@@ -79,7 +77,7 @@ export function CablePickerSheet({ form, onApply, onClosed }: MeasureSheetProps)
       <ScrollView contentContainerStyle={styles.sizes}>
         <Button
           label={t('measure.cablePicker.allFamilies')}
-          icon={ArrowLeft}
+          icon="arrow-left"
           onPress={() => setOpenFamily(null)}
         />
         <Grid minCellWidth={84} maxColumnCount={3}>
@@ -126,7 +124,7 @@ export function CablePickerSheet({ form, onApply, onClosed }: MeasureSheetProps)
             renderItem={({ item }) => renderItem(item)}
             ListEmptyComponent={
               <EmptyState
-                icon={SearchX}
+                icon="search-x"
                 title={t('common.noMatches')}
                 message={t('measure.cablePicker.noMatches')}
               />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -11,6 +10,7 @@ import { Row } from '@/components/layout/Row';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { createThemedStyles, SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { buildTopLayerScene, TOP_LAYER_SCENE_SIZE } from '../diagram/detail-scenes';
 import { SceneView } from '../diagram/SceneView';

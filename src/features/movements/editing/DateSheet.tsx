@@ -1,7 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { Text } from '@/components/display/Text';
@@ -10,6 +8,7 @@ import { useSheet } from '@/components/overlays/use-sheet';
 import type { Entry } from '@/features/ledger/entries';
 import { type EntryDate, findMeasurementOnDay } from '@/features/ledger/placement';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { DayPicker } from '../DayPicker';
 import { createDayRange, createLastSevenDaysRange, listDays } from '../filters/date-range';
@@ -90,7 +89,7 @@ export function DateSheet({
             />
           ))}
         <ListRow
-          icon={Calendar}
+          icon="calendar"
           title={t('movements.days.earlier')}
           onPress={() => setShowsCalendar(true)}
         />

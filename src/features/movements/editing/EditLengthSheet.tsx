@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NumberField } from '@/components/fields/NumberField';
 import { useLengthInput } from '@/components/fields/use-number-input';
@@ -9,6 +8,7 @@ import { redoCalibration, reviseAmount } from '@/features/ledger/revisions';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { DateButton, NoteRow } from './detail-controls';
 import { PreviewText } from './previews';

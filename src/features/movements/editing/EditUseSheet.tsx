@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { previewUse } from '@/features/ledger/preview';
 import { getBilledMm } from '@/features/ledger/returns';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ReturnButton } from '../offcuts/ReturnButton';
 import { UndoReturnButton } from '../offcuts/UndoReturnButton';

@@ -1,7 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
@@ -10,6 +7,7 @@ import { setMovementRemoved } from '@/features/ledger/corrections';
 import { isRemovable } from '@/features/ledger/entries';
 import { getEntryContext, previewEntry } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useBatchUndo } from '../use-batch-undo';
 import { useUndoToast } from '../use-undo';
@@ -63,7 +61,7 @@ export function RemovalControls({ editor, hasReturns = false }: RemovalControlsP
         <>
           <Button
             variant="danger"
-            icon={Trash}
+            icon="trash"
             label={t(
               movement.type === 'used' ? 'movements.edit.removeUse' : 'movements.edit.removeEntry',
             )}
@@ -77,7 +75,7 @@ export function RemovalControls({ editor, hasReturns = false }: RemovalControlsP
       {batch && (
         <Button
           variant="danger"
-          icon={Undo}
+          icon="undo-2"
           label={t(`movements.batch.actions.${batch.type}`)}
           onPress={() => undoAction(batch.id)}
         />

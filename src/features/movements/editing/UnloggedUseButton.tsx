@@ -1,12 +1,11 @@
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { useRead } from '@/components/use-read';
 import { getUnloggedMm, type UseAmount } from '@/features/ledger/entries';
 import { readHistories } from '@/features/ledger/history-records';
 import type { Movement } from '@/utils/database/schema/movements';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { getDisplayedLengthMm } from '@/utils/units';
 
 import type { EntryDetails } from './use-entry-details';
@@ -38,6 +37,6 @@ export function UnloggedUseButton({
   }
 
   return (
-    <Button icon={History} label={t('movements.edit.isUnlogged')} onPress={chooseEarlierDate} />
+    <Button icon="history" label={t('movements.edit.isUnlogged')} onPress={chooseEarlierDate} />
   );
 }

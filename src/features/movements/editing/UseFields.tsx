@@ -1,7 +1,4 @@
-import Hash from 'lucide-react-native/icons/hash';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -10,6 +7,7 @@ import { Grid } from '@/components/layout/Grid';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { MarkSpanChoice } from '@/features/measure/MarkSpanChoice';
 import { UnitSelector } from '@/features/measure/UnitSelector';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { LENGTH_UNITS } from '@/utils/units';
 
 import { JobAndDateRow, NoteRow } from './detail-controls';
@@ -88,7 +86,7 @@ export function UseFields({
         {reelIds.length === 1 && (
           <Button
             label={t(isByMarks ? 'reels.use.byLength' : 'reels.use.byMark')}
-            icon={isByMarks ? Ruler : Hash}
+            icon={isByMarks ? 'ruler' : 'hash'}
             onPress={() => setIsByMarks(!isByMarks)}
           />
         )}

@@ -1,6 +1,5 @@
 import { isToday } from 'date-fns/isToday';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
@@ -14,6 +13,7 @@ import { EMPTY_STATE } from '@/features/ledger/replay';
 import type { Session } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useDayFormat } from '../use-day-format';
 import { UsePreview } from './previews';

@@ -1,10 +1,5 @@
 // The controls for the job, date and note of an entry. Each sits inside the entry's `Sheet`.
-import Calendar from 'lucide-react-native/icons/calendar';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import Pencil from 'lucide-react-native/icons/pencil';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -18,6 +13,7 @@ import { RADIUS } from '@/components/theme';
 import { useRead } from '@/components/use-read';
 import { JobPickerSheet } from '@/features/catalog/JobPickerSheet';
 import { readHistories } from '@/features/ledger/history-records';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useDayFormat } from '../use-day-format';
 import { DateSheet } from './DateSheet';
@@ -36,7 +32,7 @@ function JobControl({ details: { job, setJob } }: { details: EntryDetails }): Re
     <View style={[styles.job, fill, { flexBasis: MIN_JOB_WIDTH * fontScale }]}>
       <Button
         variant="plain"
-        icon={HardHat}
+        icon="hard-hat"
         label={label}
         spokenLabel={t('movements.filters.value', { name: t('reels.fields.job'), value: label })}
         onPress={() =>
@@ -45,7 +41,7 @@ function JobControl({ details: { job, setJob } }: { details: EntryDetails }): Re
         style={[styles.jobButton, job !== '' && styles.clearableJobButton]}
       />
       {job !== '' && (
-        <IconButton label={t('movements.edit.clearJob')} icon={X} onPress={() => setJob('')} />
+        <IconButton label={t('movements.edit.clearJob')} icon="x" onPress={() => setJob('')} />
       )}
     </View>
   );
@@ -84,7 +80,7 @@ export function DateButton({ details, reelIds, sequence }: DateButtonProps): Rea
 
   return (
     <Button
-      icon={Calendar}
+      icon="calendar"
       label={formatDay(day)}
       spokenLabel={t('movements.filters.value', {
         name: t('movements.days.title'),
@@ -124,7 +120,7 @@ export function NoteRow({
       <Grid>
         {!isOpen && (
           <Button
-            icon={Pencil}
+            icon="pencil"
             label={t('movements.edit.addNote')}
             onPress={() => setIsOpen(true)}
           />

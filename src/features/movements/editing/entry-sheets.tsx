@@ -1,6 +1,5 @@
 // The sheets of the entries that have no length to edit.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -9,6 +8,7 @@ import { setMovementRemoved } from '@/features/ledger/corrections';
 import { isRemovable } from '@/features/ledger/entries';
 import { previewEntry, previewUse } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { MovementSummary } from '../history/MovementRow';
 import { useDayFormat } from '../use-day-format';

@@ -1,12 +1,12 @@
 // What a sheet says about its effect before Confirm.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LiveRegion } from '@/components/display/LiveRegion';
 import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
 import type { UseEffect } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useUnloggedFormat } from '../use-unlogged-format';
 

@@ -1,6 +1,5 @@
 // What the use sheet says before Confirm about a pull from several reels.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/display/Notice';
@@ -9,6 +8,7 @@ import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/components/theme';
 import type { UseAmount } from '@/features/ledger/entries';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { PreviewText } from './previews';
 import { isShort, type ReelOutcome } from './use-save-use';

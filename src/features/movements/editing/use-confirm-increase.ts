@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@/components/overlays/Confirm';
 import { getCapacityMm } from '@/features/measure/jacket-marks';
 import type { Measurement } from '@/features/measure/measurement';
 import { isEstimate, WINDING_ERROR } from '@/features/measure/range';
 import type { LedgerState } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /**
  * Returns a function that resolves to whether `measurement` may be saved. It asks only about a

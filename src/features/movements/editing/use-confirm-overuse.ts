@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@/components/overlays/Confirm';
 import type { EntryEffect, UseEffect } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /** Each resolves to whether the change may be saved, and asks only about an overuse. */
 interface OveruseQuestions {

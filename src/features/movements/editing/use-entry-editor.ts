@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { type SheetController, useSheet } from '@/components/overlays/use-sheet';
@@ -9,6 +8,7 @@ import { type EntryContext, getEntryContext } from '@/features/ledger/preview';
 import { getEntry } from '@/features/ledger/revisions';
 import type { BatchType } from '@/utils/database/schema/batches';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type EntryDetails, useEntryDetails } from './use-entry-details';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type NumberInput, useNumberInput } from '@/components/fields/use-number-input';
 import type { UseAmount } from '@/features/ledger/entries';
@@ -17,6 +16,7 @@ import { useSettings } from '@/features/settings/SettingsProvider';
 import { useRememberUnit } from '@/features/settings/use-remember-unit';
 import type { JacketMark, LedgerState } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { type LengthUnit, MAX_LENGTH_MM } from '@/utils/units';
 
 export interface MarkInput {

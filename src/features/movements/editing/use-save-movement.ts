@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { SheetController } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
 import { type RecordedMovement, undoMovement } from '@/features/ledger/corrections';
 import type { Transaction } from '@/utils/database/database';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useUndoToast } from '../use-undo';
 

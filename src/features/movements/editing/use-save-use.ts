@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@/components/overlays/Confirm';
 import type { SheetController } from '@/components/overlays/use-sheet';
 import { useSave } from '@/components/use-save';
@@ -8,6 +6,7 @@ import type { UseEffect } from '@/features/ledger/preview';
 import { recordPull } from '@/features/ledger/pull';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useBatchUndo } from '../use-batch-undo';
 import { useConfirmOveruse } from './use-confirm-overuse';

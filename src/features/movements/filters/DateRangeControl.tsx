@@ -1,8 +1,4 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -11,6 +7,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { createThemedStyles, RADIUS } from '@/components/theme';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type DateRange, getCalendarUnit, shiftRange } from './date-range';
 import { DateRangeSheet } from './DateRangeSheet';
@@ -57,7 +54,7 @@ export function DateRangeControl({ value, onChange }: DateRangeControlProps): Re
   const rangeButton = (
     <Button
       variant="plain"
-      icon={Calendar}
+      icon="calendar"
       label={label}
       spokenLabel={t('movements.filters.value', { name: t('movements.dates.title'), value: label })}
       onPress={openSheet}
@@ -72,7 +69,7 @@ export function DateRangeControl({ value, onChange }: DateRangeControlProps): Re
         {value && (
           <IconButton
             label={t('movements.dates.earlier')}
-            icon={ChevronLeft}
+            icon="chevron-left"
             onPress={() => onChange(shiftRange(value, -1))}
           />
         )}
@@ -80,7 +77,7 @@ export function DateRangeControl({ value, onChange }: DateRangeControlProps): Re
         {value && (
           <IconButton
             label={t('movements.dates.later')}
-            icon={ChevronRight}
+            icon="chevron-right"
             onPress={() => onChange(shiftRange(value, 1))}
           />
         )}

@@ -1,12 +1,11 @@
-import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { DayPicker } from '../DayPicker';
 import {
@@ -47,7 +46,7 @@ export function DateRangeSheet({ value, onChange, onClosed }: DateRangeSheetProp
       <Sheet controller={sheet} title={t('movements.dates.title')}>
         {/* First, because the day picker inherits the scroll offset of this list. */}
         <ListRow
-          icon={Calendar}
+          icon="calendar"
           title={t('movements.dates.custom')}
           onPress={() => setCustomRange(value ?? createDayRange(Date.now()))}
         />

@@ -1,13 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { ListRow } from '@/components/controls/ListRow';
+import type { IconName } from '@/components/display/Icon';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { type PickerOption, PickerSheet } from '@/components/overlays/PickerSheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useToast } from '@/components/overlays/Toast';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 export interface FilterProps<Value> {
   /** Null while the filter is not applied. */
@@ -17,7 +17,7 @@ export interface FilterProps<Value> {
 
 interface FilterControlProps<Value> extends FilterProps<Value> {
   name: string;
-  icon: LucideIcon;
+  icon: IconName;
   /** The label of the option that clears the filter. */
   allLabel: string;
   /** Called when the picker opens, so that a long list does not delay the screen. */

@@ -1,13 +1,10 @@
-import Disc from 'lucide-react-native/icons/disc-2';
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PickerOption } from '@/components/overlays/PickerSheet';
 import { listNames, NO_NAME_ID } from '@/features/catalog/names';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { MOVEMENT_TYPES, type MovementType } from '@/utils/database/schema/movements';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { listLoggedReels } from '../queries';
 import { FilterControl, type FilterProps } from './FilterControl';
@@ -17,7 +14,7 @@ export function TypeFilter(props: FilterProps<MovementType>): ReactNode {
   return (
     <FilterControl
       name={t('movements.filters.type')}
-      icon={ListFilter}
+      icon="list-filter"
       allLabel={t('movements.filters.allTypes')}
       listOptions={() =>
         MOVEMENT_TYPES.map((type) => ({ value: type, label: t(`movements.types.${type}`) }))
@@ -50,7 +47,7 @@ export function ReelFilter(props: FilterProps<string>): ReactNode {
   return (
     <FilterControl
       name={t('movements.filters.reel')}
-      icon={Disc}
+      icon="disc-2"
       allLabel={t('movements.filters.allReels')}
       listOptions={listOptions}
       {...props}
@@ -74,7 +71,7 @@ export function JobFilter(props: FilterProps<number>): ReactNode {
   return (
     <FilterControl
       name={t('reels.fields.job')}
-      icon={Tag}
+      icon="tag"
       allLabel={t('movements.filters.allJobs')}
       listOptions={listOptions}
       {...props}

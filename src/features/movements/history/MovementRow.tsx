@@ -1,14 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Copy from 'lucide-react-native/icons/copy';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Plus from 'lucide-react-native/icons/plus';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Scissors from 'lucide-react-native/icons/scissors';
-import Truck from 'lucide-react-native/icons/truck';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
@@ -18,20 +9,21 @@ import { CardSegment } from '@/components/layout/CardSegment';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useDayFormat } from '../use-day-format';
 import { type MovementTexts, useMovementFormat } from './use-movement-texts';
 
 const TYPE_ICONS = {
-  created: Plus,
-  used: Scissors,
-  corrected: CheckCheck,
-  remeasured: Ruler,
-  duplicated: Copy,
-  moved: Truck,
-  counted: ClipboardCheck,
-  missing: MapPinOff,
-};
+  created: 'plus',
+  used: 'scissors',
+  corrected: 'check-check',
+  remeasured: 'ruler',
+  duplicated: 'copy',
+  moved: 'truck',
+  counted: 'clipboard-check',
+  missing: 'map-pin-off',
+} as const;
 
 interface RowContentProps extends MovementTexts {
   movement: NamedMovement;

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { NamedMovement } from '@/features/ledger/corrections';
 import { getUnloggedMm } from '@/features/ledger/entries';
 import type { OriginalInputs, UseMarks } from '@/utils/database/schema/movements';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { convertFromMm, getDisplayedLengthMm } from '@/utils/units';
 
 import { useDayFormat } from '../use-day-format';

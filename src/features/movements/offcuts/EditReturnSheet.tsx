@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/overlays/Sheet';
 import type { NamedMovement } from '@/features/ledger/corrections';
@@ -7,6 +6,7 @@ import { previewEntry } from '@/features/ledger/preview';
 import { getBilledMm } from '@/features/ledger/returns';
 import { reviseAmount } from '@/features/ledger/revisions';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { roundLengthMm } from '@/utils/units';
 
 import { NoteRow } from '../editing/detail-controls';

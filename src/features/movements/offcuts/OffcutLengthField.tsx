@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NumberField } from '@/components/fields/NumberField';
 import type { NumberInput } from '@/components/fields/use-number-input';
 import type { NamedMovement } from '@/features/ledger/corrections';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { PreviewText } from '../editing/previews';
 import { useDayFormat } from '../use-day-format';

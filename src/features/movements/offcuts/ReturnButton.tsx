@@ -1,9 +1,8 @@
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { useShowSheet } from '@/components/overlays/SheetHost';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ReturnSheet, type ReturnSheetProps } from './ReturnSheet';
 
@@ -12,7 +11,7 @@ export function ReturnButton(props: Omit<ReturnSheetProps, 'onClosed'>): ReactNo
   const showSheet = useShowSheet();
   return (
     <Button
-      icon={Undo}
+      icon="undo-2"
       label={t('offcuts.return')}
       onPress={() => showSheet((onClosed) => <ReturnSheet {...props} onClosed={onClosed} />)}
     />

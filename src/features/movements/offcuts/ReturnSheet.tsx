@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -11,6 +10,7 @@ import { returnOffcut } from '@/features/ledger/offcuts';
 import { getBilledMm } from '@/features/ledger/returns';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { truncateText } from '@/utils/text';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 

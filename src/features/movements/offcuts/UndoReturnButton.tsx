@@ -1,11 +1,10 @@
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { useConfirm } from '@/components/overlays/Confirm';
 import type { Offcut } from '@/features/ledger/offcuts';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useUndoReturn } from './use-undo-return';
 
@@ -38,7 +37,7 @@ export function UndoReturnButton({ offcut, onConfirmed }: UndoReturnButtonProps)
   return (
     <Button
       variant="danger"
-      icon={Undo}
+      icon="undo-2"
       label={t('offcuts.undo.action', values)}
       onPress={confirmUndo}
     />

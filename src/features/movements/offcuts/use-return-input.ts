@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { type NumberInput, useLengthInput } from '@/components/fields/use-number-input';
 import { getUseOutcome } from '@/features/ledger/remaining-length';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { roundLengthMm } from '@/utils/units';
 
 /** The length of an offcut, up to `availableMm`. Typing that limit as displayed returns all of it. */

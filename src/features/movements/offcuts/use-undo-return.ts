@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '@/components/overlays/Toast';
 import { useSave } from '@/components/use-save';
 import { undoReturn } from '@/features/ledger/offcuts';
 import { removeFiles } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /** Returns a function that undoes the return which created `reelId`. The caller checks for premium. */
 export function useUndoReturn(): (reelId: string) => Promise<void> {

@@ -1,19 +1,12 @@
 import { router } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
 import { Grid } from '@/components/layout/Grid';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Reel } from '@/utils/database/schema/reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 import { useArchiveReels } from '../use-archive-reels';
@@ -32,7 +25,7 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
         <Notice message={t('reels.detail.archived')} />
         <Button
           label={t('reels.actions.unarchive')}
-          icon={ArchiveRestore}
+          icon="archive-restore"
           variant="primary"
           size="large"
           isLocked={isLocked}
@@ -47,7 +40,7 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
       {isEmpty && (
         <Button
           label={t('reels.actions.replace')}
-          icon={RefreshCw}
+          icon="refresh-cw"
           variant="primary"
           size="large"
           isLocked={isLocked}
@@ -56,7 +49,7 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
       )}
       <Button
         label={t('reels.actions.use')}
-        icon={Scissors}
+        icon="scissors"
         variant={isEmpty ? 'secondary' : 'primary'}
         size={isEmpty ? 'regular' : 'large'}
         isLocked={isLocked}
@@ -65,25 +58,25 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
       <Grid maxColumnCount={2}>
         <Button
           label={t('reels.actions.correct')}
-          icon={CheckCheck}
+          icon="check-check"
           isLocked={isLocked}
           onPress={() => openSheet('correct', reel)}
         />
         <Button
           label={t('reels.actions.remeasure')}
-          icon={Ruler}
+          icon="ruler"
           isLocked={isLocked}
           onPress={() => openSheet('remeasure', reel)}
         />
         <Button
           label={t('reels.actions.duplicate')}
-          icon={Copy}
+          icon="copy"
           isLocked={isLocked}
           onPress={() => runPremium(() => duplicateReel(reel))}
         />
         <Button
           label={t('common.edit')}
-          icon={Pencil}
+          icon="pencil"
           isLocked={isLocked}
           onPress={() => runPremium(() => router.navigate(`/reels/${reel.id}/edit`))}
         />

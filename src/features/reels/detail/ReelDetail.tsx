@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { memo, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
@@ -16,6 +15,7 @@ import { listMovements } from '@/features/movements/queries';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabasePages } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { MissingReel } from '../MissingReel';
 import { ReelActions } from './ReelActions';

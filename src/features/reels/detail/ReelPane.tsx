@@ -1,10 +1,9 @@
-import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ReelDetail, ReelOverview } from './ReelDetail';
 import { ReelTitleButtons } from './ReelTitleButtons';
@@ -22,7 +21,7 @@ export function ReelPane({ openReel: { reelId, query }, hasTitle }: ReelPaneProp
   if (reelId === undefined) {
     return (
       <EmptyState
-        icon={Pointer}
+        icon="pointer"
         title={t('reels.list.select')}
         message={t('reels.list.selectHint')}
       />

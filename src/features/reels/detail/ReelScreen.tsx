@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { ReelSheetHost } from '../sheets/ReelSheetHost';

@@ -1,6 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
@@ -19,6 +17,7 @@ import {
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ReelBadge } from '../ReelBadge';
 import { ReelThumbnail } from '../ReelThumbnail';
@@ -91,7 +90,7 @@ function SourceRow({ reel }: { reel: Reel }): ReactNode {
           <Text variant="strong" size={17}>
             {label}
           </Text>
-          <Icon icon={ChevronRight} size={22} />
+          <Icon icon="chevron-right" size={22} />
         </Touchable>
       )}
     </View>

@@ -1,9 +1,8 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/controls/IconButton';
 import type { Reel } from '@/utils/database/schema/reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ShareReelButton } from '../reports/ShareReelButton';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
@@ -17,7 +16,7 @@ export function ReelTitleButtons({ reel }: { reel: Reel }): ReactNode {
       <ShareReelButton reel={reel} />
       <IconButton
         label={t('reels.actions.more')}
-        icon={Ellipsis}
+        icon="ellipsis"
         onPress={() => openSheet('menu', reel)}
       />
     </>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { Notice } from '@/components/display/Notice';
@@ -9,6 +8,7 @@ import { listNames } from '@/features/catalog/names';
 import { SuggestionField } from '@/features/catalog/SuggestionField';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 const MAX_SIMILAR_COUNT = 4;
 

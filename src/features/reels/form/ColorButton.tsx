@@ -1,6 +1,4 @@
-import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
@@ -13,6 +11,7 @@ import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { createThemedStyles, SPACING } from '@/components/theme';
 import { JACKET_COLORS, type JacketColor } from '@/utils/database/schema/reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 const SWATCH_SIZE = 38;
 const MIN_OPTION_WIDTH = 140;
@@ -89,7 +88,7 @@ export function ColorButton({
       {color ? (
         <ReelGauge fraction={1} size={SWATCH_SIZE} color={color} />
       ) : (
-        <Icon icon={Palette} size={22} />
+        <Icon icon="palette" size={22} />
       )}
       <Text variant="strong">{value ?? name}</Text>
     </Touchable>

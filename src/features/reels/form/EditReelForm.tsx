@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { useLayout } from '@/components/layout/LayoutProvider';
@@ -15,6 +14,7 @@ import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { editReel } from '../operations';

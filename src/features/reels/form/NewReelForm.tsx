@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Notice } from '@/components/display/Notice';
@@ -17,6 +16,7 @@ import { RangeHint, TopLayerRow } from '@/features/measure/result/RangeHint';
 import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { ApplyTemplateButton } from '@/features/templates/ApplyTemplateButton';
 import { useFileService } from '@/utils/files/file-service-context';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 import { truncateText } from '@/utils/text';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';

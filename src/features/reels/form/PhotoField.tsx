@@ -1,12 +1,9 @@
-import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
 import { Grid } from '@/components/layout/Grid';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Photo } from '../photos/photo-files';
 import { PhotoImage } from '../photos/PhotoImage';
@@ -31,17 +28,17 @@ export function PhotoField({ photo, picker, onRemove }: PhotoFieldProps): ReactN
       <Grid maxColumnCount={2}>
         <Button
           label={t('reelForm.photo.take')}
-          icon={Camera}
+          icon="camera"
           isDisabled={status === 'picking'}
           onPress={() => pickPhoto(takePhoto)}
         />
         <Button
           label={t('reelForm.photo.choose')}
-          icon={ImageIcon}
+          icon="image"
           isDisabled={status === 'picking'}
           onPress={() => pickPhoto(choosePhoto)}
         />
-        {photo && <Button label={t('reelForm.photo.remove')} icon={Trash} onPress={onRemove} />}
+        {photo && <Button label={t('reelForm.photo.remove')} icon="trash" onPress={onRemove} />}
       </Grid>
       {(status === 'denied' || status === 'failed') && (
         <Notice tone="error" message={t(`reelForm.photo.${status}`)} />

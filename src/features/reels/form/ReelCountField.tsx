@@ -1,7 +1,4 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -10,6 +7,7 @@ import { NumberField, type NumberFieldProps } from '@/components/fields/NumberFi
 import { type NumberReading, useNumberReader } from '@/components/fields/use-number-input';
 import { useControlFill } from '@/components/surface';
 import { RADIUS } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { isValidReelCount, MAX_NEW_REEL_COUNT } from '../new-reels';
 
@@ -37,13 +35,13 @@ export function ReelCountField({ hasReference, ...fieldProps }: ReelCountFieldPr
     <View style={[styles.stepper, fill]}>
       <IconButton
         label={t('reelForm.count.decrease')}
-        icon={Minus}
+        icon="minus"
         isDisabled={!isValidReelCount(reelCount - 1)}
         onPress={() => fieldProps.onChangeText(String(reelCount - 1))}
       />
       <IconButton
         label={t('reelForm.count.increase')}
-        icon={Plus}
+        icon="plus"
         isDisabled={!isValidReelCount(reelCount + 1)}
         onPress={() => fieldProps.onChangeText(String(reelCount + 1))}
       />

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/fields/TextField';
 import { Screen } from '@/components/layout/Screen';
@@ -13,6 +12,7 @@ import { NoteRow } from '@/features/movements/editing/detail-controls';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import type { Database } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
 import { CableTypeField } from './CableTypeField';

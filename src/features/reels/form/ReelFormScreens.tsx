@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { MissingReel } from '../MissingReel';
 import { useReel } from '../use-reel';

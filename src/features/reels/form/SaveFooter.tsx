@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/controls/Button';
@@ -10,6 +9,7 @@ import { SPACING } from '@/components/theme';
 import { isEstimate, type LengthWithMargins } from '@/features/measure/range';
 import { RangeBar } from '@/features/measure/result/RangeBar';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /** With the range bar under it, the length is as tall as the button. */
 const LENGTH_FONT_SIZES = { estimate: 31, known: 40 };

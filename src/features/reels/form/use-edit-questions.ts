@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/components/use-read';
 import { readHistory } from '@/features/ledger/history-records';
 import { countPastUses } from '@/features/ledger/past-uses';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createGroupKey } from '@/utils/text';
 
 import type { ReelEdit } from '../operations';

@@ -1,11 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/display/Icon';
 import { createThemedStyles, SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useCreateReelAction } from './use-create-reel-action';
 
@@ -26,8 +24,8 @@ export function AddReelButton({ location }: { location?: string }): ReactNode {
       onPress={onPress}
       style={styles.button}
     >
-      <Icon icon={Plus} color="onAccent" size={34} />
-      {isLocked && <Icon icon={Lock} color="onAccent" size={16} />}
+      <Icon icon="plus" color="onAccent" size={34} />
+      {isLocked && <Icon icon="lock" color="onAccent" size={16} />}
     </Touchable>
   );
 }

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
-import Disc from 'lucide-react-native/icons/disc-3';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useCreateReelAction } from './use-create-reel-action';
 
@@ -18,14 +16,14 @@ export function NoReels(): ReactNode {
   return (
     <View style={styles.container}>
       <EmptyState
-        icon={Disc}
+        icon="disc-3"
         title={t('reels.empty.title')}
         message={t('reels.empty.message')}
         action={useCreateReelAction()}
       />
       <Button
         label={t('reels.list.import')}
-        icon={FileSpreadsheet}
+        icon="file-spreadsheet"
         isLocked={isLocked}
         onPress={() => runPremium(() => router.navigate('/import'))}
       />

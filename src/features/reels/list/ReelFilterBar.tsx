@@ -1,7 +1,4 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
@@ -11,6 +8,7 @@ import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { SPACING } from '@/components/theme';
 import { type Name, NO_NAME_ID } from '@/features/catalog/names';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { createSortKey } from '@/utils/text';
 
 import type { ListOptions } from './list-options';
@@ -57,7 +55,7 @@ const LocationChip = memo(function LocationChip({
     <Chip
       label={selectedName ?? title}
       spokenLabel={t('movements.filters.value', { name: title, value: selectedName ?? allLabel })}
-      icon={MapPin}
+      icon="map-pin"
       isActive={locationId !== undefined}
       opensPicker={hasChevron}
       onPress={openPicker}
@@ -91,7 +89,7 @@ const SortChip = memo(function SortChip({
     <Chip
       label={label}
       spokenLabel={t('movements.filters.value', { name: title, value: label })}
-      icon={ArrowUpDown}
+      icon="arrow-up-down"
       opensPicker={hasChevron}
       onPress={openPicker}
     />

@@ -1,13 +1,11 @@
-import Archive from 'lucide-react-native/icons/archive';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/layout/CardList';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryView } from '@/components/layout/QueryView';
 import type { PagedRows } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { ReelSelection } from '../selection/use-reel-selection';
 import { ADD_BUTTON_CLEARANCE, AddReelButton } from './AddReelButton';
@@ -23,7 +21,7 @@ function EmptyList({ filter, changeFilter }: ReelFilterState): ReactNode {
   if (filter.search !== '' || filter.locationId !== undefined) {
     return (
       <EmptyState
-        icon={SearchX}
+        icon="search-x"
         title={t('common.noMatches')}
         message={t('reels.list.searchHint')}
         action={{
@@ -36,7 +34,7 @@ function EmptyList({ filter, changeFilter }: ReelFilterState): ReactNode {
   if (filter.isArchived) {
     return (
       <EmptyState
-        icon={Archive}
+        icon="archive"
         title={t('reels.list.noArchived')}
         message={t('reels.list.archiveHint')}
         action={{

@@ -1,11 +1,5 @@
 import { router } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
-import X from 'lucide-react-native/icons/x';
 import { type ComponentProps, type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -16,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { useAndroidBack } from '@/components/use-android-back';
 import { useDatabasePages, useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ReelPane } from '../detail/ReelPane';
 import { ReelTitleButtons } from '../detail/ReelTitleButtons';
@@ -61,7 +56,7 @@ export function ReelListScreen(): ReactNode {
       const reel = openReel.query.data;
       return {
         title: reel?.name ?? t('reels.detail.title'),
-        leading: <IconButton label={t('common.back')} icon={ArrowLeft} onPress={closeReel} />,
+        leading: <IconButton label={t('common.back')} icon="arrow-left" onPress={closeReel} />,
         trailing: reel && <ReelTitleButtons reel={reel} />,
       };
     }
@@ -71,14 +66,14 @@ export function ReelListScreen(): ReactNode {
         leading: (
           <IconButton
             label={t('reels.selection.stop')}
-            icon={X}
+            icon="x"
             onPress={selection.stopSelecting}
           />
         ),
         trailing: (
           <TitleBarButton
             label={t(hasAllMatches ? 'reels.selection.none' : 'reels.selection.all')}
-            icon={hasAllMatches ? Square : CheckCheck}
+            icon={hasAllMatches ? 'square' : 'check-check'}
             onPress={selection.toggleAll}
           />
         ),
@@ -90,7 +85,7 @@ export function ReelListScreen(): ReactNode {
       trailing: Boolean(pages.data?.length) && (
         <TitleBarButton
           label={t('reels.selection.start')}
-          icon={SquareCheck}
+          icon="square-check"
           onPress={startSelecting}
         />
       ),

@@ -1,8 +1,4 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Lock from 'lucide-react-native/icons/lock';
-import Scissors from 'lucide-react-native/icons/scissors';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -15,6 +11,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ReelIdentity } from '../ReelIdentity';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
@@ -42,7 +39,7 @@ function UseButton({ reel, showsLength }: { reel: ListedReel; showsLength: boole
     onPress: () => openSheet('use', reel),
   };
   if (!showsLength)
-    return <IconButton {...props} caption={caption} icon={Scissors} isLocked={isLocked} />;
+    return <IconButton {...props} caption={caption} icon="scissors" isLocked={isLocked} />;
   return (
     <Touchable
       {...props}
@@ -51,7 +48,7 @@ function UseButton({ reel, showsLength }: { reel: ListedReel; showsLength: boole
       style={styles.lengthButton}
     >
       <LengthText lengthMm={reel.currentLengthMm} size={21} />
-      {isLocked ? <Icon icon={Lock} size={18} /> : <Text variant="captionStrong">{caption}</Text>}
+      {isLocked ? <Icon icon="lock" size={18} /> : <Text variant="captionStrong">{caption}</Text>}
     </Touchable>
   );
 }
@@ -106,7 +103,7 @@ export const ReelRow = memo(function ReelRow({
       {hasMenu && (
         <IconButton
           label={t('reels.moreFor', { name: reel.name })}
-          icon={EllipsisVertical}
+          icon="ellipsis-vertical"
           onPress={() => openSheet('menu', reel)}
         />
       )}

@@ -1,10 +1,9 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import type { PullReel } from '@/features/movements/editing/recent-uses';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { formatNumberList } from '../number-list';
 import { useOpenUseSheet } from '../sheets/use-open-use-sheet';
@@ -16,7 +15,7 @@ export function RepeatPullRow({ reels }: { reels: PullReel[] }): ReactNode {
   const openUseSheet = useOpenUseSheet();
   return (
     <ListRow
-      icon={Repeat}
+      icon="repeat"
       title={t('reels.pull.repeat', { reelCount: reels.length })}
       subtitle={t('reels.number', { number: formatNumberList(reels.map(({ number }) => number)) })}
       isLocked={isLocked}

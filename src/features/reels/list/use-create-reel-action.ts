@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/controls/Button';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /** `location` is the form's initial location. */
 export function useCreateReelAction(location?: string): ButtonProps {
@@ -11,7 +10,7 @@ export function useCreateReelAction(location?: string): ButtonProps {
   const { isLocked, runPremium } = usePremiumGate();
   return {
     label: t('reels.create'),
-    icon: Plus,
+    icon: 'plus',
     isLocked,
     onPress: () =>
       runPremium(() =>

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Name } from '@/features/catalog/names';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { ReelFilter } from './queries';
 

@@ -1,9 +1,9 @@
 import { Image, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RADIUS, useColors } from '@/components/theme';
 import { useFileService } from '@/utils/files/file-service-context';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getPhotoUri, type Photo } from './photo-files';
 

@@ -1,10 +1,8 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ShareButton } from '@/features/reports/ShareButton';
 import type { Reel } from '@/utils/database/schema/reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useShareLabels } from './use-share-labels';
 import { useShareReel } from './use-share-reel';
@@ -15,13 +13,13 @@ export function ShareReelButton({ reel }: { reel: Reel }): ReactNode {
   const shareLabels = useShareLabels();
   const options = [
     {
-      icon: FileText,
+      icon: 'file-text' as const,
       title: t('reports.kinds.reel.title'),
       subtitle: t('reports.reel.reportHint'),
       onShare: () => shareReel(reel.id),
     },
     {
-      icon: QrCode,
+      icon: 'qr-code' as const,
       title: t('reports.reel.label'),
       subtitle: t('reports.reel.labelHint'),
       onShare: () => shareLabels([reel.id]),

@@ -1,10 +1,10 @@
 import { createURL } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 
 import { findReels } from '@/features/ledger/reel-records';
 import type { ReelLabel } from '@/features/reports/report';
 import { useShareReport } from '@/features/reports/use-share-report';
 import type { Reel } from '@/utils/database/schema/reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 /** Returns a function that shares a sheet with one label for each reel, in order of number. */
 export function useShareLabels(): (reelIds: readonly string[]) => Promise<void> {

@@ -1,11 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import Scissors from 'lucide-react-native/icons/scissors';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/controls/Button';
@@ -15,6 +8,7 @@ import { Row } from '@/components/layout/Row';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useShareLabels } from '../reports/use-share-labels';
 import { ActionSheet } from '../sheets/ActionSheet';
@@ -53,26 +47,26 @@ function useActions({ selection, isArchived }: SelectionActionsProps): ButtonPro
     if (await archiveReels(reelIds, !isArchived)) stopSelecting();
   }
 
-  const use = {
+  const use: ButtonProps = {
     label: t('reels.actions.useShort'),
-    icon: Scissors,
+    icon: 'scissors',
     isLocked,
     onPress: () => openUseSheet(reelIds, stopSelecting),
   };
-  const move = {
+  const move: ButtonProps = {
     label: t('reels.actions.move'),
-    icon: Truck,
+    icon: 'truck',
     isLocked,
     onPress: () => runPremium(openMoveSheet),
   };
-  const labels = {
+  const labels: ButtonProps = {
     label: t('reports.kinds.labels.title'),
-    icon: QrCode,
+    icon: 'qr-code',
     onPress: () => shareLabels(reelIds),
   };
-  const archive = {
+  const archive: ButtonProps = {
     label: t(isArchived ? 'reels.actions.unarchive' : 'reels.actions.archive'),
-    icon: isArchived ? ArchiveRestore : Archive,
+    icon: isArchived ? 'archive-restore' : 'archive',
     isLocked,
     onPress: () => runPremium(toggleArchived),
   };
@@ -99,7 +93,7 @@ export function SelectionActions(props: SelectionActionsProps): ReactNode {
 
   if (otherActions.length > 0) {
     const label = t(isLargeText ? 'reels.selection.actions' : 'reels.actions.more');
-    footerActions.push({ label, icon: Ellipsis, onPress: openOtherActions });
+    footerActions.push({ label, icon: 'ellipsis', onPress: openOtherActions });
   }
 
   return (

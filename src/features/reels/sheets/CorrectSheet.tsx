@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
@@ -14,6 +13,7 @@ import { createKnownMeasurement } from '@/features/measure/measurement';
 import { TopLayerRow } from '@/features/measure/result/RangeHint';
 import { NoteField } from '@/features/movements/editing/NoteField';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getOpenFields } from './remeasure-fields';
 import { useReelMeasureForm } from './use-reel-measure-form';

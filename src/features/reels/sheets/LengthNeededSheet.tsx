@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Text } from '@/components/display/Text';
@@ -15,6 +14,7 @@ import {
   useReservationFormat,
 } from '@/features/reservations/use-reservations';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { roundLengthMm } from '@/utils/units';
 
 import type { ReelSheetProps } from './sheet-props';

@@ -1,13 +1,11 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { useMatchingNames } from '@/features/catalog/use-matching-names';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { trimToNull } from '@/utils/text';
 import { MAX_TEXT_LENGTHS } from '@/utils/text-fields';
 
@@ -53,14 +51,14 @@ export function LocationPickerSheet({
       {locations.map((location) => (
         <ListRow
           key={location}
-          icon={MapPin}
+          icon="map-pin"
           title={location}
           onPress={() => selectLocation(location)}
         />
       ))}
       {typedLocation === null && locations.length > 0 && (
         <ListRow
-          icon={MapPinOff}
+          icon="map-pin-off"
           title={t('stock.noLocation')}
           onPress={() => selectLocation(null)}
         />

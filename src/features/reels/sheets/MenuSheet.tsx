@@ -1,13 +1,8 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/controls/Button';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useArchiveReels } from '../use-archive-reels';
 import { useReelCommands } from '../use-reel-commands';
@@ -28,23 +23,23 @@ export function MenuSheet({ reel, onClosed, openSheet, onDeleted }: ReelSheetPro
   const actions: ButtonProps[] = [
     {
       label: t('reels.actions.move'),
-      icon: Truck,
+      icon: 'truck',
       isLocked,
       onPress: () => openSheet('move', reel),
     },
     {
       label: t('reels.actions.duplicate'),
-      icon: Copy,
+      icon: 'copy',
       isLocked,
       onPress: () => runPremium(() => duplicateReel(reel)),
     },
     {
       label: t(isArchived ? 'reels.actions.unarchive' : 'reels.actions.archive'),
-      icon: isArchived ? ArchiveRestore : Archive,
+      icon: isArchived ? 'archive-restore' : 'archive',
       isLocked,
       onPress: () => runPremium(() => archiveReels([reel.id], !isArchived)),
     },
-    { label: t('common.delete'), icon: Trash, variant: 'danger', onPress: deleteReel },
+    { label: t('common.delete'), icon: 'trash', variant: 'danger', onPress: deleteReel },
   ];
   const title = `${reel.name} · ${t('reels.number', { number: reel.number })}`;
   return <ActionSheet title={title} actions={actions} onClosed={onClosed} />;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSave } from '@/components/use-save';
 import { createBatch } from '@/features/ledger/batches';
 import { moveReels } from '@/features/ledger/reel-writes';
 import { useBatchUndo } from '@/features/movements/use-batch-undo';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LocationPickerSheet } from './LocationPickerSheet';
 

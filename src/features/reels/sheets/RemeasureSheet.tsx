@@ -1,6 +1,4 @@
-import CircleOff from 'lucide-react-native/icons/circle-off';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
@@ -29,6 +27,7 @@ import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { NoteField } from '@/features/movements/editing/NoteField';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getOpenFields, getRemeasureMethod } from './remeasure-fields';
 import { useReelMeasureForm } from './use-reel-measure-form';
@@ -112,7 +111,7 @@ export function RemeasureSheet({ reel, writeLength, onClosed }: LengthSheetProps
           subtitle={t('reels.remeasure.calibrateHint')}
         />
       )}
-      <Button label={t('reels.remeasure.markEmpty')} icon={CircleOff} onPress={confirmEmpty} />
+      <Button label={t('reels.remeasure.markEmpty')} icon="circle-off" onPress={confirmEmpty} />
       <MeasureDiagram form={form} height={DIAGRAM_HEIGHT} />
       <Notice message={t(`measure.hints.${method}`)} />
       <NoteField value={note} onChangeText={setNote} />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/display/Text';
 import { NumberField } from '@/components/fields/NumberField';
@@ -10,6 +9,7 @@ import { useSaveOperation } from '@/components/use-save';
 import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { getDisplayedLengthMm } from '@/utils/units';
 
 import { replaceReel } from '../operations';

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/Toast';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
@@ -7,6 +6,7 @@ import type { ShareDestination } from '@/utils/files/file-service';
 import { useFileService } from '@/utils/files/file-service-context';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getCsvDialect } from './csv-format';
 import type { ExportKind, ExportOptions, ExportTable } from './export-table';

@@ -1,9 +1,4 @@
-import History from 'lucide-react-native/icons/history';
-import ListIcon from 'lucide-react-native/icons/list';
-import Share from 'lucide-react-native/icons/share';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { SaveToFolderButton } from '@/components/controls/SaveToFolderButton';
@@ -11,10 +6,11 @@ import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { FileCard } from '@/components/layout/FileCard';
 import type { ExportKind } from '@/features/reports/csv/export-table';
 import type { Exporter } from '@/features/reports/csv/use-export';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { EXPORT_TABLES } from './export-tables';
 
-const ICONS = { reels: ListIcon, movements: History, usage: Tag };
+const ICONS = { reels: 'list', movements: 'history', usage: 'tag' } as const;
 
 interface ExportCardProps {
   kind: ExportKind;
@@ -36,7 +32,7 @@ export function ExportCard({ kind, exporter, isPrimary, children }: ExportCardPr
       {children}
       <Button
         variant={isPrimary ? 'primary' : 'secondary'}
-        icon={Share}
+        icon="share"
         label={t(`spreadsheets.exports.${kind}.action`)}
         isBusy={fraction !== null}
         isDisabled={exporter.progress !== null}

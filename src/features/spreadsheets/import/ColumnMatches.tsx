@@ -1,12 +1,11 @@
-import Columns from 'lucide-react-native/icons/columns-3';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
 import { Notice } from '@/components/display/Notice';
 import { ColumnPicker } from '@/components/import/ColumnPicker';
 import { Grid } from '@/components/layout/Grid';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import {
   DETAIL_FIELDS,
@@ -64,7 +63,7 @@ export function ColumnMatches({ draft, layout }: ColumnMatchesProps): ReactNode 
         <Notice tone="error" message={t('spreadsheets.columns.missing.length')} />
       )}
       <ListRow
-        icon={Columns}
+        icon="columns-3"
         title={title.filter(Boolean).join(' · ')}
         subtitle={source && t('spreadsheets.columns.summary', { source })}
         isExpanded={isExpanded}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/display/Notice';
@@ -7,6 +6,7 @@ import { Text } from '@/components/display/Text';
 import { SheetSelection } from '@/components/import/SheetSelection';
 import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { listLayouts } from '../read/read-options';
 import { ColumnMatches } from './ColumnMatches';

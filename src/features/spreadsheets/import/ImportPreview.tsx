@@ -1,7 +1,4 @@
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { preventTapRepeat } from '@/components/controls/double-tap';
@@ -13,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
 import { useSave } from '@/components/use-save';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { StockFile } from '../read/read-stock-file';
 import { applyImport } from './apply-import';
@@ -62,7 +60,7 @@ export function ImportPreview({
   const options = <ImportOptions draft={draft} />;
   const placeholder = (
     <EmptyState
-      icon={ListIcon}
+      icon="list"
       title={t(`spreadsheets.preview.${draft.needsAnswer ? 'awaitingAnswer' : 'noChanges'}`)}
     />
   );
@@ -85,7 +83,7 @@ export function ImportPreview({
         progress === null && (
           <IconButton
             label={t('spreadsheets.import.chooseAnother')}
-            icon={FolderOpen}
+            icon="folder-open"
             onPress={onChooseFile}
           />
         )

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/controls/ListRow';
@@ -7,6 +6,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { NumberQuestions } from '@/components/import/NumberQuestions';
 import { QuestionCard } from '@/components/import/QuestionCard';
 import { SPACING } from '@/components/theme';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { formatNames } from '@/utils/spreadsheet/messages';
 
 import { LENGTH_SOURCE_FIELDS, replaceLengthSource } from '../read/fields';

@@ -1,9 +1,5 @@
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -17,6 +13,7 @@ import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { ImportCounts } from './ImportCounts';
 import { describeOmissions } from './omissions';
@@ -55,7 +52,7 @@ export function ImportResult({
   const header = (
     <View style={styles.header}>
       <LiveRegion role="alert" message={title}>
-        <FileCard icon={CircleCheck} title={title} description={draft.file.name}>
+        <FileCard icon="circle-check" title={title} description={draft.file.name}>
           <ImportCounts draft={draft} stage="done" />
           {unselectedCount > 0 && (
             <Notice message={t('spreadsheets.omissions.changes', { count: unselectedCount })} />
@@ -66,13 +63,13 @@ export function ImportResult({
         </FileCard>
       </LiveRegion>
       <Button
-        icon={Undo}
+        icon="undo-2"
         label={t('spreadsheets.import.undo')}
         isLocked={isLocked}
         onPress={() => runPremium(undoImport)}
       />
       <Button
-        icon={FolderOpen}
+        icon="folder-open"
         label={t('spreadsheets.import.chooseAnother')}
         onPress={onChooseFile}
       />

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FileStep } from '@/components/import/FileStep';
 import { useImportFile } from '@/components/import/use-import-file';
@@ -7,6 +6,7 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { readStockFile, type StockFile } from '../read/read-stock-file';
 import { ImportPreview } from './ImportPreview';

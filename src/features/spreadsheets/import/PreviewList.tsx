@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -10,6 +9,7 @@ import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import type { NewReel } from '@/features/ledger/reel-writes';
 import { groupByKey } from '@/utils/group-by-key';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { RowProblem } from '../read/row-problem';
 import type { ImportPlan } from './plan-import';

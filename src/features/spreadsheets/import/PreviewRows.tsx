@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
 import { PreviewRow, SkippedRow } from '@/components/import/preview-rows';
@@ -7,6 +6,7 @@ import type { NewReel } from '@/features/ledger/reel-writes';
 import { isEstimate } from '@/features/measure/range';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { formatRowPosition } from '@/utils/spreadsheet/messages';
 
 import type { RowProblem } from '../read/row-problem';

@@ -1,6 +1,4 @@
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
@@ -11,6 +9,7 @@ import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { listPastImports, type PastImport } from './past-imports';
 
@@ -55,7 +54,7 @@ export function UndoImportButton(): ReactNode {
   if (pastImports.length === 0) return null;
   return (
     <Button
-      icon={Undo}
+      icon="undo-2"
       label={t('spreadsheets.import.undoEarlier')}
       isLocked={isLocked}
       onPress={() => runPremium(openSheet)}

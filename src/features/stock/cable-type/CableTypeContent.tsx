@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/layout/CardList';
@@ -11,6 +10,7 @@ import { type ListedReel, listReels, type ReelFilter } from '@/features/reels/li
 import { ReelRow } from '@/features/reels/list/ReelRow';
 import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
 import { useDatabasePages } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { CableTypeDetails } from './cable-type-records';
 import { CableTypeSummary } from './CableTypeSummary';

@@ -1,8 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -14,6 +12,7 @@ import { useOverlayState } from '@/components/overlays/OverlayProvider';
 import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 import { LocationFilter } from '../LocationFilter';
@@ -46,7 +45,7 @@ function RenameButton({ cableType: { id, name } }: { cableType: StockGroup }): R
   return (
     <IconButton
       label={t('names.rename')}
-      icon={Pencil}
+      icon="pencil"
       isLocked={isLocked}
       onPress={() => openRenameSheet('cableType', { id, name })}
     />

@@ -1,8 +1,4 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Diameter from 'lucide-react-native/icons/diameter';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -16,6 +12,7 @@ import { usePickJob } from '@/features/catalog/use-pick-job';
 import { useCableSizeFormat } from '@/features/measure/use-properties-format';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { StockLevel } from '../StockLevel';
 import { useStockDescription } from '../use-stock-description';
@@ -52,20 +49,20 @@ function CableTypeActions({ cableType, details }: ActionsProps): ReactNode {
       {stock.reelCount > 0 && (
         <Button
           variant="primary"
-          icon={ListChecks}
+          icon="list-checks"
           label={t('stock.planCuts')}
           onPress={() => pickJob({ cableType: cableType.name, locationId: location?.id ?? null })}
         />
       )}
       <CardRows>
         <ListRow
-          icon={Diameter}
+          icon="diameter"
           title={t('stock.size.label')}
           subtitle={formatCableSize(size) || t('stock.notSet')}
           onPress={openSizeSheet}
         />
         <ListRow
-          icon={BellRing}
+          icon="bell-ring"
           title={t('stock.minimum.label')}
           subtitle={minimumMm === null ? t('stock.notSet') : formatLength(minimumMm)}
           onPress={openMinimumSheet}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
@@ -8,6 +7,7 @@ import { useLengthInput } from '@/components/fields/use-number-input';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { useSheet } from '@/components/overlays/use-sheet';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { setMinimum } from '../minimums';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/display/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -12,6 +11,7 @@ import { fillDraft } from '@/features/measure/draft-changes';
 import { getAxialCableField, isCableField } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import type { CableSize } from '@/utils/database/schema/cable-size';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { setCableSize } from './cable-type-records';
 

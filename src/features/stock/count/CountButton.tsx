@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TitleBarButton } from '@/components/controls/TitleBarButton';
 import { usePickOption } from '@/components/overlays/use-pick-option';
 import { useSave } from '@/components/use-save';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Stock } from '../stock-totals';
 import { useLocationOptions } from '../use-location-options';
@@ -32,7 +31,7 @@ export function CountButton({ stock: { locations, location } }: { stock: Stock }
   return (
     <TitleBarButton
       label={t('count.action')}
-      icon={ClipboardCheck}
+      icon="clipboard-check"
       isLocked={isLocked}
       onPress={() => runPremium(openCount)}
     />

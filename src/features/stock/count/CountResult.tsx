@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { ShareCountButton, UndoCountButton } from './count-buttons';

@@ -1,8 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -15,11 +11,12 @@ import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useRowTexts } from '@/features/reels/list/use-row-texts';
 import { ReelIdentity } from '@/features/reels/ReelIdentity';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type CountedReel, type CountLine, sumLines } from './count-lines';
 import type { CountAnswers } from './use-count-answers';
 
-const STATUS_ICONS = { same: Check, changed: Pencil, missing: MapPinOff };
+const STATUS_ICONS = { same: 'check', changed: 'pencil', missing: 'map-pin-off' } as const;
 
 /** Returns how the answer differs from the record, or null where it does not. */
 function useDifferenceText(line: CountLine): string | null {

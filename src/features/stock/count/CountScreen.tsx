@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 import { readCount } from './count-queries';
@@ -30,7 +29,7 @@ export function CountScreen(): ReactNode {
       <QueryView query={query}>
         {() => (
           <EmptyState
-            icon={ClipboardX}
+            icon="clipboard-x"
             title={t('count.notFound')}
             action={{ label: t('stock.title'), onPress: () => openTab('/stock') }}
           />

@@ -1,7 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Grid } from '@/components/layout/Grid';
@@ -9,6 +6,7 @@ import { useShowSheet } from '@/components/overlays/SheetHost';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { MoveSheet } from '@/features/reels/sheets/MoveSheet';
 import { useArchiveReels } from '@/features/reels/use-archive-reels';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 export function MissingReelActions({ reelIds }: { reelIds: string[] }): ReactNode {
   const { t } = useTranslation();
@@ -24,13 +22,13 @@ export function MissingReelActions({ reelIds }: { reelIds: string[] }): ReactNod
     <Grid>
       <Button
         label={t('reels.actions.move')}
-        icon={Truck}
+        icon="truck"
         isLocked={isLocked}
         onPress={() => runPremium(openMoveSheet)}
       />
       <Button
         label={t('reels.actions.archive')}
-        icon={Archive}
+        icon="archive"
         isLocked={isLocked}
         onPress={() => runPremium(() => archiveReels(reelIds, true))}
       />

@@ -1,6 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/display/Notice';
@@ -12,6 +10,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { matchesSearch } from '@/utils/text';
 
 import { AddFoundReelButton, FinishCountButton, UndoCountButton } from './count-buttons';
@@ -56,7 +55,7 @@ function CountChecklist({ count, header }: { count: Count; header: ReactNode }):
         </View>
       }
       ListFooterComponent={hasAnswer ? <UndoCountButton count={count} /> : null}
-      ListEmptyComponent={<EmptyState icon={SearchX} title={t('common.noMatches')} />}
+      ListEmptyComponent={<EmptyState icon="search-x" title={t('common.noMatches')} />}
     />
   );
 }

@@ -1,9 +1,5 @@
 // The actions on a whole count.
-import Plus from 'lucide-react-native/icons/plus';
-import Share from 'lucide-react-native/icons/share';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -16,6 +12,7 @@ import { useBatchUndo } from '@/features/movements/use-batch-undo';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useReportFormat } from '@/features/reports/use-report-format';
 import { useShareReport } from '@/features/reports/use-share-report';
+import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
 import { type Count, type FinishedCount, listReelsElsewhere } from './count-queries';
@@ -48,7 +45,7 @@ export function AddFoundReelButton({ count }: { count: Count }): ReactNode {
   return (
     <TitleBarButton
       label={t('count.add.action')}
-      icon={Plus}
+      icon="plus"
       isLocked={isLocked}
       onPress={() => runPremium(pickReel)}
     />
@@ -98,7 +95,7 @@ export function UndoCountButton({ count }: { count: Count }): ReactNode {
   return (
     <Button
       variant="plain"
-      icon={Undo}
+      icon="undo-2"
       label={t('movements.batch.actions.count')}
       isLocked={isLocked}
       onPress={() => runPremium(undoCount)}
@@ -113,7 +110,7 @@ export function ShareCountButton({ count }: { count: FinishedCount }): ReactNode
   return (
     <IconButton
       label={t('reports.share')}
-      icon={Share}
+      icon="share"
       onPress={() => shareReport(() => buildCountReport(count, format))}
     />
   );

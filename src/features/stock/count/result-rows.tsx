@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LengthText } from '@/components/display/LengthText';
@@ -11,6 +10,7 @@ import { SPACING } from '@/components/theme';
 import { useDayFormat } from '@/features/movements/use-day-format';
 import { ReelIdentity } from '@/features/reels/ReelIdentity';
 import { useLengthFormat } from '@/utils/i18n/length-format';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import {
   type CableTypeDifference,

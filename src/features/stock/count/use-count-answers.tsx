@@ -1,10 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
-import Eraser from 'lucide-react-native/icons/eraser';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import { usePickOption } from '@/components/overlays/use-pick-option';
@@ -15,16 +9,17 @@ import { getReel } from '@/features/ledger/reel-records';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { CorrectSheet } from '@/features/reels/sheets/CorrectSheet';
 import { RemeasureSheet } from '@/features/reels/sheets/RemeasureSheet';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { CountLine } from './count-lines';
 
 const CHOICE_ICONS = {
-  counted: Check,
-  correct: Pencil,
-  remeasure: Ruler,
-  missing: MapPinOff,
-  clear: Eraser,
-};
+  counted: 'check',
+  correct: 'pencil',
+  remeasure: 'ruler',
+  missing: 'map-pin-off',
+  clear: 'eraser',
+} as const;
 type Choice = keyof typeof CHOICE_ICONS;
 
 const CHOICES_BY_STATUS: Record<CountLine['status'], Choice[]> = {

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { useTranslation } from 'react-i18next';
 
 import type { NoticeRowProps } from '@/components/controls/NoticeRow';
 import { useDayFormat } from '@/features/movements/use-day-format';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { findLastFinishedCount, readOpenCountProgress } from './count-queries';
 
@@ -14,7 +13,7 @@ export function useOpenCountNotice(): NoticeRowProps | null {
   if (!progress) return null;
   const { id, location, answeredCount, reelCount } = progress;
   return {
-    icon: ClipboardCheck,
+    icon: 'clipboard-check',
     title: location ? t('count.titleAt', { location }) : t('count.title'),
     subtitle: `${answeredCount} ${t('count.progress', { total: reelCount })}`,
     fraction: answeredCount / Math.max(1, reelCount),
@@ -31,7 +30,7 @@ export function useLastCountNotice(locationId: number | null): NoticeRowProps | 
   );
   if (!count?.finishedAt) return null;
   return {
-    icon: ClipboardCheck,
+    icon: 'clipboard-check',
     title: t('count.last'),
     subtitle: [count.location, formatDay(count.finishedAt)].filter(Boolean).join(' · '),
     onPress: () => router.navigate(`/counts/${count.id}`),
