@@ -1,7 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.watchFolders = [path.resolve(__dirname, '..')];
 // expo-sqlite loads SQLite as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');

@@ -6,6 +6,7 @@ import { type Database, openDatabase } from '@/utils/database/database';
 export interface TestConnection extends SqlConnection {
   /** Makes one statement fail, after `statementCount` more have succeeded. Null disarms it. */
   failAfter: (statementCount: number | null) => void;
+  getStatementCount: () => number;
   exportBytes: () => Uint8Array;
   close: () => void;
 }
@@ -14,8 +15,10 @@ export interface TestConnection extends SqlConnection {
 export async function createTestConnection(bytes?: Uint8Array): Promise<TestConnection> {
   const sqlite = new (await initSqlJs()).Database(bytes);
   let remainingCount: number | null = null;
+  let executedCount = 0;
   return {
     async execute(sql, parameters = []) {
+      executedCount += 1;
       if (remainingCount === 0) {
         remainingCount = null;
         throw new Error(`Injected failure at: ${sql.slice(0, 60)}`);
@@ -33,6 +36,7 @@ export async function createTestConnection(bytes?: Uint8Array): Promise<TestConn
     failAfter(statementCount) {
       remainingCount = statementCount;
     },
+    getStatementCount: () => executedCount,
     exportBytes: () => sqlite.export(),
     close: () => sqlite.close(),
   };

@@ -1,11 +1,12 @@
 // Checks the output of `npm run build:native`. Usage: node --test test/native-export.mjs
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
 const OUTPUT_DIRECTORY = 'dist/native';
 const HERMES_MAGIC = 'c61fbc03c103191f';
+const MAX_BYTECODE_SIZE = 6_500_000;
 const TOOLING_PATH_PATTERN = /^\/(dev|test|e2e|bench)\/|^\/src\/.*\.test\.tsx?$/;
 
 function readOutput(relativePath) {
@@ -20,6 +21,17 @@ for (const platform of ['ios', 'android']) {
 
   test(`the ${platform} bundle is Hermes bytecode`, () => {
     assert.equal(readOutput(bundlePath).toString('hex', 0, 8), HERMES_MAGIC);
+  });
+
+  test(`the ${platform} bytecode is within its size limit`, () => {
+    const { length } = readOutput(bundlePath);
+    assert.ok(length <= MAX_BYTECODE_SIZE, `${length} bytes exceed ${MAX_BYTECODE_SIZE}`);
+  });
+
+  test(`the ${platform} build has only the fonts in assets/fonts`, () => {
+    const bundledFonts = fileMetadata[platform].assets.filter(({ ext }) => ext === 'ttf');
+    const ownFonts = readdirSync('assets/fonts').filter((name) => name.endsWith('.ttf'));
+    assert.equal(bundledFonts.length, ownFonts.length);
   });
 
   test(`the ${platform} bundle contains the production entry and the routes`, () => {

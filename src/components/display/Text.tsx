@@ -38,28 +38,47 @@ function scaleFontSize(baseSize: number, scale: number): number {
   return Math.min(scaledSize, Math.max(baseSize, MAX_SCALED_FONT_SIZE));
 }
 
-export function useTextStyle({
-  variant = 'body',
-  color = 'text',
-  size,
-  maxScale = Infinity,
-}: TextStyleOptions): TextStyle {
-  const colors = useColors();
-  const { fontScale } = useLayout();
-  const fontSize = scaleFontSize(size ?? VARIANTS[variant].fontSize, Math.min(fontScale, maxScale));
-  return {
-    color: colors[color],
+type Variant = keyof typeof VARIANTS;
+type TextStyles = Record<'block' | 'span', TextStyle>;
+
+function createTextStyles(variant: Variant, fontSize: number, color: string): TextStyles {
+  const isNumber = variant === 'number';
+  const span: TextStyle = {
+    color,
     fontFamily: VARIANTS[variant].fontFamily,
     fontSize,
-    lineHeight: Math.ceil(
-      fontSize * (variant === 'number' ? NUMBER_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO),
-    ),
-    fontVariant: variant === 'number' ? ['tabular-nums'] : undefined,
+    fontVariant: isNumber ? ['tabular-nums'] : undefined,
   };
+  const lineHeight = Math.ceil(
+    fontSize * (isNumber ? NUMBER_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO),
+  );
+  return StyleSheet.create({ span, block: { ...span, lineHeight } });
+}
+
+/** React Native skips the comparison of a style that is the same object as before. */
+const textStylesByKey = new Map<string, TextStyles>();
+
+function useTextStyles({
+  variant = 'body',
+  color: colorName = 'text',
+  size,
+  maxScale = Infinity,
+}: TextStyleOptions): TextStyles {
+  const color = useColors()[colorName];
+  const { fontScale } = useLayout();
+  const fontSize = scaleFontSize(size ?? VARIANTS[variant].fontSize, Math.min(fontScale, maxScale));
+  const key = `${variant} ${fontSize} ${color}`;
+  const textStyles = textStylesByKey.get(key) ?? createTextStyles(variant, fontSize, color);
+  textStylesByKey.set(key, textStyles);
+  return textStyles;
+}
+
+export function useTextStyle(options: TextStyleOptions): TextStyle {
+  return useTextStyles(options).block;
 }
 
 interface TextProps extends NativeTextProps, TextStyleOptions {
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center' | 'right';
   /** Set inside another `Text`. On Android a span's line height would replace its parent's. */
   isNested?: boolean;
 }
@@ -74,14 +93,19 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { lineHeight, ...fontStyle } = useTextStyle({ variant, color, size, maxScale });
+  const { block, span } = useTextStyles({ variant, color, size, maxScale });
   return (
     <NativeText
       allowFontScaling={false}
-      style={[styles.text, fontStyle, !isNested && { lineHeight, textAlign: align }, style]}
+      style={[styles.text, isNested ? span : block, align && styles[align], style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -6,6 +6,8 @@ import { SPACING } from '../theme';
 
 // New rows are inserted at the top, and must come into view.
 const POSITION_OPTIONS = { disabled: true };
+// By default the first screenful is mounted two rows at a time, with a layout pass after each.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
 const DRAW_DISTANCE = 200;
 const MAX_POOLED_ROW_COUNT = 12;
 
@@ -33,7 +35,8 @@ export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}
       maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1}
+      overrideProps={FIRST_RENDER_OPTIONS}
       {...props}
     />
   );

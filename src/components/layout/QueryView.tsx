@@ -7,7 +7,7 @@ import { SPACING, useColors } from '../theme';
 import { useIsSettled } from '../use-is-settled';
 import { EmptyState } from './EmptyState';
 
-const SPINNER_DELAY_MS = 200;
+export const SPINNER_DELAY_MS = 200;
 
 /** Stays blank at first, so that a quick query does not flash a spinner. */
 function LoadingState(): ReactNode {

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useId, useRef } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -80,18 +80,13 @@ export function Sheet({
   const confirmRequest = isTopmost ? overlayState.confirmRequest : null;
   const { setOpenSheetIds, setToast } = useOverlaySetters();
   const confirmDiscard = useConfirmDiscard();
-  const bottomSheetRef = useRef<BottomSheet>(null);
-  const { isClosing, isClosingRef } = controller;
+  const { bottomSheetRef, isClosingRef } = controller;
 
   useEffect(() => {
     setOpenSheetIds((ids) => [...ids, sheetId]);
     setToast(null);
     return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [sheetId, setOpenSheetIds, setToast]);
-
-  useEffect(() => {
-    if (isClosing) bottomSheetRef.current?.forceClose();
-  }, [isClosing]);
 
   async function closeUnlessDeclined(): Promise<void> {
     if (!hasUnsavedText || (await confirmDiscard())) await controller.close();
@@ -147,7 +142,6 @@ export function Sheet({
                 style={[
                   styles.sheet,
                   { width: sheetWidth },
-                  isClosing && styles.inert,
                   isScrollable || confirmRequest ? { maxHeight } : { height: maxHeight },
                 ]}
               >
@@ -197,5 +191,4 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flexGrow: 1, flexShrink: 1 },
   pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   hidden: { display: 'none' },
-  inert: { pointerEvents: 'none' },
 }));

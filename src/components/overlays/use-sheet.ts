@@ -1,12 +1,12 @@
-import { type RefObject, useRef, useState } from 'react';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { type RefObject, useRef } from 'react';
 
 import { waitForTimeout } from '@/utils/delay';
 
 export const SHEET_ANIMATION_MS = 180;
 
 export interface SheetController {
-  isClosing: boolean;
-  /** Becomes true synchronously, for event handlers that run before the next render. */
+  bottomSheetRef: RefObject<BottomSheet | null>;
   isClosingRef: RefObject<boolean>;
   /** Slides the sheet out, then calls `onClosed`. Await it before a follow-up action. */
   close: () => Promise<void>;
@@ -14,18 +14,18 @@ export interface SheetController {
 
 /** A sheet is open while it is mounted, so `onClosed` must unmount it. */
 export function useSheet(onClosed: () => void): SheetController {
-  const [isClosing, setIsClosing] = useState(false);
+  const bottomSheetRef = useRef<BottomSheet>(null);
   const isClosingRef = useRef(false);
   const closedPromiseRef = useRef<Promise<void>>(null);
 
   async function slideOut(): Promise<void> {
     isClosingRef.current = true;
-    setIsClosing(true);
+    bottomSheetRef.current?.forceClose();
     await waitForTimeout(SHEET_ANIMATION_MS);
     onClosed();
     // iOS cannot present another modal in the frame that dismisses this one.
     await new Promise((resolve) => requestAnimationFrame(resolve));
   }
 
-  return { isClosing, isClosingRef, close: () => (closedPromiseRef.current ??= slideOut()) };
+  return { bottomSheetRef, isClosingRef, close: () => (closedPromiseRef.current ??= slideOut()) };
 }

@@ -48,5 +48,5 @@ export async function replaceRows(
 /** SQLite cannot detach a database inside the transaction that read it. */
 export async function detachSource(database: Database): Promise<void> {
   // The statement fails when the transaction ended before it attached the source.
-  await database.read((session) => session.execute('DETACH source')).catch(() => undefined);
+  await database.runExclusive((session) => session.execute('DETACH source')).catch(() => undefined);
 }

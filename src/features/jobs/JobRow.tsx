@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SegmentBar } from '@/components/display/SegmentBar';
+import { memoizeRow } from '@/components/layout/memoize-row';
 import { type DateRange, serializeDateRange } from '@/features/movements/filters/date-range';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
@@ -15,7 +16,7 @@ interface JobRowProps {
 }
 
 /** A job's progress, and its usage in `dateRange`. It opens the job with the same dates. */
-export const JobRow = memo(function JobRow({ job, dateRange }: JobRowProps): ReactNode {
+export const JobRow = memoizeRow(function JobRow({ job, dateRange }: JobRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { id, doneCount, cutCount, useCount, usedMm } = job;

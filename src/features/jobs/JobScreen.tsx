@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { FallbackScreen } from '@/components/layout/FallbackScreen';
 import { useLayout } from '@/components/layout/LayoutProvider';
-import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
 import { NO_NAME_ID } from '@/features/catalog/names';
@@ -141,18 +141,14 @@ export function JobScreen(): ReactNode {
   if (jobId === NO_NAME_ID) return <NoJobScreen />;
   if (query.isSuccess && query.data) return <NamedJobScreen key={jobId} plan={query.data} />;
   return (
-    <Screen title={t('reels.fields.job')}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="unlink"
-            title={t('jobs.missing.title')}
-            message={t('jobs.missing.message')}
-            action={{ label: t('movements.filters.allJobs'), onPress: () => openTab('/jobs') }}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <FallbackScreen title={t('reels.fields.job')} query={query}>
+      <EmptyState
+        icon="unlink"
+        title={t('jobs.missing.title')}
+        message={t('jobs.missing.message')}
+        action={{ label: t('movements.filters.allJobs'), onPress: () => openTab('/jobs') }}
+      />
+    </FallbackScreen>
   );
 }
 

@@ -74,8 +74,12 @@ async function listMatchingJobs(
   session: Session,
   { dateRange, search }: JobListFilter,
 ): Promise<JobProgress[]> {
-  const usedIds = new Set((await listUsedJobs(session, dateRange)).map(({ jobId }) => jobId));
-  const jobs: JobProgress[] = (await listJobs(session)).filter((job) => {
+  const [usedJobs, allJobs] = await Promise.all([
+    listUsedJobs(session, dateRange),
+    listJobs(session),
+  ]);
+  const usedIds = new Set(usedJobs.map(({ jobId }) => jobId));
+  const jobs: JobProgress[] = allJobs.filter((job) => {
     const hasWorkAhead = hasCutsToMake(job) || (!job.isFinished && !job.isUsed);
     return dateRange === null || usedIds.has(job.id) || hasWorkAhead;
   });
@@ -96,12 +100,12 @@ export async function listJobPage(
 ): Promise<ListedJob[]> {
   const jobs = await listMatchingJobs(session, filter);
   const startIndex = lastRow ? jobs.findIndex((job) => job.id === lastRow.id) + 1 : 0;
-  const page: ListedJob[] = [];
-  for (const job of jobs.slice(startIndex, startIndex + JOB_PAGE_SIZE)) {
-    const usage = await sumJobUsage(session, { jobId: job.id, job: job.name }, filter.dateRange);
-    page.push({ ...job, usedMm: usage.usedMm, useCount: usage.useCount });
-  }
-  return page;
+  return Promise.all(
+    jobs.slice(startIndex, startIndex + JOB_PAGE_SIZE).map(async (job) => {
+      const usage = await sumJobUsage(session, { jobId: job.id, job: job.name }, filter.dateRange);
+      return { ...job, usedMm: usage.usedMm, useCount: usage.useCount };
+    }),
+  );
 }
 
 /** Of the open jobs with cuts to make, returns the one with the latest use, or else the newest. */

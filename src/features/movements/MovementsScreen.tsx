@@ -1,10 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { List } from '@/components/layout/List';
+import { memoizeRow } from '@/components/layout/memoize-row';
 import { QueryView } from '@/components/layout/QueryView';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
@@ -28,7 +29,7 @@ interface LogRowProps extends RowPlacement {
 }
 
 /** Opens the movement's reel. For a deleted reel, it offers that reel's history instead. */
-const LogRow = memo(function LogRow({
+const LogRow = memoizeRow(function LogRow({
   movement,
   onFilterByReel,
   ...placement

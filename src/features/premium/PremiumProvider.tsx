@@ -47,8 +47,10 @@ export function PremiumProvider({ cachedEntitlement, children }: PremiumProvider
     return createOrderedBilling(billingService, (storeEntitlement) => {
       setEntitlement(storeEntitlement);
       database
-        .write((transaction) =>
-          entitlementCache.write(transaction, { ...storeEntitlement, checkedAt: Date.now() }),
+        .write(
+          (transaction) =>
+            entitlementCache.write(transaction, { ...storeEntitlement, checkedAt: Date.now() }),
+          { isBackground: true },
         )
         .catch((error: unknown) => console.warn('Entitlement cache write failed', error));
     });

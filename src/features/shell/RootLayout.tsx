@@ -11,6 +11,7 @@ import { SettingsProvider } from '@/features/settings/SettingsProvider';
 import { DatabaseProvider } from '@/utils/database/DatabaseProvider';
 import { NewerDatabaseError } from '@/utils/database/migrate';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
+import { useRefreshOnCommit } from '@/utils/database/use-refresh-on-commit';
 
 import { FailureScreen } from './FailureScreen';
 import { MigrationScreen } from './MigrationScreen';
@@ -21,6 +22,7 @@ void preventAutoHideAsync();
 
 function App({ startupData }: { startupData: StartupData }): ReactNode {
   const { data: settings = startupData.settings } = useDatabaseQuery(['settings'], readSettings);
+  useRefreshOnCommit(true);
   return (
     <SettingsProvider settings={settings}>
       <PremiumProvider cachedEntitlement={startupData.entitlement}>

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useCallback } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -22,10 +22,10 @@ const RAIL_TAB_HEIGHT = 68;
 interface TabProps {
   name: TabName;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (name: TabName) => void;
 }
 
-function Tab({ name, isSelected, onPress }: TabProps): ReactNode {
+const Tab = memo(function Tab({ name, isSelected, onSelect }: TabProps): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const styles = useStyles();
@@ -38,7 +38,7 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactNode {
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.tab, isWide ? styles.railTab : styles.barTab, isSelected && styles.selected]}
     >
       <Icon icon={TAB_ICONS[name]} color={color} />
@@ -51,13 +51,14 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 /** The tabs: a bar below the screen, or a rail to its left in a wide window. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { isWide } = useLayout();
   const styles = useStyles();
   const isKeyboardOpen = useKeyboardState(({ height }) => height > 0);
+  const selectTab = useCallback((name: TabName) => navigation.navigate(name), [navigation]);
   if (isKeyboardOpen && !isWide) return null;
 
   const selectedKey = state.routes[state.index]?.key ?? '';
@@ -69,12 +70,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View role="navigation" style={[styles.container, insetStyle, screenStyle]}>
       <View role="tablist" style={isWide ? styles.rail : styles.bar}>
-        {state.routes.map(({ key, name, params }) => (
+        {state.routes.map(({ key, name }) => (
           <Tab
             key={key}
             name={name as TabName}
             isSelected={key === selectedKey}
-            onPress={() => navigation.navigate(name, params)}
+            onSelect={selectTab}
           />
         ))}
       </View>

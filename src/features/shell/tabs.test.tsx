@@ -48,6 +48,15 @@ test.each([
   expect(router.canDismiss()).toBe(false);
 });
 
+test('opening a reel from Movements runs at most 8 statements', async () => {
+  await renderApp({ database, url: '/reels' });
+  await openPath('/movements');
+  const initialCount = database.connection.getStatementCount();
+  await pressButton(/^Created, Box 1,/);
+  expect(getButton('I used cable')).toBeVisible();
+  expect(database.connection.getStatementCount() - initialCount).toBeLessThanOrEqual(8);
+});
+
 describe('after a commit while Stock is hidden', () => {
   let readSpy;
 

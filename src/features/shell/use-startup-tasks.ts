@@ -1,4 +1,6 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
+import Svg from 'react-native-svg';
 
 import { removeScratchDatabase, removeStaleFiles } from '@/features/backup/cleanup';
 import { reopenSuspendedForm } from '@/features/reels/form/resume-form';
@@ -12,6 +14,11 @@ const cleanedFileServices = new WeakSet<FileService>();
 
 function logTaskFailure(error: unknown): void {
   console.warn('A startup task failed', error);
+}
+
+/** A module is evaluated at its first reference. These would delay the first sheet and diagram. */
+function preloadLibraries(): unknown[] {
+  return [BottomSheet, Svg];
 }
 
 /** Recovers from a process that ended in the middle of something. Needs a mounted navigator. */
@@ -28,6 +35,8 @@ export function useStartupTasks(): void {
       removeUnreferencedPhotos(database, files.photos),
       removeStaleFiles(database, files),
       removeScratchDatabase(scratchDatabase),
-    ]).catch(logTaskFailure);
+    ])
+      .then(preloadLibraries)
+      .catch(logTaskFailure);
   }, [database, files, scratchDatabase]);
 }

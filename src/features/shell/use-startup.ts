@@ -57,8 +57,10 @@ async function loadData(
 ): Promise<StartupState> {
   try {
     const database = await openDatabase(delayProgress(onProgress));
-    const settings = await database.read(readSettings);
-    const entitlement = await database.read(entitlementCache.read);
+    const [settings, entitlement] = await Promise.all([
+      database.read(readSettings),
+      database.read(entitlementCache.read),
+    ]);
     return { status: 'ready', data: { database, settings, entitlement } };
   } catch (error) {
     console.warn('Database startup failed', error);

@@ -7,7 +7,7 @@ import { useShowSheet } from '@/components/overlays/SheetHost';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Stock } from './stock-totals';
-import { useLocationLabel, useLocationOptions } from './use-location-options';
+import { useLocationLabel, useLocationOption } from './use-location-options';
 
 interface LocationFilterProps extends Pick<Stock, 'locations' | 'location'> {
   onChange: (locationId: number | null) => void;
@@ -25,7 +25,7 @@ export function LocationFilter({
   const { t } = useTranslation();
   const showSheet = useShowSheet();
   const formatLocation = useLocationLabel();
-  const options = useLocationOptions(locations);
+  const buildOption = useLocationOption();
   if (!location && locations.every(({ name }) => name === null)) return null;
 
   const name = t('reels.fields.location');
@@ -35,7 +35,7 @@ export function LocationFilter({
     showSheet((onClosed) => (
       <PickerSheet
         title={name}
-        options={[{ value: null, label: t('stock.allLocations') }, ...options]}
+        options={[{ value: null, label: t('stock.allLocations') }, ...locations.map(buildOption)]}
         value={location?.id ?? null}
         onSelect={onChange}
         onClosed={onClosed}

@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { LengthText } from '@/components/display/LengthText';
 import { Text } from '@/components/display/Text';
+import { memoizeRow } from '@/components/layout/memoize-row';
 import { Row } from '@/components/layout/Row';
 import { createThemedStyles, SPACING } from '@/components/theme';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -17,7 +18,7 @@ interface StockCardProps {
   onOpen: (cableTypeId: number) => void;
 }
 
-export const StockCard = memo(function StockCard({
+export const StockCard = memoizeRow(function StockCard({
   stock,
   isSelected,
   onOpen,

@@ -80,22 +80,22 @@ interface StockFilter {
   cableTypeId?: number;
 }
 
-/** Low types come first. A type with a minimum is listed even where it has no reel. */
-async function listCableTypes(
+function sumCableTypes(
   session: Session,
   { locationId, cableTypeId }: StockFilter,
-): Promise<CableTypeStock[]> {
+): Promise<Omit<CableTypeStock, 'minimum'>[]> {
   const lengthMm = reels.currentLengthMm;
-  const rows = await session
+  return session
     .select({
       id: sql<number>`coalesce(${reels.cableTypeId}, ${NO_NAME_ID})`,
       name: selectName('cableType', reels.cableTypeId),
       ...TOTAL_COLUMNS,
       lowEndMm: sql`total(max(0, ${lengthMm} - ${reels.marginBelowMm}))`.mapWith(roundLengthMm),
       longestMm: sql<number>`max(${lengthMm})`,
-      segments: sql`json_group_array(json_array(${lengthMm}, ${reels.color}))`.mapWith(
-        parseSegments,
-      ),
+      segments:
+        sql`json_group_array(json_array(CAST(${lengthMm} AS INTEGER), ${reels.color}))`.mapWith(
+          parseSegments,
+        ),
     })
     .from(reels)
     .where(
@@ -106,11 +106,18 @@ async function listCableTypes(
       ),
     )
     .groupBy(reels.cableTypeId);
+}
 
+/** Low types come first. A type with a minimum is listed even where it has no reel. */
+async function listCableTypes(session: Session, filter: StockFilter): Promise<CableTypeStock[]> {
+  const [rows, minimums] = await Promise.all([
+    sumCableTypes(session, filter),
+    listMinimums(session, filter.cableTypeId),
+  ]);
   const typesById = new Map<number, CableTypeStock>(
     rows.map((row) => [row.id, { ...row, minimum: null }]),
   );
-  for (const minimum of await listMinimums(session, cableTypeId)) {
+  for (const minimum of minimums) {
     const { cableTypeId: id, cableType: name } = minimum;
     typesById.set(id, { ...(typesById.get(id) ?? createEmptyStock(id, name)), minimum });
   }
@@ -127,8 +134,12 @@ export function createEmptyStock(id: number, name: string | null): CableTypeStoc
 
 /** A `filter.locationId` that has no reels, for example after a merge, selects all locations. */
 export async function readStock(session: Session, filter: StockFilter): Promise<Stock> {
-  const locations = await listLocations(session);
+  const [locations, cableTypes] = await Promise.all([
+    listLocations(session),
+    listCableTypes(session, filter),
+  ]);
   const location = locations.find(({ id }) => id === filter.locationId) ?? null;
-  const cableTypes = await listCableTypes(session, { ...filter, locationId: location?.id ?? null });
+  if (filter.locationId !== null && !location)
+    return readStock(session, { ...filter, locationId: null });
   return { locations, location, cableTypes };
 }

@@ -11,13 +11,14 @@ export function useLocationLabel(): (location: StockGroup | null) => string {
     location ? (location.name ?? t('stock.noLocation')) : t('stock.allLocations');
 }
 
-export function useLocationOptions(locations: StockGroup[]): PickerOption<number>[] {
+/** Returns a function that describes a location for a picker. */
+export function useLocationOption(): (location: StockGroup) => PickerOption<number> {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const formatLocation = useLocationLabel();
-  return locations.map((location) => ({
+  return (location) => ({
     value: location.id,
     label: formatLocation(location),
     description: `${t('stock.reelCount', { count: location.reelCount })} · ${formatLength(location.totalMm)}`,
-  }));
+  });
 }

@@ -2,8 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/layout/EmptyState';
-import { QueryView } from '@/components/layout/QueryView';
-import { Screen } from '@/components/layout/Screen';
+import { FallbackScreen } from '@/components/layout/FallbackScreen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
@@ -30,11 +29,9 @@ export function EditTemplateScreen(): ReactNode {
   if (!template) {
     const action = { label: t('templates.title'), onPress: () => router.dismissTo('/templates') };
     return (
-      <Screen title={title}>
-        <QueryView query={query}>
-          {() => <EmptyState icon="unlink" title={t('templates.missing')} action={action} />}
-        </QueryView>
-      </Screen>
+      <FallbackScreen title={title} query={query}>
+        <EmptyState icon="unlink" title={t('templates.missing')} action={action} />
+      </FallbackScreen>
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useState } from 'react';
 
 import { useRequiredContext } from '@/utils/required-context';
 
@@ -25,20 +25,8 @@ interface DatabaseProviderProps {
   children: ReactNode;
 }
 
-/** Provides the database, and invalidates every database query after each commit. */
 export function DatabaseProvider({ database, children }: DatabaseProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
-
-  useEffect(
-    () =>
-      database.subscribeToCommits(() => {
-        // A paused query's running fetch would otherwise mark its older pages as fresh.
-        void queryClient.cancelQueries({ queryKey: ['database'], type: 'inactive' });
-        void queryClient.invalidateQueries({ queryKey: ['database'] });
-      }),
-    [database, queryClient],
-  );
-
   return (
     <DatabaseContext value={database}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

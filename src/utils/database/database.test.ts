@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import fc from 'fast-check';
 
 import { defineDeviceState } from './device-state';
 
@@ -25,6 +26,24 @@ beforeEach(async () => {
 test('concurrent writes run one at a time, in call order', async () => {
   const writes = [1, 2, 3].map(() => database.write(incrementCounter));
   expect(await Promise.all(writes)).toEqual([1, 2, 3]);
+});
+
+test('a read does not wait for an earlier read', async () => {
+  let secondRead;
+  await database.read(async () => {
+    secondRead = await database.read(counter.read);
+  });
+  expect(secondRead).toBeNull();
+});
+
+test('a write waits for a running read, and precedes a later one', async () => {
+  const readTwice = async (session) => [await counter.read(session), await counter.read(session)];
+  const results = await Promise.all([
+    database.read(readTwice),
+    database.write(incrementCounter),
+    database.read(readTwice),
+  ]);
+  expect(results).toEqual([[null, null], 1, [1, 1]]);
 });
 
 test('a mutation that throws is rolled back', async () => {

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from './connection';
@@ -11,13 +11,27 @@ export type Session = SqliteRemoteDatabase & SqlConnection;
 /** A session inside an open transaction. Every function that writes requires one. */
 export type Transaction = Session & { readonly isTransaction: true };
 
+export interface WriteOptions {
+  /** The write changes nothing that is in view, so only hidden screens need to query again. */
+  isBackground?: boolean;
+}
+
+type CommitListener = (options: WriteOptions) => void;
+
 export interface Database {
   read: <Result>(query: (session: Session) => Promise<Result>) => Promise<Result>;
   /** Runs `mutation` in one transaction. Calling `read` or `write` inside it deadlocks. */
-  write: <Result>(mutation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  write: <Result>(
+    mutation: (transaction: Transaction) => Promise<Result>,
+    options?: WriteOptions,
+  ) => Promise<Result>;
+  /** Runs `operation` alone and outside a transaction, as `DETACH` requires. */
+  runExclusive: <Result>(operation: (session: Session) => Promise<Result>) => Promise<Result>;
   /** Registers a listener for committed transactions and returns its unsubscribe function. */
-  subscribeToCommits: (listener: () => void) => () => void;
+  subscribeToCommits: (listener: CommitListener) => () => void;
 }
+
+const MAX_CONCURRENT_READ_COUNT = 8;
 
 const PRAGMAS = [
   // Large pages and a cache of up to 64 MiB keep a restore from rewriting index pages many times.
@@ -38,20 +52,28 @@ function createSession(connection: SqlConnection): Session {
   return Object.assign(queryBuilder, { execute: connection.execute });
 }
 
-/** Serializes all access, because overlapping transactions on one connection are not atomic. */
+/**
+ * All access goes through one queue. A write runs alone, because overlapping transactions on one
+ * connection are not atomic. Consecutive reads overlap, because each waits for several native calls.
+ */
 function createDatabase(connection: SqlConnection): Database {
-  const mutex = new Mutex();
-  const commitListeners = new Set<() => void>();
+  const queue = new Semaphore(MAX_CONCURRENT_READ_COUNT);
+  const commitListeners = new Set<CommitListener>();
   const session = createSession(connection);
   const transaction = Object.assign(createSession(connection), { isTransaction: true as const });
 
+  function runExclusive<Result>(operation: (session: Session) => Promise<Result>): Promise<Result> {
+    return queue.runExclusive(() => operation(session), MAX_CONCURRENT_READ_COUNT);
+  }
+
   return {
-    read: (query) => mutex.runExclusive(() => query(session)),
-    async write(mutation) {
-      const result = await mutex.runExclusive(() =>
+    runExclusive,
+    read: (query) => queue.runExclusive(() => query(session)),
+    async write(mutation, options = {}) {
+      const result = await runExclusive(() =>
         runTransaction(connection, () => mutation(transaction)),
       );
-      commitListeners.forEach((listener) => listener());
+      commitListeners.forEach((listener) => listener(options));
       return result;
     },
     subscribeToCommits(listener) {

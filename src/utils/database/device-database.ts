@@ -1,28 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlConnection, SqlValue } from './connection';
+import type { SqlConnection } from './connection';
 import { type Database, openDatabase } from './database';
+import { createConnection } from './device-connection';
 import type { MigrationListener } from './migrate';
 import type { ScratchDatabase } from './scratch-database';
 
 const DATABASE_NAME = 'cabletally.db';
 const SCRATCH_DATABASE_NAME = 'cabletally-scratch.db';
-
-function createConnection(database: SQLiteDatabase): SqlConnection {
-  return {
-    async execute(sql, parameters = []) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        // sqlite3_finalize fails only to repeat the statement's error, and would mask it.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
-  };
-}
 
 let connection: SqlConnection | null = null;
 let databasePromise: Promise<Database> | null = null;

@@ -1,2 +1,2 @@
 /** The number of rows in one page of a keyset query. */
-export const PAGE_SIZE = 50;
+export const PAGE_SIZE = 30;

@@ -2,45 +2,18 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused, useRoute } from 'expo-router';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useRoute } from 'expo-router';
+import { useMemo } from 'react';
 
 import type { Session } from './database';
 import { useDatabase } from './DatabaseProvider';
 import { PAGE_SIZE } from './paging';
 
-/** True while a back swipe uncovers the screen, which gets the focus only when the swipe ends. */
-export const IsAppearingContext = createContext(false);
-
-function useIsScreenVisible(): boolean {
-  const isAppearing = useContext(IsAppearingContext);
-  return useIsFocused() || isAppearing;
-}
-
-/** Screens share no query, so that each screen's queries can pause while it is not in view. */
-function getScreenKey(routeKey: string): string[] {
+/** Screens share no query, so that each screen can be refreshed on its own. */
+export function getScreenKey(routeKey: string): string[] {
   return ['database', routeKey];
-}
-
-/** True from a commit made while `isHidden` until the screen's queries have run again. */
-export function useIsScreenStale(isHidden: boolean): boolean {
-  const database = useDatabase();
-  const queryClient = useQueryClient();
-  const routeKey = useRoute().key;
-  const [isStale, setIsStale] = useState(false);
-
-  useEffect(() => {
-    if (isHidden) return database.subscribeToCommits(() => setIsStale(true));
-    void queryClient
-      .refetchQueries({ queryKey: getScreenKey(routeKey), stale: true }, { cancelRefetch: false })
-      .then(() => setIsStale(false));
-    return undefined;
-  }, [database, isHidden, queryClient, routeKey]);
-
-  return isStale;
 }
 
 interface DatabaseQueryOptions {
@@ -59,11 +32,10 @@ export function useDatabaseQuery<Result>(
   { enabled = true, keepsPreviousData }: DatabaseQueryOptions = {},
 ): UseQueryResult<Result> {
   const database = useDatabase();
-  const isVisible = useIsScreenVisible();
   return useQuery<Result>({
     queryKey: [...getScreenKey(useRoute().key), ...key],
     queryFn: () => database.read(query),
-    enabled: enabled && isVisible,
+    enabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -83,12 +55,10 @@ export function useDatabasePages<Row>(
   pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
   const database = useDatabase();
-  const isVisible = useIsScreenVisible();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...getScreenKey(useRoute().key), ...key],
     queryFn: ({ pageParam }) =>
       database.read((session) => queryPage(session, pageParam as Row | null)),
-    enabled: isVisible,
     initialPageParam: null as Row | null,
     getNextPageParam: (lastPage: Row[]) => (lastPage.length < pageSize ? null : lastPage.at(-1)),
     placeholderData: keepPreviousData,

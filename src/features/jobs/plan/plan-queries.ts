@@ -176,9 +176,12 @@ async function listPlanReels(
 }
 
 async function readPlan(session: Session, job: Job, runCondition: SQL): Promise<JobPlan> {
-  const { lengthUnit } = await readSettings(session);
-  const runs = await listRuns(session, runCondition);
-  const rowsByRunId = groupByKey(await listCutRows(session, runCondition), (row) => row.runId);
+  const [{ lengthUnit }, runs, cutRows] = await Promise.all([
+    readSettings(session),
+    listRuns(session, runCondition),
+    listCutRows(session, runCondition),
+  ]);
+  const rowsByRunId = groupByKey(cutRows, (row) => row.runId);
   const cuts = runs.flatMap((run) =>
     buildRunCuts(run, getCutLengthMm(run.lengthMm, job, lengthUnit), rowsByRunId.get(run.id) ?? []),
   );

@@ -34,13 +34,14 @@ interface UseSheetData {
 }
 
 export async function readUseSheetData(session: Session, reelIds: string[]): Promise<UseSheetData> {
-  const [firstReel, ...otherReels] = await findReels(session, reelIds);
-  if (!firstReel) throw new Error(`None of the reels ${reelIds.join(', ')} exists`);
-  return {
-    reels: [firstReel, ...otherReels],
-    lastUse: otherReels.length === 0 ? await findLastUse(session, firstReel.id) : null,
-    todaysJob: await findTodaysJob(session),
-  };
+  const onlyReelId = getOnlyItem(reelIds);
+  const [reels, lastUse, todaysJob] = await Promise.all([
+    findReels(session, reelIds),
+    onlyReelId === undefined ? null : findLastUse(session, onlyReelId),
+    findTodaysJob(session),
+  ]);
+  if (reels.length === 0) throw new Error(`None of the reels ${reelIds.join(', ')} exists`);
+  return { reels, lastUse, todaysJob };
 }
 
 function LastUse({ use }: { use: NamedMovement }): ReactNode {

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
@@ -7,6 +7,7 @@ import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { CardSegment } from '@/components/layout/CardSegment';
 import { useLayout } from '@/components/layout/LayoutProvider';
+import { memoizeRow } from '@/components/layout/memoize-row';
 import { SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
 import { useTranslation } from '@/utils/i18n/use-translation';
@@ -106,7 +107,7 @@ interface MovementRowProps extends RowPlacement {
   onPress: (movement: NamedMovement) => unknown;
 }
 
-export const MovementRow = memo(function MovementRow({
+export const MovementRow = memoizeRow(function MovementRow({
   movement,
   reelLabel,
   isFirst,

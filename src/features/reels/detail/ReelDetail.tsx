@@ -1,5 +1,6 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { memo, type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/display/Text';
@@ -27,7 +28,7 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
   useEffect(() => {
     if (!isLoaded) return;
     database
-      .write((transaction) => markReelsViewed(transaction, [reelId]))
+      .write((transaction) => markReelsViewed(transaction, [reelId]), { isBackground: true })
       .catch((error: unknown) => console.warn(`Marking reel ${reelId} as viewed failed`, error));
   }, [database, isLoaded, reelId]);
 }
@@ -68,7 +69,17 @@ export function ReelDetail({ reelId, reelQuery, children }: ReelDetailProps): Re
     </View>
   );
 
-  const movements = history.data ?? [];
+  const movements = history.data;
+  const renderRow = useCallback<ListRenderItem<NamedMovement>>(
+    ({ item, index }) => (
+      <MovementRow
+        movement={item}
+        {...getRowPlacement(movements ?? [], index)}
+        onPress={openEntrySheet}
+      />
+    ),
+    [movements, openEntrySheet],
+  );
   return (
     <QueryView query={reelQuery}>
       {(reel) =>
@@ -76,13 +87,7 @@ export function ReelDetail({ reelId, reelQuery, children }: ReelDetailProps): Re
           <List
             data={movements}
             keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => (
-              <MovementRow
-                movement={item}
-                {...getRowPlacement(movements, index)}
-                onPress={openEntrySheet}
-              />
-            )}
+            renderItem={renderRow}
             onEndReached={history.loadNextPage}
             ItemSeparatorComponent={null}
             ListHeaderComponent={header}

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/layout/QueryView';
-import { Screen } from '@/components/layout/Screen';
+import { FallbackScreen } from '@/components/layout/FallbackScreen';
 import { PremiumRoute } from '@/features/premium/PremiumRoute';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useTranslation } from '@/utils/i18n/use-translation';
@@ -39,9 +38,9 @@ export function EditReelScreen(): ReactNode {
 
   if (!reelQuery.data) {
     return (
-      <Screen title={title}>
-        <QueryView query={reelQuery}>{() => <MissingReel />}</QueryView>
-      </Screen>
+      <FallbackScreen title={title} query={reelQuery}>
+        <MissingReel />
+      </FallbackScreen>
     );
   }
   return (

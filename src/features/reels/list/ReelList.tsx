@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/layout/CardList';
@@ -65,14 +65,18 @@ export function ReelList({
 }: ReelListProps): ReactNode {
   const { filter } = filterState;
 
-  function renderRow({ item: reel }: { item: ListedReel }): ReactElement {
-    const props = { reel, showsLocation: filter.locationId === undefined };
-    return isSelecting ? (
-      <SelectableReelRow {...props} isChecked={selectedIds.has(reel.id)} onToggle={toggleReel} />
-    ) : (
-      <ReelRow {...props} hasMenu isOpen={reel.id === openReelId} onOpen={onOpen} />
-    );
-  }
+  const showsLocation = filter.locationId === undefined;
+  const renderRow = useCallback(
+    ({ item: reel }: { item: ListedReel }): ReactElement => {
+      const props = { reel, showsLocation };
+      return isSelecting ? (
+        <SelectableReelRow {...props} isChecked={selectedIds.has(reel.id)} onToggle={toggleReel} />
+      ) : (
+        <ReelRow {...props} hasMenu isOpen={reel.id === openReelId} onOpen={onOpen} />
+      );
+    },
+    [isSelecting, onOpen, openReelId, selectedIds, showsLocation, toggleReel],
+  );
 
   return (
     <View style={styles.container}>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/display/Icon';
 import { LengthText } from '@/components/display/LengthText';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
+import { memoizeRow } from '@/components/layout/memoize-row';
 import { createThemedStyles, RADIUS, SPACING } from '@/components/theme';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -62,7 +63,7 @@ interface ReelRowProps extends RowProps {
 }
 
 /** Opens its reel, and records a use. It needs a `ReelSheetHost` above it. */
-export const ReelRow = memo(function ReelRow({
+export const ReelRow = memoizeRow(function ReelRow({
   reel,
   showsLocation = false,
   onOpen,
@@ -117,7 +118,7 @@ interface SelectableReelRowProps extends RowProps {
   onToggle: (reelId: string) => void;
 }
 
-export const SelectableReelRow = memo(function SelectableReelRow({
+export const SelectableReelRow = memoizeRow(function SelectableReelRow({
   reel,
   showsLocation = false,
   isChecked,

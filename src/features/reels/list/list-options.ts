@@ -11,14 +11,19 @@ export interface ListOptions {
   todaysPullReels: PullReel[];
 }
 
+const FIND_REELS_SQL = `SELECT EXISTS (SELECT 1 FROM reels),
+  (SELECT count(*) FROM reels) > (SELECT count(*) FROM reels WHERE archived_at IS NULL)`;
+
 export async function readListOptions(session: Session): Promise<ListOptions> {
-  const [[reelCount, archivedCount] = []] = await session.execute(
-    'SELECT count(*), count(archived_at) FROM reels',
-  );
+  const [[[hasReels, hasArchivedReels] = []], locationNames, todaysPullReels] = await Promise.all([
+    session.execute(FIND_REELS_SQL),
+    session.select({ id: locations.id, name: locations.name }).from(locations),
+    findTodaysPullReels(session),
+  ]);
   return {
-    hasReels: Number(reelCount) > 0,
-    hasArchivedReels: Number(archivedCount) > 0,
-    locations: await session.select({ id: locations.id, name: locations.name }).from(locations),
-    todaysPullReels: await findTodaysPullReels(session),
+    hasReels: hasReels === 1,
+    hasArchivedReels: hasArchivedReels === 1,
+    locations: locationNames,
+    todaysPullReels,
   };
 }

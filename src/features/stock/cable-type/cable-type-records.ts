@@ -26,13 +26,16 @@ export async function readCableType(
   cableTypeId: number,
   locationId: number | null,
 ): Promise<CableTypeDetails | null> {
-  const [record] = await session.select().from(cableTypes).where(eq(cableTypes.id, cableTypeId));
+  const [[record], stock, locations] = await Promise.all([
+    session.select().from(cableTypes).where(eq(cableTypes.id, cableTypeId)),
+    readStock(session, { cableTypeId, locationId }),
+    listLocations(session, cableTypeId),
+  ]);
   if (!record && cableTypeId !== NO_NAME_ID) return null;
-  const stock = await readStock(session, { cableTypeId, locationId });
   return {
     stock: stock.cableTypes[0] ?? createEmptyStock(cableTypeId, record?.name ?? null),
     size: getCableSize(record ?? {}),
-    locations: await listLocations(session, cableTypeId),
+    locations,
     location: stock.location,
   };
 }

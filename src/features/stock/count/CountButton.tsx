@@ -8,7 +8,7 @@ import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { Stock } from '../stock-totals';
-import { useLocationOptions } from '../use-location-options';
+import { useLocationOption } from '../use-location-options';
 import { startCount } from './count-records';
 
 /** Starts or resumes the count of the location that `stock` shows, or else asks which to count. */
@@ -17,10 +17,11 @@ export function CountButton({ stock: { locations, location } }: { stock: Stock }
   const { isLocked, runPremium } = usePremiumGate();
   const pickOption = usePickOption();
   const save = useSave();
-  const options = useLocationOptions(location ? [location] : locations);
-  if (options.length === 0) return null;
+  const buildOption = useLocationOption();
+  if (locations.length === 0) return null;
 
   async function openCount(): Promise<void> {
+    const options = (location ? [location] : locations).map(buildOption);
     const locationId =
       options.length === 1 ? options[0]?.value : await pickOption(t('count.pickLocation'), options);
     if (locationId === undefined) return;

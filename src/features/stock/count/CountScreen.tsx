@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/layout/EmptyState';
-import { QueryView } from '@/components/layout/QueryView';
-import { Screen } from '@/components/layout/Screen';
+import { FallbackScreen } from '@/components/layout/FallbackScreen';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
@@ -25,16 +24,12 @@ export function CountScreen(): ReactNode {
     return <CountResult count={{ ...count, finishedAt: count.finishedAt }} title={title} />;
   if (count) return <OpenCount count={count} title={title} />;
   return (
-    <Screen title={title}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="clipboard-x"
-            title={t('count.notFound')}
-            action={{ label: t('stock.title'), onPress: () => openTab('/stock') }}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <FallbackScreen title={title} query={query}>
+      <EmptyState
+        icon="clipboard-x"
+        title={t('count.notFound')}
+        action={{ label: t('stock.title'), onPress: () => openTab('/stock') }}
+      />
+    </FallbackScreen>
   );
 }

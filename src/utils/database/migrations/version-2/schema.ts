@@ -137,8 +137,10 @@ export const INDEX_STATEMENTS = [
   'CREATE INDEX reels_by_length ON reels (current_length_mm DESC, name_key, number)',
   'CREATE INDEX reels_by_update ON reels (updated_at DESC, name_key, number)',
   'CREATE INDEX reels_by_view ON reels (last_viewed_at, created_at)',
-  `CREATE INDEX reels_by_cable_type ON reels (cable_type_id, location_id, current_length_mm)
+  `CREATE INDEX reels_by_cable_type
+    ON reels (cable_type_id, location_id, current_length_mm, margin_below_mm, color)
     WHERE archived_at IS NULL`,
+  'CREATE INDEX reels_by_location ON reels (location_id, archived_at, current_length_mm)',
   'CREATE INDEX cut_runs_by_job ON cut_runs (job_id)',
   'CREATE INDEX planned_cuts_by_run ON planned_cuts (run_id)',
   'CREATE INDEX planned_cuts_by_reel ON planned_cuts (reel_id)',
