@@ -69,9 +69,18 @@ export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDataba
 
 let emptyDatabaseBytes: Uint8Array | undefined;
 
+/** The app's 32 KB pages would make an empty database 1.5 MB. WAL mode fixes the page size. */
+async function createEmptyDatabaseBytes() {
+  const connection = await createTestConnection();
+  await connection.execute('PRAGMA page_size = 4096');
+  await connection.execute('PRAGMA journal_mode = WAL');
+  await openDatabase(connection);
+  return connection.exportBytes();
+}
+
 /** Runs the migrations once per test file. A property test opens hundreds of databases. */
 async function copyEmptyDatabase() {
-  emptyDatabaseBytes ??= (await createTestDatabase(new Uint8Array())).connection.exportBytes();
+  emptyDatabaseBytes ??= await createEmptyDatabaseBytes();
   return emptyDatabaseBytes.slice();
 }
 
