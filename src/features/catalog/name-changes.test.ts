@@ -198,3 +198,25 @@ describe('a location whose only reel is deleted', () => {
     expect(await readNames('location')).toEqual(['Yard']);
   });
 });
+
+describe('a reel that is named after its cable type', () => {
+  let namedReel;
+  beforeEach(async () => {
+    namedReel = await insertKnownReel(database, 50, { name: 'CTA6', cableType: 'Cta6' });
+  });
+
+  test('follows a rename of the type', async () => {
+    await runRename('cableType', 'Cta6', 'Data');
+    expect(await reloadReel(database, namedReel)).toMatchObject({ name: 'Data', nameKey: 'data' });
+  });
+
+  test('follows a merge of the type', async () => {
+    await runMerge('cableType', 'Cta6', 'Cat6');
+    expect((await reloadReel(database, namedReel)).name).toBe('Cat6');
+  });
+});
+
+test('a reel with a name of its own keeps it when its cable type is renamed', async () => {
+  await runRename('cableType', 'Cta6', 'Data');
+  expect((await reloadReel(database, reel)).name).toBe('Known reel');
+});

@@ -13,6 +13,7 @@ import { normalizeText } from '@/utils/text-fields';
 
 import { deletePendingCuts, mergeOpenCounts } from './merge-records';
 import { NAME_TABLES, type NameKind } from './names';
+import { renameReelsNamedAfterType } from './reel-names';
 
 /** A column that holds the id of a name, in the rows that match `condition`. */
 interface Reference {
@@ -84,6 +85,7 @@ export async function renameName(
   const name = normalizeText(kind, text);
   const key = createGroupKey(name);
   if (name === null || key === '') throw new RangeError(`The name of ${kind} ${id} is blank`);
+  if (kind === 'cableType') await renameReelsNamedAfterType(transaction, id, name);
   const table = NAME_TABLES[kind];
   await transaction
     .update(table)
@@ -100,6 +102,7 @@ async function mergeCableTypeValues(
   const [source] = await transaction.select().from(cableTypes).where(eq(cableTypes.id, sourceId));
   const [target] = await transaction.select().from(cableTypes).where(eq(cableTypes.id, targetId));
   if (!source || !target) throw new Error(`Cable type ${sourceId} or ${targetId} does not exist`);
+  await renameReelsNamedAfterType(transaction, sourceId, target.name);
   const hasSize = (target.cableDiameterMm ?? target.cableWidthMm) !== null;
   const { id, name, key, searchKey, ...values } = hasSize ? target : source;
   const minimumMm = Math.max(source.minimumMm ?? 0, target.minimumMm ?? 0) || null;

@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
 import type { Session, Transaction } from '@/utils/database/database';
 import { isInList } from '@/utils/database/in-list';
+import { buildTextKeys } from '@/utils/database/reel-keys';
 import {
   batches,
   type BatchType,
@@ -15,7 +16,7 @@ import { updateRows } from '@/utils/database/update-rows';
 
 import { rewriteHistories } from './history-records';
 import { restoreMovementTypes } from './past-uses';
-import { buildTextKeys, DETAIL_KEYS } from './reel-details';
+import { DETAIL_KEYS } from './reel-details';
 import { RETURNED_MM } from './returns';
 
 /** Something that has changed since the batch, and that undo therefore leaves as it is. */

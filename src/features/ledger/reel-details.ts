@@ -1,7 +1,7 @@
 import { resolveNames } from '@/features/catalog/names';
 import type { Transaction } from '@/utils/database/database';
+import { buildTextKeys } from '@/utils/database/reel-keys';
 import type { Reel } from '@/utils/database/schema/reels';
-import { createSearchKey, createSortKey } from '@/utils/text';
 import { normalizeText } from '@/utils/text-fields';
 
 /** The descriptive values. Only a change of location writes a movement. */
@@ -28,17 +28,6 @@ export const DETAIL_KEYS = [
 ] as const;
 
 export type DetailColumns = Pick<Reel, (typeof DETAIL_KEYS)[number] | 'cableType' | 'location'>;
-
-export function buildTextKeys({
-  name,
-  reference,
-  note,
-}: Pick<Reel, 'name' | 'reference' | 'note'>): Pick<Reel, 'nameKey' | 'searchKey'> {
-  return {
-    nameKey: createSortKey(name),
-    searchKey: [name, reference, note].map((text) => createSearchKey(text ?? '')).join('\n'),
-  };
-}
 
 /**
  * Stores the new cable types and locations in `detailsList`, and returns a function that
