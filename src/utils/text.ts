@@ -29,9 +29,14 @@ function removeSizeUnit(foldedText: string): string {
   return foldedText.replace(/(\d) ?mm2?\b/g, '$1');
 }
 
+/** Turns `cat.7` into `cat 7`. The decimal point of `3g.75` stays. */
+function removeAbbreviationDot(foldedText: string): string {
+  return foldedText.replace(/\b([a-z]+)\. ?(?=\d)/g, '$1 ');
+}
+
 /** Returns the key that all spellings of one cable type, location or job share. */
 export function createGroupKey(text: string | null): string {
-  return removeSizeUnit(joinCoresAndSize(foldText(text ?? '')));
+  return removeAbbreviationDot(removeSizeUnit(joinCoresAndSize(foldText(text ?? ''))));
 }
 
 /** Folds text for substring search, where a partly typed `3*` or `3x1,` must match `3x1.5`. */
@@ -41,7 +46,9 @@ export function createSearchKey(text: string): string {
 
 /** Returns the words that a matching search key contains, in any order. */
 export function splitSearchWords(query: string): string[] {
-  return removeSizeUnit(createSearchKey(query)).split(' ').filter(Boolean);
+  return removeAbbreviationDot(removeSizeUnit(createSearchKey(query)))
+    .split(' ')
+    .filter(Boolean);
 }
 
 export function matchesSearch(text: string, query: string): boolean {
