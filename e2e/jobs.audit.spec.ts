@@ -26,6 +26,7 @@ defineAudit('The job list and its dates', async ({ page, openPath, auditScreen, 
   await pressButton(page, t('common.back'));
 
   await pressButton(page, t('jobs.list.newJob'));
+  await expect(getField(page, t('reels.fields.job'))).toBeFocused();
   await fillFields(page, { [t('reels.fields.job')]: 'Gatehouse' });
   await confirmSheet(page, t('names.jobPicker.confirm'));
   await auditScreen('job-empty');

@@ -14,7 +14,7 @@ import { useInputFocus } from './use-input-focus';
 
 export interface TextFieldProps extends Pick<
   TextInputProps,
-  'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'placeholder'
+  'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'placeholder' | 'onSubmitEditing'
 > {
   ref?: Ref<{ focus: () => void }>;
   label: string;

@@ -12,13 +12,19 @@ import { useMatchingNames } from './use-matching-names';
 const MAX_LISTED_COUNT = 6;
 
 interface JobPickerSheetProps {
+  /** The user has asked to create a job, so the sheet opens ready for typing. */
+  isForNewJob?: boolean;
   /** Receives a listed job or the typed text. */
   onSelect: (job: string) => void;
   onClosed: () => void;
 }
 
 /** Lists the latest jobs. Typing searches them or names a new one. */
-export function JobPickerSheet({ onSelect, onClosed }: JobPickerSheetProps): ReactNode {
+export function JobPickerSheet({
+  isForNewJob = false,
+  onSelect,
+  onClosed,
+}: JobPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   const [text, setText] = useState('');
@@ -32,7 +38,7 @@ export function JobPickerSheet({ onSelect, onClosed }: JobPickerSheetProps): Rea
   return (
     <Sheet
       controller={sheet}
-      title={t('names.jobPicker.title')}
+      title={t(isForNewJob ? 'names.jobPicker.newTitle' : 'names.jobPicker.title')}
       hasUnsavedText={text !== ''}
       confirmLabel={t('names.jobPicker.confirm')}
       onConfirm={() => selectJob(text.trim())}
@@ -41,6 +47,8 @@ export function JobPickerSheet({ onSelect, onClosed }: JobPickerSheetProps): Rea
         label={t('reels.fields.job')}
         value={text}
         onChangeText={setText}
+        onSubmitEditing={() => void selectJob(text.trim())}
+        autoFocus={isForNewJob}
         maxLength={MAX_TEXT_LENGTHS.job}
       />
       {jobs.map((job) => (

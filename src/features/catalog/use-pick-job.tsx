@@ -29,6 +29,7 @@ export function usePickJob(): (request?: RunRequest) => void {
     let selectedName: string | null = null;
     showSheet((onClosed) => (
       <JobPickerSheet
+        isForNewJob={request === undefined}
         onSelect={(name) => (selectedName = name)}
         // The job's screen can open a sheet, so it waits until this one has closed.
         onClosed={() => {

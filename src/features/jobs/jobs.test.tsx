@@ -44,7 +44,8 @@ test('a new job is planned, cut with its slack, billed and finished', async () =
   await renderApp({ url: '/jobs', database });
   await pressButton('Start a job');
   await fillFields({ Job: 'Mill Lane' });
-  await pressButton('Done');
+  fireEvent(getField('Job'), 'submitEditing');
+  await waitForIdle();
   await pressButton('Add slack');
   await fillFields({ Percentage: '10' });
   await pressButton('Save');

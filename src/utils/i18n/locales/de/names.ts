@@ -32,6 +32,7 @@ export const names: Translation<typeof english> = {
     done: '{{source}} mit {{target}} zusammengelegt',
   },
   jobPicker: {
+    newTitle: 'Neuer Auftrag',
     title: 'Welcher Auftrag?',
     confirm: 'Fertig',
   },

@@ -29,6 +29,7 @@ export const names = {
     done: 'Merged {{source}} into {{target}}',
   },
   jobPicker: {
+    newTitle: 'New job',
     title: 'Which job?',
     confirm: 'Done',
   },

@@ -32,6 +32,7 @@ export const names: Translation<typeof english> = {
     done: '{{source}} fusionné avec {{target}}',
   },
   jobPicker: {
+    newTitle: 'Nouveau chantier',
     title: 'Quel chantier ?',
     confirm: 'Terminé',
   },
