@@ -12,6 +12,7 @@ import {
   hasCable,
   isAtLocation,
   isDone,
+  isInStock,
   isPending,
   type JobPlan,
   type PlanReel,
@@ -33,7 +34,7 @@ interface Problem {
 }
 
 function listCandidateReels({ reels, job }: JobPlan): PlanReel[] {
-  return reels.filter((reel) => reel.archivedAt === null && isAtLocation(reel, job));
+  return reels.filter((reel) => isInStock(reel) && isAtLocation(reel, job));
 }
 
 /** Returns the pending cuts that still fit their reels. An edited cut displaces no other. */

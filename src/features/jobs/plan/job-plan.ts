@@ -63,6 +63,8 @@ export interface PlanReel extends Pick<
   | 'marginAboveMm'
   | 'archivedAt'
 > {
+  /** A count did not find the reel, and it has not been seen since. */
+  isMissing: boolean;
   /** The low end of the reel's range, rounded down to the displayed precision. */
   usableMm: number;
   /** Those of other jobs. */
@@ -125,6 +127,10 @@ export function countKeptCuts(runCuts: readonly Cut[], revision: RunRevision): n
 export function countOpenFlaws(cuts: readonly Cut[]): number {
   const pendingRunIds = new Set(cuts.filter(isPending).map((cut) => cut.run.id));
   return cuts.filter((cut) => cut.flaw !== null && pendingRunIds.has(cut.run.id)).length;
+}
+
+export function isInStock({ archivedAt, isMissing, currentLengthMm }: PlanReel): boolean {
+  return archivedAt === null && !isMissing && currentLengthMm > 0;
 }
 
 export function hasCable(reel: PlanReel, { cableTypeId, color }: Run): boolean {

@@ -9,6 +9,7 @@ import {
   getAvailableMm,
   hasCable,
   isAtLocation,
+  isInStock,
   isPending,
   isUnplaced,
   type Job,
@@ -49,18 +50,16 @@ interface Remainder {
 
 function listRemainders({ reels, cuts }: JobPlan): Remainder[] {
   const cutsByReelId = groupByKey(cuts.filter(isPending), (cut) => cut.reelId);
-  return reels
-    .filter((reel) => reel.archivedAt === null)
-    .map((reel) => {
-      const pendingMm = sumLengthsMm(cutsByReelId.get(reel.id) ?? []);
-      const { highMm } = getLengthRange(reel.currentLengthMm, reel);
-      return {
-        reel,
-        freeMm: roundLengthMm(getAvailableMm(reel) - pendingMm),
-        unreservedMm: roundLengthMm(reel.usableMm - pendingMm),
-        highMm: roundLengthMm(highMm - sumLengthsMm(reel.reservations) - pendingMm),
-      };
-    });
+  return reels.filter(isInStock).map((reel) => {
+    const pendingMm = sumLengthsMm(cutsByReelId.get(reel.id) ?? []);
+    const { highMm } = getLengthRange(reel.currentLengthMm, reel);
+    return {
+      reel,
+      freeMm: roundLengthMm(getAvailableMm(reel) - pendingMm),
+      unreservedMm: roundLengthMm(reel.usableMm - pendingMm),
+      highMm: roundLengthMm(highMm - sumLengthsMm(reel.reservations) - pendingMm),
+    };
+  });
 }
 
 /** Adds up the sources of each name, and puts the longest first. */

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { selectName } from '@/features/catalog/names';
+import { IS_REEL_MISSING } from '@/features/ledger/missing-reels';
 import { getLengthRange } from '@/features/measure/range';
 import { roundForDisplay } from '@/features/measure/round-for-display';
 import { getCutLengthMm } from '@/features/reservations/cut-length';
@@ -158,6 +159,7 @@ async function listPlanReels(
       marginBelowMm: reels.marginBelowMm,
       marginAboveMm: reels.marginAboveMm,
       archivedAt: reels.archivedAt,
+      isMissing: IS_REEL_MISSING,
     })
     .from(reels)
     .where(or(isInStock, isInList(reels.id, [...reelIds])))

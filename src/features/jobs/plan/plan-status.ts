@@ -30,7 +30,7 @@ export interface ReelStatus {
    */
   remnantMm: number | null;
   /** Why the pending cuts need another reel. */
-  change: Removal | 'short' | 'moved' | null;
+  change: Removal | 'missing' | 'short' | 'moved' | null;
 }
 
 export interface CableTypeSection {
@@ -62,6 +62,7 @@ function checkReel(
   if (reel === null) return { remnantMm: null, change: 'deleted' };
   const removal = findRemoval(reel, pendingCuts);
   if (removal) return { remnantMm: null, change: removal };
+  if (reel.isMissing) return { remnantMm: null, change: 'missing' };
   const remnantMm = roundLengthMm(getAvailableMm(reel) - sumLengthsMm(pendingCuts));
   if (remnantMm < 0) return { remnantMm, change: 'short' };
   return { remnantMm, change: isAtLocation(reel, job) ? null : 'moved' };

@@ -60,6 +60,8 @@ interface ReelRowProps extends RowProps {
   /** The reel is open in the pane beside the list. */
   isOpen?: boolean;
   isLow?: boolean;
+  /** A count did not find the reel. */
+  isMissing?: boolean;
 }
 
 /** Opens its reel, and records a use. It needs a `ReelSheetHost` above it. */
@@ -70,12 +72,15 @@ export const ReelRow = memoizeRow(function ReelRow({
   hasMenu = false,
   isOpen,
   isLow,
+  isMissing,
 }: ReelRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, isLargeText } = useLayout();
   const openSheet = useOpenReelSheet();
-  const { caption, location, label } = useRowTexts(reel, showsLocation, isLow);
+  const lowText = isLow ? t('reels.low') : null;
+  const warning = isMissing ? t('count.choices.missing') : lowText;
+  const { caption, location, label } = useRowTexts(reel, showsLocation, warning);
   const isUsable = reel.archivedAt === null;
   const isLengthInButton =
     isUsable && !isLargeText && (hasMenu || width < MIN_WIDTH_FOR_SEPARATE_LENGTH);
@@ -89,10 +94,10 @@ export const ReelRow = memoizeRow(function ReelRow({
       >
         <ReelIdentity reel={reel} location={location}>
           {caption}
-          {isLow && caption !== null && ' · '}
-          {isLow && (
+          {warning !== null && caption !== null && ' · '}
+          {warning !== null && (
             <Text variant="captionStrong" color="danger" isNested>
-              {t('reels.low')}
+              {warning}
             </Text>
           )}
         </ReelIdentity>

@@ -11,7 +11,11 @@ interface RowTexts {
   label: string;
 }
 
-export function useRowTexts(reel: ListedReel, showsLocation: boolean, isLow = false): RowTexts {
+export function useRowTexts(
+  reel: ListedReel,
+  showsLocation: boolean,
+  warning: string | null = null,
+): RowTexts {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { name, number, cableType, color, currentLengthMm } = reel;
@@ -23,7 +27,7 @@ export function useRowTexts(reel: ListedReel, showsLocation: boolean, isLow = fa
     name,
     number,
     caption,
-    isLow && t('reels.low'),
+    warning,
     location,
     formatLength(currentLengthMm),
     spokenDetail,

@@ -19,10 +19,6 @@ function openReel({ id }: ListedReel): void {
   router.navigate(`/reels/${id}`);
 }
 
-function renderReel({ item }: { item: ListedReel }): ReactElement {
-  return <ReelRow reel={item} onOpen={openReel} showsLocation />;
-}
-
 interface CableTypeContentProps {
   details: CableTypeDetails;
   /** Precedes the summary. */
@@ -48,6 +44,12 @@ export function CableTypeContent({ details, children }: CableTypeContentProps): 
       {details.stock.reelCount > 0 && <Section title={t('home.tabs.reels')} />}
     </View>
   );
+
+  function renderReel({ item }: { item: ListedReel }): ReactElement {
+    const isMissing = details.missingReels.some(({ id }) => id === item.id);
+    return <ReelRow reel={item} onOpen={openReel} showsLocation isMissing={isMissing} />;
+  }
+
   return (
     <ReelSheetHost>
       <CardList

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
 import { BigLength } from '@/components/display/BigLength';
+import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { CardRows } from '@/components/layout/CardRows';
 import { useShowSheet } from '@/components/overlays/SheetHost';
 import type { Name } from '@/features/catalog/names';
 import { usePickJob } from '@/features/catalog/use-pick-job';
 import { useCableSizeFormat } from '@/features/measure/use-properties-format';
+import { sumLengthsMm } from '@/features/reservations/reservations';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
@@ -74,13 +76,23 @@ function CableTypeActions({ cableType, details }: ActionsProps): ReactNode {
 
 /** A cable type's total, size and minimum. The reels without a type have only a total. */
 export function CableTypeSummary({ details }: { details: CableTypeDetails }): ReactNode {
-  const { stock } = details;
+  const { t } = useTranslation();
+  const { formatLength } = useLengthFormat();
+  const { stock, missingReels } = details;
   const { id, name } = stock;
   return (
     <>
       <Card style={styles.card}>
         <BigLength lengthMm={stock.totalMm} maxFontSize={56} align="left" />
         <StockLevel stock={stock} description={useStockDescription(stock)} />
+        {missingReels.length > 0 && (
+          <Text variant="captionStrong" color="danger">
+            {t('stock.missing', {
+              count: missingReels.length,
+              length: formatLength(sumLengthsMm(missingReels)),
+            })}
+          </Text>
+        )}
       </Card>
       {name !== null && <CableTypeActions cableType={{ id, name }} details={details} />}
     </>

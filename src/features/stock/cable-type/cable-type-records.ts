@@ -1,10 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
-import { NO_NAME_ID } from '@/features/catalog/names';
+import { buildNameCondition, NO_NAME_ID } from '@/features/catalog/names';
+import { IS_REEL_MISSING } from '@/features/ledger/missing-reels';
 import { getCableSize } from '@/features/measure/cable-choices';
 import type { Session, Transaction } from '@/utils/database/database';
 import type { CableSize } from '@/utils/database/schema/cable-size';
 import { cableTypes } from '@/utils/database/schema/catalog';
+import { reels } from '@/utils/database/schema/reels';
 
 import {
   type CableTypeStock,
@@ -14,10 +16,35 @@ import {
   type Stock,
 } from '../stock-totals';
 
+interface MissingReel {
+  id: string;
+  lengthMm: number;
+}
+
 /** `locations` has only this type's reels. */
 export interface CableTypeDetails extends Pick<Stock, 'locations' | 'location'> {
   stock: CableTypeStock;
   size: CableSize;
+  /** The reels of `stock` that a count did not find. */
+  missingReels: MissingReel[];
+}
+
+function listMissingReels(
+  session: Session,
+  cableTypeId: number,
+  locationId?: number,
+): Promise<MissingReel[]> {
+  return session
+    .select({ id: reels.id, lengthMm: reels.currentLengthMm })
+    .from(reels)
+    .where(
+      and(
+        IS_REEL_MISSING,
+        isNull(reels.archivedAt),
+        buildNameCondition(reels.cableTypeId, cableTypeId),
+        buildNameCondition(reels.locationId, locationId),
+      ),
+    );
 }
 
 /** Returns null for an unknown `cableTypeId`. `NO_NAME_ID` gives the reels without a type. */
@@ -37,6 +64,7 @@ export async function readCableType(
     size: getCableSize(record ?? {}),
     locations,
     location: stock.location,
+    missingReels: await listMissingReels(session, cableTypeId, stock.location?.id),
   };
 }
 

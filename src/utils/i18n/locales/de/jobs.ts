@@ -123,6 +123,7 @@ export const jobs: Translation<typeof english> = {
     shortfall: 'Es fehlen {{length}}',
     changes: {
       moved: 'Jetzt an einem anderen Lagerort',
+      missing: 'Fehlte bei der Inventur',
       retyped: 'Typ oder Farbe geändert',
       archived: 'Archiviert',
       deleted: 'Eine andere Trommel ist nötig',

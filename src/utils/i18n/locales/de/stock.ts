@@ -16,6 +16,10 @@ export const stock: Translation<typeof english> = {
     notice_one: 'Bestand knapp: {{cableType}}',
     notice_other: 'Bestand knapp: {{count}} Kabeltypen',
   },
+  missing_one:
+    'Davon {{length}} auf einer Trommel, die bei der Inventur fehlte. Sie wird nicht verplant.',
+  missing_other:
+    'Davon {{length}} auf {{count}} Trommeln, die bei der Inventur fehlten. Sie werden nicht verplant.',
   planCuts: 'Schnitte planen',
   notSet: 'Nicht festgelegt',
   size: {

@@ -115,6 +115,7 @@ export const jobs = {
     shortfall: 'Short by {{length}}',
     changes: {
       moved: 'Now at another location',
+      missing: 'Not found in the count',
       retyped: 'Now another type or colour',
       archived: 'Archived',
       deleted: 'Its runs need another reel',

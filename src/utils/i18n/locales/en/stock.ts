@@ -13,6 +13,9 @@ export const stock = {
     notice_one: 'Low stock: {{cableType}}',
     notice_other: 'Low stock: {{count}} cable types',
   },
+  missing_one: 'Includes {{length}} on a reel that a count did not find. Plans leave it out.',
+  missing_other:
+    'Includes {{length}} on {{count}} reels that a count did not find. Plans leave them out.',
   planCuts: 'Plan cuts',
   notSet: 'Not set',
   size: {

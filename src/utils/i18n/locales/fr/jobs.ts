@@ -122,6 +122,7 @@ export const jobs: Translation<typeof english> = {
     shortfall: 'Il manque {{length}}',
     changes: {
       moved: 'Désormais à un autre emplacement',
+      missing: 'Absent à l’inventaire',
       retyped: 'Type ou couleur modifié',
       archived: 'Archivé',
       deleted: 'Il faut un autre touret',

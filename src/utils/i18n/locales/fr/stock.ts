@@ -16,6 +16,9 @@ export const stock: Translation<typeof english> = {
     notice_one: 'Stock bas : {{cableType}}',
     notice_other: 'Stock bas : {{count}} types de câble',
   },
+  missing_one: 'Dont {{length}} sur un touret absent à l’inventaire. Les plans l’ignorent.',
+  missing_other:
+    'Dont {{length}} sur {{count}} tourets absents à l’inventaire. Les plans les ignorent.',
   planCuts: 'Planifier les coupes',
   notSet: 'Non défini',
   size: {
