@@ -84,7 +84,7 @@ async function printStock(source: ReadableFile, args: Arguments): Promise<void> 
   const stock = parseStockRows(options);
   const { additions, problems } = planImport(
     stock,
-    { reels: [], deletedReelIds: [] },
+    { reels: [], deletedReelIds: [], nameKeys: [] },
     { lengthUnit: assumedUnit, nameMatchAnswer: null },
   );
 

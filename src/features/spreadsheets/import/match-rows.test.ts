@@ -19,6 +19,7 @@ function getOutcomes(rowSpecs, reelSpecs) {
     reelSpecs.map((reel) => ({
       ...BLANK_FIELDS,
       archivedAt: null,
+      pastDetails: [],
       ...reel,
       currentLengthMm: reel.lengthMm,
     })),

@@ -102,6 +102,24 @@ function matchReferences(
   }
 }
 
+function matchNames(rows: Keyed<StockRow>[], reels: Keyed<SavedReel>[], matches: Matches): void {
+  const { identifiedReels, reelsByName, problems } = matches;
+  const takenRows = new Set([...identifiedReels.keys(), ...reelsByName.keys(), ...problems.keys()]);
+  const takenReels = new Set([...identifiedReels.values(), ...reelsByName.values()]);
+  const pairs = pairByName(
+    rows.filter(({ item }) => !takenRows.has(item)),
+    reels.filter(({ item }) => !takenReels.has(item) && item.archivedAt === null),
+  );
+  for (const [row, reel] of pairs) reelsByName.set(row.item, reel.item);
+}
+
+/** Returns `reel` under a past name, or nothing if it has had no other name. */
+function applyPastName(reel: Keyed<SavedReel>): Keyed<SavedReel>[] {
+  const { name, pastDetails } = reel.item;
+  const pastName = pastDetails.find(({ field, text }) => field === 'name' && text !== name);
+  return pastName ? [{ ...reel, name: createGroupKey(pastName.text) }] : [];
+}
+
 /** Pairs each row with at most one reel, and each reel with at most one row. */
 export function matchRows(stockRows: StockRow[], savedReels: SavedReel[]): Matches {
   const rows = stockRows.map((row) =>
@@ -117,12 +135,8 @@ export function matchRows(stockRows: StockRow[], savedReels: SavedReel[]): Match
   };
   matchIds(rows, reels, matches);
   matchReferences(rows, reels, matches);
-
-  const takenReels = new Set(matches.identifiedReels.values());
-  const namePairs = pairByName(
-    rows.filter(({ item }) => !matches.identifiedReels.has(item) && !matches.problems.has(item)),
-    reels.filter(({ item }) => !takenReels.has(item) && item.archivedAt === null),
-  );
-  for (const [row, reel] of namePairs) matches.reelsByName.set(row.item, reel.item);
+  matchNames(rows, reels, matches);
+  // Renaming a cable type renames the reels that are named after it.
+  matchNames(rows, reels.flatMap(applyPastName), matches);
   return matches;
 }

@@ -80,7 +80,7 @@ export function planImport(
       identifiedReels.get(row) ?? (nameMatchAnswer === 'sameReels' ? reelsByName.get(row) : null);
     if (reel) {
       plan.matchCount += 1;
-      plan.changes.push(...listReelChanges(row, reel, lengthUnit));
+      plan.changes.push(...listReelChanges(row, reel, lengthUnit, savedStock.nameKeys));
       continue;
     }
     const addition = buildAddition(row);

@@ -8,6 +8,7 @@ import { getDisplayedLengthMm, type LengthUnit } from '@/utils/units';
 
 import { isDatedBefore } from '../read/row-dates';
 import type { StockRow } from '../read/stock-rows';
+import { isPastDetail } from './past-details';
 import type { SavedReel } from './saved-reels';
 
 /** Two values are the same when these functions map them to one key. */
@@ -30,7 +31,7 @@ export interface ReelChange {
   row: StockRow;
   reel: SavedReel;
   update: Omit<ReelUpdate, 'reelId'>;
-  /** True when the row is dated before the reel's last change. */
+  /** The row is dated before the reel's last change, or has no date and repeats a past value. */
   isOutdated: boolean;
 }
 
@@ -64,21 +65,31 @@ export function listReelChanges(
   row: StockRow,
   reel: SavedReel,
   lengthUnit: LengthUnit,
+  nameKeys: readonly string[],
 ): ReelChange[] {
-  const isOutdated = isDatedBefore(row.dates, reel.updatedAt);
+  const isOlderRow = isDatedBefore(row.dates, reel.updatedAt);
   const changes: ReelChange[] = [];
-  function addChange(field: ReelChange['field'], update: ReelChange['update']): void {
+  function addChange(
+    field: ReelChange['field'],
+    update: ReelChange['update'],
+    isPastValue = false,
+  ): void {
+    const isOutdated = row.dates.length > 0 ? isOlderRow : isPastValue;
     changes.push({ key: `${reel.id} ${field}`, field, row, reel, update, isOutdated });
   }
 
   for (const field of CHANGEABLE_DETAILS) {
     const [text, savedText, getKey] = [row[field], reel[field] ?? '', KEY_FUNCTIONS[field]];
     if (text === null || text === savedText || getKey(text) === getKey(savedText)) continue;
-    addChange(field, { details: { [field]: text } });
+    addChange(
+      field,
+      { details: { [field]: text } },
+      isPastDetail(reel.pastDetails, field, text, nameKeys),
+    );
   }
   const { isArchived, measurement } = row;
   if (isArchived !== null && isArchived !== (reel.archivedAt !== null)) {
-    addChange('archived', { isArchived });
+    addChange('archived', { isArchived }, !isArchived);
   }
   if (measurement && !isSameLength(measurement.lengthMm, reel.currentLengthMm, lengthUnit)) {
     const correction = buildCorrection(measurement, row, reel);

@@ -6,6 +6,7 @@ import { movements } from '@/utils/database/schema/movements';
 import { type Reel, reels } from '@/utils/database/schema/reels';
 
 import { REEL_CHANGED_AT } from '../last-change';
+import { listNameKeys, type PastDetail, readPastDetails } from './past-details';
 
 const SAVED_REEL_COLUMNS = {
   id: reels.id,
@@ -23,12 +24,14 @@ const SAVED_REEL_COLUMNS = {
   updatedAt: REEL_CHANGED_AT,
 };
 
-export type SavedReel = Pick<Reel, keyof typeof SAVED_REEL_COLUMNS>;
+export type SavedReel = Pick<Reel, keyof typeof SAVED_REEL_COLUMNS> & { pastDetails: PastDetail[] };
 
 export interface SavedStock {
   /** Every reel that a row can match, archived ones included. */
   reels: SavedReel[];
   deletedReelIds: string[];
+  /** The group keys of all cable types and locations. */
+  nameKeys: string[];
 }
 
 export async function readSavedStock(session: Session): Promise<SavedStock> {
@@ -38,5 +41,10 @@ export async function readSavedStock(session: Session): Promise<SavedStock> {
     .from(movements)
     .leftJoin(reels, eq(reels.id, movements.reelId))
     .where(and(eq(movements.type, 'created'), isNull(reels.id)));
-  return { reels: savedReels, deletedReelIds: deletedReels.map(({ reelId }) => reelId) };
+  const detailsByReelId = await readPastDetails(session);
+  return {
+    reels: savedReels.map((reel) => ({ ...reel, pastDetails: detailsByReelId.get(reel.id) ?? [] })),
+    deletedReelIds: deletedReels.map(({ reelId }) => reelId),
+    nameKeys: await listNameKeys(session),
+  };
 }

@@ -180,7 +180,7 @@ export const spreadsheets = {
     lengthHint:
       'Tick a reel to correct it to the file’s length. An old file may list cable that has been used since.',
     outdatedHint:
-      'These reels changed in the app after the date in the file. Tick only what you want from the file.',
+      'These reels changed in the app since the file was made. Tick only what you want from the file.',
     selectAll: 'Tick all',
     deselectAll: 'Untick all',
   },

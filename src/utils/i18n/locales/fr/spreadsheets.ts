@@ -184,7 +184,7 @@ export const spreadsheets: Translation<typeof english> = {
     lengthHint:
       'Cochez un touret pour lui donner la longueur du fichier. Un ancien fichier peut compter du câble prélevé depuis.',
     outdatedHint:
-      'Ces tourets ont changé dans l’application après la date du fichier. Ne cochez que ce que vous voulez en reprendre.',
+      'Ces tourets ont changé dans l’application depuis la création du fichier. Ne cochez que ce que vous voulez en reprendre.',
     selectAll: 'Tout cocher',
     deselectAll: 'Tout décocher',
   },
