@@ -2,17 +2,16 @@ import { memo, type ReactNode } from 'react';
 
 import { CheckMark } from '@/components/display/CheckMark';
 import { Icon } from '@/components/display/Icon';
-import { useSave } from '@/components/use-save';
 import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LengthRow } from '../LengthRow';
-import { recordCut } from '../plan/cut-records';
 import type { Cut, PlanReel } from '../plan/job-plan';
 import { canRecordCut } from '../plan/plan-status';
 import { usePlanFormat } from '../use-plan-format';
+import { useRecordCut } from './use-record-cut';
 
 const LOCK_SIZE = 30;
 
@@ -30,19 +29,21 @@ export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProp
   const { formatPiece, formatRunLabel, formatRoute } = usePlanFormat();
   const { isLocked, runPremium } = usePremiumGate();
   const openEntrySheet = useOpenEntrySheet();
-  const save = useSave();
+  const fitsReel = reel !== null && canRecordCut(cut, reel);
+  const recordPendingCut = useRecordCut(cut, fitsReel);
   const { run, lengthMm, useSequence: sequence, flaw } = cut;
   const isChecked = sequence !== null;
-  const isBlocked = !isChecked && (isFinished || reel === null || !canRecordCut(cut, reel));
+  const needsOtherReel = !isChecked && !isFinished && !fitsReel;
 
   function submitCut(): void {
     if (sequence !== null) openEntrySheet({ sequence });
-    else runPremium(() => save((transaction) => recordCut(transaction, cut)));
+    else runPremium(recordPendingCut);
   }
 
   const title = formatRunLabel(run);
   const caption = [formatPiece(cut), formatRoute(run)].filter(Boolean).join(' · ');
-  const warning = flaw && t(`jobs.cut.${flaw}`, { length: formatLength(run.lengthMm) });
+  const flawText = flaw && t(`jobs.cut.${flaw}`, { length: formatLength(run.lengthMm) });
+  const warning = needsOtherReel ? t('jobs.cut.needsOtherReel') : flawText;
   const source = t('jobs.cut.source', {
     length: formatLength(lengthMm),
     name: reel?.name ?? t('jobs.reel.deleted'),
@@ -56,7 +57,7 @@ export const CutRow = memo(function CutRow({ cut, reel, isFinished }: CutRowProp
       accessibilityHint={t(
         isLocked ? 'common.locked' : `jobs.cut.${isChecked ? 'openHint' : 'recordHint'}`,
       )}
-      disabled={isBlocked}
+      disabled={isFinished && !isChecked}
       onPress={submitCut}
       leading={
         isLocked && !isChecked ? (

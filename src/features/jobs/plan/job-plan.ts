@@ -137,6 +137,11 @@ export function hasCable(reel: PlanReel, { cableTypeId, color }: Run): boolean {
   return reel.cableTypeId === cableTypeId && (color === null || reel.color === color);
 }
 
+/** True when any location has some of the run's cable. */
+export function hasStock({ reels }: JobPlan, run: Run): boolean {
+  return reels.some((reel) => isInStock(reel) && hasCable(reel, run));
+}
+
 export function isAtLocation(reel: PlanReel, { locationId }: Job): boolean {
   return locationId === null || reel.locationId === locationId;
 }

@@ -9,10 +9,13 @@ import {
   insertStockReel,
   planAgain,
   readCutReelIds,
+  readPlan,
   readPlanStatus,
 } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { insertUse } from '@test/reels';
+
+import { hasStock } from './job-plan';
 
 describe('a planned reel that a count did not find', () => {
   let database;
@@ -46,6 +49,11 @@ describe('a planned reel that a count did not find', () => {
     expect((await readPlanStatus(database)).orders).toMatchObject([
       { missingMm: 60_000, fitsNow: false },
     ]);
+  });
+
+  test('does not count as stock for its run', async () => {
+    const plan = await readPlan(database);
+    expect(hasStock(plan, plan.runs[0])).toBe(false);
   });
 
   test("is listed as missing in its cable type's details", async () => {

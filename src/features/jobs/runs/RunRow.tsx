@@ -5,7 +5,7 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LengthRow } from '../LengthRow';
-import { countDoneCuts, type JobPlan, type Run } from '../plan/job-plan';
+import { countDoneCuts, hasStock, type JobPlan, type Run } from '../plan/job-plan';
 import { usePlanFormat } from '../use-plan-format';
 import { RunSheet } from './RunSheet';
 
@@ -30,7 +30,7 @@ export function RunRow({ plan, run, unplaced }: RunRowProps): ReactNode {
     formatRoute(run),
     doneCount > 0 && t('jobs.run.doneCount', { count: doneCount }),
   ].filter(Boolean);
-  const warning = unplaced && t('jobs.cut.unplaced');
+  const warning = unplaced && t(hasStock(plan, run) ? 'jobs.cut.unplaced' : 'jobs.cut.noStock');
   const lengthLabel = (quantity > 1 ? `${quantity} × ` : '') + formatLength(lengthMm);
 
   return (
