@@ -100,6 +100,12 @@ describe('with runs A, B and C, of which A is cut and C does not fit', () => {
     ]);
   });
 
+  test('the order list shares the cut list', async () => {
+    await pressButton(/^Order 200/);
+    await pressButton('Share');
+    expect(files.sharedFiles[0].name).toMatch(/^cabletally-cut-list-/);
+  });
+
   test('the cut list has the order, then each run with its reel', async () => {
     expect(readReportRows(await shareFile(/^Cut list/))).toEqual([
       `${CABLE_TYPE} | 1 | 200.0 m | 200.0 m`,

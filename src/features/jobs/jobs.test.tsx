@@ -228,7 +228,7 @@ describe('a plan of two 40 m cuts from a 100 m reel', () => {
 
     test("clears the job's old location", async () => {
       await addRunFromStock(/^All locations/);
-      expect(getButton('All locations')).toBeOnTheScreen();
+      expect((await readPlan(database)).job.locationId).toBeNull();
     });
   });
 

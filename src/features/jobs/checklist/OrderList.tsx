@@ -20,6 +20,7 @@ import type { Job } from '../plan/job-plan';
 import { updateJob } from '../plan/job-records';
 import type { Order } from '../plan/order-list';
 import { sumValues } from '../planner/packing';
+import { useShareCutList } from '../share/use-share-cut-list';
 import { usePlanFormat } from '../use-plan-format';
 
 interface OrderListProps {
@@ -37,11 +38,12 @@ function useShortfallFormat(): (order: Order) => string {
     ].join(' · ');
 }
 
-function OrderSheet({
-  job,
-  orders,
-  onClosed,
-}: OrderListProps & { onClosed: () => void }): ReactNode {
+interface OrderSheetProps extends OrderListProps {
+  onShare: () => Promise<void>;
+  onClosed: () => void;
+}
+
+function OrderSheet({ job, orders, onShare, onClosed }: OrderSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatCable, listOrderHints } = usePlanFormat();
   const formatShortfall = useShortfallFormat();
@@ -73,6 +75,12 @@ function OrderSheet({
       {orders.some((order) => order.otherLocations.length > 0) && (
         <Button label={t('jobs.order.useAllLocations')} icon="map-pin" onPress={clearLocation} />
       )}
+      <Button
+        label={t('reports.share')}
+        icon="share"
+        variant="primary"
+        onPress={() => sheet.close().then(onShare)}
+      />
     </Sheet>
   );
 }
@@ -84,6 +92,7 @@ export function OrderNotice({ job, orders }: OrderListProps): ReactNode {
   const { formatCable, listOrderHints } = usePlanFormat();
   const formatShortfall = useShortfallFormat();
   const showSheet = useShowSheet();
+  const shareCutList = useShareCutList(job.id);
   const [order] = orders;
   if (!order) return null;
 
@@ -112,7 +121,9 @@ export function OrderNotice({ job, orders }: OrderListProps): ReactNode {
       subtitle={lines.filter(Boolean).join('\n')}
       isDanger
       onPress={() =>
-        showSheet((onClosed) => <OrderSheet job={job} orders={orders} onClosed={onClosed} />)
+        showSheet((onClosed) => (
+          <OrderSheet job={job} orders={orders} onShare={shareCutList} onClosed={onClosed} />
+        ))
       }
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/controls/Chip';
 import { Notice } from '@/components/display/Notice';
@@ -20,17 +20,15 @@ interface PlanSummaryProps {
   status: PlanStatus;
 }
 
-/** What needs attention, and the settings. On a phone, a started job hides the unset ones. */
+/** What needs attention, and the settings. On a phone, a job with cuts hides the unset ones. */
 export function PlanSummary({ plan: { job, cuts }, status }: PlanSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const { isWide, isShort } = useLayout();
   const hasOwnPane = isWide && !isShort;
   const doneCount = cuts.filter(isDone).length;
-  // Hiding the settings at the first tick would move the rows under the user's thumb.
-  const [wasStarted] = useState(doneCount > 0);
   const settings = usePlanSettings(job).filter(
-    ({ isActive }) => isActive || !wasStarted || hasOwnPane,
+    ({ isActive }) => isActive || cuts.length === 0 || hasOwnPane,
   );
   const flawCount = countOpenFlaws(cuts);
 

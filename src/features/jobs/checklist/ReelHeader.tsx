@@ -58,6 +58,7 @@ export function ReelHeader({ status }: { status: ReelStatus }): ReactNode {
   const length = reel ? formatLength(reel.currentLengthMm) : '';
   const usableLength = countsOnReel ? formatLength(reel.usableMm) : length;
   const caption = [
+    reel?.reference !== title && reel?.reference,
     reel?.color && status.cuts.some((cut) => cut.run.color) && t(`reels.colors.${reel.color}`),
     reel?.location,
     usableLength !== length && t('jobs.reel.countsAs', { length: usableLength }),

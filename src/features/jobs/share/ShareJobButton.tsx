@@ -6,16 +6,15 @@ import { ShareButton, type ShareOption } from '@/features/reports/ShareButton';
 import { useReportFormat } from '@/features/reports/use-report-format';
 import { useShareReport } from '@/features/reports/use-share-report';
 
-import { getJobPlan } from '../plan/plan-queries';
-import { usePlanFormat } from '../use-plan-format';
-import { buildCutListReport } from './cut-list-report';
 import { buildUsageReport, type UsageScope } from './usage-report';
+import { useShareCutList } from './use-share-cut-list';
 
 export function ShareJobButton({
   hasRuns,
   ...scope
 }: UsageScope & { hasRuns: boolean }): ReactNode {
-  const format = { ...useReportFormat(), ...usePlanFormat() };
+  const format = useReportFormat();
+  const shareCutList = useShareCutList(scope.jobId);
   const shareReport = useShareReport();
   const { startExport } = useExport(scope);
   const { t } = format;
@@ -33,11 +32,7 @@ export function ShareJobButton({
     icon: 'list-checks',
     title: t('reports.kinds.cutList.title'),
     subtitle: t('reports.job.cutListHint'),
-    onShare: () =>
-      shareReport(async (database) => {
-        const plan = await database.read((session) => getJobPlan(session, scope.jobId));
-        return buildCutListReport(plan, format);
-      }),
+    onShare: shareCutList,
   };
   const csvOption: ShareOption = {
     icon: 'file-spreadsheet',

@@ -37,6 +37,8 @@ function createReelCell({ reel, change, remnantMm }: ReelStatus, format: Format)
   const { t, formatLength } = format;
   if (!reel) return t('jobs.reel.deleted');
   const details = [
+    reel.reference !== reel.name && reel.reference,
+    reel.color && t(`reels.colors.${reel.color}`),
     reel.location,
     isEstimate(reel) && t('reports.job.estimatedReel'),
     change === 'short'

@@ -4,16 +4,19 @@ import { buildNameCondition, selectName } from '@/features/catalog/names';
 import { RETURNED_MM } from '@/features/ledger/returns';
 import type { DateRange } from '@/features/movements/filters/date-range';
 import { type JobUsage, sumJobUsage } from '@/features/movements/usage';
+import { removeEmptyColumns } from '@/features/reports/empty-columns';
 import type { Report, ReportRow, TableBlock } from '@/features/reports/report';
 import type { ReportFormat } from '@/features/reports/use-report-format';
 import type { Session } from '@/utils/database/database';
 import { type Movement, movements } from '@/utils/database/schema/movements';
+import type { JacketColor } from '@/utils/database/schema/reels';
 import { convertFromMm, getDisplayedLengthMm } from '@/utils/units';
 
 const EXACT_FRACTION_DIGITS = 2;
 
 interface BilledUse extends Pick<Movement, 'occurredAt' | 'reelNumber' | 'marks'> {
   cableType: string | null;
+  color: JacketColor | null;
   reference: string | null;
   usedMm: number;
   returnedMm: number;
@@ -31,6 +34,7 @@ function listUses(session: Session, { jobId, dateRange }: UsageScope): Promise<B
       reelNumber,
       marks,
       cableType: selectName('cableType', movements.cableTypeId),
+      color: sql<JacketColor | null>`(SELECT color FROM reels WHERE id = reel_id)`,
       // A reel may get its reference only after its first uses.
       reference: sql<
         string | null
@@ -82,11 +86,12 @@ function createUsesTable(uses: BilledUse[], format: ReportFormat): TableBlock {
   const { t, formatFullDate, formatInput, formatLength } = format;
 
   function createRows(use: BilledUse): ReportRow[] {
-    const { occurredAt, reelNumber, cableType, reference, marks, usedMm, returnedMm } = use;
+    const { occurredAt, reelNumber, cableType, color, reference, marks, usedMm, returnedMm } = use;
     const markCells = marks
       ? [marks.start, marks.end].map((mark) => `${formatInput(mark)}\u00a0${marks.unit}`)
       : [null, null];
-    const reelCells = [String(reelNumber ?? ''), cableType, reference, ...markCells];
+    const cable = [cableType, color && t(`reels.colors.${color}`)].filter(Boolean).join(' · ');
+    const reelCells = [String(reelNumber ?? ''), cable || null, reference, ...markCells];
     const row = { cells: [formatFullDate(occurredAt), ...reelCells, formatLength(usedMm)] };
     if (returnedMm === 0) return [row];
     const cells = [null, null, t('offcuts.entry'), null, null, null, formatLength(-returnedMm)];
@@ -133,7 +138,7 @@ export async function buildUsageReport(
     blocks: [
       { type: 'title', text: subject, detail: period },
       createTotalsTable(usage, format),
-      createUsesTable(uses, format),
+      removeEmptyColumns(createUsesTable(uses, format)),
     ],
   };
 }
