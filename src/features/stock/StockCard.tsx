@@ -26,10 +26,12 @@ export const StockCard = memoizeRow(function StockCard({
   const styles = useStyles();
   const { formatLength } = useLengthFormat();
   const description = useStockDescription(stock);
-  const { name, factsText, lowText } = description;
+  const { name, factsText, lowText, depletedText } = description;
   return (
     <Touchable
-      label={[name, formatLength(stock.totalMm), factsText, lowText].filter(Boolean).join(', ')}
+      label={[name, formatLength(stock.totalMm), factsText, depletedText, lowText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpen(stock.id)}
       style={[styles.card, isSelected && styles.selected]}
     >

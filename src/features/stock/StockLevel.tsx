@@ -24,6 +24,7 @@ export function StockLevel({ stock, description }: StockLevelProps): ReactNode {
     size,
     color: getCableColor(color, colors),
   }));
+  const warnings = [description.depletedText, description.lowText].filter(Boolean);
   return (
     <>
       <SegmentBar
@@ -35,11 +36,11 @@ export function StockLevel({ stock, description }: StockLevelProps): ReactNode {
       <Text variant="caption" color="muted">
         {description.factsText}
       </Text>
-      {description.lowText !== null && (
-        <Text variant="captionStrong" color="danger">
-          {description.lowText}
+      {warnings.map((warning) => (
+        <Text key={warning} variant="captionStrong" color="danger">
+          {warning}
         </Text>
-      )}
+      ))}
     </>
   );
 }

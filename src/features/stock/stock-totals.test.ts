@@ -156,3 +156,21 @@ describe('minimums', () => {
     );
   });
 });
+
+describe('a type with an empty green reel, and an empty and a full red one', () => {
+  beforeEach(async () => {
+    await insertKnownReel(database, 100, { cableType: 'THHN 12', color: 'red' });
+    for (const color of ['green', 'red']) {
+      const reel = await insertKnownReel(database, 50, { cableType: 'THHN 12', color });
+      await insertUse(database, reel, 50);
+    }
+  });
+
+  test('counts its empty reels', async () => {
+    expect(await readSummary()).toMatchObject([{ reelCount: 3, emptyReelCount: 2 }]);
+  });
+
+  test('has only green as a depleted color', async () => {
+    expect(await readSummary()).toMatchObject([{ depletedColors: ['green'] }]);
+  });
+});

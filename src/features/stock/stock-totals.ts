@@ -2,7 +2,7 @@ import { and, count, isNull, sql } from 'drizzle-orm';
 
 import { buildNameCondition, NO_NAME_ID, selectName } from '@/features/catalog/names';
 import type { Session } from '@/utils/database/database';
-import { type Reel, reels } from '@/utils/database/schema/reels';
+import { type JacketColor, type Reel, reels } from '@/utils/database/schema/reels';
 import { groupByKey } from '@/utils/group-by-key';
 import { roundLengthMm } from '@/utils/units';
 
@@ -26,6 +26,10 @@ export interface CableTypeStock extends StockGroup {
   /** The total with each estimate at the low end of its range. */
   lowEndMm: number;
   longestMm: number;
+  /** `reelCount` includes these. */
+  emptyReelCount: number;
+  /** The colors of which every reel is empty. */
+  depletedColors: JacketColor[];
   /** One for each reel, longest first. Above `MAX_SEGMENT_COUNT` reels, one for each color. */
   segments: StockSegment[];
   /** Covers all locations, whatever the location filter. */
@@ -40,7 +44,15 @@ export interface Stock {
   cableTypes: CableTypeStock[];
 }
 
-const NO_REELS = { totalMm: 0, reelCount: 0, lowEndMm: 0, longestMm: 0, segments: [] };
+const NO_REELS = {
+  totalMm: 0,
+  reelCount: 0,
+  lowEndMm: 0,
+  longestMm: 0,
+  emptyReelCount: 0,
+  depletedColors: [],
+  segments: [],
+};
 
 const TOTAL_COLUMNS = {
   totalMm: sql`total(${reels.currentLengthMm})`.mapWith(roundLengthMm),
@@ -54,11 +66,21 @@ function mergeByColor(segments: StockSegment[]): StockSegment[] {
   ]);
 }
 
-function parseSegments(json: string): StockSegment[] {
-  const reelSegments = (JSON.parse(json) as StockSegment[]).filter(([lengthMm]) => lengthMm > 0);
+/** `json` holds one `StockSegment` for each reel. */
+function summarizeReels(
+  json: string,
+): Pick<CableTypeStock, 'segments' | 'emptyReelCount' | 'depletedColors'> {
+  const allSegments = JSON.parse(json) as StockSegment[];
+  const reelSegments = allSegments.filter(([lengthMm]) => lengthMm > 0);
   const segments =
     reelSegments.length > MAX_SEGMENT_COUNT ? mergeByColor(reelSegments) : reelSegments;
-  return segments.sort(([firstMm], [secondMm]) => secondMm - firstMm);
+  return {
+    segments: segments.sort(([firstMm], [secondMm]) => secondMm - firstMm),
+    emptyReelCount: allSegments.length - reelSegments.length,
+    depletedColors: mergeByColor(allSegments)
+      .filter(([lengthMm]) => lengthMm === 0)
+      .flatMap(([, color]) => color ?? []),
+  };
 }
 
 /** Totals each location, in natural order. `cableTypeId` limits the totals to one cable type. */
@@ -80,22 +102,19 @@ interface StockFilter {
   cableTypeId?: number;
 }
 
-function sumCableTypes(
+async function sumCableTypes(
   session: Session,
   { locationId, cableTypeId }: StockFilter,
 ): Promise<Omit<CableTypeStock, 'minimum'>[]> {
   const lengthMm = reels.currentLengthMm;
-  return session
+  const rows = await session
     .select({
       id: sql<number>`coalesce(${reels.cableTypeId}, ${NO_NAME_ID})`,
       name: selectName('cableType', reels.cableTypeId),
       ...TOTAL_COLUMNS,
       lowEndMm: sql`total(max(0, ${lengthMm} - ${reels.marginBelowMm}))`.mapWith(roundLengthMm),
       longestMm: sql<number>`max(${lengthMm})`,
-      segments:
-        sql`json_group_array(json_array(CAST(${lengthMm} AS INTEGER), ${reels.color}))`.mapWith(
-          parseSegments,
-        ),
+      reelsJson: sql<string>`json_group_array(json_array(CAST(${lengthMm} AS INTEGER), ${reels.color}))`,
     })
     .from(reels)
     .where(
@@ -106,6 +125,7 @@ function sumCableTypes(
       ),
     )
     .groupBy(reels.cableTypeId);
+  return rows.map(({ reelsJson, ...totals }) => ({ ...totals, ...summarizeReels(reelsJson) }));
 }
 
 /** Low types come first. A type with a minimum is listed even where it has no reel. */

@@ -9,12 +9,14 @@ export interface StockDescription {
   /** The reel count, the longest piece and the low end of an estimated total. */
   factsText: string;
   lowText: string | null;
+  /** The colors that have run out, while the type still has others. */
+  depletedText: string | null;
 }
 
 export function useStockDescription(stock: CableTypeStock): StockDescription {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
-  const { name, reelCount, longestMm, lowEndMm, totalMm, minimum } = stock;
+  const { name, reelCount, emptyReelCount, longestMm, lowEndMm, totalMm, minimum } = stock;
 
   function formatLowText(status: MinimumStatus): string {
     return t(status.totalMm === totalMm ? 'stock.low.status' : 'stock.low.statusOverall', {
@@ -24,14 +26,17 @@ export function useStockDescription(stock: CableTypeStock): StockDescription {
     });
   }
 
+  const colors = stock.depletedColors.map((color) => t(`reels.colors.${color}`)).join(', ');
+  const reels = reelCount === 0 ? t('stock.noReels') : t('stock.reelCount', { count: reelCount });
   const facts = [
-    reelCount === 0 ? t('stock.noReels') : t('stock.reelCount', { count: reelCount }),
-    reelCount > 1 && t('stock.longest', { length: formatLength(longestMm) }),
+    emptyReelCount === 0 ? reels : t('stock.withEmpty', { reels, count: emptyReelCount }),
+    reelCount - emptyReelCount > 1 && t('stock.longest', { length: formatLength(longestMm) }),
     lowEndMm < totalMm && t('stock.lowEnd', { length: formatLength(lowEndMm) }),
   ];
   return {
     name: name ?? t('reels.detail.noCableType'),
     factsText: facts.filter(Boolean).join(' · '),
     lowText: minimum?.isLow ? formatLowText(minimum) : null,
+    depletedText: colors !== '' && totalMm > 0 ? t('stock.depleted', { colors }) : null,
   };
 }
