@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestDatabase } from '@test/database';
 import { createDelivery } from '@test/delivery';
@@ -11,6 +11,7 @@ import {
   pressTab,
   setFilter,
   submitSheet,
+  waitForIdle,
 } from '@test/screen-actions';
 import { expectAlert, getButton, queryButtons } from '@test/screen-queries';
 
@@ -152,6 +153,15 @@ describe('Count', () => {
     await startYardCount();
     await pressButtons('Add', /Box 1/);
     expectStatus('0 of 3 counted');
+  });
+
+  test('finishes with an answer that is not yet displayed', async () => {
+    await startYardCount();
+    fireEvent.press(getButton(/^Same: Lighting/));
+    fireEvent.press(getButton('Finish count'));
+    await waitForIdle();
+    await pressButton('Leave out of this count');
+    expectStatus('1 of 1 found');
   });
 
   describe('that ends with a missing reel', () => {

@@ -21,19 +21,26 @@ type ResultItem =
   | { kind: 'differencesHeading' }
   | { kind: 'missingHeading' }
   | { kind: 'difference'; difference: CableTypeDifference }
-  | { kind: 'missing'; line: CountLine };
+  | { kind: 'missing'; line: CountLine }
+  | { kind: 'missingActions' };
 
-function buildItems(differences: CableTypeDifference[], missingLines: CountLine[]): ResultItem[] {
+/** The missing reels come first, because they need a decision. */
+function buildItems(
+  differences: CableTypeDifference[],
+  missingLines: CountLine[],
+  hasUnresolvedReels: boolean,
+): ResultItem[] {
   const items: ResultItem[] = [];
-  if (differences.length > 0) items.push({ kind: 'differencesHeading' });
-  for (const difference of differences) items.push({ kind: 'difference', difference });
   if (missingLines.length > 0) items.push({ kind: 'missingHeading' });
   for (const line of missingLines) items.push({ kind: 'missing', line });
+  if (hasUnresolvedReels) items.push({ kind: 'missingActions' });
+  if (differences.length > 0) items.push({ kind: 'differencesHeading' });
+  for (const difference of differences) items.push({ kind: 'difference', difference });
   return items;
 }
 
-function isHeading({ kind }: ResultItem): boolean {
-  return kind === 'differencesHeading' || kind === 'missingHeading';
+function isOutsideCard({ kind }: ResultItem): boolean {
+  return kind !== 'difference' && kind !== 'missing';
 }
 
 interface CountResultProps {
@@ -50,7 +57,7 @@ export function CountResult({ count, title }: CountResultProps): ReactNode {
   const unresolvedIds = missingLines
     .filter(({ reel }) => reel?.archivedAt === null && reel.location === count.location)
     .map(({ reelId }) => reelId);
-  const items = buildItems(differences, missingLines);
+  const items = buildItems(differences, missingLines, unresolvedIds.length > 0);
   const summary = (
     <ResultSummary
       lines={count.lines}
@@ -62,6 +69,13 @@ export function CountResult({ count, title }: CountResultProps): ReactNode {
   function renderItem({ item }: { item: ResultItem }): ReactElement {
     if (item.kind === 'difference') return <DifferenceRow difference={item.difference} />;
     if (item.kind === 'missing') return <MissingRow line={item.line} location={count.location} />;
+    if (item.kind === 'missingActions') {
+      return (
+        <View style={styles.actions}>
+          <MissingReelActions reelIds={unresolvedIds} />
+        </View>
+      );
+    }
     return (
       <View style={styles.heading}>
         <Section title={t(`count.result.${item.kind}`)} />
@@ -74,22 +88,17 @@ export function CountResult({ count, title }: CountResultProps): ReactNode {
       title={title}
       trailing={<ShareCountButton count={count} />}
       aside={isWide && summary}
-      footer={
-        unresolvedIds.length === 0 && (
-          <Button variant="primary" label={t('count.result.done')} onPress={navigateBack} />
-        )
-      }
+      footer={<Button variant="primary" label={t('count.result.done')} onPress={navigateBack} />}
       isScrollable={false}
     >
       <CardList
         data={items}
         getItemType={({ kind }) => kind}
-        isOutsideCard={isHeading}
+        isOutsideCard={isOutsideCard}
         renderItem={renderItem}
         ListHeaderComponent={isWide ? null : summary}
         ListFooterComponent={
-          <View style={styles.footer}>
-            {unresolvedIds.length > 0 && <MissingReelActions reelIds={unresolvedIds} />}
+          <View style={styles.actions}>
             <UndoCountButton count={count} />
           </View>
         }
@@ -100,5 +109,5 @@ export function CountResult({ count, title }: CountResultProps): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  actions: { paddingTop: SPACING.sm },
 });

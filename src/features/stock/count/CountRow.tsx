@@ -14,6 +14,7 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type CountedReel, type CountLine, sumLines } from './count-lines';
+import { formatReelCaption } from './reel-caption';
 import type { CountAnswers } from './use-count-answers';
 
 const STATUS_ICONS = { same: 'check', changed: 'pencil', missing: 'map-pin-off' } as const;
@@ -42,8 +43,9 @@ export const CountRow = memo(function CountRow({ line, reel, answers }: CountRow
   const differenceText = useDifferenceText(line);
   const { formatLength } = useLengthFormat();
   const cableText = useRowTexts(reel, false).caption;
+  const detailText = formatReelCaption(reel.name, [reel.reference, cableText]);
   const reelLabel = `${reel.name}, ${reel.number}`;
-  const labelParts = [reelLabel, differenceText ?? cableText, formatLength(reel.currentLengthMm)];
+  const labelParts = [reelLabel, differenceText ?? detailText, formatLength(reel.currentLengthMm)];
   const isAnswered = line.status !== 'unanswered';
   const status = line.status === 'unanswered' ? 'same' : line.status;
   const caption = t(`count.captions.${status}`);
@@ -58,7 +60,7 @@ export const CountRow = memo(function CountRow({ line, reel, answers }: CountRow
       >
         <ReelIdentity reel={reel}>
           {differenceText === null ? (
-            cableText
+            detailText
           ) : (
             <Text
               isNested

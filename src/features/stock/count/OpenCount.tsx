@@ -27,8 +27,8 @@ function searchLines(lines: CountLine[], search: string): CountLine[] {
   if (search === '') return lines;
   const getRank = ({ number }: CountLine): number => (number === Number(search) ? 0 : 1);
   return lines
-    .filter(({ number, name, cableType }) =>
-      matchesSearch([number, name, cableType].join(' '), search),
+    .filter(({ number, name, cableType, reel }) =>
+      matchesSearch([number, name, cableType, reel?.reference].join(' '), search),
     )
     .sort((first, second) => getRank(first) - getRank(second));
 }

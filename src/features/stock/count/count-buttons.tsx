@@ -15,9 +15,10 @@ import { useShareReport } from '@/features/reports/use-share-report';
 import { useTranslation } from '@/utils/i18n/use-translation';
 import { navigateBack } from '@/utils/navigation';
 
-import { type Count, type FinishedCount, listReelsElsewhere } from './count-queries';
+import { type Count, type FinishedCount, listReelsElsewhere, readCount } from './count-queries';
 import { addFoundReel, finishCount, UNANSWERED_POLICIES } from './count-records';
 import { buildCountReport } from './count-report';
+import { formatReelCaption } from './reel-caption';
 
 export function AddFoundReelButton({ count }: { count: Count }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function AddFoundReelButton({ count }: { count: Count }): ReactNode {
     const options = reels.map((reel) => ({
       value: reel,
       label: `${reel.number} · ${reel.name}`,
-      description: [reel.cableType, reel.location].filter(Boolean).join(' · '),
+      description: formatReelCaption(reel.name, [reel.reference, reel.cableType, reel.location]),
     }));
     const reel = await pickOption(t('count.add.title'), options);
     if (!reel) return;
@@ -56,10 +57,14 @@ export function FinishCountButton({ count }: { count: Count }): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
   const pickOption = usePickOption();
+  const read = useRead();
   const save = useSave();
 
   async function submitCount(): Promise<void> {
-    const values = { count: count.lines.filter(({ status }) => status === 'unanswered').length };
+    // `count` can lack the last answer. This read is queued behind that answer's write.
+    const lines = (await read((session) => readCount(session, count.id)))?.lines;
+    if (!lines) return;
+    const values = { count: lines.filter(({ status }) => status === 'unanswered').length };
     const options = UNANSWERED_POLICIES.map((value) => ({
       value,
       label: t(`count.unanswered.${value}`),
@@ -69,7 +74,7 @@ export function FinishCountButton({ count }: { count: Count }): ReactNode {
         ? 'omitted'
         : await pickOption(t('count.unanswered.title', values), options);
     // Without any answer there is no result to keep.
-    if (policy === 'omitted' && values.count === count.lines.length) return navigateBack();
+    if (policy === 'omitted' && values.count === lines.length) return navigateBack();
     if (policy) await save((transaction) => finishCount(transaction, count.id, policy));
   }
 

@@ -7,7 +7,7 @@ import { getDisplayedLengthMm, type LengthUnit, roundLengthMm } from '@/utils/un
 
 import { sortByName } from '../sort-by-name';
 
-export type CountedReel = ListedReel & Pick<Reel, 'marginBelowMm' | 'marginAboveMm'>;
+export type CountedReel = ListedReel & Pick<Reel, 'reference' | 'marginBelowMm' | 'marginAboveMm'>;
 
 interface ReelNames {
   reelId: string;

@@ -86,6 +86,7 @@ export async function readCount(session: Session, batchId: number): Promise<Coun
   const countedReels = await session
     .select({
       ...LISTED_COLUMNS,
+      reference: reels.reference,
       marginBelowMm: reels.marginBelowMm,
       marginAboveMm: reels.marginAboveMm,
     })
@@ -120,13 +121,13 @@ export async function readOpenCountProgress(session: Session): Promise<CountProg
   };
 }
 
-type ReelChoice = Pick<Reel, 'id' | 'number' | 'name' | 'cableType' | 'location'>;
+type ReelChoice = Pick<Reel, 'id' | 'number' | 'name' | 'reference' | 'cableType' | 'location'>;
 
 /** Lists the unarchived reels that are recorded at another location than `locationId`. */
 export function listReelsElsewhere(session: Session, locationId: number): Promise<ReelChoice[]> {
   const { id, number, name, cableType, location } = LISTED_COLUMNS;
   return session
-    .select({ id, number, name, cableType, location })
+    .select({ id, number, name, reference: reels.reference, cableType, location })
     .from(reels)
     .where(
       and(

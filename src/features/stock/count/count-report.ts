@@ -11,6 +11,7 @@ import { groupByKey } from '@/utils/group-by-key';
 
 import { type CountLine, sumLines } from './count-lines';
 import type { FinishedCount } from './count-queries';
+import { formatReelCaption } from './reel-caption';
 
 function listLengthColumns({ t }: ReportFormat): ReportColumn[] {
   return (['expected', 'found', 'difference'] as const).map((key) => ({
@@ -60,7 +61,10 @@ function createReelTable(title: string, rows: CountLine[], format: ReportFormat)
     rows: rows.map((row) => ({
       cells: [
         String(row.number ?? ''),
-        { text: row.name, detail: row.cableType === row.name ? null : row.cableType },
+        {
+          text: row.name,
+          detail: formatReelCaption(row.name, [row.reel?.reference, row.cableType]),
+        },
         ...createLengthCells([row], format),
       ],
     })),

@@ -19,6 +19,7 @@ import {
   sumLines,
 } from './count-lines';
 import { CountTally, DifferenceText } from './CountTally';
+import { formatReelCaption } from './reel-caption';
 
 interface ResultSummaryProps {
   lines: CountLine[];
@@ -98,7 +99,8 @@ export function MissingRow({ line, location }: MissingRowProps): ReactNode {
 
   function describeReel(current: CountedReel): string | null {
     if (current.archivedAt !== null) return t('count.result.archived');
-    if (current.location === location) return cableType;
+    if (current.location === location)
+      return formatReelCaption(name, [current.reference, cableType]);
     return t('count.result.moved', { location: current.location ?? t('stock.noLocation') });
   }
 
