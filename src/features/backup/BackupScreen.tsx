@@ -11,7 +11,7 @@ import { countDeviceContents } from './contents';
 import { ContentsSummary } from './ContentsSummary';
 import { OperationCard } from './OperationCard';
 import { RestoreSheet } from './RestoreSheet';
-import { currentSnapshot } from './snapshot';
+import { currentSnapshot, type Snapshot } from './snapshot';
 import { useBackupActions } from './use-backup-actions';
 
 export function BackupScreen(): ReactNode {
@@ -25,14 +25,16 @@ export function BackupScreen(): ReactNode {
   }));
   const device = query.data;
 
+  function formatStatus(backupTime: number | null, snapshot: Snapshot | null): string {
+    if (backupTime !== null) return t('backup.backUp.last', { date: formatDateTime(backupTime) });
+    if (snapshot === null) return t('backup.backUp.never');
+    return t('backup.backUp.lastRestore', { date: formatDateTime(snapshot.createdAt) });
+  }
+
   const backupCard = device && (
     <OperationCard
       kind="backUp"
-      title={
-        device.backupTime === null
-          ? t('backup.backUp.never')
-          : t('backup.backUp.last', { date: formatDateTime(device.backupTime) })
-      }
+      title={formatStatus(device.backupTime, device.snapshot)}
       description={t('backup.backUp.description')}
       state={state}
       onStart={() => actions.startBackup('shareSheet')}

@@ -15,6 +15,7 @@ export const backup: Translation<typeof english> = {
   },
   backUp: {
     never: 'Noch keine Sicherung',
+    lastRestore: 'Zuletzt eingespielt am {{date}}',
     last: 'Letzte Sicherung am {{date}}',
     description: 'Eine Datei enthält alles. Bewahren Sie sie außerhalb dieses Geräts auf.',
     action: 'Sichern',

@@ -12,6 +12,7 @@ export const backup = {
   },
   backUp: {
     never: 'No backup yet',
+    lastRestore: 'Last restore {{date}}',
     last: 'Last backup {{date}}',
     description: 'One file holds everything. Keep it somewhere other than this device.',
     action: 'Back up',

@@ -15,6 +15,7 @@ export const backup: Translation<typeof english> = {
   },
   backUp: {
     never: 'Aucune sauvegarde',
+    lastRestore: 'Dernière restauration le {{date}}',
     last: 'Dernière sauvegarde le {{date}}',
     description: 'Un seul fichier contient tout. Gardez-le ailleurs que sur cet appareil.',
     action: 'Sauvegarder',
