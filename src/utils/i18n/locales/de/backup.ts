@@ -43,7 +43,7 @@ export const backup: Translation<typeof english> = {
   preview: {
     replaced: 'Ersetzt auf diesem Gerät',
     explanation:
-      'Auch Einstellungen, Mindestbestände und Aufträge werden ersetzt. Alles wird aufbewahrt und lässt sich zurückholen.',
+      'Auch Einstellungen, Mindestbestände und Aufträge werden ersetzt. Der bisherige Stand lässt sich wiederherstellen.',
     snapshotLoss: 'Die am {{date}} ersetzten Daten werden nicht länger aufbewahrt.',
   },
   phases: {

@@ -7,15 +7,15 @@ export const count: Translation<typeof english> = {
   titleAt: 'Inventur {{location}}',
   pickLocation: 'Welcher Lagerort?',
   progress: 'von {{total}} gezählt',
-  hint: 'Anders oder fehlt? Trommel antippen.',
+  hint: 'Abweichung? Trommel antippen.',
   last: 'Letzte Inventur',
   captions: {
-    same: 'Gleich',
+    same: 'Stimmt',
     changed: 'Neu',
     missing: 'Fehlt',
   },
   choices: {
-    counted: 'Gleiche Länge',
+    counted: 'Länge stimmt',
     correct: 'Neue Länge',
     remeasure: 'Nachmessen',
     missing: 'Nicht hier',
@@ -25,7 +25,7 @@ export const count: Translation<typeof english> = {
   less: '−{{length}}',
   more: '+{{length}}',
   add: {
-    action: 'Fund',
+    action: 'Trommel',
     title: 'Welche Trommel ist noch hier?',
     done: '{{name}} ist jetzt hier, am Ende der Liste',
     none: 'Alle Ihre Trommeln sind schon hier',

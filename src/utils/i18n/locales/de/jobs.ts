@@ -151,7 +151,7 @@ export const jobs: Translation<typeof english> = {
   order: {
     title: 'Zu bestellen',
     cable: '{{length}} {{cable}} bestellen',
-    cables: '{{total}} Kabelsorten bestellen',
+    cables: '{{total}} Kabeltypen bestellen',
     unplaced_one: '{{count}} Strecke passt nicht',
     unplaced_other: '{{count}} Strecken passen nicht',
     longest: 'längste {{length}}',
@@ -163,6 +163,6 @@ export const jobs: Translation<typeof english> = {
   },
   reserved: {
     forJob: '{{length}} reserviert für {{job}}',
-    conflict: 'Geht an die {{length}}, die für {{job}} reserviert sind',
+    conflict: 'Dann fehlt Kabel für {{job}} ({{length}} reserviert)',
   },
 };

@@ -10,7 +10,7 @@ export const schedule: Translation<typeof english> = {
   emptyClipboard: 'Kopieren Sie zuerst die Zeilen',
   guide: {
     columns: {
-      title: 'Ihr eigener Aufbau',
+      title: 'Spalten frei wählbar',
       text: 'Eine Zeile braucht eine Länge. Bezeichnung, Von und Nach, Typ, Querschnitt, Einheit und Anzahl werden in jeder Reihenfolge mitgelesen.',
     },
     revisions: {

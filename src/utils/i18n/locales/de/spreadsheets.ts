@@ -95,7 +95,7 @@ export const spreadsheets: Translation<typeof english> = {
     reelCount_other: '{{count}} Trommeln',
     guide: {
       columns: {
-        title: 'Ihr eigener Aufbau',
+        title: 'Spalten frei wählbar',
         text: 'Eine Zeile braucht eine Länge oder zwei Metermarkierungen sowie Name, Kabeltyp oder Referenz. Die Reihenfolge der Spalten ist beliebig.',
       },
       savedReels: {
@@ -189,7 +189,7 @@ export const spreadsheets: Translation<typeof english> = {
     deselectAll: 'Auswahl aufheben',
   },
   rowProblems: {
-    notNumber: '{{field}}: „{{text}}“ ist keine Länge. Schreiben Sie sie in einfachen Ziffern.',
+    notNumber: '{{field}}: „{{text}}“ ist keine Länge. Bitte nur die Zahl eintragen.',
     twoNumbers: '{{field}}: „{{text}}“ ist keine einzelne Länge. Tragen Sie nur den Rest ein.',
     unknownUnit: '{{field}}: „{{text}}“ ist keine Längeneinheit.',
     invalidCount: '{{field}}: „{{text}}“ muss eine ganze Zahl bis {{limit}} sein.',

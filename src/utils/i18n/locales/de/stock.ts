@@ -14,8 +14,8 @@ export const stock: Translation<typeof english> = {
   longest: 'längste {{length}}',
   lowEnd: 'wohl {{length}} oder mehr',
   low: {
-    status: 'Knapp: {{shortfall}} unter dem Minimum',
-    statusOverall: 'Knapp: {{total}} an allen Lagerorten, Minimum {{minimum}}',
+    status: 'Knapp: {{shortfall}} unter Mindestbestand',
+    statusOverall: 'Knapp: {{total}} an allen Lagerorten, Mindestbestand {{minimum}}',
     notice_one: 'Bestand knapp: {{cableType}}',
     notice_other: 'Bestand knapp: {{count}} Kabeltypen',
   },
@@ -30,9 +30,9 @@ export const stock: Translation<typeof english> = {
     hint: 'Es wird beim Messen dieses Kabels eingesetzt. Gespeicherte Trommeln behalten ihr Maß.',
   },
   minimum: {
-    label: 'Minimum',
+    label: 'Mindestbestand',
     hint: 'Der Bestand ist knapp, wenn die Summe aller Lagerorte darunter liegt.',
-    remove: 'Minimum entfernen',
+    remove: 'Mindestbestand entfernen',
   },
   empty: {
     title: 'Kein Kabel im Bestand',
