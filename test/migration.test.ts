@@ -242,3 +242,13 @@ describe('a draft plan without a job', () => {
     expect((await readPlan(database, 'Cut plan')).runs).toMatchObject([{ label: 'Gate' }]);
   });
 });
+
+test('cable types that differ by a dot before a number become one', async () => {
+  const { queryNew } = await migrateFixture(
+    "INSERT INTO stock_minimums VALUES ('cat.8', 'Cat.8', 1000), ('cat 8', 'Cat 8', 2000)",
+  );
+
+  expect(await queryNew("SELECT minimum_mm FROM cable_types WHERE name LIKE 'Cat_8'")).toEqual([
+    [2000],
+  ]);
+});
