@@ -1,6 +1,6 @@
 /** Removes binary floating-point noise, so that 1962.4999999999998 is treated as 1962.5. */
 export function removeFloatNoise(value: number): number {
-  return Number(value.toPrecision(14));
+  return Number.isInteger(value) ? value : Number(value.toPrecision(14));
 }
 
 /** Rounds ties away from zero, identically on every platform. Never returns negative zero. */
