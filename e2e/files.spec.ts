@@ -6,6 +6,7 @@ import {
   getText,
   openApp,
   pressButton,
+  reloadApp,
   test,
 } from './support/app';
 import { chooseBackup, downloadBackup } from './support/backup';
@@ -50,7 +51,7 @@ async function restoreBackup(page, backup) {
 test('a photo survives a reload', async ({ page }) => {
   await createReelA(page);
   await addPhoto(page);
-  await page.reload();
+  await reloadApp(page);
   await expect(getPhoto(page)).toHaveJSProperty('naturalWidth', 1024);
 });
 

@@ -7,6 +7,7 @@ import {
   selectRadio,
 } from './support/app';
 import { defineAudit } from './support/audit';
+import { pressRow } from './support/filters';
 
 defineAudit('Home, the reel list and the reel form', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/');
@@ -53,6 +54,12 @@ defineAudit('Select, a pull and a replacement', async ({ page, openPath, auditSc
   await auditScreen('reel-empty', { hasOnlyNewText: true });
   await pressButton(page, t('reels.actions.replace'));
   await auditScreen('sheet-replace');
+  await confirmSheet(page, t('common.close'));
+
+  await pressRow(page, 'Used');
+  await pressKeys(page, '10');
+  await pressButton(page, t('common.confirm'));
+  await auditScreen('pull-edit-question');
 });
 
 defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) => {

@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
   pressKeys,
+  reloadApp,
   selectRadio,
   test,
 } from './support/app';
@@ -29,7 +30,7 @@ test('every setting survives a reload', async ({ page }) => {
   await pressButton(page, /^Language/);
   await pressControl(getRadio(page, 'Français'));
 
-  await page.reload();
+  await reloadApp(page);
 
   await expect(getField(page, 'Coefficient de remplissage par défaut')).toHaveValue('0,72');
   await expect(getRadio(page, 'Pieds')).toBeChecked();
@@ -69,11 +70,11 @@ test("a job's new runs and a ticked cut survive a reload", async ({ page }) => {
   await openApp(page, '/jobs/2?cableType=Fibre 24 core&plan=premium&seed=demo');
   await fillFields(page, { Length: '12.5', Quantity: '2' });
   await pressButton(page, 'Add');
-  await page.reload();
+  await reloadApp(page);
 
   const cut = page.getByRole('checkbox', { name: '2 of 2' });
   await pressControl(cut);
-  await page.reload();
+  await reloadApp(page);
   await expect(cut).toBeChecked();
 });
 
@@ -86,6 +87,6 @@ test('a second tab shows the database error and loses no data', async ({ page, c
   await expect(getText(secondPage, 'Your reels could not be opened')).toBeVisible();
 
   await secondPage.close();
-  await page.reload();
+  await reloadApp(page);
   await expect(getRadio(page, 'Feet')).toBeChecked();
 });

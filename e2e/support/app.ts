@@ -31,6 +31,12 @@ export async function openApp(page: Page, path = '/') {
   await waitForIdle(page);
 }
 
+/** Waits first, because the address follows a navigation asynchronously. */
+export async function reloadApp(page: Page) {
+  await waitForIdle(page);
+  await page.reload();
+}
+
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }

@@ -93,7 +93,8 @@ export function findLayoutProblems({ fontScale = 1, insets = { top: 0, bottom: 0
         if (isClipped) problems.push(`Text "${node.data}" is clipped`);
         if (isUnderSystemBar(visibleBox))
           problems.push(`Text "${node.data}" is under a system bar`);
-        words.push({ node, ...visibleBox });
+        // An icon is a private-use character, and that of a floating button may cover text.
+        if (!/\p{Co}/u.test(node.data)) words.push({ node, ...visibleBox });
       }
     }
   }

@@ -49,6 +49,7 @@ export const ReelGauge = memo(function ReelGauge({
 
   function getCableStyle(): ViewStyle {
     if (fraction === 0) return styles.outline;
+    if (color === 'white') return styles.whiteCable;
     if (color !== 'greenYellow') {
       return { ...styles.outline, backgroundColor: getCableColor(color, colors) };
     }
@@ -68,6 +69,7 @@ export const ReelGauge = memo(function ReelGauge({
       ))}
       {renderDisc(CORE_RADIUS, {
         ...styles.core,
+        borderColor: color === 'white' ? colors.flange : colors.card,
         borderWidth: scaleRadius(CORE_RADIUS - SPINDLE_RADIUS),
       })}
     </View>
@@ -82,8 +84,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.flange,
   },
   outline: { borderWidth: 1, borderColor: colors.edge },
+  whiteCable: { borderWidth: 2, borderColor: colors.muted, backgroundColor: JACKET_SWATCHES.white },
   disc: { position: 'absolute', borderRadius: 999 },
   layer: { borderWidth: 1, borderColor: colors.flange, opacity: 0.5 },
   // The border is the core, and the background inside it is the spindle hole.
-  core: { borderColor: colors.card, backgroundColor: colors.text },
+  core: { backgroundColor: colors.text },
 }));

@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   // A white or a black jacket can have the color of the card.
-  outlined: { borderWidth: 1, borderColor: `${colors.edge}99` },
+  outlined: { borderWidth: 1, borderColor: colors.edge },
   empty: { backgroundColor: colors.sunken },
   marker: {
     position: 'absolute',

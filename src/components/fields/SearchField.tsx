@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { useTranslation } from '@/utils/i18n/use-translation';
 
@@ -7,7 +7,7 @@ import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
 import { useTextStyle } from '../display/Text';
 import { useLayout } from '../layout/LayoutProvider';
-import { MIN_TARGET_SIZE, SPACING, useColors } from '../theme';
+import { createThemedStyles, MIN_TARGET_SIZE, SPACING, useColors } from '../theme';
 import { useFieldStyles } from './FieldFrame';
 import { useInputFocus } from './use-input-focus';
 
@@ -24,6 +24,7 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const colors = useColors();
+  const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const textStyle = useTextStyle({ size: 20, maxScale: 2 });
   const [isFocused, setIsFocused] = useState(false);
@@ -36,7 +37,7 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
   });
 
   return (
-    <View style={[fieldStyles.frame, styles.row, isFocused && fieldStyles.active]}>
+    <View style={[fieldStyles.frame, styles.row, isFocused && styles.active]}>
       <Icon icon="search" color="muted" />
       <View {...frameProps} style={styles.inputFrame}>
         <TextInput
@@ -63,8 +64,10 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  // The ring is inside the frame, because a list clips its header.
+  active: { borderColor: colors.text, boxShadow: `inset 0 0 0 3px ${colors.accent}` },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
   inputFrame: { flex: 1, flexDirection: 'row' },
   input: { minHeight: MIN_TARGET_SIZE, paddingTop: 0 },
-});
+}));

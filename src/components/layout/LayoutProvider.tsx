@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useRequiredContext } from '@/utils/required-context';
 
 const TWO_PANE_MIN_WIDTH = 768;
+const NARROW_MAX_WIDTH = 379;
 const SHORT_MAX_HEIGHT = 480;
 const COMPACT_MAX_HEIGHT = 740;
 const LARGE_TEXT_MIN_SCALE = 1.25;
@@ -14,6 +15,8 @@ interface Layout {
   fontScale: number;
   /** The window has room for two panes. */
   isWide: boolean;
+  /** A small phone, whose rows have little room beside their controls. */
+  isNarrow: boolean;
   /** A phone in landscape. */
   isShort: boolean;
   /** The window's height calls for smaller margins around the keypad and the title bar. */
@@ -42,6 +45,7 @@ export function LayoutProvider({
       height,
       fontScale,
       isWide: width >= TWO_PANE_MIN_WIDTH,
+      isNarrow: width <= NARROW_MAX_WIDTH,
       isShort: height <= SHORT_MAX_HEIGHT && width > height,
       isCompact: height <= COMPACT_MAX_HEIGHT,
       isLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,

@@ -49,13 +49,18 @@ function ScreenToast(): ReactNode {
   const isFocused = useIsFocused();
   const { toast, isSheetOpen } = useOverlayState();
   const { isKeypadVisible } = useFieldScope();
-  const { setToast } = useOverlaySetters();
-  // An action such as Undo must not change a reel under a form that has just opened.
-  useEffect(() => setToast((current) => (current?.action ? null : current)), [setToast]);
   if (!toast || !isFocused) return null;
   // An open sheet shows errors itself, and only an error may take space from the active field.
   const isHidden = toast.isError ? isSheetOpen : isKeypadVisible;
   return isHidden ? null : <Toast toast={toast} />;
+}
+
+/** An action such as Undo must not change a reel under a form that has just opened. */
+function useDismissActionToast(isEnabled: boolean): void {
+  const { setToast } = useOverlaySetters();
+  useEffect(() => {
+    if (isEnabled) setToast((current) => (current?.action ? null : current));
+  }, [isEnabled, setToast]);
 }
 
 function useHideTabBar(isHidden: boolean): void {
@@ -90,6 +95,7 @@ function ScreenLayout({
   const hasBottomTabs = isTabRoot && !isWide;
   // Back hides the keypad first, as it does the system keyboard.
   useAndroidBack(isKeypadVisible, finishEditing);
+  useDismissActionToast(!isTabRoot);
   useHideTabBar(hasBottomTabs && Boolean(footer));
 
   const paddingLeft = isTabRoot && isWide ? 0 : insets.left;

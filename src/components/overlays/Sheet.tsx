@@ -36,6 +36,8 @@ const MAX_LANDSCAPE_WIDTH = 760;
 interface SheetProps {
   controller: SheetController;
   title: string;
+  /** Sits between the title and Close. */
+  titleAccessory?: ReactNode;
   /** Stays above the scrolling content. */
   pinned?: ReactNode;
   /** Stays under the keypad. */
@@ -59,6 +61,7 @@ interface SheetProps {
 export function Sheet({
   controller,
   title,
+  titleAccessory,
   pinned,
   footer,
   onConfirm,
@@ -160,7 +163,14 @@ export function Sheet({
                         <TitleBar
                           title={title}
                           trailing={
-                            <IconButton label={t('common.close')} icon="x" onPress={requestClose} />
+                            <>
+                              {titleAccessory}
+                              <IconButton
+                                label={t('common.close')}
+                                icon="x"
+                                onPress={requestClose}
+                              />
+                            </>
                           }
                         />
                         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}

@@ -38,9 +38,10 @@ const runUndo = () => database.write((transaction) => undoBatch(transaction, bat
 const readKeptChanges = async () =>
   (await database.read((session) => planUndo(session, batchId))).keptChanges;
 
-test('an import that changes a location and a length writes both entries', async () => {
+test('an import that moves, archives and corrects a reel writes an entry for each', async () => {
   expect(await readMovements(database, savedReel)).toMatchObject([
     { type: 'corrected', batchId },
+    { type: 'archived', batchId },
     { type: 'moved', batchId, fromLocation: 'Yard', toLocation: 'Van 1' },
     { type: 'created' },
   ]);

@@ -1,5 +1,5 @@
 // An action on several reels, and taking it back as a whole.
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, not, sql } from 'drizzle-orm';
 
 import type { Session, Transaction } from '@/utils/database/database';
 import { isInList } from '@/utils/database/in-list';
@@ -78,33 +78,51 @@ async function planDeletions(
   };
 }
 
-/** Returns the ids of the reels that the batch moved and that have been moved again since. */
-async function findReelsMovedSince(session: Session, batchId: number): Promise<Set<string>> {
+/** A move or an archiving of the batch, after which another action has set the same field. */
+interface SupersededEntry {
+  sequence: number;
+  reelId: string;
+  field: RestorableField;
+}
+
+async function findSupersededEntries(
+  session: Session,
+  batchId: number,
+): Promise<SupersededEntry[]> {
   const rows = await session.execute(
-    `SELECT reel_id FROM movements AS move WHERE batch_id = ? AND +type = 'moved' AND EXISTS (
-      SELECT 1 FROM movements WHERE reel_id = move.reel_id AND position > move.position
-        AND +type = 'moved' AND removed_at IS NULL AND batch_id IS NOT move.batch_id
+    `SELECT sequence, reel_id, type FROM movements AS entry
+    WHERE batch_id = ? AND +type IN ('moved', 'archived', 'unarchived') AND EXISTS (
+      SELECT 1 FROM movements WHERE reel_id = entry.reel_id AND position > entry.position
+        AND removed_at IS NULL AND batch_id IS NOT entry.batch_id
+        AND iif(entry.type = 'moved', type = 'moved', type IN ('archived', 'unarchived'))
     )`,
     [batchId],
   );
-  return new Set(rows.map(([reelId]) => String(reelId)));
+  return rows.map(([sequence, reelId, type]) => ({
+    sequence: Number(sequence),
+    reelId: String(reelId),
+    field: type === 'moved' ? 'locationId' : 'archivedAt',
+  }));
 }
 
 async function planRestorations(
   session: Session,
   batchId: number,
-  movedSinceIds: Set<string>,
+  supersededEntries: SupersededEntry[],
 ): Promise<Pick<UndoPlan, 'restoredReels' | 'keptChanges'>> {
   const rows = await session
     .select({ ...getTableColumns(reelChanges), reel: reels })
     .from(reelChanges)
     .innerJoin(reels, eq(reels.id, reelChanges.reelId))
     .where(eq(reelChanges.batchId, batchId));
+  const supersededKeys = new Set(
+    supersededEntries.map(({ reelId, field }) => `${reelId} ${field}`),
+  );
   const reelsById = new Map<string, ReelRecord>();
   const keptChanges: KeptChange[] = [];
   for (const { reel, field, oldValue, newValue } of rows) {
-    const isMovedSince = field === 'locationId' && movedSinceIds.has(reel.id);
-    if (isMovedSince || reel[field] !== newValue) keptChanges.push({ reelName: reel.name, field });
+    const isSuperseded = supersededKeys.has(`${reel.id} ${field}`);
+    if (isSuperseded || reel[field] !== newValue) keptChanges.push({ reelName: reel.name, field });
     else reelsById.set(reel.id, { ...(reelsById.get(reel.id) ?? reel), [field]: oldValue });
   }
   return { restoredReels: [...reelsById.values()], keptChanges };
@@ -113,9 +131,10 @@ async function planRestorations(
 async function planRemovals(
   session: Session,
   batchId: number,
-  movedSinceIds: Set<string>,
+  supersededEntries: SupersededEntry[],
 ): Promise<Pick<UndoPlan, 'removedMovements' | 'keptChanges'>> {
   const { reelId, reelName, sequence } = movements;
+  const supersededSequences = supersededEntries.map((entry) => entry.sequence);
   const rows = await session
     .select({ reelId, reelName, sequence, returnedMm: RETURNED_MM })
     .from(movements)
@@ -123,7 +142,7 @@ async function planRemovals(
       and(
         eq(movements.batchId, batchId),
         sql`${movements.type} != 'created'`,
-        sql`NOT (${movements.type} = 'moved' AND ${isInList(movements.reelId, [...movedSinceIds])})`,
+        not(isInList(sequence, supersededSequences)),
         isNull(movements.removedAt),
       ),
     );
@@ -140,16 +159,16 @@ export async function planUndo(session: Session, batchId: number): Promise<UndoP
   const [batch] = await session.select().from(batches).where(eq(batches.id, batchId));
   if (!batch) throw new Error(`Batch ${batchId} does not exist`);
   const { deletedReels, keptChanges: keptReels } = await planDeletions(session, batchId);
-  const movedSinceIds = await findReelsMovedSince(session, batchId);
+  const supersededEntries = await findSupersededEntries(session, batchId);
   const { restoredReels, keptChanges: keptFields } = await planRestorations(
     session,
     batchId,
-    movedSinceIds,
+    supersededEntries,
   );
   const { removedMovements, keptChanges: keptUses } = await planRemovals(
     session,
     batchId,
-    movedSinceIds,
+    supersededEntries,
   );
   const reelIds = new Set([
     ...[...deletedReels, ...restoredReels].map(({ id }) => id),

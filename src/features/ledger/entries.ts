@@ -89,6 +89,10 @@ export function buildPresenceInputs(type: 'counted' | 'missing'): EntryInputs {
   return { ...NO_INPUTS, type };
 }
 
+export function buildArchiveInputs(isArchived: boolean): EntryInputs {
+  return { ...NO_INPUTS, type: isArchived ? 'archived' : 'unarchived' };
+}
+
 export const EMPTY_DIMENSIONS = {
   coreDiameterMm: null,
   outerDiameterMm: null,

@@ -7,6 +7,7 @@ import { updateRows } from '@/utils/database/update-rows';
 import { createId } from '@/utils/ids';
 
 import {
+  buildArchiveInputs,
   buildCopyInputs,
   buildMeasurementInputs,
   DUPLICATION_INPUTS,
@@ -105,8 +106,8 @@ function getArchivedAt(reel: Reel, isArchived: boolean | undefined, now: number)
 }
 
 /**
- * Updates many distinct reels in a few statements, and records each change of location as a move.
- * With `batchId`, the changes can be undone.
+ * Updates many distinct reels in a few statements, and records each move and archiving in
+ * their histories. With `batchId`, the changes can be undone.
  */
 export async function updateReels(
   transaction: Transaction,
@@ -128,7 +129,7 @@ export async function updateReels(
   const now = Date.now();
   const updatedReels: Reel[] = [];
   const changes: (typeof reelChanges.$inferInsert)[] = [];
-  const moves: Addition[] = [];
+  const fieldEntries: Addition[] = [];
   const additions: Addition[] = [];
   for (const { reelId, oldReel, details, isArchived, lengthChange, updatesPastUses } of requests) {
     const archivedAt = getArchivedAt(oldReel, isArchived, now);
@@ -151,7 +152,10 @@ export async function updateReels(
     }
     if (reel.locationId !== oldReel.locationId) {
       const locations = { fromLocationId: oldReel.locationId, toLocationId: reel.locationId };
-      moves.push({ reel, inputs: MOVE_INPUTS, locations });
+      fieldEntries.push({ reel, inputs: MOVE_INPUTS, locations });
+    }
+    if (archivedAt !== oldReel.archivedAt) {
+      fieldEntries.push({ reel, inputs: buildArchiveInputs(archivedAt !== null) });
     }
     if (lengthChange) {
       const { type, measurement, note } = lengthChange;
@@ -160,7 +164,7 @@ export async function updateReels(
   }
   await updateRows(transaction, reels, [...DETAIL_KEYS, 'archivedAt', 'updatedAt'], updatedReels);
   await insertRows(transaction, reelChanges, changes);
-  await insertMovements(transaction, moves, batchId, now);
+  await insertMovements(transaction, fieldEntries, batchId, now);
   await appendEntries(transaction, additions, batchId);
 }
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReelBadge } from '@/components/display/ReelBadge';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
 import { SPACING } from '@/components/theme';
 import type { Reel } from '@/utils/database/schema/reels';
 
-import { ReelBadge } from './ReelBadge';
 import { ReelThumbnail, type ThumbnailReel } from './ReelThumbnail';
 
-const THUMBNAIL_SIZE = 46;
+const THUMBNAIL_SIZES = { regular: 46, narrow: 34 };
 const MIN_WIDTH_WITH_THUMBNAIL = 341;
 
 interface ReelIdentityProps {
@@ -22,11 +22,13 @@ interface ReelIdentityProps {
 
 /** A reel's thumbnail, name and number. Place it in a row, whose spare width it takes. */
 export function ReelIdentity({ reel, location, children }: ReelIdentityProps): ReactNode {
-  const { width, isLargeText } = useLayout();
+  const { width, isNarrow, isLargeText } = useLayout();
   const hasThumbnail = !isLargeText && width >= MIN_WIDTH_WITH_THUMBNAIL;
   return (
     <>
-      {hasThumbnail && <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />}
+      {hasThumbnail && (
+        <ReelThumbnail reel={reel} size={THUMBNAIL_SIZES[isNarrow ? 'narrow' : 'regular']} />
+      )}
       <View style={isLargeText ? styles.largeTexts : styles.texts}>
         <Text variant="strong">{reel.name}</Text>
         <View style={[styles.caption, isLargeText && styles.wrapped]}>

@@ -38,7 +38,7 @@ export function useArchiveReels(): (reelIds: string[], isArchived: boolean) => P
       if (!isConfirmed) return false;
     }
     const result = await save(async (transaction) => {
-      const batchId = await createBatch(transaction, 'archive');
+      const batchId = await createBatch(transaction, isArchived ? 'archive' : 'unarchive');
       const updates = reels.map(({ id }) => ({ reelId: id, isArchived }));
       await updateReels(transaction, updates, batchId);
       return batchId;

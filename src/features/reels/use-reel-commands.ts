@@ -39,7 +39,7 @@ export function useReelCommands(): ReelCommands {
     async confirmDelete(reel) {
       const isConfirmed = await confirm({
         title: t('reels.delete.title', { name: reel.name }),
-        message: t('reels.delete.message'),
+        message: t('reels.delete.message', { number: reel.number }),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });

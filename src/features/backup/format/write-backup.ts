@@ -59,7 +59,7 @@ async function buildManifest(session: Session, photoReelIds: string[]): Promise<
 
 /**
  * Streams every table and photo into an archive, and returns the photos that it holds.
- * The session excludes all other database access, so the archive is one consistent state.
+ * The session excludes every write, so the archive is one consistent state.
  */
 export async function writeBackup(
   session: Session,

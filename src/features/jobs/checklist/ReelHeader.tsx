@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ReelBadge } from '@/components/display/ReelBadge';
 import { SegmentBar } from '@/components/display/SegmentBar';
 import { Text } from '@/components/display/Text';
 import { getCableColor } from '@/components/jacket-colors';
@@ -9,7 +10,6 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { Row } from '@/components/layout/Row';
 import { SPACING, useColors } from '@/components/theme';
 import { roundForDisplay } from '@/features/measure/round-for-display';
-import { ReelBadge } from '@/features/reels/ReelBadge';
 import { ReelThumbnail } from '@/features/reels/ReelThumbnail';
 import { sumLengthsMm } from '@/features/reservations/reservations';
 import { useReservationFormat } from '@/features/reservations/use-reservations';

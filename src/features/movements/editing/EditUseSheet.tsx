@@ -15,6 +15,7 @@ import { RemovalControls } from './RemovalControls';
 import { useAmountInput } from './use-amount-input';
 import { useConfirmOveruse } from './use-confirm-overuse';
 import { type EntrySheetProps, useEntryEditor } from './use-entry-editor';
+import { usePullQuestion } from './use-pull-question';
 import { UseFields } from './UseFields';
 
 export function EditUseSheet(props: EntrySheetProps): ReactNode {
@@ -24,6 +25,7 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
   const { confirmUse } = useConfirmOveruse();
   const { movement, context, details } = editor;
   const { use, offcuts } = useOffcuts(movement);
+  const { askForOtherUses, questionSheet } = usePullQuestion(movement);
   const [savedAmount] = useState({
     lengthMm: movement.enteredMm ?? 0,
     lengthUnit: movement.lengthUnit ?? 'm',
@@ -41,7 +43,8 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
     if (isBelowReturns) return;
     const affectsLength = newAmount !== undefined || details.dateChoice !== null;
     if (affectsLength && !(await confirmUse(editor.reelName, amount.lengthMm, effect))) return;
-    await editor.saveEdit(newAmount, effect.finalLengthMm);
+    const otherUses = await askForOtherUses(editor.buildEdit(newAmount));
+    if (otherUses) await editor.saveEdit(newAmount, effect.finalLengthMm, otherUses);
   }
 
   async function closeUnlessEdited(): Promise<void> {
@@ -84,6 +87,7 @@ export function EditUseSheet(props: EntrySheetProps): ReactNode {
         <UndoReturnButton key={offcut.reelId} offcut={offcut} />
       ))}
       <RemovalControls editor={editor} hasReturns={use.returnedMm > 0} />
+      {questionSheet}
     </Sheet>
   );
 }

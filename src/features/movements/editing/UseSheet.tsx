@@ -1,14 +1,18 @@
 import { isToday } from 'date-fns/isToday';
 import { type ReactNode, useMemo } from 'react';
 
+import { ReelBadge } from '@/components/display/ReelBadge';
+import { ReelGauge } from '@/components/display/ReelGauge';
 import { Text } from '@/components/display/Text';
 import { useLayout } from '@/components/layout/LayoutProvider';
+import { Row } from '@/components/layout/Row';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import type { NamedMovement } from '@/features/ledger/corrections';
 import type { UseAmount } from '@/features/ledger/entries';
 import { getNewUseContext, previewUse } from '@/features/ledger/preview';
 import { findReels } from '@/features/ledger/reel-records';
+import { getRemainingFraction } from '@/features/ledger/remaining-length';
 import { EMPTY_STATE } from '@/features/ledger/replay';
 import type { Session } from '@/utils/database/database';
 import type { Reel } from '@/utils/database/schema/reels';
@@ -42,6 +46,18 @@ export async function readUseSheetData(session: Session, reelIds: string[]): Pro
   ]);
   if (reels.length === 0) throw new Error(`None of the reels ${reelIds.join(', ')} exists`);
   return { reels, lastUse, todaysJob };
+}
+
+/** Tells apart reels that share a name. */
+function ReelIdentifier({ reel }: { reel: Reel }): ReactNode {
+  const { t } = useTranslation();
+  if (useLayout().isLargeText) return null;
+  return (
+    <Row accessible role="img" aria-label={t('reels.number', { number: reel.number })}>
+      <ReelGauge fraction={getRemainingFraction(reel)} size={36} color={reel.color} />
+      <ReelBadge number={reel.number} />
+    </Row>
+  );
 }
 
 function LastUse({ use }: { use: NamedMovement }): ReactNode {
@@ -126,6 +142,7 @@ export function UseSheet({
     <Sheet
       controller={sheet}
       title={t('reels.actions.use')}
+      titleAccessory={onlyOutcome && <ReelIdentifier reel={onlyOutcome.reel} />}
       hasSingleField={!input.isByMarks}
       hasInput={input.hasInput}
       hasUnsavedText={details.hasUnsavedText}

@@ -20,7 +20,9 @@ import { renderApp } from '@test/render-app';
 import {
   enterJob,
   fillFields,
+  openPath,
   pressButton,
+  pressButtons,
   pressControl,
   pressKeys,
   submitSheet,
@@ -304,18 +306,51 @@ test('editing a correction to far more than the reel has held is questioned', as
   expectAlert(/More than this reel has ever held/);
 });
 
-test('a pull is undone on all its reels from the history of one', async () => {
+describe('a pull of 20 m from reels of 100 m and 50 m', () => {
+  let otherReel;
+  beforeEach(async () => {
+    reel = await insertKnownReel(database, 100);
+    otherReel = await insertKnownReel(database, 50);
+    const use = { lengthMm: 20_000, lengthUnit: 'm' };
+    await database.write((transaction) => recordPull(transaction, [reel.id, otherReel.id], use));
+    await insertUse(database, otherReel, 5);
+    await renderReel();
+  });
+
+  const readOtherLengthMm = async () => (await reloadReel(database, otherReel)).currentLengthMm;
+
+  test('is undone on all its reels from the history of one', async () => {
+    await pressButtons(/^Used, /, 'Undo the whole pull', 'Undo');
+    expectLength('100.0 metres');
+    expect(await readOtherLengthMm()).toBe(45_000);
+  });
+
+  test.each([
+    ['All 2 reels', 35_000],
+    ['Only this reel', 25_000],
+  ])('is edited on "%s"', async (answer, expectedMm) => {
+    await submitSheet(/^Used, /, { 'Length used': '10' });
+    await pressButton(answer);
+    expectLength('90.0 metres');
+    expect(await readOtherLengthMm()).toBe(expectedMm);
+  });
+
+  test('asks before an edit takes more than the other reel has', async () => {
+    await submitSheet(/^Used, /, { 'Length used': '60' });
+    await pressButton('All 2 reels');
+    expectAlert(/has 50\.0 m\. Using 60\.0 m leaves it empty/);
+  });
+});
+
+test('archiving several reels is undone from the history of one', async () => {
   reel = await insertKnownReel(database, 100);
   const otherReel = await insertKnownReel(database, 200);
-  const use = { lengthMm: 20_000, lengthUnit: 'm' };
-  await database.write((transaction) => recordPull(transaction, [reel.id, otherReel.id], use));
-  await insertUse(database, otherReel, 5);
-  await renderReel();
-  await pressButton(/^Used, /);
-  await pressButton('Undo the whole pull');
-  await pressButton('Undo');
-  expectLength('100.0 metres');
-  expect((await reloadReel(database, otherReel)).currentLengthMm).toBe(195_000);
+  await renderReel({ url: '/reels' });
+  await pressButtons('Select', 'All', 'More', 'Archive', 'Archive');
+  await openPath(`/reels/${reel.id}`);
+  await pressButtons(/^Archived, /, 'Undo the archiving', 'Undo');
+  expect(getButton('I used cable')).toBeOnTheScreen();
+  expect((await reloadReel(database, otherReel)).archivedAt).toBeNull();
 });
 
 test('an entry opens the paywall after the subscription has expired', async () => {

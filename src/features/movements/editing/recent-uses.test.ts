@@ -1,7 +1,9 @@
 import { undoBatch } from '@/features/ledger/batches';
 import { recordPull } from '@/features/ledger/pull';
 import { updateReels } from '@/features/ledger/reel-writes';
+import { replaceReel } from '@/features/reels/operations';
 import { createDelivery } from '@test/delivery';
+import { createMemoryFileService } from '@test/memory-file-service';
 import { insertUse } from '@test/reels';
 
 import { findTodaysPullReels } from './recent-uses';
@@ -39,6 +41,11 @@ describe('the reels of today’s last pull', () => {
       updateReels(transaction, [{ reelId: reels[0].id, isArchived: true }]),
     );
     expect(await readNumbers()).toEqual([2, 3]);
+  });
+
+  test('include the reel that replaced one of them', async () => {
+    await replaceReel({ database, photos: createMemoryFileService().photos }, reels[0], null);
+    expect(await readNumbers()).toEqual([2, 3, reels.length + 1]);
   });
 
   test('are those of the previous pull after an undo', async () => {

@@ -22,14 +22,22 @@ export async function findTodaysJob(session: Session): Promise<string | null> {
 export type PullReel = Pick<Reel, 'id' | 'number'>;
 
 const TODAYS_PULL_SQL = `
-  SELECT reels.id, reels.number FROM movements CROSS JOIN reels ON reels.id = reel_id
-  WHERE archived_at IS NULL AND removed_at IS NULL AND batch_id = (
-    SELECT max(id) FROM batches
-    WHERE type = 'pull' AND undone_at IS NULL AND created_at >= ? AND created_at < ?
+  WITH RECURSIVE pulled (reel_id, batch_id) AS (
+    SELECT reel_id, batch_id FROM movements WHERE removed_at IS NULL AND batch_id = (
+      SELECT max(id) FROM batches
+      WHERE type = 'pull' AND undone_at IS NULL AND created_at >= ? AND created_at < ?
+    )
+    UNION ALL
+    SELECT successor.reel_id, batches.id FROM pulled
+    CROSS JOIN reel_changes ON reel_changes.reel_id = pulled.reel_id
+    CROSS JOIN batches ON batches.id = reel_changes.batch_id
+    CROSS JOIN movements AS successor ON successor.batch_id = batches.id
+    WHERE batches.type = 'replace' AND batches.id > pulled.batch_id AND +successor.type = 'created'
   )
-  ORDER BY reels.number`;
+  SELECT reels.id, reels.number FROM pulled CROSS JOIN reels ON reels.id = reel_id
+  WHERE archived_at IS NULL ORDER BY reels.number`;
 
-/** Returns the reels of the last pull that was recorded today, without the archived ones. */
+/** Returns the unarchived reels of today's last pull, including those that have replaced one since. */
 export async function findTodaysPullReels(session: Session): Promise<PullReel[]> {
   const { from, to } = createDayRange(Date.now());
   const rows = await session.execute(TODAYS_PULL_SQL, [from, to]);

@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 
 import { useSaveAndClose } from '@/components/overlays/use-save-and-close';
 import { type SheetController, useSheet } from '@/components/overlays/use-sheet';
-import { editMovement, type NamedMovement } from '@/features/ledger/corrections';
+import { editMovement, type MovementEdit, type NamedMovement } from '@/features/ledger/corrections';
 import type { Entry, UseAmount } from '@/features/ledger/entries';
 import { type EntryContext, getEntryContext } from '@/features/ledger/preview';
+import { removeMarks } from '@/features/ledger/pull';
 import { getEntry } from '@/features/ledger/revisions';
 import type { BatchType } from '@/utils/database/schema/batches';
 import { useLengthFormat } from '@/utils/i18n/length-format';
@@ -29,8 +30,14 @@ export interface EntryEditor extends EntrySheetProps {
   context: EntryContext;
   /** Describes the step from the reel's present length to `lengthMm`. */
   describeChange: (lengthMm: number) => string;
-  /** Saves the details and, if given, `amount`. `lengthMm` is the previewed length. */
-  saveEdit: (amount: UseAmount | undefined, lengthMm: number) => Promise<void>;
+  /** Returns the changed details, with `amount` if given. */
+  buildEdit: (amount: UseAmount | undefined) => MovementEdit;
+  /** Saves that edit, also to `otherUses`. `lengthMm` is the previewed length. */
+  saveEdit: (
+    amount: UseAmount | undefined,
+    lengthMm: number,
+    otherUses?: NamedMovement[],
+  ) => Promise<void>;
 }
 
 /** The state that the sheets of all stored entries share. */
@@ -56,13 +63,31 @@ export function useEntryEditor(props: EntrySheetProps): EntryEditor {
       : t('movements.edit.goes', { name, before, after });
   }
 
-  function saveEdit(amount: UseAmount | undefined, lengthMm: number): Promise<void> {
-    const edit = { amount, date, job: details.job, note: details.note };
+  function buildEdit(amount: UseAmount | undefined): MovementEdit {
+    const { job, note } = details;
+    return {
+      amount,
+      date,
+      job: job === (movement.job ?? '') ? undefined : job,
+      note: note === (movement.note ?? '') ? undefined : note,
+    };
+  }
+
+  function saveEdit(
+    amount: UseAmount | undefined,
+    lengthMm: number,
+    otherUses: NamedMovement[] = [],
+  ): Promise<void> {
+    const edit = buildEdit(amount);
     return saveAndClose(
-      (transaction) => editMovement(transaction, movement.sequence, edit),
+      async (transaction) => {
+        await editMovement(transaction, movement.sequence, edit);
+        for (const use of otherUses)
+          await editMovement(transaction, use.sequence, removeMarks(edit));
+      },
       t('reels.lengthSet', { name, length: formatLength(lengthMm) }),
     );
   }
 
-  return { ...props, sheet, details, context, describeChange, saveEdit };
+  return { ...props, sheet, details, context, describeChange, buildEdit, saveEdit };
 }

@@ -24,6 +24,8 @@ const TYPE_ICONS = {
   moved: 'truck',
   counted: 'clipboard-check',
   missing: 'map-pin-off',
+  archived: 'archive',
+  unarchived: 'archive-restore',
 } as const;
 
 interface RowContentProps extends MovementTexts {

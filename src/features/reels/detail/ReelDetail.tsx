@@ -3,7 +3,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { memo, type ReactNode, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/display/Text';
 import { List } from '@/components/layout/List';
 import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
@@ -61,11 +60,7 @@ export function ReelDetail({ reelId, reelQuery, children }: ReelDetailProps): Re
   const header = (
     <View style={styles.header}>
       {children}
-      <Section title={t('reels.detail.history')}>
-        <Text variant="caption" color="muted">
-          {t('reels.detail.historyHint')}
-        </Text>
-      </Section>
+      <Section title={t('reels.detail.history')} />
     </View>
   );
 

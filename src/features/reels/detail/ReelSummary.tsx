@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { BigLength } from '@/components/display/BigLength';
 import { Icon } from '@/components/display/Icon';
+import { ReelBadge } from '@/components/display/ReelBadge';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { useLayout } from '@/components/layout/LayoutProvider';
@@ -19,7 +20,6 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
-import { ReelBadge } from '../ReelBadge';
 import { ReelThumbnail } from '../ReelThumbnail';
 import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 

@@ -1,6 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/fields/TextField';
+import { useLayout } from '@/components/layout/LayoutProvider';
+import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useToast } from '@/components/overlays/Toast';
 import { useDiscardGuard } from '@/components/overlays/use-discard-guard';
@@ -22,6 +25,8 @@ import { PhotoField } from './PhotoField';
 import { SaveFooter } from './SaveFooter';
 import { type DetailsState, useDetailsDraft } from './use-details-draft';
 import { usePhotoPicker } from './use-photo-picker';
+
+const MIN_FIELD_WIDTH = 150;
 
 export type SaveOperation<Result> = (database: Database) => Promise<Result>;
 
@@ -104,6 +109,7 @@ export function ReelForm<Result>({
     if (isSaveDeferred && !isPhotoPending) submitDeferredSave();
   }, [isSaveDeferred, isPhotoPending]);
 
+  const halfStyle = { flexBasis: MIN_FIELD_WIDTH * useLayout().fontScale };
   const detailFields = (
     <>
       <CableTypeField
@@ -120,18 +126,24 @@ export function ReelForm<Result>({
         maxLength={MAX_TEXT_LENGTHS.name}
         error={isSubmitted && isNameMissing ? t('reelForm.nameRequired') : null}
       />
-      <TextField
-        label={t('reels.fields.reference')}
-        value={details.reference}
-        onChangeText={(reference) => changeDetails({ reference })}
-        maxLength={MAX_TEXT_LENGTHS.reference}
-        autoCapitalize="characters"
-      />
-      <SuggestionField
-        field="location"
-        value={details.location}
-        onChangeText={(location) => changeDetails({ location })}
-      />
+      <Row style={styles.pair}>
+        <View style={[styles.half, halfStyle]}>
+          <TextField
+            label={t('reels.fields.reference')}
+            value={details.reference}
+            onChangeText={(reference) => changeDetails({ reference })}
+            maxLength={MAX_TEXT_LENGTHS.reference}
+            autoCapitalize="characters"
+          />
+        </View>
+        <View style={[styles.half, halfStyle]}>
+          <SuggestionField
+            field="location"
+            value={details.location}
+            onChangeText={(location) => changeDetails({ location })}
+          />
+        </View>
+      </Row>
       <NoteRow details={{ note: details.note, setNote: (note) => changeDetails({ note }) }}>
         <ColorButton color={details.color} onChange={(color) => changeDetails({ color })} />
       </NoteRow>
@@ -156,3 +168,8 @@ export function ReelForm<Result>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+});

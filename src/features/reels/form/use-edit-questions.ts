@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useChoiceSheet } from '@/components/overlays/use-choice-sheet';
 import { useRead } from '@/components/use-read';
 import { readHistory } from '@/features/ledger/history-records';
 import { countPastUses } from '@/features/ledger/past-uses';
@@ -10,7 +11,6 @@ import { createGroupKey } from '@/utils/text';
 
 import type { ReelEdit } from '../operations';
 import { type DimensionEdit, planRecalculation, type Recalculation } from './dimension-edit';
-import { useChoiceSheet } from './use-choice-sheet';
 
 type EditAnswers = Pick<ReelEdit, 'recalculation' | 'updatesPastUses'>;
 

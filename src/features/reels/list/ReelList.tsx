@@ -65,7 +65,7 @@ export function ReelList({
 }: ReelListProps): ReactNode {
   const { filter } = filterState;
 
-  const showsLocation = filter.locationId === undefined;
+  const showsLocation = filter.locationId === undefined && options.locations.length > 1;
   const renderRow = useCallback(
     ({ item: reel }: { item: ListedReel }): ReactElement => {
       const props = { reel, showsLocation };

@@ -20,7 +20,6 @@ import type { ListedReel } from './queries';
 import { useRowTexts } from './use-row-texts';
 
 const LENGTH_FONT_SIZE = 24;
-const MIN_WIDTH_FOR_SEPARATE_LENGTH = 380;
 
 interface RowProps {
   reel: ListedReel;
@@ -76,14 +75,13 @@ export const ReelRow = memoizeRow(function ReelRow({
 }: ReelRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, isLargeText } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const openSheet = useOpenReelSheet();
   const lowText = isLow ? t('reels.low') : null;
   const warning = isMissing ? t('count.choices.missing') : lowText;
   const { caption, location, label } = useRowTexts(reel, showsLocation, warning);
   const isUsable = reel.archivedAt === null;
-  const isLengthInButton =
-    isUsable && !isLargeText && (hasMenu || width < MIN_WIDTH_FOR_SEPARATE_LENGTH);
+  const isLengthInButton = isUsable && !isLargeText && (hasMenu || isNarrow);
 
   return (
     <View style={[styles.row, !hasMenu && styles.inset, isLargeText && styles.largeRow]}>
@@ -161,15 +159,15 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 72,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.sm - 2,
   },
   largeSummary: { flexWrap: 'wrap', justifyContent: 'space-between', width: '100%' },
   flexible: { flex: 1 },
   inset: { paddingRight: SPACING.md },
   lengthButton: {
     alignItems: 'center',
-    minWidth: 88,
-    paddingHorizontal: SPACING.xs + 2,
+    minWidth: 80,
+    paddingHorizontal: SPACING.xs,
     backgroundColor: colors.sunken,
   },
   outline: {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useChoiceSheet } from '@/components/overlays/use-choice-sheet';
 import { useRead } from '@/components/use-read';
 import { countPastUses } from '@/features/ledger/past-uses';
-import { useChoiceSheet } from '@/features/reels/form/use-choice-sheet';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { ReelChange } from './reel-changes';

@@ -1,6 +1,15 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-const BATCH_TYPES = ['pull', 'add', 'replace', 'move', 'archive', 'import', 'count'] as const;
+const BATCH_TYPES = [
+  'pull',
+  'add',
+  'replace',
+  'move',
+  'archive',
+  'unarchive',
+  'import',
+  'count',
+] as const;
 export type BatchType = (typeof BATCH_TYPES)[number];
 
 /** One action on several reels, which is undone as a whole. */

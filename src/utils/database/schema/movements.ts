@@ -13,6 +13,8 @@ export const MOVEMENT_TYPES = [
   'moved',
   'counted',
   'missing',
+  'archived',
+  'unarchived',
 ] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 

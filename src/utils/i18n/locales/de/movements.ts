@@ -12,6 +12,8 @@ export const movements: Translation<typeof english> = {
     moved: 'Umgelagert',
     counted: 'Gezählt',
     missing: 'Nicht gefunden',
+    archived: 'Archiviert',
+    unarchived: 'Zurückgeholt',
   },
   methods: {
     dimensions: 'Aus den Maßen',
@@ -74,9 +76,15 @@ export const movements: Translation<typeof english> = {
     unrelatedMarks: 'Diese Marken passen nicht zur letzten Marke.',
     removeUse: 'Entnahme entfernen',
     removeEntry: 'Buchung entfernen',
-    without: 'Ohne sie hat {{name}} {{length}}.',
+    without: 'Ohne sie bleiben {{length}} auf {{name}}.',
     putBack: 'Wieder buchen',
     measuredStart: 'Ein Maß berichtigen Sie mit Bearbeiten an der Trommel.',
+  },
+  pullEdit: {
+    title: 'Den ganzen Kabelzug ändern?',
+    message: 'Diese Entnahme wurde für {{reelCount}} Trommeln zusammen gebucht.',
+    all: 'Alle {{reelCount}} Trommeln',
+    one: 'Nur diese Trommel',
   },
   batch: {
     actions: {
@@ -85,6 +93,7 @@ export const movements: Translation<typeof english> = {
       replace: 'Austausch zurücknehmen',
       move: 'Ganze Umlagerung zurücknehmen',
       archive: 'Archivierung zurücknehmen',
+      unarchive: 'Zurückholen rückgängig machen',
       import: 'Ganzen Import zurücknehmen',
       count: 'Ganze Inventur zurücknehmen',
     },
@@ -94,6 +103,7 @@ export const movements: Translation<typeof english> = {
       replace: 'Den Austausch zurücknehmen?',
       move: 'Die ganze Umlagerung zurücknehmen?',
       archive: 'Die Archivierung zurücknehmen?',
+      unarchive: 'Zurückholen rückgängig machen?',
       import: 'Den ganzen Import zurücknehmen?',
       count: 'Ganze Inventur zurücknehmen?',
     },

@@ -32,7 +32,7 @@ export const reels: Translation<typeof english> = {
   low: 'Knapp',
   create: 'Trommel anlegen',
   open: 'Öffnen',
-  useFrom: 'Abzug von {{name}}',
+  useFrom: 'Entnahme von {{name}}',
   moreFor: 'Weitere Aktionen für {{name}}',
   current: '{{length}} auf {{name}}',
   lengthSet: '{{name}} hat jetzt {{length}}',
@@ -40,7 +40,7 @@ export const reels: Translation<typeof english> = {
   duplicated: '{{name}} angelegt',
   actions: {
     use: 'Kabel entnommen',
-    useShort: 'Abzug',
+    useShort: 'Entnahme',
     correct: 'Korrigieren',
     remeasure: 'Nachmessen',
     duplicate: 'Duplizieren',
@@ -82,7 +82,6 @@ export const reels: Translation<typeof english> = {
     title: 'Trommel',
     history: 'Verlauf',
     reference: 'Ref. {{reference}}',
-    historyHint: 'Zum Ändern oder Entfernen eine Buchung antippen.',
     innerMark: 'Innere Marke: {{mark}} {{unit}}',
     noCableType: 'Kein Kabeltyp',
     estimated: 'Geschätzt am {{date}}',
@@ -101,7 +100,7 @@ export const reels: Translation<typeof english> = {
     overuseTitle: 'Mehr entnehmen als vorhanden?',
     overuseMessage:
       '{{name}} hat {{length}}. Nach {{used}} ist die Trommel leer, und alles zählt als Verbrauch.',
-    byMark: 'Marken',
+    byMark: 'Metermarke',
     byLength: 'Länge',
     done: '{{length}} von {{name}} entnommen',
   },
@@ -113,7 +112,7 @@ export const reels: Translation<typeof english> = {
     descending: 'Die Marken dieser Trommel zählen abwärts. Bitte die Zahl prüfen.',
   },
   correct: {
-    length: 'Echte Länge',
+    length: 'Tatsächliche Länge',
     calibrate: 'Trommel kalibrieren',
     calibrateHint: 'Verbessert spätere Schätzungen',
     diameterHint: 'Die Trommel im jetzigen Zustand messen.',
@@ -130,7 +129,8 @@ export const reels: Translation<typeof english> = {
   },
   delete: {
     title: '{{name}} löschen?',
-    message: 'Trommel und Foto werden endgültig gelöscht. Der Verlauf bleibt unter Buchungen.',
+    message:
+      'Trommel {{number}} und ihr Foto werden endgültig gelöscht. Der Verlauf bleibt unter Buchungen.',
     done: '{{name}} gelöscht',
   },
   selection: {

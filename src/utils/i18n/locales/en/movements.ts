@@ -9,6 +9,8 @@ export const movements = {
     moved: 'Moved',
     counted: 'Counted',
     missing: 'Not found',
+    archived: 'Archived',
+    unarchived: 'Back in stock',
   },
   methods: {
     dimensions: 'From measurements',
@@ -75,6 +77,12 @@ export const movements = {
     putBack: 'Put back',
     measuredStart: 'To put a dimension right, tap Edit on the reel.',
   },
+  pullEdit: {
+    title: 'Change the whole pull?',
+    message: 'This use is part of a pull from {{reelCount}} reels.',
+    all: 'All {{reelCount}} reels',
+    one: 'Only this reel',
+  },
   batch: {
     actions: {
       pull: 'Undo the whole pull',
@@ -82,6 +90,7 @@ export const movements = {
       replace: 'Undo the replacement',
       move: 'Undo the whole move',
       archive: 'Undo the archiving',
+      unarchive: 'Undo bringing back',
       import: 'Undo the whole import',
       count: 'Undo the whole count',
     },
@@ -91,6 +100,7 @@ export const movements = {
       replace: 'Undo the replacement?',
       move: 'Undo the whole move?',
       archive: 'Undo the archiving?',
+      unarchive: 'Undo bringing back?',
       import: 'Undo the whole import?',
       count: 'Undo the whole count?',
     },

@@ -79,7 +79,6 @@ export const reels = {
     title: 'Reel',
     history: 'History',
     reference: 'Ref. {{reference}}',
-    historyHint: 'Tap an entry to edit or remove it.',
     innerMark: 'Inner mark: {{mark}} {{unit}}',
     noCableType: 'No cable type',
     estimated: 'Estimated on {{date}}',
@@ -127,7 +126,7 @@ export const reels = {
   },
   delete: {
     title: 'Delete {{name}}?',
-    message: 'The reel and its photo are removed for good. Its history stays in Movements.',
+    message: 'Reel {{number}} and its photo are removed for good. Its history stays in Movements.',
     done: 'Deleted {{name}}',
   },
   selection: {

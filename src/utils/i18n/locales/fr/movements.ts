@@ -12,6 +12,8 @@ export const movements: Translation<typeof english> = {
     moved: 'Déplacement',
     counted: 'Inventaire',
     missing: 'Introuvable',
+    archived: 'Archivage',
+    unarchived: 'Désarchivage',
   },
   methods: {
     dimensions: 'D’après les dimensions',
@@ -78,6 +80,12 @@ export const movements: Translation<typeof english> = {
     putBack: 'Rétablir',
     measuredStart: 'Pour corriger une dimension, touchez Modifier sur le touret.',
   },
+  pullEdit: {
+    title: 'Modifier tout le tirage ?',
+    message: 'Ce prélèvement fait partie d’un tirage sur {{reelCount}} tourets.',
+    all: 'Les {{reelCount}} tourets',
+    one: 'Ce touret seulement',
+  },
   batch: {
     actions: {
       pull: 'Annuler tout le tirage',
@@ -85,6 +93,7 @@ export const movements: Translation<typeof english> = {
       replace: 'Annuler le remplacement',
       move: 'Annuler tout le déplacement',
       archive: 'Annuler l’archivage',
+      unarchive: 'Annuler le désarchivage',
       import: 'Annuler tout l’import',
       count: 'Annuler tout l’inventaire',
     },
@@ -94,6 +103,7 @@ export const movements: Translation<typeof english> = {
       replace: 'Annuler le remplacement ?',
       move: 'Annuler tout le déplacement ?',
       archive: 'Annuler l’archivage ?',
+      unarchive: 'Annuler le désarchivage ?',
       import: 'Annuler tout l’import ?',
       count: 'Annuler tout l’inventaire ?',
     },

@@ -82,7 +82,6 @@ export const reels: Translation<typeof english> = {
     title: 'Touret',
     history: 'Historique',
     reference: 'Réf. {{reference}}',
-    historyHint: 'Touchez un mouvement pour le modifier ou le retirer.',
     innerMark: 'Repère intérieur : {{mark}} {{unit}}',
     noCableType: 'Sans type de câble',
     estimated: 'Estimé le {{date}}',
@@ -131,7 +130,7 @@ export const reels: Translation<typeof english> = {
   delete: {
     title: 'Supprimer {{name}} ?',
     message:
-      'Le touret et sa photo sont supprimés définitivement. Son historique reste dans Mouvements.',
+      'Le touret {{number}} et sa photo sont supprimés définitivement. Son historique reste dans Mouvements.',
     done: '{{name}} supprimé',
   },
   selection: {

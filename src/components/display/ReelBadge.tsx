@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components/display/Text';
-import { createThemedStyles } from '@/components/theme';
+import { createThemedStyles } from '../theme';
+import { Text } from './Text';
 
 /** The number that is written on a reel's flange. */
 export function ReelBadge({ number }: { number: number }): ReactNode {

@@ -1,9 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import { Button } from '@/components/controls/Button';
-import { Text } from '@/components/display/Text';
-import { Sheet } from '@/components/overlays/Sheet';
-import { useSheet } from '@/components/overlays/use-sheet';
+import { Button } from '../controls/Button';
+import { Text } from '../display/Text';
+import { Sheet } from './Sheet';
+import { useSheet } from './use-sheet';
 
 interface Choice {
   title: string;
