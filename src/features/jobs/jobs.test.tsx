@@ -103,6 +103,14 @@ test('the order list leads to the location that has the cable', async () => {
   expect(getCut(/2 of 2, 68\.0 m from Box/)).toBeEnabled();
 });
 
+test('a run that no longer fits after its own use is done by that use', async () => {
+  await insertUse(database, await insertStockReel(database, 50), 40, { job: 'Mill Lane' });
+  await insertPlan(database, [{ lengthM: 40 }]);
+  await renderJob();
+  await pressButtons(/^Run 1, Does not fit/, /^Yes, it is this use/);
+  expect(getCut(/^Run 1/)).toBeChecked();
+});
+
 test('an estimated reel says that it counts at its low end', async () => {
   await insertUse(database, await insertReelA(database, { cableType: CABLE_TYPE }), 300);
   await insertRuns(database, [{ lengthM: 90 }]);

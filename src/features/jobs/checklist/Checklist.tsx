@@ -40,13 +40,7 @@ export function Checklist({ plan, status, header }: ChecklistProps): ReactNode {
       case 'cut':
         return <CutRow cut={item.cut} reel={item.reel} isFinished={isFinished} />;
       case 'unplaced':
-        return (
-          <RunRow
-            plan={plan}
-            run={item.cut.run}
-            unplaced={{ quantity: item.cutCount, lengthMm: item.cut.lengthMm }}
-          />
-        );
+        return <RunRow plan={plan} run={item.cut.run} unplaced={item} />;
     }
   }
 

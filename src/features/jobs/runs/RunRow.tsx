@@ -5,7 +5,8 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { LengthRow } from '../LengthRow';
-import { countDoneCuts, hasStock, type JobPlan, type Run } from '../plan/job-plan';
+import { countDoneCuts, type Cut, hasStock, type JobPlan, type Run } from '../plan/job-plan';
+import { useOfferMatchingUse } from '../use-offer-matching-use';
 import { usePlanFormat } from '../use-plan-format';
 import { RunSheet } from './RunSheet';
 
@@ -13,16 +14,18 @@ interface RunRowProps {
   plan: JobPlan;
   run: Run;
   /** Shows the run's cuts that have no reel, instead of the run as it was entered. */
-  unplaced?: Pick<Run, 'quantity' | 'lengthMm'>;
+  unplaced?: { cut: Cut; cutCount: number };
 }
 
-/** Opens its run for editing. */
+/** Opens its run for editing. For a cut without a reel, it first offers a use that matches it. */
 export function RunRow({ plan, run, unplaced }: RunRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
   const { formatCable, formatRoute, formatRunLabel } = usePlanFormat();
   const showSheet = useShowSheet();
-  const { quantity, lengthMm } = unplaced ?? run;
+  const offerMatchingUse = useOfferMatchingUse();
+  const quantity = unplaced?.cutCount ?? run.quantity;
+  const { lengthMm } = unplaced?.cut ?? run;
   const doneCount = unplaced ? 0 : countDoneCuts(plan.cuts, run.id);
   const title = formatRunLabel(run);
   const details = [
@@ -33,14 +36,16 @@ export function RunRow({ plan, run, unplaced }: RunRowProps): ReactNode {
   const warning = unplaced && t(hasStock(plan, run) ? 'jobs.cut.unplaced' : 'jobs.cut.noStock');
   const lengthLabel = (quantity > 1 ? `${quantity} × ` : '') + formatLength(lengthMm);
 
+  function openRunSheet(): void {
+    showSheet((onClosed) => <RunSheet initialPlan={plan} run={run} onClosed={onClosed} />);
+  }
+
   return (
     <LengthRow
       label={[title, ...details, warning, lengthLabel].filter(Boolean).join(', ')}
       accessibilityHint={t('jobs.run.edit')}
       disabled={plan.job.finishedAt !== null}
-      onPress={() =>
-        showSheet((onClosed) => <RunSheet initialPlan={plan} run={run} onClosed={onClosed} />)
-      }
+      onPress={() => (unplaced ? offerMatchingUse(unplaced.cut, openRunSheet) : openRunSheet())}
       title={title}
       caption={details.join(' · ')}
       warning={warning}

@@ -142,7 +142,7 @@ export const jobs: Translation<typeof english> = {
     match: {
       title: 'Schon gebucht?',
       sameUse: 'Ja, es ist diese Entnahme',
-      newUse: 'Nein, neue Entnahme buchen',
+      otherCut: 'Nein, ein anderer Schnitt',
       done: 'Abgehakt, ohne neue Entnahme',
     },
     recordHint: 'Bucht den Schnitt als Entnahme',

@@ -134,7 +134,7 @@ export const jobs = {
     match: {
       title: 'Already recorded?',
       sameUse: 'Yes, it is this use',
-      newUse: 'No, record another use',
+      otherCut: 'No, it is another cut',
       done: 'Ticked, with no new use',
     },
     recordHint: 'Records the cut as a use',

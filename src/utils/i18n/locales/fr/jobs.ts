@@ -141,7 +141,7 @@ export const jobs: Translation<typeof english> = {
     match: {
       title: 'Déjà enregistrée\u00a0?',
       sameUse: 'Oui, c’est ce prélèvement',
-      newUse: 'Non, en enregistrer un autre',
+      otherCut: 'Non, c’est une autre coupe',
       done: 'Cochée, sans nouveau prélèvement',
     },
     recordHint: 'Enregistre la coupe comme prélèvement',
