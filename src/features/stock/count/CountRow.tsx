@@ -14,7 +14,6 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type CountedReel, type CountLine, sumLines } from './count-lines';
-import { formatReelCaption } from './reel-caption';
 import type { CountAnswers } from './use-count-answers';
 
 const STATUS_ICONS = { same: 'check', changed: 'pencil', missing: 'map-pin-off' } as const;
@@ -43,7 +42,8 @@ export const CountRow = memo(function CountRow({ line, reel, answers }: CountRow
   const differenceText = useDifferenceText(line);
   const { formatLength } = useLengthFormat();
   const cableText = useRowTexts(reel, false).caption;
-  const detailText = formatReelCaption(reel.name, [reel.reference, cableText]);
+  // Beside its button, the row has room for one of the two.
+  const detailText = reel.reference && reel.reference !== reel.name ? reel.reference : cableText;
   const reelLabel = `${reel.name}, ${reel.number}`;
   const labelParts = [reelLabel, differenceText ?? detailText, formatLength(reel.currentLengthMm)];
   const isAnswered = line.status !== 'unanswered';
