@@ -25,7 +25,7 @@ defineAudit('The backup screen and its sheets', async ({ page, openPath, auditSc
   await auditScreen('backup-progress');
   const backup = await readDownload(page, resumeFileWrites);
   await expect(getText(page, t('backup.backUp.done'))).toBeVisible();
-  await auditScreen('backup-done', { hasOnlyNewText: true });
+  await auditScreen('backup-done');
 
   await chooseBackup(page, backup.subarray(0, 500), t('backup.restore.action'));
   await expect(page.getByRole('alert')).toBeVisible();
@@ -37,9 +37,9 @@ defineAudit('The backup screen and its sheets', async ({ page, openPath, auditSc
 
   await confirmSheet(page, t('common.confirm'));
   await expect(getText(page, t('backup.restore.done'))).toBeVisible();
-  await auditScreen('backup-restored', { hasOnlyNewText: true });
+  await auditScreen('backup-restored');
 
   await pressButton(page, t('backup.takeBack.action'));
   await expect(page.getByRole('dialog')).toBeVisible();
-  await auditScreen('backup-take-back', { hasOnlyNewText: true });
+  await auditScreen('backup-take-back');
 });

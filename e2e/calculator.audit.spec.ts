@@ -20,7 +20,7 @@ defineAudit('the calculator’s methods', async ({ page, openPath, auditScreen, 
   await openPath('/calculator');
   await auditScreen('calculator-empty');
   await pressButton(page, t('templates.apply'));
-  await auditScreen('template-picker-empty', { hasOnlyNewText: true });
+  await auditScreen('template-picker-empty');
   await confirmSheet(page, t('common.close'));
 
   for (const [method, texts] of Object.entries(METHOD_INPUTS)) {
@@ -53,7 +53,7 @@ defineAudit('the ways to narrow a range', async ({ page, openPath, auditScreen, 
   await pressButton(page, t('measure.cablePicker.title'));
   await auditScreen('cable-picker');
   await pressButton(page, /^6242Y/);
-  await auditScreen('cable-picker-sizes', { hasOnlyNewText: true });
+  await auditScreen('cable-picker-sizes');
   await pressButton(page, t('measure.cablePicker.allFamilies'));
   await fillFields(page, { Search: 'nym 3x1.5' });
   await confirmSheet(page, /^NYM-J 3x1\.5/);

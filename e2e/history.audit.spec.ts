@@ -19,7 +19,7 @@ defineAudit('the use sheet', async ({ page, openPath, auditScreen, t }) => {
   await auditScreen('job-picker');
   await pressButton(page, 'Oak Street school');
   await pressButton(page, /^Date: /);
-  await auditScreen('use-date', { hasOnlyNewText: true });
+  await auditScreen('use-date');
   await pressControl(page.getByRole('radio', { name: t('movements.days.today') }));
   await auditScreen('sheet-use');
   await pressButton(page, t('reels.use.byMark'));
@@ -51,11 +51,11 @@ defineAudit('the sheets of past entries', async ({ page, openPath, auditScreen, 
   await auditScreen('return-offcut');
   await confirmSheet(page);
   await pressRow(page, 'Used, .*returned');
-  await auditScreen('edit-returned-use', { hasOnlyNewText: true });
+  await auditScreen('edit-returned-use');
   await confirmSheet(page, t('common.close'));
   await scrollToRow(page, getButton(page, /^Created, /));
   await pressRow(page, 'Created');
-  await auditScreen('edit-starting-length', { hasOnlyNewText: true });
+  await auditScreen('edit-starting-length');
 
   await openPath('/');
   await pressButton(page, /^Site feeder/);
@@ -68,17 +68,17 @@ defineAudit('the sheets of past entries', async ({ page, openPath, auditScreen, 
   await pressControl(getButton(page, /^Used, .*(?<!Today)$/).first());
   await pressButton(page, /^Date: /);
   await pressControl(page.getByRole('radio', { name: t('movements.days.today') }));
-  await auditScreen('before-or-after', { hasOnlyNewText: true });
+  await auditScreen('before-or-after');
 });
 
 defineAudit('the names and their sheet', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/names');
-  await auditScreen('names-empty', { hasOnlyNewText: true });
+  await auditScreen('names-empty');
   await openPath('/names?plan=premium&seed=demo');
   await auditScreen('names');
   await pressButton(page, 'Cat6A');
   await getField(page, t('reels.fields.cableType')).fill('nym-j 3x2.5');
   await auditScreen('rename');
   await pressButton(page, t('common.confirm'));
-  await auditScreen('merge', { hasOnlyNewText: true });
+  await auditScreen('merge');
 });

@@ -11,7 +11,7 @@ import { openFilter, pickOption, pressRow } from './support/filters';
 
 defineAudit('The job list and its dates', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/jobs');
-  await auditScreen('jobs-empty', { hasOnlyNewText: true });
+  await auditScreen('jobs-empty');
   await openPath('/jobs?seed=demo');
   await auditScreen('jobs');
   await openFilter(page, t('movements.dates.title'));
@@ -52,11 +52,11 @@ defineAudit("A job's plan and its sheets", async ({ page, openPath, auditScreen,
   await confirmSheet(page, t('jobs.run.done'));
 
   await pressButton(page, t('jobs.more'));
-  await auditScreen('job-menu', { hasOnlyNewText: true });
+  await auditScreen('job-menu');
   await pressButton(page, t('jobs.run.editRuns'));
   await auditScreen('job-runs');
   await pressRow(page, 'W01');
-  await auditScreen('job-edit-run', { hasOnlyNewText: true });
+  await auditScreen('job-edit-run');
   await pressButton(page, t('common.save'));
   await confirmSheet(page, t('common.close'));
 

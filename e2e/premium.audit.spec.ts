@@ -10,11 +10,11 @@ defineAudit('The paywall states', async ({ page, openPath, auditScreen, t }) => 
   await openPath('/paywall?store=silent');
   await auditScreen('paywall-loading');
   await openPath('/paywall?store=unreachable');
-  await auditScreen('paywall-unreachable', { hasOnlyNewText: true });
+  await auditScreen('paywall-unreachable');
 
   await openPath('/settings?plan=premium');
   await expect(getButton(page, t('premium.locked.action'))).toBeHidden();
-  await auditScreen('settings-subscriber', { hasOnlyNewText: true });
+  await auditScreen('settings-subscriber');
   await openPath('/paywall');
-  await auditScreen('paywall-subscriber', { hasOnlyNewText: true });
+  await auditScreen('paywall-subscriber');
 });

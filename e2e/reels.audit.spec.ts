@@ -13,7 +13,7 @@ defineAudit('Home, the reel list and the reel form', async ({ page, openPath, au
   await openPath('/');
   await auditScreen('home-empty');
   await pressButton(page, t('home.links.reels'));
-  await auditScreen('reels-empty', { hasOnlyNewText: true });
+  await auditScreen('reels-empty');
   await openPath('/reels/new');
   await auditScreen('reel-form-locked');
 
@@ -25,7 +25,7 @@ defineAudit('Home, the reel list and the reel form', async ({ page, openPath, au
   await auditScreen('reel-form');
   await selectRadio(page, t('reelForm.length'), t('reelForm.sources.known'));
   await pressKeys(page, '305');
-  await auditScreen('reel-form-known', { hasOnlyNewText: true });
+  await auditScreen('reel-form-known');
   await getField(page, t('reelForm.count.label')).fill('8');
   await auditScreen('reel-form-count');
   await pressButton(page, t('reels.fields.color'));
@@ -46,12 +46,12 @@ defineAudit('Select, a pull and a replacement', async ({ page, openPath, auditSc
   await pressKeys(page, '100');
   await auditScreen('sheet-pull');
   await pressButton(page, t('common.confirm'));
-  await auditScreen('pull-overuse', { hasOnlyNewText: true });
+  await auditScreen('pull-overuse');
   await confirmSheet(page, t('common.confirm'));
   await auditScreen('reels-after-pull');
 
   await pressButton(page, /^Data, floor 2/);
-  await auditScreen('reel-empty', { hasOnlyNewText: true });
+  await auditScreen('reel-empty');
   await pressButton(page, t('reels.actions.replace'));
   await auditScreen('sheet-replace');
   await confirmSheet(page, t('common.close'));

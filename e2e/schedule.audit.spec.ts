@@ -12,7 +12,7 @@ defineAudit('Sharing a job and importing its list', async ({ page, openPath, aud
   await openPath('/jobs?seed=demo');
   await pressRow(page, 'Mill Lane');
   await pressButton(page, t('reports.share'));
-  await auditScreen('job-share', { hasOnlyNewText: true });
+  await auditScreen('job-share');
   await confirmSheet(page, t('common.close'));
 
   await pressButton(page, t('jobs.run.importList'));

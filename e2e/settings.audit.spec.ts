@@ -8,7 +8,7 @@ defineAudit('Settings and the legal pages', async ({ page, openPath, auditScreen
   await auditScreen('settings-premium');
 
   await pressButton(page, `${t('settings.language')}, ${t('settings.deviceLanguage')}`);
-  await auditScreen('settings-language', { hasOnlyNewText: true });
+  await auditScreen('settings-language');
   await pressButton(page, t('common.close'));
 
   await selectRadio(page, t('settings.lengthUnit'), t('settings.lengthUnits.ft'));
@@ -19,5 +19,5 @@ defineAudit('Settings and the legal pages', async ({ page, openPath, auditScreen
   await openPath('/privacy');
   await auditScreen('privacy');
   await openPath('/terms');
-  await auditScreen('terms', { hasOnlyNewText: true });
+  await auditScreen('terms');
 });

@@ -70,5 +70,5 @@ defineAudit('Spreadsheet screens', async ({ page, openPath, auditScreen, t }) =>
 
   await pressButton(page, t('common.back'));
   await pressButton(page, t('spreadsheets.import.undoEarlier'));
-  await auditScreen('import-undo', { hasOnlyNewText: true });
+  await auditScreen('import-undo');
 });

@@ -11,21 +11,21 @@ import { openFilter, pickOption, pressRow } from './support/filters';
 
 defineAudit('Movements and its filters', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/movements');
-  await auditScreen('movements-empty', { hasOnlyNewText: true });
+  await auditScreen('movements-empty');
   await openPath('/movements?seed=demo');
   await auditScreen('movements');
   await openFilter(page, t('movements.filters.reel'));
   await auditScreen('movements-reel-picker');
   await pickOption(page, 'Backbone');
   await openFilter(page, t('movements.filters.type'));
-  await auditScreen('movements-type-picker', { hasOnlyNewText: true });
+  await auditScreen('movements-type-picker');
   await pickOption(page, t('movements.types.duplicated'));
   await auditScreen('movements-no-matches');
 });
 
 defineAudit('Stock and its sheets', async ({ page, openPath, auditScreen, t }) => {
   await openPath('/stock');
-  await auditScreen('stock-empty', { hasOnlyNewText: true });
+  await auditScreen('stock-empty');
   await openPath('/stock?seed=demo&plan=premium');
   await auditScreen('stock');
   await pressRow(page, 'Cat6A');

@@ -5,7 +5,7 @@ import { createI18n } from '@/utils/i18n/i18n';
 
 import { expect, openApp, test } from './app';
 import { findAxeViolations } from './axe-violations';
-import { applyDisplay, DISPLAYS, PHONE, SMALL_DISPLAYS } from './displays';
+import { applyDisplay, DISPLAYS, PHONE } from './displays';
 import { waitForIdle } from './idle';
 import { findLayoutProblems } from './layout-problems';
 import { scrollToRow } from './scroll';
@@ -13,18 +13,12 @@ import { scrollToRow } from './scroll';
 interface AuditOptions {
   /** Locates a list row to scroll into view. `t` translates into the language of each display. */
   getRow?: (t: TFunction) => Locator;
-  /** The layout is audited in another state, so only the displays with the least room apply. */
-  hasOnlyNewText?: boolean;
 }
 
 /** Checks the current screen on every display. */
-async function auditScreen(
-  page: Page,
-  screenName: string,
-  { getRow, hasOnlyNewText }: AuditOptions = {},
-) {
+async function auditScreen(page: Page, screenName: string, { getRow }: AuditOptions = {}) {
   await waitForIdle(page);
-  for (const display of hasOnlyNewText ? SMALL_DISPLAYS : DISPLAYS) {
+  for (const display of DISPLAYS) {
     const name = `${screenName}.${display.name}`;
     if (display.name !== PHONE.name) await applyDisplay(page, display);
     if (getRow) await scrollToRow(page, getRow(createI18n(display.locale.slice(0, 2)).t));

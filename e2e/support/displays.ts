@@ -43,8 +43,6 @@ export const DISPLAYS = [
   { ...PHONE, name: 'landscape', viewport: { width: 844, height: 390 } },
 ];
 
-export const SMALL_DISPLAYS = DISPLAYS.filter(({ viewport }) => viewport === SMALL_PHONE.viewport);
-
 /** Switches the running app to `display`, without a reload. */
 export async function applyDisplay(page: Page, display) {
   await Promise.all([

@@ -143,7 +143,7 @@ test('any reels, history, templates, settings and photos survive a round trip', 
     fc.asyncProperty(deviceContents, async (contents) =>
       expectRoundTrip(await createDeviceWith(contents)),
     ),
-    { numRuns: 8 },
+    { numRuns: 60 },
   );
 });
 

@@ -89,7 +89,7 @@ describe.each(FORMATS)('an export in $language and $lengthUnit', (format) => {
         const { text } = await exportCsv(database, 'reels', format);
         expect(await planContent(database, text)).toMatchObject(NO_CHANGES);
       }),
-      { numRuns: 15 },
+      { numRuns: 25 },
     ));
 
   test('gives the same reels on another device', () =>
@@ -102,7 +102,7 @@ describe.each(FORMATS)('an export in $language and $lengthUnit', (format) => {
           await listExportedValues(source, format),
         );
       }),
-      { numRuns: 15 },
+      { numRuns: 25 },
     ));
 });
 
