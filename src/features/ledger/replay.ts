@@ -120,12 +120,11 @@ function updateCalibration(before: LedgerState, measured: LedgerState): LedgerSt
   };
   const estimate = recalculateMeasurement(state, 'm');
   if (!estimate) return measured;
-  const { marginBelowMm, marginAboveMm } = estimate;
   const lengthMm = clampLengthMm(estimate.lengthMm);
   return {
     ...state,
-    marginBelowMm,
-    marginAboveMm,
+    marginBelowMm: Math.min(MAX_LENGTH_MM, estimate.marginBelowMm),
+    marginAboveMm: Math.min(MAX_LENGTH_MM, estimate.marginAboveMm),
     currentLengthMm: lengthMm,
     measuredLengthMm: lengthMm,
   };
