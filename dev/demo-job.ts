@@ -51,15 +51,13 @@ export async function insertDemoJob(transaction: Transaction): Promise<number> {
   await saveRuns(transaction, jobId, drafts);
 
   const { runs } = await getJobPlan(transaction, jobId);
-  const doneCuts = runs
-    .slice(PENDING_RUNS.length)
-    .map(({ id, lengthMm }, index) => ({
-      ...uses[index],
-      runId: id,
-      pieceNumber: 1,
-      lengthMm,
-      runLengthMm: lengthMm,
-    }));
+  const doneCuts = runs.slice(PENDING_RUNS.length).map(({ id, lengthMm }, index) => ({
+    ...uses[index],
+    runId: id,
+    pieceNumber: 1,
+    lengthMm,
+    runLengthMm: lengthMm,
+  }));
   await insertRows(transaction, plannedCuts, doneCuts);
   return jobId;
 }

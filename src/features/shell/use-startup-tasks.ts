@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import Svg from 'react-native-svg';
 
@@ -16,9 +17,9 @@ function logTaskFailure(error: unknown): void {
   console.warn('A startup task failed', error);
 }
 
-/** A module is evaluated at its first reference. These would delay the first sheet and diagram. */
+/** A module is evaluated at its first reference. These would delay the first list, sheet and diagram. */
 function preloadLibraries(): unknown[] {
-  return [BottomSheet, Svg];
+  return [FlashList, BottomSheet, Svg];
 }
 
 /** Recovers from a process that ended in the middle of something. Needs a mounted navigator. */

@@ -35,7 +35,7 @@ export function ReelPane({ openReel: { reelId, query }, hasTitle }: ReelPaneProp
           <Text variant="title" role="heading" aria-level={2} style={styles.title}>
             {reel.name}
           </Text>
-          <ReelTitleButtons reel={reel} />
+          <ReelTitleButtons reelId={reel.id} />
         </View>
       )}
       {reel && <ReelOverview reel={reel} />}

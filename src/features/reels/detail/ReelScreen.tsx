@@ -21,7 +21,7 @@ function ReelScreenContent({ routeReelId }: { routeReelId: string }): ReactNode 
     <ReelSheetHost onDeleted={navigateBack} onReplaced={showSuccessor}>
       <Screen
         title={reel?.name ?? t('reels.detail.title')}
-        trailing={reel && <ReelTitleButtons reel={reel} />}
+        trailing={reel && <ReelTitleButtons reelId={reel.id} />}
         aside={isWide && overview}
         isScrollable={false}
       >

@@ -33,6 +33,7 @@ export function ReelListScreen(): ReactNode {
   const pages = useDatabasePages<ListedReel>(['reels', filter], (session, lastRow) =>
     listReels(session, filter, lastRow),
   );
+  const isFirstPagePending = pages.data === undefined && !pages.isError;
   const selection = useReelSelection(filter);
   const { isSelecting, hasAllMatches } = selection;
   const openReel = useOpenReel(undefined);
@@ -57,7 +58,7 @@ export function ReelListScreen(): ReactNode {
       return {
         title: reel?.name ?? t('reels.detail.title'),
         leading: <IconButton label={t('common.back')} icon="arrow-left" onPress={closeReel} />,
-        trailing: reel && <ReelTitleButtons reel={reel} />,
+        trailing: reel && <ReelTitleButtons reelId={reel.id} />,
       };
     }
     if (isSelecting) {
@@ -102,16 +103,18 @@ export function ReelListScreen(): ReactNode {
           {!isListHidden && (
             <View style={styles.pane}>
               <QueryView query={optionsQuery}>
-                {(options) => (
-                  <ReelList
-                    {...filterState}
-                    pages={pages}
-                    options={options}
-                    selection={selection}
-                    openReelId={reelId}
-                    onOpen={showReel}
-                  />
-                )}
+                {(options) =>
+                  !isFirstPagePending && (
+                    <ReelList
+                      {...filterState}
+                      pages={pages}
+                      options={options}
+                      selection={selection}
+                      openReelId={reelId}
+                      onOpen={showReel}
+                    />
+                  )
+                }
               </QueryView>
             </View>
           )}

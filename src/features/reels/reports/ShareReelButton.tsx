@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ShareButton } from '@/features/reports/ShareButton';
-import type { Reel } from '@/utils/database/schema/reels';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { useShareLabels } from './use-share-labels';
 import { useShareReel } from './use-share-reel';
 
-export function ShareReelButton({ reel }: { reel: Reel }): ReactNode {
+export function ShareReelButton({ reelId }: { reelId: string }): ReactNode {
   const { t } = useTranslation();
   const shareReel = useShareReel();
   const shareLabels = useShareLabels();
@@ -16,13 +15,13 @@ export function ShareReelButton({ reel }: { reel: Reel }): ReactNode {
       icon: 'file-text' as const,
       title: t('reports.kinds.reel.title'),
       subtitle: t('reports.reel.reportHint'),
-      onShare: () => shareReel(reel.id),
+      onShare: () => shareReel(reelId),
     },
     {
       icon: 'qr-code' as const,
       title: t('reports.reel.label'),
       subtitle: t('reports.reel.labelHint'),
-      onShare: () => shareLabels([reel.id]),
+      onShare: () => shareLabels([reelId]),
     },
   ];
   return <ShareButton options={options} />;

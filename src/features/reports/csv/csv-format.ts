@@ -29,19 +29,25 @@ function formatNumber(value: number, decimalMark: DecimalMark): string {
   return String(roundHalfUp(value, MAX_FRACTION_DIGITS)).replace('.', decimalMark);
 }
 
-function formatCell(cell: ExportCell, decimalMark: DecimalMark): string {
-  if (cell === null) return '';
-  if (typeof cell === 'string') return escapeCellText(cell);
-  return typeof cell === 'number' ? formatNumber(cell, decimalMark) : formatISO9075(cell);
-}
-
 /** Returns complete lines, so that the results of several calls can be concatenated. */
 export function formatCsvRows(
   rows: ExportCell[][],
   { delimiter, decimalMark }: CsvDialect,
 ): string {
   if (rows.length === 0) return '';
-  const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalMark)));
+  // Most texts, such as cable types and jobs, repeat.
+  const escapedTexts = new Map<string, string>();
+
+  function formatCell(cell: ExportCell): string {
+    if (cell === null) return '';
+    if (typeof cell === 'number') return formatNumber(cell, decimalMark);
+    if (typeof cell !== 'string') return formatISO9075(cell);
+    const escapedText = escapedTexts.get(cell) ?? escapeCellText(cell);
+    escapedTexts.set(cell, escapedText);
+    return escapedText;
+  }
+
+  const textRows = rows.map((row) => row.map(formatCell));
   // Other delimiters are quoted too, so that the file also opens in another locale.
   const needsQuotes = (text: string): boolean => /[\t;]/.test(text);
   return Papa.unparse(textRows, { delimiter, newline: LINE_END, quotes: needsQuotes }) + LINE_END;

@@ -1,7 +1,5 @@
-import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { max } from 'drizzle-orm';
 
-import { selectName } from '@/features/catalog/names';
 import { REEL_COLUMNS } from '@/features/ledger/reel-records';
 import { isEstimate } from '@/features/measure/range';
 import type { ExportTable } from '@/features/reports/csv/export-table';
@@ -11,6 +9,7 @@ import { reels } from '@/utils/database/schema/reels';
 import { convertFromMm } from '@/utils/units';
 
 import { REEL_CHANGED_AT } from '../last-change';
+import { readMovementRows } from './movement-rows';
 
 const MOVEMENTS_PER_PAGE = 2000;
 
@@ -59,15 +58,6 @@ const reelTable: ExportTable = {
   },
 };
 
-/** The use that a return came from, and for any other movement the movement itself. */
-const source = alias(movements, 'source');
-
-/** What a movement adds to its job's total, so that the column adds up to the usage. */
-const USED_MM = sql<number | null>`CASE
-  WHEN ${movements.sourceSequence} IS NOT NULL THEN -${movements.enteredMm}
-  WHEN ${movements.type} = 'used' AND ${movements.removedAt} IS NULL THEN ${movements.enteredMm}
-  END`;
-
 const movementTable: ExportTable = {
   kind: 'movements',
   getHeaders: ({ t, lengthUnit }) => [
@@ -97,37 +87,11 @@ const movementTable: ExportTable = {
     const typeLabels = t('movements.types', { returnObjects: true });
     const methodLabels = t('movements.methods', { returnObjects: true });
     const yesLabel = t('spreadsheets.yes');
-    const rows = await session
-      .select({
-        occurredAt: source.occurredAt,
-        reelName: movements.reelName,
-        cableType: selectName('cableType', source.cableTypeId),
-        type: movements.type,
-        deltaMm: movements.deltaMm,
-        lengthAfterMm: movements.lengthAfterMm,
-        usedMm: USED_MM,
-        sourceSequence: movements.sourceSequence,
-        job: selectName('job', source.jobId),
-        note: movements.note,
-        method: movements.method,
-        removedAt: movements.removedAt,
-        reelNumber: movements.reelNumber,
-        marks: movements.marks,
-        fromLocation: selectName('location', movements.fromLocationId),
-        toLocation: selectName('location', movements.toLocationId),
-      })
-      .from(movements)
-      .innerJoin(
-        source,
-        eq(source.sequence, sql`coalesce(${movements.sourceSequence}, ${movements.sequence})`),
-      )
-      .where(
-        and(
-          gt(movements.sequence, pageIndex * MOVEMENTS_PER_PAGE),
-          lte(movements.sequence, (pageIndex + 1) * MOVEMENTS_PER_PAGE),
-        ),
-      )
-      .orderBy(movements.sequence);
+    const rows = await readMovementRows(
+      session,
+      pageIndex * MOVEMENTS_PER_PAGE,
+      MOVEMENTS_PER_PAGE,
+    );
     return rows.map(({ usedMm, removedAt, ...movement }) => [
       new Date(movement.occurredAt),
       movement.reelName,
