@@ -2,7 +2,7 @@ import { findName } from '@/features/catalog/names';
 import { recordUse } from '@/features/ledger/ledger';
 import { returnOffcut } from '@/features/ledger/offcuts';
 import { getReel } from '@/features/ledger/reel-records';
-import { createReel } from '@/features/ledger/reel-writes';
+import { createReel, updateReels } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { listMovements } from '@/features/movements/queries';
 import { listUsage } from '@/features/movements/usage';
@@ -53,6 +53,10 @@ export function insertOffcut(database, use, lengthM) {
   return database.write((transaction) =>
     returnOffcut(transaction, use.sequence, { name: 'Offcut', lengthMm: lengthM * 1000 }),
   );
+}
+
+export function updateReelDetails(transaction, reelId, details) {
+  return updateReels(transaction, [{ reelId, details }]);
 }
 
 export function reloadReel(database, reel) {

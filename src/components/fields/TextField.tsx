@@ -23,8 +23,6 @@ export interface TextFieldProps extends Pick<
   error?: string | null;
   /** Offered under the field while it is active. */
   suggestions?: string[];
-  /** Also offers the suggestions while the field is empty, so that no keyboard is needed. */
-  alwaysSuggests?: boolean;
 }
 
 export function TextField({
@@ -33,7 +31,6 @@ export function TextField({
   onChangeText,
   error,
   suggestions = [],
-  alwaysSuggests = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
@@ -44,7 +41,6 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const field = useMemo(() => ({ containerRef, inputRef, keypadTargetRef: null }), []);
   const isActive = activeField === field;
-  const showsSuggestions = isActive || (alwaysSuggests && inputProps.value === '');
 
   const { focusInput, frameProps, focusProps } = useInputFocus({
     inputRef,
@@ -93,7 +89,7 @@ export function TextField({
         />
       </FieldFrame>
       {error ? <Notice tone="error" message={error} /> : null}
-      {showsSuggestions && suggestions.length > 0 && (
+      {isActive && suggestions.length > 0 && (
         <Row>
           {suggestions.map((suggestion) => (
             <Chip

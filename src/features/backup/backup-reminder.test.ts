@@ -1,9 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 
-import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { lastBackupTime } from '@/features/settings/last-backup';
 import { createTestDatabase } from '@test/database';
-import { insertKnownReel, insertUse } from '@test/reels';
+import { insertKnownReel, insertUse, updateReelDetails } from '@test/reels';
 
 import { isBackupDue } from './backup-reminder';
 import { currentSnapshot } from './snapshot';

@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import { isDone } from '@/features/jobs/plan/job-plan';
 import { finishJob } from '@/features/jobs/plan/job-records';
 import { deleteReelRecord } from '@/features/ledger/reel-records';
-import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { listUsage } from '@/features/movements/usage';
 import { listReels } from '@/features/reels/list/queries';
 import { listReelReservations } from '@/features/reservations/reservations';
@@ -12,7 +11,14 @@ import { cableTypes } from '@/utils/database/schema/catalog';
 import { insertPlan, readCuts, readPlanStatus, tickCut } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertKnownReel, insertUse, readJobTotals, readNameId, reloadReel } from '@test/reels';
+import {
+  insertKnownReel,
+  insertUse,
+  readJobTotals,
+  readNameId,
+  reloadReel,
+  updateReelDetails,
+} from '@test/reels';
 
 import { deleteName, mergeNames, readNameUsage, renameName } from './name-changes';
 import { listNames } from './names';

@@ -2,11 +2,18 @@ import { mergeNames } from '@/features/catalog/name-changes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertKnownReel, insertUse, readMovements, readNameId, reloadReel } from '@test/reels';
+import {
+  insertKnownReel,
+  insertUse,
+  readMovements,
+  readNameId,
+  reloadReel,
+  updateReelDetails,
+} from '@test/reels';
 
 import { createBatch, planUndo, undoBatch } from './batches';
 import { findReel } from './reel-records';
-import { createReels, updateReelDetails, updateReels } from './reel-writes';
+import { createReels, updateReels } from './reel-writes';
 
 let database;
 let savedReel;

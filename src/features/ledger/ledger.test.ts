@@ -9,11 +9,12 @@ import {
   readMovements,
   REEL_A_MEASUREMENT,
   reloadReel,
+  updateReelDetails,
 } from '@test/reels';
 
 import { recordLength, recordProperties } from './ledger';
 import { deleteReelRecord } from './reel-records';
-import { duplicateReel, updateReelDetails } from './reel-writes';
+import { duplicateReel } from './reel-writes';
 import { getUseOutcome } from './remaining-length';
 
 let database;

@@ -1,9 +1,9 @@
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertReelA, readMovements, reloadReel } from '@test/reels';
+import { insertReelA, readMovements, reloadReel, updateReelDetails } from '@test/reels';
 
 import { createBatch, undoBatch } from './batches';
-import { moveReels, updateReelDetails } from './reel-writes';
+import { moveReels } from './reel-writes';
 
 let database;
 let reel;

@@ -7,6 +7,7 @@ import {
   readJobTotals,
   readMovements,
   reloadReel,
+  updateReelDetails,
 } from '@test/reels';
 
 import { planUndo, undoBatch } from './batches';
@@ -14,7 +15,7 @@ import { editMovement, setMovementRemoved } from './corrections';
 import { undoReturn } from './offcuts';
 import { recordPull } from './pull';
 import { deleteReelRecord, findReel } from './reel-records';
-import { duplicateReel, updateReelDetails } from './reel-writes';
+import { duplicateReel } from './reel-writes';
 
 const DECEMBER = new Date(2026, 11, 15).getTime();
 const JANUARY = new Date(2027, 0, 15).getTime();

@@ -180,14 +180,6 @@ export async function moveReels(
   await updateReels(transaction, updates, batchId);
 }
 
-export function updateReelDetails(
-  transaction: Transaction,
-  reelId: string,
-  details: Partial<ReelDetails>,
-): Promise<void> {
-  return updateReels(transaction, [{ reelId, details }]);
-}
-
 export function setReelArchived(
   transaction: Transaction,
   reelId: string,

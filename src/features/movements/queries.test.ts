@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { NO_NAME_ID } from '@/features/catalog/names';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { deleteReelRecord } from '@/features/ledger/reel-records';
-import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { PAGE_SIZE } from '@/utils/database/paging';
 import { movements } from '@/utils/database/schema/movements';
 import { createTestDatabase } from '@test/database';
-import { insertKnownReel, insertUse } from '@test/reels';
+import { insertKnownReel, insertUse, updateReelDetails } from '@test/reels';
 
 import { listLoggedReels, listMovements } from './queries';
 

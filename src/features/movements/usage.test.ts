@@ -4,10 +4,9 @@ import { NO_NAME_ID } from '@/features/catalog/names';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { recordLength } from '@/features/ledger/ledger';
 import { deleteReelRecord } from '@/features/ledger/reel-records';
-import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createTestDatabase } from '@test/database';
-import { insertKnownReel, insertUse } from '@test/reels';
+import { insertKnownReel, insertUse, updateReelDetails } from '@test/reels';
 
 import { createMonthRange } from './filters/date-range';
 import { listUsage } from './usage';

@@ -1,10 +1,10 @@
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { deleteReelRecord } from '@/features/ledger/reel-records';
-import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { changeJob, insertPlan, insertStockReel, readCuts, tickCut } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
 import { expectAtomic } from '@test/expect-atomic';
-import { insertUse, readMovements } from '@test/reels';
+import { insertUse, readMovements, updateReelDetails } from '@test/reels';
 
 import { recordCut } from './cut-records';
 import { isDone } from './job-plan';

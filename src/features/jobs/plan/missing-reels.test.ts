@@ -1,7 +1,6 @@
 import { NO_NAME_ID } from '@/features/catalog/names';
 import { undoBatch } from '@/features/ledger/batches';
 import { recordCountAnswer } from '@/features/ledger/count-answers';
-import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { readCableType } from '@/features/stock/cable-type/cable-type-records';
 import { startCount } from '@/features/stock/count/count-records';
 import {
@@ -13,7 +12,7 @@ import {
   readPlanStatus,
 } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
-import { insertUse } from '@test/reels';
+import { insertUse, updateReelDetails } from '@test/reels';
 
 import { hasStock } from './job-plan';
 

@@ -1,8 +1,8 @@
 import { deleteReelRecord } from '@/features/ledger/reel-records';
-import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { CABLE_TYPE, insertPlan, insertStockReel, readPlanStatus, tickCut } from '@test/cut-plan';
 import { createTestDatabase } from '@test/database';
-import { insertReelA, insertUse } from '@test/reels';
+import { insertReelA, insertUse, updateReelDetails } from '@test/reels';
 
 let database;
 beforeEach(async () => {

@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
 import { editMovement, setMovementRemoved } from '@/features/ledger/corrections';
-import { createReels, updateReelDetails } from '@/features/ledger/reel-writes';
+import { createReels } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { createMonthRange } from '@/features/movements/filters/date-range';
 import { createTestDatabase } from '@test/database';
 import { createMemoryFileService } from '@test/memory-file-service';
-import { insertKnownReel, insertOffcut, insertUse } from '@test/reels';
+import { insertKnownReel, insertOffcut, insertUse, updateReelDetails } from '@test/reels';
 import { exportCsv } from '@test/spreadsheets';
 
 const JANUARY_31 = new Date(2027, 0, 31, 23, 30).getTime();

@@ -1,8 +1,14 @@
 import { renameName } from '@/features/catalog/name-changes';
 import { undoBatch } from '@/features/ledger/batches';
-import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { createTestDatabase } from '@test/database';
-import { insertKnownReel, insertReelA, insertUse, reloadReel } from '@test/reels';
+import {
+  insertKnownReel,
+  insertReelA,
+  insertUse,
+  reloadReel,
+  updateReelDetails,
+} from '@test/reels';
 import { exportCsv, importContent, listAllReels, planContent } from '@test/spreadsheets';
 
 import { listPastImports } from './past-imports';

@@ -1,8 +1,7 @@
 import { undoBatch } from '@/features/ledger/batches';
 import { countPastUses } from '@/features/ledger/past-uses';
-import { updateReelDetails } from '@/features/ledger/reel-writes';
 import { createTestDatabase } from '@test/database';
-import { insertKnownReel, insertUse } from '@test/reels';
+import { insertKnownReel, insertUse, updateReelDetails } from '@test/reels';
 import { importContent } from '@test/spreadsheets';
 
 const CAT6_CSV = 'Reference,Cable type,Length (m)\nR-1,Cat6,90\n';

@@ -1,6 +1,7 @@
 import { mergeNames, renameName } from '@/features/catalog/name-changes';
-import { setReelArchived, updateReelDetails } from '@/features/ledger/reel-writes';
+import { setReelArchived } from '@/features/ledger/reel-writes';
 import { createTestDatabase } from '@test/database';
+import { updateReelDetails } from '@test/reels';
 import { importContent, listAllReels, planContent } from '@test/spreadsheets';
 
 const SHEET = [
