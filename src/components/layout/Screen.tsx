@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { navigateBack } from '@/utils/navigation';
 import { IconButton } from '../controls/IconButton';
 import { FieldScope, useFieldScope } from '../fields/keypad/FieldScope';
 import { InputDock } from '../fields/keypad/InputDock';
-import { useOverlaySetters, useOverlayState } from '../overlays/OverlayProvider';
+import { ToastContext, useOverlaySetters, useOverlayState } from '../overlays/OverlayProvider';
 import { SheetHost } from '../overlays/SheetHost';
 import { Toast } from '../overlays/Toast';
 import { createThemedStyles, SPACING } from '../theme';
@@ -47,7 +47,8 @@ interface ScreenProps {
 
 function ScreenToast(): ReactNode {
   const isFocused = useIsFocused();
-  const { toast, isSheetOpen } = useOverlayState();
+  const toast = useContext(ToastContext);
+  const { isSheetOpen } = useOverlayState();
   const { isKeypadVisible } = useFieldScope();
   if (!toast || !isFocused) return null;
   // An open sheet shows errors itself, and only an error may take space from the active field.

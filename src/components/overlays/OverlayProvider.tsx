@@ -30,7 +30,6 @@ export interface ConfirmRequest extends ConfirmOptions {
 }
 
 interface OverlayState {
-  toast: ToastMessage | null;
   confirmRequest: ConfirmRequest | null;
   /** A sheet that opens inside another comes last. */
   openSheetIds: string[];
@@ -43,6 +42,8 @@ interface OverlaySetters {
   askQuestion: (options: ConfirmOptions) => Promise<boolean>;
 }
 
+/** Separate from the other state, so that a toast does not render an open sheet again. */
+export const ToastContext = createContext<ToastMessage | null>(null);
 const OverlayStateContext = createContext<OverlayState | null>(null);
 const OverlaySettersContext = createContext<OverlaySetters | null>(null);
 
@@ -52,8 +53,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest | null>(null);
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const state = useMemo(
-    () => ({ toast, confirmRequest, openSheetIds, isSheetOpen: openSheetIds.length > 0 }),
-    [toast, confirmRequest, openSheetIds],
+    () => ({ confirmRequest, openSheetIds, isSheetOpen: openSheetIds.length > 0 }),
+    [confirmRequest, openSheetIds],
   );
   const latestRequestRef = useRef<ConfirmRequest>(null);
   const askQuestion = useCallback((options: ConfirmOptions) => {
@@ -74,7 +75,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <OverlaySettersContext value={setters}>
-      <OverlayStateContext value={state}>{children}</OverlayStateContext>
+      <OverlayStateContext value={state}>
+        <ToastContext value={toast}>{children}</ToastContext>
+      </OverlayStateContext>
     </OverlaySettersContext>
   );
 }

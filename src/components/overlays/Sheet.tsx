@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useContext, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ import { TitleBar } from '../layout/TitleBar';
 import { createThemedStyles, SPACING } from '../theme';
 import { ConfirmPanel } from './Confirm';
 import { ModalWindow } from './ModalWindow';
-import { useOverlaySetters, useOverlayState } from './OverlayProvider';
+import { ToastContext, useOverlaySetters, useOverlayState } from './OverlayProvider';
 import { Scrim } from './Scrim';
 import { SheetHost } from './SheetHost';
 import { Toast } from './Toast';
@@ -57,6 +57,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
+function ErrorToast(): ReactNode {
+  const toast = useContext(ToastContext);
+  return toast?.isError ? <Toast toast={toast} /> : null;
+}
+
 /** The only wrapper of the bottom sheet library. A second sheet must be inside the first. */
 export function Sheet({
   controller,
@@ -79,7 +84,6 @@ export function Sheet({
   const sheetId = useId();
   const overlayState = useOverlayState();
   const isTopmost = overlayState.openSheetIds.at(-1) === sheetId;
-  const toast = isTopmost ? overlayState.toast : null;
   const confirmRequest = isTopmost ? overlayState.confirmRequest : null;
   const { setOpenSheetIds, setToast } = useOverlaySetters();
   const confirmDiscard = useConfirmDiscard();
@@ -175,7 +179,7 @@ export function Sheet({
                         />
                         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
                         <Area>{children}</Area>
-                        {toast?.isError && <Toast toast={toast} />}
+                        {isTopmost && <ErrorToast />}
                       </InputDock>
                     </FieldScope>
                   </SheetHost>

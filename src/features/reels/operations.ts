@@ -127,7 +127,7 @@ export async function editReel(
 
 export function copyReel(
   { database, photos }: ReelStorage,
-  reel: Reel,
+  reel: Pick<Reel, 'id' | 'photoFileName'>,
   name: string,
 ): Promise<Reel> {
   return writeWithPhotoCopies(photos, getStoredPhoto(reel), 1, ([photoFileName = null]) =>

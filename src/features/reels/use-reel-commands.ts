@@ -11,7 +11,7 @@ import { buildCopyName } from './copy-names';
 import { copyReel, deleteReel } from './operations';
 
 interface ReelCommands {
-  duplicateReel: (reel: Reel) => Promise<void>;
+  duplicateReel: (reel: Pick<Reel, 'id' | 'name' | 'photoFileName'>) => Promise<void>;
   /** Resolves to whether the reel was deleted. */
   confirmDelete: (reel: Reel) => Promise<boolean>;
 }

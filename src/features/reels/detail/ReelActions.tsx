@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/display/Notice';
@@ -12,14 +12,23 @@ import { useOpenReelSheet } from '../sheets/ReelSheetHost';
 import { useArchiveReels } from '../use-archive-reels';
 import { useReelCommands } from '../use-reel-commands';
 
-export function ReelActions({ reel }: { reel: Reel }): ReactNode {
+interface ReelActionsProps extends Pick<Reel, 'id' | 'name' | 'photoFileName'> {
+  isArchived: boolean;
+  isEmpty: boolean;
+}
+
+export const ReelActions = memo(function ReelActions({
+  isArchived,
+  isEmpty,
+  ...reel
+}: ReelActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
   const { duplicateReel } = useReelCommands();
   const archiveReels = useArchiveReels();
   const openSheet = useOpenReelSheet();
 
-  if (reel.archivedAt !== null) {
+  if (isArchived) {
     return (
       <>
         <Notice message={t('reels.detail.archived')} />
@@ -34,7 +43,6 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
       </>
     );
   }
-  const isEmpty = reel.currentLengthMm === 0;
   return (
     <>
       {isEmpty && (
@@ -83,4 +91,4 @@ export function ReelActions({ reel }: { reel: Reel }): ReactNode {
       </Grid>
     </>
   );
-}
+});

@@ -37,7 +37,13 @@ export const ReelOverview = memo(function ReelOverview({ reel }: { reel: Reel })
   return (
     <>
       <ReelSummary reel={reel} />
-      <ReelActions reel={reel} />
+      <ReelActions
+        id={reel.id}
+        name={reel.name}
+        photoFileName={reel.photoFileName}
+        isArchived={reel.archivedAt !== null}
+        isEmpty={reel.currentLengthMm === 0}
+      />
     </>
   );
 });

@@ -12,7 +12,7 @@ export function createPhotoFileName(): string {
   return `${createId()}.jpg`;
 }
 
-export function getStoredPhoto({ photoFileName }: Reel): Photo | null {
+export function getStoredPhoto({ photoFileName }: Pick<Reel, 'photoFileName'>): Photo | null {
   return photoFileName === null ? null : { fileName: photoFileName };
 }
 
