@@ -326,7 +326,7 @@ describe('a pull of 20 m from reels of 100 m and 50 m', () => {
   });
 
   test.each([
-    ['All 2 reels', 35_000],
+    ['The whole pull', 35_000],
     ['Only this reel', 25_000],
   ])('is edited on "%s"', async (answer, expectedMm) => {
     await submitSheet(/^Used, /, { 'Length used': '10' });
@@ -337,7 +337,7 @@ describe('a pull of 20 m from reels of 100 m and 50 m', () => {
 
   test('asks before an edit takes more than the other reel has', async () => {
     await submitSheet(/^Used, /, { 'Length used': '60' });
-    await pressButton('All 2 reels');
+    await pressButton('The whole pull');
     expectAlert(/has 50\.0 m\. Using 60\.0 m leaves it empty/);
   });
 });

@@ -53,11 +53,10 @@ export function usePullQuestion(use: NamedMovement): PullQuestion {
     if (!otherUses) return null;
     if (otherUses.length === 0) return [];
 
-    const values = { reelCount: otherUses.length + 1 };
     const appliesToAll = await askChoice({
       title: t('movements.pullEdit.title'),
-      message: t('movements.pullEdit.message', values),
-      yesLabel: t('movements.pullEdit.all', values),
+      message: t('movements.pullEdit.message', { reelCount: otherUses.length + 1 }),
+      yesLabel: t('movements.pullEdit.all'),
       noLabel: t('movements.pullEdit.one'),
     });
     if (appliesToAll === null) return null;

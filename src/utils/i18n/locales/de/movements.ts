@@ -83,7 +83,7 @@ export const movements: Translation<typeof english> = {
   pullEdit: {
     title: 'Den ganzen Kabelzug ändern?',
     message: 'Diese Entnahme wurde für {{reelCount}} Trommeln zusammen gebucht.',
-    all: 'Alle {{reelCount}} Trommeln',
+    all: 'Ganzer Kabelzug',
     one: 'Nur diese Trommel',
   },
   batch: {

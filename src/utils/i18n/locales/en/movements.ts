@@ -80,7 +80,7 @@ export const movements = {
   pullEdit: {
     title: 'Change the whole pull?',
     message: 'This use is part of a pull from {{reelCount}} reels.',
-    all: 'All {{reelCount}} reels',
+    all: 'The whole pull',
     one: 'Only this reel',
   },
   batch: {

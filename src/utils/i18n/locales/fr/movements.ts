@@ -83,7 +83,7 @@ export const movements: Translation<typeof english> = {
   pullEdit: {
     title: 'Modifier tout le tirage ?',
     message: 'Ce prélèvement fait partie d’un tirage sur {{reelCount}} tourets.',
-    all: 'Les {{reelCount}} tourets',
+    all: 'Tout le tirage',
     one: 'Ce touret seulement',
   },
   batch: {
