@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
@@ -8,7 +8,8 @@ import { SPACING } from '../theme';
 const POSITION_OPTIONS = { disabled: true };
 // By default the first screenful is mounted two rows at a time, with a layout pass after each.
 const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
-const DRAW_DISTANCE = 200;
+/** A list that has not been scrolled mounts only about one row beyond its viewport. */
+const DRAW_DISTANCES = { initial: 40, scrolled: 200 };
 const MAX_POOLED_ROW_COUNT = 12;
 
 function Separator(): ReactNode {
@@ -21,8 +22,9 @@ export interface ListProps<Item> extends FlashListProps<Item> {
 }
 
 /** A virtualized list. Place it in a `Screen` or `Sheet` with `isScrollable={false}`. */
-export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
+export function List<Item>({ resetKey = '', ...props }: ListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [scrolledKey, setScrolledKey] = useState<string | null>(null);
   useEffect(() => listRef.current?.scrollToTop(), [resetKey]);
 
   return (
@@ -30,7 +32,8 @@ export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
       ref={listRef}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={DRAW_DISTANCES[scrolledKey === resetKey ? 'scrolled' : 'initial']}
+      onScroll={() => setScrolledKey(resetKey)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}
