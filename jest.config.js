@@ -70,7 +70,8 @@ function createNativeProject(platform, testPattern) {
 }
 
 module.exports = {
-  maxWorkers: '100%',
+  // Each worker compiles the same modules, and `npm test` runs other jobs beside Jest.
+  maxWorkers: '75%',
   // The first test of a file also waits for the app to compile.
   testTimeout: 600_000,
   projects: [
