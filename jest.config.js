@@ -70,8 +70,7 @@ function createNativeProject(platform, testPattern) {
 }
 
 module.exports = {
-  // Each worker compiles the same modules, and `npm test` runs other jobs beside Jest.
-  maxWorkers: '75%',
+  maxWorkers: '100%',
   // The first test of a file also waits for the app to compile.
   testTimeout: 600_000,
   projects: [
