@@ -35,6 +35,13 @@ TextInput.prototype.focus = function () {
 
 // React's development build captures a stack for each element, and Jest's default is 100 frames.
 Error.stackTraceLimit = 12;
+// It also times each component, and the preset's mock of this function records every call.
+performance.now = Date.now;
+// Each read of one of these exports calls `require`, which is slow in Jest.
+const reactNative = jest.requireActual('react-native');
+for (const name of ['PixelRatio', 'Platform', 'Pressable', 'StyleSheet', 'Text', 'View']) {
+  Object.defineProperty(reactNative, name, { value: reactNative[name] });
+}
 
 // Loading SQLite needs the real event loop.
 beforeAll(() => initSqlJs());
