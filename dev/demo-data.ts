@@ -21,7 +21,7 @@ export interface DemoReel {
 const LARGE_DRUM = { coreDiameterMm: 400, widthMm: 500 };
 const SMALL_DRUM = { coreDiameterMm: 200, widthMm: 320 };
 
-// prettier-ignore
+// oxfmt-ignore
 export const DEMO_REELS: DemoReel[] = [
   { name: 'Site feeder', reference: 'DR-0412', cableType: 'NYY-J 5×10', location: 'Van 2', color: 'black', note: 'Flange is cracked. Lift it by the spindle.', length: { ...LARGE_DRUM, outerDiameterMm: 800, cableDiameterMm: 20 } },
   { name: 'Van sockets', reference: '00731', cableType: 'NYM-J 3×2.5', location: 'Van 2', color: 'grey', length: 500 },

@@ -13,7 +13,7 @@ const DONE_CUT_COUNT = 5;
 
 type DemoRun = Omit<RunDraft, 'color' | 'quantity'>;
 
-// prettier-ignore
+// oxfmt-ignore
 const PENDING_RUNS: DemoRun[] = [
   { label: 'W01', origin: 'Main board', destination: 'DB1', cableType: 'NYY-J 5×10', lengthMm: 120_000 },
   { label: 'W02', origin: 'Main board', destination: 'DB2', cableType: 'NYY-J 5×10', lengthMm: 48_000 },

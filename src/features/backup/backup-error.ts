@@ -1,6 +1,11 @@
 /** Why a file cannot be restored. `invalidData` is an intact archive whose rows break a rule. */
 export type BackupErrorReason =
-  'foreign' | 'truncated' | 'corrupt' | 'newer' | 'tooLarge' | 'invalidData';
+  | 'foreign'
+  | 'truncated'
+  | 'corrupt'
+  | 'newer'
+  | 'tooLarge'
+  | 'invalidData';
 
 export class BackupError extends Error {
   readonly reason: BackupErrorReason;

@@ -18,7 +18,8 @@ export type Outcome =
   | { status: 'failed'; reason: BackupErrorReason | 'storage' };
 
 export type OperationState = { kind: OperationKind } & (
-  { status: 'running'; phase: Phase; fraction: number } | Outcome
+  | { status: 'running'; phase: Phase; fraction: number }
+  | Outcome
 );
 
 /** It may report no outcome, or report one after it resolves, as a backup does on iOS. */

@@ -3,7 +3,10 @@ import type { DateRange } from '@/features/movements/filters/date-range';
 
 /** `detail` is set smaller, under `text`. Both may have line breaks. */
 export type ReportCell =
-  string | null | { text: string; detail: string | null } | { isChecked: boolean };
+  | string
+  | null
+  | { text: string; detail: string | null }
+  | { isChecked: boolean };
 
 export interface ReportRow {
   cells: ReportCell[];

@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/require-await -- `async` turns the synchronous errors of expo-file-system into rejections. */
+/* oxlint-disable typescript/require-await -- `async` turns the synchronous errors of expo-file-system into rejections. */
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';

@@ -1,5 +1,6 @@
 export type KeypadKey =
-  { type: 'digit' | 'decimalMark' | 'fraction'; text: string } | { type: 'backspace' };
+  | { type: 'digit' | 'decimalMark' | 'fraction'; text: string }
+  | { type: 'backspace' };
 
 const TRAILING_FRACTION_PATTERN = /\s*\d+\/\d+$/;
 

@@ -23,7 +23,7 @@ describe('a 500 m reel with two 40 m cuts', () => {
     });
   }
 
-  // prettier-ignore
+  // oxfmt-ignore
   test.each([
     ['retyped', null, (transaction) => updateReelDetails(transaction, reel.id, { cableType: 'Cat6A' })],
     ['moved', 420_000, (transaction) => updateReelDetails(transaction, reel.id, { location: 'Yard' })],

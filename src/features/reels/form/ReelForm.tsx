@@ -105,7 +105,7 @@ export function ReelForm<Result>({
     }
   });
   useEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- The save must use the render that has the photo and any input typed since.
+    // oxlint-disable-next-line react/set-state-in-effect -- The save must use the render that has the photo and any input typed since.
     if (isSaveDeferred && !isPhotoPending) submitDeferredSave();
   }, [isSaveDeferred, isPhotoPending]);
 

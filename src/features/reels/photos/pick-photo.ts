@@ -13,7 +13,9 @@ const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
 
 export type PickResult =
-  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
+  | { status: 'picked'; uri: string }
+  | { status: 'cancelled' }
+  | { status: 'denied' };
 
 /** Re-encodes the picked image as a JPEG, which also drops its GPS tags. */
 async function convertPickerResult({ assets }: ImagePickerResult): Promise<PickResult> {

@@ -1,7 +1,14 @@
 import type { Reel } from '@/utils/database/schema/reels';
 
 type ReelSheetName =
-  'use' | 'correct' | 'remeasure' | 'replace' | 'move' | 'lengthNeeded' | 'menu' | 'photo';
+  | 'use'
+  | 'correct'
+  | 'remeasure'
+  | 'replace'
+  | 'move'
+  | 'lengthNeeded'
+  | 'menu'
+  | 'photo';
 
 export type OpenReelSheet = (name: ReelSheetName, reel: Pick<Reel, 'id'>) => void;
 
