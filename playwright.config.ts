@@ -21,7 +21,11 @@ export default defineConfig({
     locale: PHONE.locale,
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      // A page ends before optimized code repays the time to compile it.
+      args: ['--disable-gpu', '--js-flags=--disable-optimizing-compilers'],
+    },
   },
   webServer: {
     command: `npx sirv dist/preview --single --quiet --port ${port}`,
