@@ -31,7 +31,7 @@ export interface ReelChange {
   row: StockRow;
   reel: SavedReel;
   update: Omit<ReelUpdate, 'reelId'>;
-  /** The row is dated before the reel's last change, or has no date and repeats a past value. */
+  /** The row is dated before the reel's last change, or has no date and may repeat a past value. */
   isOutdated: boolean;
 }
 
@@ -72,20 +72,19 @@ export function listReelChanges(
   function addChange(
     field: ReelChange['field'],
     update: ReelChange['update'],
-    isPastValue = false,
+    mayBePastValue = false,
   ): void {
-    const isOutdated = row.dates.length > 0 ? isOlderRow : isPastValue;
+    const isOutdated = row.dates.length > 0 ? isOlderRow : mayBePastValue;
     changes.push({ key: `${reel.id} ${field}`, field, row, reel, update, isOutdated });
   }
 
   for (const field of CHANGEABLE_DETAILS) {
     const [text, savedText, getKey] = [row[field], reel[field] ?? '', KEY_FUNCTIONS[field]];
     if (text === null || text === savedText || getKey(text) === getKey(savedText)) continue;
-    addChange(
-      field,
-      { details: { [field]: text } },
-      isPastDetail(reel.pastDetails, field, text, nameKeys),
-    );
+    // No history holds a reel's past notes.
+    const replacesNote = field === 'note' && reel.note !== null;
+    const mayBePastValue = replacesNote || isPastDetail(reel.pastDetails, field, text, nameKeys);
+    addChange(field, { details: { [field]: text } }, mayBePastValue);
   }
   const { isArchived, measurement } = row;
   if (isArchived !== null && isArchived !== (reel.archivedAt !== null)) {

@@ -51,6 +51,21 @@ test.each([
   expect(changes).toMatchObject([{ field, isOutdated: true }]);
 });
 
+describe('the note of an undated row', () => {
+  const sheet = 'Reference,Note,Length (m)\nT-1,New,100';
+
+  test('is outdated if it would replace a saved one', async () => {
+    await editFirstReel({ note: 'Damaged at 40 m' });
+    const { changes } = await planContent(database, sheet);
+    expect(changes).toMatchObject([{ field: 'note', isOutdated: true }]);
+  });
+
+  test('is not outdated if the reel has none', async () => {
+    const { changes } = await planContent(database, sheet);
+    expect(changes).toMatchObject([{ field: 'note', isOutdated: false }]);
+  });
+});
+
 test('a location that the reel never had is not outdated', async () => {
   await editFirstReel({ location: 'Van 1' });
   const { changes } = await planContent(database, SHEET.replace('Yard', 'Van 2'));

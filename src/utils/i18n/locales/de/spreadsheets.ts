@@ -171,7 +171,7 @@ export const spreadsheets: Translation<typeof english> = {
       problems: 'Ausgelassene Zeilen',
       lengthChanges: 'Abweichende Längen',
       detailChanges: 'Geänderte Angaben',
-      outdatedChanges: 'Älter als Ihre Trommeln',
+      outdatedChanges: 'Vielleicht veraltet',
       additions: 'Neue Trommeln',
     },
     line: 'Zeile {{line}}',
@@ -184,7 +184,7 @@ export const spreadsheets: Translation<typeof english> = {
     lengthHint:
       'Mit Häkchen wird die Trommel auf die Länge der Datei korrigiert. Eine alte Datei kann inzwischen entnommenes Kabel enthalten.',
     outdatedHint:
-      'Diese Trommeln wurden inzwischen in der App geändert. Wählen Sie nur, was Sie übernehmen möchten.',
+      'Diese Trommeln wurden vielleicht inzwischen in der App geändert. Wählen Sie nur, was Sie übernehmen möchten.',
     selectAll: 'Alle auswählen',
     deselectAll: 'Auswahl aufheben',
   },

@@ -167,7 +167,7 @@ export const spreadsheets = {
       problems: 'Rows that will be skipped',
       lengthChanges: 'Different lengths',
       detailChanges: 'Changed details',
-      outdatedChanges: 'Older than your reels',
+      outdatedChanges: 'May be out of date',
       additions: 'New reels',
     },
     line: 'Line {{line}}',
@@ -180,7 +180,7 @@ export const spreadsheets = {
     lengthHint:
       'Tick a reel to correct it to the file’s length. An old file may list cable that has been used since.',
     outdatedHint:
-      'These reels changed in the app since the file was made. Tick only what you want from the file.',
+      'These reels may have changed in the app since the file was made. Tick only what you want from the file.',
     selectAll: 'Tick all',
     deselectAll: 'Untick all',
   },

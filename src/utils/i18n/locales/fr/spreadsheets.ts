@@ -171,7 +171,7 @@ export const spreadsheets: Translation<typeof english> = {
       problems: 'Lignes qui seront ignorées',
       lengthChanges: 'Longueurs différentes',
       detailChanges: 'Informations modifiées',
-      outdatedChanges: 'Plus ancien que vos tourets',
+      outdatedChanges: 'Peut-être périmé',
       additions: 'Nouveaux tourets',
     },
     line: 'Ligne {{line}}',
@@ -184,7 +184,7 @@ export const spreadsheets: Translation<typeof english> = {
     lengthHint:
       'Cochez un touret pour lui donner la longueur du fichier. Un ancien fichier peut compter du câble prélevé depuis.',
     outdatedHint:
-      'Ces tourets ont changé dans l’application depuis la création du fichier. Ne cochez que ce que vous voulez en reprendre.',
+      'Ces tourets ont peut-être changé dans l’application depuis la création du fichier. Ne cochez que ce que vous voulez en reprendre.',
     selectAll: 'Tout cocher',
     deselectAll: 'Tout décocher',
   },
