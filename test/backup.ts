@@ -2,10 +2,10 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { restoreBackup } from '@/features/backup/restore-backup';
 import { shareBackup } from '@/features/backup/share-backup';
-import { currentSnapshot } from '@/features/backup/snapshot';
 import { stageBackup } from '@/features/backup/stage-backup';
 import { createBatch } from '@/features/ledger/batches';
 import { updateReels } from '@/features/ledger/reel-writes';
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
 import { updateSettings } from '@/features/settings/settings';
 import { setMinimum } from '@/features/stock/minimums';
 import { saveTemplate } from '@/features/templates/templates';

@@ -1,9 +1,9 @@
 // The fixtures stand for data on users' devices. Never regenerate one of a released version.
 import { unzipSync, zipSync } from 'fflate';
 
-import { currentSnapshot } from '@/features/backup/snapshot';
 import { setMovementRemoved } from '@/features/ledger/corrections';
 import { entitlementCache } from '@/features/premium/entitlement';
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
 import { readSettings } from '@/features/settings/settings';
 import { writeFile } from '@/utils/files/file-service';
 

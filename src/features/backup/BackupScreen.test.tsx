@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { waitForTimeout } from '@/utils/delay';
 import {
   createBackupBytes,
+  createDevice,
   createPopulatedDevice,
   editJsonEntry,
   MANIFEST_NAME,
@@ -11,7 +12,7 @@ import {
 import { createDelivery } from '@test/delivery';
 import { createMemoryFile } from '@test/memory-file-service';
 import { renderApp } from '@test/render-app';
-import { doubleTapButton, pressButton } from '@test/screen-actions';
+import { doubleTapButton, pressButton, pressButtons } from '@test/screen-actions';
 import { expectAlert, getButton, queryButtons } from '@test/screen-queries';
 
 async function renderPopulatedApp(url = '/backup') {
@@ -33,6 +34,15 @@ test('a free user restores a picked file', async () => {
   await pressButton('Confirm');
 
   expect(await screen.findByText('Backup restored.')).toBeOnTheScreen();
+});
+
+test('Settings dates the restore of a device that has made no backup', async () => {
+  const { files } = await renderApp({ url: '/settings' });
+  files.fileToPick = createMemoryFile('backup.zip', await createBackupBytes(await createDevice()));
+
+  await pressButtons(/^Backup/, 'Restore from a file', 'Confirm', 'Back');
+
+  expect(screen.getByText(/^Last restore/)).toBeOnTheScreen();
 });
 
 test('a restore on a full disk says that nothing was changed', async () => {

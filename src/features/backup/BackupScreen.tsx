@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
-import { lastBackupTime } from '@/features/settings/last-backup';
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
+import { useBackupStatus } from '@/features/settings/use-backup-status';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { useTranslation } from '@/utils/i18n/use-translation';
@@ -11,30 +12,23 @@ import { countDeviceContents } from './contents';
 import { ContentsSummary } from './ContentsSummary';
 import { OperationCard } from './OperationCard';
 import { RestoreSheet } from './RestoreSheet';
-import { currentSnapshot, type Snapshot } from './snapshot';
 import { useBackupActions } from './use-backup-actions';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useLocale();
+  const backupStatus = useBackupStatus();
   const { state, pendingRestore, ...actions } = useBackupActions();
-  const query = useDatabaseQuery(['backupStatus'], async (session) => ({
+  const query = useDatabaseQuery(['deviceContents'], async (session) => ({
     counts: await countDeviceContents(session),
-    backupTime: await lastBackupTime.read(session),
     snapshot: await currentSnapshot.read(session),
   }));
   const device = query.data;
 
-  function formatStatus(backupTime: number | null, snapshot: Snapshot | null): string {
-    if (backupTime !== null) return t('backup.backUp.last', { date: formatDateTime(backupTime) });
-    if (snapshot === null) return t('backup.backUp.never');
-    return t('backup.backUp.lastRestore', { date: formatDateTime(snapshot.createdAt) });
-  }
-
-  const backupCard = device && (
+  const backupCard = device && backupStatus !== null && (
     <OperationCard
       kind="backUp"
-      title={formatStatus(device.backupTime, device.snapshot)}
+      title={backupStatus}
       description={t('backup.backUp.description')}
       state={state}
       onStart={() => actions.startBackup('shareSheet')}

@@ -4,12 +4,12 @@ import { Notice } from '@/components/display/Notice';
 import { Grid } from '@/components/layout/Grid';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
+import type { Snapshot } from '@/features/settings/restore-snapshot';
 import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { type ContentCounts, countBackupContents } from './contents';
 import { ContentsSummary } from './ContentsSummary';
-import type { Snapshot } from './snapshot';
 import type { PendingRestore } from './use-backup-actions';
 
 interface RestoreSheetProps {

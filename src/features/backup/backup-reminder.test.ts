@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 
 import { lastBackupTime } from '@/features/settings/last-backup';
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
 import { createTestDatabase } from '@test/database';
 import { insertKnownReel, insertUse, updateReelDetails } from '@test/reels';
 
 import { isBackupDue } from './backup-reminder';
-import { currentSnapshot } from './snapshot';
 
 let database;
 let reel;

@@ -2,11 +2,10 @@ import { subDays } from 'date-fns/subDays';
 import { and, desc, gt, lte } from 'drizzle-orm';
 
 import { lastBackupTime } from '@/features/settings/last-backup';
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
 import type { Session } from '@/utils/database/database';
 import { movements } from '@/utils/database/schema/movements';
 import { reels } from '@/utils/database/schema/reels';
-
-import { currentSnapshot } from './snapshot';
 
 const MAX_DAYS_WITHOUT_BACKUP = 30;
 

@@ -1,9 +1,8 @@
 // These functions never reject: a file that remains is removed at a later start.
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
 import type { Database } from '@/utils/database/database';
 import type { ScratchDatabase } from '@/utils/database/scratch-database';
 import { type FileService, type FileStore, removeFiles } from '@/utils/files/file-service';
-
-import { currentSnapshot } from './snapshot';
 
 function logCleanupFailure(error: unknown): void {
   console.warn('File cleanup failed', error);

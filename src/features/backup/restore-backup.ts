@@ -1,4 +1,5 @@
 import { createPhotoFileName } from '@/features/reels/photos/photo-files';
+import { currentSnapshot } from '@/features/settings/restore-snapshot';
 import type { Database } from '@/utils/database/database';
 import { type FileService, type FileStore, removeFiles } from '@/utils/files/file-service';
 import { createId } from '@/utils/ids';
@@ -14,7 +15,6 @@ import {
   trackProgress,
 } from './progress';
 import { detachSource, replaceRows } from './replace-rows';
-import { currentSnapshot } from './snapshot';
 import type { StagedBackup } from './stage-backup';
 
 const SNAPSHOT_FRACTION = 0.3;

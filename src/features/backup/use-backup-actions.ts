@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { playSavedHaptic } from '@/components/controls/haptics';
+import type { Snapshot } from '@/features/settings/restore-snapshot';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useScratchDatabase } from '@/utils/database/scratch-database';
 import type { ShareDestination } from '@/utils/files/file-service';
@@ -9,7 +10,6 @@ import { useFileService } from '@/utils/files/file-service-context';
 import { removeScratchDatabase } from './cleanup';
 import { restoreBackup } from './restore-backup';
 import { shareBackup } from './share-backup';
-import type { Snapshot } from './snapshot';
 import { stageBackup, type StagedBackup } from './stage-backup';
 import { type OperationState, useOperation } from './use-operation';
 

@@ -21,7 +21,7 @@ test('the Backup row shows the time of the last backup', async () => {
   const backupTime = Date.parse('2020-03-04T14:30:00');
   await act(() => database.write((transaction) => lastBackupTime.write(transaction, backupTime)));
 
-  expect(await screen.findByText(/^Last backup: .*Mar.*2020/)).toBeVisible();
+  expect(await screen.findByText(/^Last backup .*Mar.*2020/)).toBeVisible();
 });
 
 test('inches and feet are default units only with Feet', async () => {

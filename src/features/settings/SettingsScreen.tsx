@@ -14,13 +14,11 @@ import { ManageSubscriptionButton } from '@/features/premium/ManageSubscriptionB
 import { usePremium } from '@/features/premium/PremiumProvider';
 import { PremiumStatus } from '@/features/premium/PremiumStatus';
 import { RestorePurchasesButton } from '@/features/premium/RestorePurchasesButton';
-import { useDatabaseQuery } from '@/utils/database/use-database-query';
-import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { DisplaySection } from './DisplaySection';
-import { lastBackupTime } from './last-backup';
 import { MeasuringSection } from './MeasuringSection';
+import { useBackupStatus } from './use-backup-status';
 
 function PremiumSection(): ReactNode {
   const { t } = useTranslation();
@@ -43,15 +41,7 @@ function PremiumSection(): ReactNode {
 
 function DataSection(): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useLocale();
-  const { data: backupTime } = useDatabaseQuery(['lastBackupTime'], lastBackupTime.read);
-
-  function describeLastBackup(): string | null {
-    if (backupTime === undefined) return null;
-    if (backupTime === null) return t('settings.backup.never');
-    return t('settings.backup.last', { date: formatDateTime(backupTime) });
-  }
-
+  const backupStatus = useBackupStatus();
   return (
     <Section title={t('settings.sections.data')}>
       <CardRows>
@@ -64,7 +54,7 @@ function DataSection(): ReactNode {
         <ListRow
           icon="database-backup"
           title={t('settings.backup.title')}
-          subtitle={describeLastBackup()}
+          subtitle={backupStatus}
           onPress={() => router.navigate('/backup')}
         />
         <ListRow

@@ -32,8 +32,6 @@ export const settings: Translation<typeof english> = {
   deviceLanguage: 'Wie das Gerät',
   backup: {
     title: 'Sicherung',
-    last: 'Letzte Sicherung: {{date}}',
-    never: 'Noch keine Sicherung',
   },
   spreadsheets: {
     title: 'Tabellen',

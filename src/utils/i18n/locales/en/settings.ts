@@ -29,8 +29,6 @@ export const settings = {
   deviceLanguage: 'Same as the device',
   backup: {
     title: 'Backup',
-    last: 'Last backup: {{date}}',
-    never: 'No backup yet',
   },
   spreadsheets: {
     title: 'Spreadsheets',

@@ -32,8 +32,6 @@ export const settings: Translation<typeof english> = {
   deviceLanguage: 'Celle de l’appareil',
   backup: {
     title: 'Sauvegarde',
-    last: 'Dernière sauvegarde : {{date}}',
-    never: 'Aucune sauvegarde',
   },
   spreadsheets: {
     title: 'Tableurs',
