@@ -78,6 +78,15 @@ defineAudit('a reel and its sheets', async ({ page, openPath, auditScreen, t }) 
     await confirmSheet(page, t('common.close'));
   }
 
+  await pressButton(page, t('reels.actions.remeasure'));
+  await selectRadio(page, t('measure.method'), t('measure.methods.marks'));
+  await getField(page, t('measure.fields.outerMark')).fill('9950');
+  await getField(page, t('measure.fields.innerMark')).fill('0030');
+  await auditScreen('sheet-remeasure-marks', {
+    getRow: () => page.getByRole('dialog').getByRole('status'),
+  });
+  await confirmSheet(page, t('common.close'));
+
   await pressButton(page, t('reels.actions.more'));
   await auditScreen('sheet-menu');
   await confirmSheet(page, t('common.close'));

@@ -8,21 +8,13 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/use-sheet';
 import { getCableSize, hasCableSize } from '@/features/measure/cable-choices';
 import { CalibrationCheckbox } from '@/features/measure/CalibrationCheckbox';
-import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { MeasureDiagram } from '@/features/measure/diagram/MeasureDiagram';
 import { isWindingMethod, usesCableSize } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { createKnownMeasurement, type Measurement } from '@/features/measure/measurement';
 import { MethodSelector } from '@/features/measure/MethodSelector';
 import { isEstimate } from '@/features/measure/range';
-import { MeasureResult } from '@/features/measure/result/MeasureResult';
 import { RangeHint, TopLayerRow } from '@/features/measure/result/RangeHint';
-import {
-  hasMessageWithButtons,
-  RESULT_ROW_HEIGHT,
-  useResultHeight,
-} from '@/features/measure/result/use-result-height';
-import type { MeasureForm } from '@/features/measure/use-measure-form';
 import { usePropertiesFormat } from '@/features/measure/use-properties-format';
 import { NoteField } from '@/features/movements/editing/NoteField';
 import { useSettings } from '@/features/settings/SettingsProvider';
@@ -30,20 +22,11 @@ import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { getOpenFields, getRemeasureMethod } from './remeasure-fields';
+import { PinnedResult, TitleBarResult } from './RemeasureResult';
 import { useReelMeasureForm } from './use-reel-measure-form';
 import { type LengthSheetProps, useSaveLength } from './use-save-length';
 
 const DIAGRAM_HEIGHT = 124;
-
-/** On a small phone, a message with buttons under the active field takes the result's space. */
-function PinnedResult({ form }: { form: MeasureForm }): ReactNode {
-  if (useResultHeight(form) < RESULT_ROW_HEIGHT && hasMessageWithButtons(form)) return null;
-  return form.calibration ? (
-    <CalibrationNotice calibration={form.calibration} />
-  ) : (
-    <MeasureResult form={form} layout="row" />
-  );
-}
 
 export function RemeasureSheet({ reel, writeLength, onClosed }: LengthSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -89,6 +72,7 @@ export function RemeasureSheet({ reel, writeLength, onClosed }: LengthSheetProps
     <Sheet
       controller={sheet}
       title={t('reels.actions.remeasure')}
+      titleAccessory={<TitleBarResult form={form} />}
       pinned={<PinnedResult form={form} />}
       hasInput={form.isEdited}
       hasUnsavedText={note !== ''}
