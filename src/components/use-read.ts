@@ -4,6 +4,7 @@ import type { Session } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
+import { preventTapRepeat } from './controls/double-tap';
 import { useToast } from './overlays/Toast';
 
 /** Returns a function that runs one query for a user's action. A failure shows the error toast. */
@@ -15,6 +16,8 @@ export function useRead(): <Result>(
   const showToast = useToast();
   return useCallback(
     async (query) => {
+      // The control looks unchanged during the query, but its action has started.
+      preventTapRepeat();
       try {
         return await database.read(query);
       } catch (error) {

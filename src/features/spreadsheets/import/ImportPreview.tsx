@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { preventTapRepeat } from '@/components/controls/double-tap';
 import { IconButton } from '@/components/controls/IconButton';
 import { TaskProgressBar } from '@/components/display/TaskProgressBar';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -45,8 +44,6 @@ export function ImportPreview({
   useDiscardGuard(draft.isSelectionEdited && progress === null);
 
   async function confirmImport(): Promise<void> {
-    // `save` would do this only after the question's read.
-    preventTapRepeat();
     const changes = [...draft.selectedChanges];
     const updatesPastUses = await askToUpdatePastUses(changes);
     if (updatesPastUses === null) return;
