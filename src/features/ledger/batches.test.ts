@@ -14,6 +14,7 @@ import {
 import { createBatch, planUndo, undoBatch } from './batches';
 import { findReel } from './reel-records';
 import { createReels, updateReels } from './reel-writes';
+import { listUndoOveruses } from './undo-overuses';
 
 let database;
 let savedReel;
@@ -123,3 +124,28 @@ test('undo follows a merge of the former location', async () => {
 });
 
 test('undo is atomic', () => expectAtomic(database, runUndo));
+
+describe('listUndoOveruses, for a batch that corrected a reel from 80 m to 200 m,', () => {
+  async function listOverusesAfterUse(usedM) {
+    const correctionBatchId = await database.write(async (transaction) => {
+      const id = await createBatch(transaction, 'import');
+      const lengthChange = { type: 'corrected', measurement: createKnownMeasurement(200_000) };
+      await updateReels(transaction, [{ reelId: newReel.id, lengthChange }], id);
+      return id;
+    });
+    await insertUse(database, newReel, usedM);
+    return database.read(async (session) =>
+      listUndoOveruses(session, await planUndo(session, correctionBatchId)),
+    );
+  }
+
+  test('lists a later use of 150 m', async () => {
+    expect(await listOverusesAfterUse(150)).toMatchObject([
+      { reelName: 'New', usedMm: 150_000, availableMm: 80_000 },
+    ]);
+  });
+
+  test('omits a later use of 80 m', async () => {
+    expect(await listOverusesAfterUse(80)).toEqual([]);
+  });
+});

@@ -10,7 +10,7 @@ import {
   reelChanges,
   type RestorableField,
 } from '@/utils/database/schema/batches';
-import { movements } from '@/utils/database/schema/movements';
+import { type Movement, movements } from '@/utils/database/schema/movements';
 import { type ReelRecord, reels } from '@/utils/database/schema/reels';
 import { updateRows } from '@/utils/database/update-rows';
 
@@ -18,6 +18,7 @@ import { rewriteHistories } from './history-records';
 import { restoreMovementTypes } from './past-uses';
 import { DETAIL_KEYS } from './reel-details';
 import { RETURNED_MM } from './returns';
+import { removeEntries } from './revisions';
 
 /** Something that has changed since the batch, and that undo therefore leaves as it is. */
 export interface KeptChange {
@@ -33,7 +34,7 @@ export interface UndoPlan {
   deletedReels: Pick<ReelRecord, 'id' | 'photoFileName'>[];
   /** Each has its restorable fields as they were before the batch. */
   restoredReels: ReelRecord[];
-  removedMovements: { reelId: string; sequence: number }[];
+  removedMovements: Pick<Movement, 'reelId' | 'reelName' | 'sequence' | 'enteredMm'>[];
   keptChanges: KeptChange[];
 }
 
@@ -133,10 +134,10 @@ async function planRemovals(
   batchId: number,
   supersededEntries: SupersededEntry[],
 ): Promise<Pick<UndoPlan, 'removedMovements' | 'keptChanges'>> {
-  const { reelId, reelName, sequence } = movements;
+  const { reelId, reelName, sequence, enteredMm } = movements;
   const supersededSequences = supersededEntries.map((entry) => entry.sequence);
   const rows = await session
-    .select({ reelId, reelName, sequence, returnedMm: RETURNED_MM })
+    .select({ reelId, reelName, sequence, enteredMm, returnedMm: RETURNED_MM })
     .from(movements)
     .where(
       and(
@@ -207,9 +208,7 @@ export async function undoBatch(transaction: Transaction, batchId: number): Prom
 
   const sequences = new Set(plan.removedMovements.map(({ sequence }) => sequence));
   const reelIds = plan.removedMovements.map(({ reelId }) => reelId);
-  await rewriteHistories(transaction, reelIds, (history) =>
-    history.map((entry) => (sequences.has(entry.sequence) ? { ...entry, removedAt: now } : entry)),
-  );
+  await rewriteHistories(transaction, reelIds, (history) => removeEntries(history, sequences, now));
 
   await transaction.update(batches).set({ undoneAt: now }).where(eq(batches.id, batchId));
   return plan;

@@ -33,6 +33,14 @@ export function replaceEntry(history: readonly Entry[], entry: Entry): Entry[] {
   return history.map((other) => (other.sequence === entry.sequence ? entry : other));
 }
 
+export function removeEntries(
+  history: readonly Entry[],
+  sequences: ReadonlySet<number>,
+  removedAt: number,
+): Entry[] {
+  return history.map((entry) => (sequences.has(entry.sequence) ? { ...entry, removedAt } : entry));
+}
+
 export function hasEditableLength({ type, method }: EntryInputs): boolean {
   return type === 'used' || isTypedMethod(method);
 }

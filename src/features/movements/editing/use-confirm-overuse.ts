@@ -1,8 +1,9 @@
 import { useConfirm } from '@/components/overlays/Confirm';
 import type { EntryEffect, UseEffect } from '@/features/ledger/preview';
 import { useLengthFormat } from '@/utils/i18n/length-format';
-import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { useTranslation } from '@/utils/i18n/use-translation';
+
+import { useOveruseFormat } from '../use-overuse-format';
 
 /** Each resolves to whether the change may be saved, and asks only about an overuse. */
 interface OveruseQuestions {
@@ -14,7 +15,7 @@ interface OveruseQuestions {
 
 export function useConfirmOveruse(): OveruseQuestions {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
+  const formatOveruse = useOveruseFormat();
   const { formatLength } = useLengthFormat();
   const confirm = useConfirm();
 
@@ -28,14 +29,7 @@ export function useConfirmOveruse(): OveruseQuestions {
 
   async function confirmEntry(name: string, { causedOveruse }: EntryEffect): Promise<boolean> {
     if (!causedOveruse) return true;
-    return askQuestion(
-      t('movements.edit.causedOveruse', {
-        name,
-        length: formatLength(causedOveruse.availableMm),
-        used: formatLength(causedOveruse.usedMm),
-        date: formatDate(causedOveruse.occurredAt),
-      }),
-    );
+    return askQuestion(formatOveruse(name, causedOveruse));
   }
 
   function confirmUse(name: string, usedMm: number, effect: UseEffect): Promise<boolean> {

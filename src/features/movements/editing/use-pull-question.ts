@@ -34,7 +34,10 @@ export function usePullQuestion(use: NamedMovement): PullQuestion {
     { amount, date }: MovementEdit,
   ): Promise<boolean> {
     if (!amount && !date) return true;
-    const name = `${otherUse.reelName} (${t('reels.number', { number: otherUse.reelNumber ?? '' })})`;
+    const name = t('reels.nameWithNumber', {
+      name: otherUse.reelName,
+      number: otherUse.reelNumber ?? '',
+    });
     const usedMm = amount?.lengthMm ?? otherUse.enteredMm ?? 0;
     if (usedMm < otherUse.returnedMm) {
       const reason = t('offcuts.useTooShort', { length: formatLength(otherUse.returnedMm) });

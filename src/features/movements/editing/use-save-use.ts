@@ -46,9 +46,9 @@ export function useSaveUse(
     const shortOutcomes = outcomes.filter(isShort);
     const count = shortOutcomes.length;
     if (count === 0) return true;
-    const names = shortOutcomes
+    const names: string[] = shortOutcomes
       .slice(0, MAX_NAMED_REEL_COUNT)
-      .map(({ reel: { name, number } }) => `${name} (${t('reels.number', { number })})`);
+      .map(({ reel: { name, number } }) => t('reels.nameWithNumber', { name, number }));
     if (count > names.length)
       names.push(t('movements.batch.more', { count: count - names.length }));
     return confirm({

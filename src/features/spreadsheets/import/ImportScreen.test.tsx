@@ -7,11 +7,12 @@ import {
   doubleTapButton,
   openPath,
   pressButton,
+  pressButtons,
   pressControl,
   selectRadio,
 } from '@test/screen-actions';
 import { expectAlert, getButton } from '@test/screen-queries';
-import { listAllReels } from '@test/spreadsheets';
+import { importContent, listAllReels } from '@test/spreadsheets';
 import { createWorkbook } from '@test/workbook';
 
 const STOCK_CSV =
@@ -197,6 +198,15 @@ describe('into an empty database', () => {
     await pressButton(/, 2 reels$/);
     await pressButton('Undo');
     expect(await listLengthsM()).toEqual([]);
+  });
+
+  test('undoing an import names the later use that would no longer fit', async () => {
+    const reel = await insertKnownReel(app.database, 50, { name: 'Riser', reference: '00731' });
+    await importContent(app.database, STOCK_CSV, { selectsAll: true });
+    await insertUse(app.database, reel, 100);
+    await openPath('/spreadsheets');
+    await pressButtons('Undo an import', /, 2 reels$/);
+    expectAlert(/Riser would have had 50\.0\sm for the 100\.0\sm used/);
   });
 
   test('an .xls file gets instructions', async () => {

@@ -27,6 +27,7 @@ export const reels: Translation<typeof english> = {
     note: 'Notiz',
   },
   number: 'Nr.\u00a0{{number}}',
+  nameWithNumber: '{{name}} (Nr.\u00a0{{number}})',
   changeUndone: 'Änderung rückgängig gemacht',
   photo: 'Foto der Trommel',
   low: 'Knapp',

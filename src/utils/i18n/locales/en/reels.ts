@@ -24,6 +24,7 @@ export const reels = {
     note: 'Note',
   },
   number: 'No.\u00a0{{number}}',
+  nameWithNumber: '{{name}} (No.\u00a0{{number}})',
   changeUndone: 'Change undone',
   photo: 'Photo of the reel',
   low: 'Low',

@@ -27,6 +27,7 @@ export const reels: Translation<typeof english> = {
     note: 'Note',
   },
   number: 'N°\u00a0{{number}}',
+  nameWithNumber: '{{name}} (N°\u00a0{{number}})',
   changeUndone: 'Modification annulée',
   photo: 'Photo du touret',
   low: 'Bas',
