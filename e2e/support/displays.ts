@@ -45,9 +45,11 @@ export const DISPLAYS = [
 
 /** Switches the running app to `display`, without a reload. */
 export async function applyDisplay(page: Page, display) {
+  // Chromium drops the change event if a render reads the media query before the next frame.
+  await page.emulateMedia({ colorScheme: display.colorScheme });
+  await waitForIdle(page);
   await Promise.all([
     page.setViewportSize(display.viewport),
-    page.emulateMedia({ colorScheme: display.colorScheme }),
     page.evaluate(({ fontScale, insets, locale }) => {
       const detail = `fontScale=${fontScale}&insets=${insets.top},${insets.bottom}`;
       dispatchEvent(new CustomEvent('displaychange', { detail }));
