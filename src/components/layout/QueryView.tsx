@@ -26,11 +26,13 @@ function LoadingState(): ReactNode {
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  /** Extends the loading state, while `children` wait for another query. */
+  isPending?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the loading state, the error state or the data of a database query. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({ query, isPending, children }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.isError) {
     return (
@@ -41,7 +43,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
       />
     );
   }
-  return query.data === undefined ? <LoadingState /> : children(query.data);
+  return query.data === undefined || isPending ? <LoadingState /> : children(query.data);
 }
 
 const styles = StyleSheet.create({ spinner: { padding: SPACING.xl } });

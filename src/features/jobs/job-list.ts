@@ -1,6 +1,6 @@
 import { NO_NAME_ID } from '@/features/catalog/names';
 import type { DateRange } from '@/features/movements/filters/date-range';
-import { type JobUsage, listUsedJobs, sumJobUsage } from '@/features/movements/usage';
+import { type JobUsage, listUsedJobs, sumJobUsages } from '@/features/movements/usage';
 import { SERVES_RUN_SQL } from '@/features/reservations/done-cuts';
 import type { Session } from '@/utils/database/database';
 import { IS_USE_OF_CUT_SQL } from '@/utils/database/schema/cut-plan';
@@ -100,12 +100,10 @@ export async function listJobPage(
 ): Promise<ListedJob[]> {
   const jobs = await listMatchingJobs(session, filter);
   const startIndex = lastRow ? jobs.findIndex((job) => job.id === lastRow.id) + 1 : 0;
-  return Promise.all(
-    jobs.slice(startIndex, startIndex + JOB_PAGE_SIZE).map(async (job) => {
-      const usage = await sumJobUsage(session, { jobId: job.id, job: job.name }, filter.dateRange);
-      return { ...job, usedMm: usage.usedMm, useCount: usage.useCount };
-    }),
-  );
+  const pageJobs = jobs
+    .slice(startIndex, startIndex + JOB_PAGE_SIZE)
+    .map((job) => ({ ...job, jobId: job.id, job: job.name }));
+  return sumJobUsages(session, pageJobs, filter.dateRange);
 }
 
 /** Of the open jobs with cuts to make, returns the one with the latest use, or else the newest. */

@@ -43,6 +43,7 @@ export function useDatabaseQuery<Result>(
 export interface PagedRows<Row> {
   /** Undefined until the first page has loaded. */
   data: Row[] | undefined;
+  isPending: boolean;
   isError: boolean;
   refetch: () => unknown;
   loadNextPage: () => void;
@@ -55,7 +56,7 @@ export function useDatabasePages<Row>(
   pageSize = PAGE_SIZE,
 ): PagedRows<Row> {
   const database = useDatabase();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isPending, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...getScreenKey(useRoute().key), ...key],
     queryFn: ({ pageParam }) =>
       database.read((session) => queryPage(session, pageParam as Row | null)),
@@ -70,5 +71,5 @@ export function useDatabasePages<Row>(
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
 
-  return { data: rows, isError, refetch, loadNextPage };
+  return { data: rows, isPending, isError, refetch, loadNextPage };
 }

@@ -59,7 +59,7 @@ describe('a planned reel that a count did not find', () => {
     const details = await database.read((session) =>
       readCableType(session, reel.cableTypeId, null),
     );
-    expect(details.missingReels).toEqual([{ id: reel.id, lengthMm: 67_000 }]);
+    expect(details.missingReels).toEqual([{ id: reel.id, locationId: null, lengthMm: 67_000 }]);
   });
 
   test.each([

@@ -51,12 +51,6 @@ async function findJob(session: Session, jobId: number): Promise<Job | null> {
   return job ?? null;
 }
 
-async function getJob(session: Session, jobId: number): Promise<Job> {
-  const job = await findJob(session, jobId);
-  if (!job) throw new Error(`Job ${jobId} does not exist`);
-  return job;
-}
-
 async function listRuns(session: Session, runCondition: SQL): Promise<Run[]> {
   const rows = await session
     .select({
@@ -177,12 +171,18 @@ async function listPlanReels(
   });
 }
 
-async function readPlan(session: Session, job: Job, runCondition: SQL): Promise<JobPlan> {
-  const [{ lengthUnit }, runs, cutRows] = await Promise.all([
+async function findPlan(
+  session: Session,
+  jobId: number,
+  runCondition: SQL,
+): Promise<JobPlan | null> {
+  const [job, { lengthUnit }, runs, cutRows] = await Promise.all([
+    findJob(session, jobId),
     readSettings(session),
     listRuns(session, runCondition),
     listCutRows(session, runCondition),
   ]);
+  if (!job) return null;
   const rowsByRunId = groupByKey(cutRows, (row) => row.runId);
   const cuts = runs.flatMap((run) =>
     buildRunCuts(run, getCutLengthMm(run.lengthMm, job, lengthUnit), rowsByRunId.get(run.id) ?? []),
@@ -191,16 +191,21 @@ async function readPlan(session: Session, job: Job, runCondition: SQL): Promise<
   return { job, lengthUnit, runs, cuts, reels: planReels };
 }
 
-export async function findJobPlan(session: Session, jobId: number): Promise<JobPlan | null> {
-  const job = await findJob(session, jobId);
-  return job && readPlan(session, job, eq(cutRuns.jobId, jobId));
+async function getPlan(session: Session, jobId: number, runCondition: SQL): Promise<JobPlan> {
+  const plan = await findPlan(session, jobId, runCondition);
+  if (!plan) throw new Error(`Job ${jobId} does not exist`);
+  return plan;
 }
 
-export async function getJobPlan(session: Session, jobId: number): Promise<JobPlan> {
-  return readPlan(session, await getJob(session, jobId), eq(cutRuns.jobId, jobId));
+export function findJobPlan(session: Session, jobId: number): Promise<JobPlan | null> {
+  return findPlan(session, jobId, eq(cutRuns.jobId, jobId));
+}
+
+export function getJobPlan(session: Session, jobId: number): Promise<JobPlan> {
+  return getPlan(session, jobId, eq(cutRuns.jobId, jobId));
 }
 
 /** Returns the plan as if `run` were the only run of its job, which is quick in a large job. */
-export async function getRunPlan(session: Session, run: Run): Promise<JobPlan> {
-  return readPlan(session, await getJob(session, run.jobId), eq(cutRuns.id, run.id));
+export function getRunPlan(session: Session, run: Run): Promise<JobPlan> {
+  return getPlan(session, run.jobId, eq(cutRuns.id, run.id));
 }

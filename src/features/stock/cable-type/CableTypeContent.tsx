@@ -6,10 +6,10 @@ import { CardList } from '@/components/layout/CardList';
 import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
-import { type ListedReel, listReels, type ReelFilter } from '@/features/reels/list/queries';
+import type { ListedReel } from '@/features/reels/list/queries';
 import { ReelRow } from '@/features/reels/list/ReelRow';
 import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
-import { useDatabasePages } from '@/utils/database/use-database-query';
+import type { PagedRows } from '@/utils/database/use-database-query';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { CableTypeDetails } from './cable-type-records';
@@ -21,22 +21,14 @@ function openReel({ id }: ListedReel): void {
 
 interface CableTypeContentProps {
   details: CableTypeDetails;
+  pages: PagedRows<ListedReel>;
   /** Precedes the summary. */
   children: ReactNode;
 }
 
-/** A cable type's summary above its reels, longest first as in its bar. */
-export function CableTypeContent({ details, children }: CableTypeContentProps): ReactNode {
+/** A cable type's summary above its reels. */
+export function CableTypeContent({ details, pages, children }: CableTypeContentProps): ReactNode {
   const { t } = useTranslation();
-  const filter: ReelFilter = {
-    search: '',
-    sort: 'length',
-    cableTypeId: details.stock.id,
-    locationId: details.location?.id,
-  };
-  const pages = useDatabasePages<ListedReel>(['cableTypeReels', filter], (session, lastRow) =>
-    listReels(session, filter, lastRow),
-  );
   const header = (
     <View style={styles.header}>
       {children}
@@ -54,7 +46,7 @@ export function CableTypeContent({ details, children }: CableTypeContentProps): 
     <ReelSheetHost>
       <CardList
         data={pages.isError ? [] : pages.data}
-        resetKey={JSON.stringify(filter)}
+        resetKey={`${details.stock.id} ${details.location?.id}`}
         keyExtractor={({ id }) => id}
         renderItem={renderReel}
         onEndReached={pages.loadNextPage}

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,31 +10,14 @@ import { Screen } from '@/components/layout/Screen';
 import { useOverlayState } from '@/components/overlays/OverlayProvider';
 import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
-import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
 import { LocationFilter } from '../LocationFilter';
 import type { StockGroup } from '../stock-totals';
 import { useLocationLabel } from '../use-location-options';
-import { type CableTypeDetails, readCableType } from './cable-type-records';
 import { CableTypeContent } from './CableTypeContent';
-
-interface CableTypeScope {
-  cableTypeId: number;
-  locationId: number | null;
-}
-
-function useCableType({
-  cableTypeId,
-  locationId,
-}: CableTypeScope): UseQueryResult<CableTypeDetails | null> {
-  return useDatabaseQuery(
-    ['cableType', cableTypeId, locationId],
-    (session) => readCableType(session, cableTypeId, locationId),
-    { keepsPreviousData: true },
-  );
-}
+import { type CableTypeScope, useCableType } from './use-cable-type';
 
 function RenameButton({ cableType: { id, name } }: { cableType: StockGroup }): ReactNode {
   const { t } = useTranslation();
@@ -56,11 +38,12 @@ function RenameButton({ cableType: { id, name } }: { cableType: StockGroup }): R
 export function CableTypePane(scope: CableTypeScope): ReactNode {
   const { t } = useTranslation();
   const formatLocation = useLocationLabel();
+  const { query, reelPages } = useCableType(scope);
   return (
-    <QueryView query={useCableType(scope)}>
+    <QueryView query={query} isPending={reelPages.isPending}>
       {(details) =>
         details && (
-          <CableTypeContent details={details}>
+          <CableTypeContent details={details} pages={reelPages}>
             <Row>
               <View style={styles.names}>
                 <Text variant="title" role="heading" aria-level={2}>
@@ -86,7 +69,7 @@ export function CableTypeScreen(): ReactNode {
   const [locationId, setLocationId] = useState(
     params.locationId ? Number(params.locationId) : null,
   );
-  const query = useCableType({ cableTypeId: Number(params.id), locationId });
+  const { query, reelPages } = useCableType({ cableTypeId: Number(params.id), locationId });
   const cableType = query.data?.stock;
 
   // Renaming can merge the type into another, which deletes it.
@@ -102,10 +85,10 @@ export function CableTypeScreen(): ReactNode {
       trailing={cableType && <RenameButton cableType={cableType} />}
       isScrollable={false}
     >
-      <QueryView query={query}>
+      <QueryView query={query} isPending={reelPages.isPending}>
         {(details) =>
           details && (
-            <CableTypeContent details={details}>
+            <CableTypeContent details={details} pages={reelPages}>
               <LocationFilter
                 locations={details.locations}
                 location={details.location}

@@ -18,6 +18,7 @@ import {
 
 interface MissingReel {
   id: string;
+  locationId: number | null;
   lengthMm: number;
 }
 
@@ -29,20 +30,15 @@ export interface CableTypeDetails extends Pick<Stock, 'locations' | 'location'> 
   missingReels: MissingReel[];
 }
 
-function listMissingReels(
-  session: Session,
-  cableTypeId: number,
-  locationId?: number,
-): Promise<MissingReel[]> {
+function listMissingReels(session: Session, cableTypeId: number): Promise<MissingReel[]> {
   return session
-    .select({ id: reels.id, lengthMm: reels.currentLengthMm })
+    .select({ id: reels.id, locationId: reels.locationId, lengthMm: reels.currentLengthMm })
     .from(reels)
     .where(
       and(
         IS_REEL_MISSING,
         isNull(reels.archivedAt),
         buildNameCondition(reels.cableTypeId, cableTypeId),
-        buildNameCondition(reels.locationId, locationId),
       ),
     );
 }
@@ -53,18 +49,22 @@ export async function readCableType(
   cableTypeId: number,
   locationId: number | null,
 ): Promise<CableTypeDetails | null> {
-  const [[record], stock, locations] = await Promise.all([
+  const [[record], stock, locations, missingReels] = await Promise.all([
     session.select().from(cableTypes).where(eq(cableTypes.id, cableTypeId)),
     readStock(session, { cableTypeId, locationId }),
     listLocations(session, cableTypeId),
+    listMissingReels(session, cableTypeId),
   ]);
+  const { location } = stock;
   if (!record && cableTypeId !== NO_NAME_ID) return null;
   return {
     stock: stock.cableTypes[0] ?? createEmptyStock(cableTypeId, record?.name ?? null),
     size: getCableSize(record ?? {}),
     locations,
-    location: stock.location,
-    missingReels: await listMissingReels(session, cableTypeId, stock.location?.id),
+    location,
+    missingReels: missingReels.filter(
+      (reel) => location === null || reel.locationId === location.id,
+    ),
   };
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { TitleBarButton } from '@/components/controls/TitleBarButton';
 import { usePickOption } from '@/components/overlays/use-pick-option';
-import { useSave } from '@/components/use-save';
+import { useSaveOperation } from '@/components/use-save';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
@@ -16,7 +16,7 @@ export function CountButton({ stock: { locations, location } }: { stock: Stock }
   const { t } = useTranslation();
   const { isLocked, runPremium } = usePremiumGate();
   const pickOption = usePickOption();
-  const save = useSave();
+  const saveOperation = useSaveOperation();
   const buildOption = useLocationOption();
   if (locations.length === 0) return null;
 
@@ -25,7 +25,10 @@ export function CountButton({ stock: { locations, location } }: { stock: Stock }
     const locationId =
       options.length === 1 ? options[0]?.value : await pickOption(t('count.pickLocation'), options);
     if (locationId === undefined) return;
-    const result = await save((transaction) => startCount(transaction, locationId));
+    // Stock shows a count only once it has an answer.
+    const result = await saveOperation((database) =>
+      database.write((transaction) => startCount(transaction, locationId), { isBackground: true }),
+    );
     if (result.isSaved) router.navigate(`/counts/${result.value}`);
   }
 

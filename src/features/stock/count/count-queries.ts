@@ -83,7 +83,7 @@ function buildReelCondition({ id, locationId, finishedAt }: CountHeader): SQL | 
 export async function readCount(session: Session, batchId: number): Promise<Count | null> {
   const header = await findLatestHeader(session, eq(batches.id, batchId));
   if (!header) return null;
-  const countedReels = await session
+  const reelQuery = session
     .select({
       ...LISTED_COLUMNS,
       reference: reels.reference,
@@ -93,7 +93,7 @@ export async function readCount(session: Session, batchId: number): Promise<Coun
     .from(reels)
     .where(buildReelCondition(header))
     .orderBy(reels.nameKey, reels.number);
-  const entries = await session
+  const entryQuery = session
     .select({
       reelId: movements.reelId,
       number: movements.reelNumber,
@@ -106,6 +106,7 @@ export async function readCount(session: Session, batchId: number): Promise<Coun
     .from(movements)
     .where(and(eq(movements.batchId, batchId), isNull(movements.removedAt)))
     .orderBy(movements.sequence);
+  const [countedReels, entries] = await Promise.all([reelQuery, entryQuery]);
   return { ...header, lines: buildCountLines(countedReels, entries) };
 }
 
