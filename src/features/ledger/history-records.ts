@@ -111,7 +111,7 @@ export async function insertMovements<Reel extends ReelRecord>(
   return transitions;
 }
 
-/** Appends one entry to each of several distinct, stored reels. */
+/** Appends one entry to each of several distinct, stored reels, and stores their `lastViewedAt`. */
 export async function appendEntries(
   transaction: Transaction,
   additions: Addition[],
@@ -121,7 +121,7 @@ export async function appendEntries(
   await updateRows(
     transaction,
     reels,
-    STATE_KEYS,
+    [...STATE_KEYS, 'lastViewedAt'],
     transitions.map(({ reel }) => reel),
   );
   return transitions.map(({ movement }) => movement);

@@ -16,7 +16,7 @@ import {
 } from './entries';
 import { type Addition, appendEntries, rewriteHistories } from './history-records';
 import type { EntryDate } from './placement';
-import { getReel, getReels, markReelsViewed } from './reel-records';
+import { getReel, getReels } from './reel-records';
 import { reviseEntry } from './revisions';
 
 export interface Use extends UseAmount {
@@ -47,9 +47,9 @@ export async function appendUses(
   const reels = await getReels(transaction, reelIds);
   const jobId = await resolveNameId(transaction, 'job', job);
   const inputs = buildUseInputs(amount);
-  const additions = reels.map((reel) => ({ reel, inputs, jobId, note }));
+  const lastViewedAt = Date.now();
+  const additions = reels.map((reel) => ({ reel: { ...reel, lastViewedAt }, inputs, jobId, note }));
   const uses = await appendEntries(transaction, additions, batchId);
-  await markReelsViewed(transaction, reelIds);
   if (!date) return uses;
   await rewriteHistories(transaction, reelIds, (history) =>
     reviseEntry(history, (history.at(-1) as Entry).sequence, { date }, Date.now()),

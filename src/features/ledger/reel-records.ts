@@ -41,11 +41,8 @@ export async function getReels(session: Session, reelIds: readonly string[]): Pr
   return foundReels;
 }
 
-export async function markReelsViewed(transaction: Transaction, reelIds: string[]): Promise<void> {
-  await transaction
-    .update(reels)
-    .set({ lastViewedAt: Date.now() })
-    .where(isInList(reels.id, reelIds));
+export async function markReelViewed(transaction: Transaction, reelId: string): Promise<void> {
+  await transaction.update(reels).set({ lastViewedAt: Date.now() }).where(eq(reels.id, reelId));
 }
 
 /** The reel's movements remain. The caller removes the photo file after the commit. */

@@ -1,14 +1,15 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { listReelReservations, type Reservation, sumLengthsMm } from './reservations';
 
-export function useReelReservations(reelId: string): Reservation[] {
-  const query = useDatabaseQuery(['reservations', reelId], (session) =>
+export function useReelReservations(reelId: string): UseQueryResult<Reservation[]> {
+  return useDatabaseQuery(['reservations', reelId], (session) =>
     listReelReservations(session, reelId),
   );
-  return query.data ?? [];
 }
 
 /** Returns a function that gives `40.0 m reserved for Mill Lane`, or null for no reservation. */

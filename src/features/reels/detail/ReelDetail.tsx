@@ -8,10 +8,11 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import type { NamedMovement } from '@/features/ledger/corrections';
-import { markReelsViewed } from '@/features/ledger/reel-records';
+import { markReelViewed } from '@/features/ledger/reel-records';
 import { useOpenEntrySheet } from '@/features/movements/editing/use-open-entry-sheet';
 import { getRowPlacement, MovementRow } from '@/features/movements/history/MovementRow';
 import { listMovements } from '@/features/movements/queries';
+import { useReelReservations } from '@/features/reservations/use-reservations';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 import type { Reel } from '@/utils/database/schema/reels';
 import { useDatabasePages } from '@/utils/database/use-database-query';
@@ -27,7 +28,7 @@ function useMarkViewed(reelId: string, isLoaded: boolean): void {
   useEffect(() => {
     if (!isLoaded) return;
     database
-      .write((transaction) => markReelsViewed(transaction, [reelId]), { isBackground: true })
+      .write((transaction) => markReelViewed(transaction, reelId), { isBackground: true })
       .catch((error: unknown) => console.warn(`Marking reel ${reelId} as viewed failed`, error));
   }, [database, isLoaded, reelId]);
 }
@@ -61,6 +62,9 @@ export function ReelDetail({ reelId, reelQuery, children }: ReelDetailProps): Re
   const history = useDatabasePages<NamedMovement>(['history', reelId], (session, lastRow) =>
     listMovements(session, { reelId }, lastRow),
   );
+  // The summary shares this query. A late result would move the buttons under it.
+  const reservationsQuery = useReelReservations(reelId);
+  const isPending = history.isPending || reservationsQuery.isPending;
   useMarkViewed(reelId, history.data !== undefined);
 
   const header = (
@@ -82,7 +86,7 @@ export function ReelDetail({ reelId, reelQuery, children }: ReelDetailProps): Re
     [movements, openEntrySheet],
   );
   return (
-    <QueryView query={reelQuery}>
+    <QueryView query={reelQuery} isPending={isPending}>
       {(reel) =>
         reel ? (
           <List

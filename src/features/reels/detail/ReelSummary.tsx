@@ -103,7 +103,7 @@ export function ReelSummary({ reel }: { reel: Reel }): ReactNode {
   const openSheet = useOpenReelSheet();
   const { formatLength } = useLengthFormat();
   const detailLines = useDetailLines(reel);
-  const reservationText = useReservationFormat()(useReelReservations(reel.id));
+  const reservationText = useReservationFormat()(useReelReservations(reel.id).data ?? []);
   const cableType = reel.cableType ?? t('reels.detail.noCableType');
   const lengthWidth = formatLength(reel.currentLengthMm).length * LENGTH_CHARACTER_WIDTH;
   const thumbnail = <ReelThumbnail reel={reel} size={THUMBNAIL_SIZE} />;

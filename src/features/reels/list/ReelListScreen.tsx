@@ -33,7 +33,6 @@ export function ReelListScreen(): ReactNode {
   const pages = useDatabasePages<ListedReel>(['reels', filter], (session, lastRow) =>
     listReels(session, filter, lastRow),
   );
-  const isFirstPagePending = pages.data === undefined && !pages.isError;
   const selection = useReelSelection(filter);
   const { isSelecting, hasAllMatches } = selection;
   const openReel = useOpenReel(undefined);
@@ -102,19 +101,17 @@ export function ReelListScreen(): ReactNode {
         <View style={styles.panes}>
           {!isListHidden && (
             <View style={styles.pane}>
-              <QueryView query={optionsQuery}>
-                {(options) =>
-                  !isFirstPagePending && (
-                    <ReelList
-                      {...filterState}
-                      pages={pages}
-                      options={options}
-                      selection={selection}
-                      openReelId={reelId}
-                      onOpen={showReel}
-                    />
-                  )
-                }
+              <QueryView query={optionsQuery} isPending={pages.isPending}>
+                {(options) => (
+                  <ReelList
+                    {...filterState}
+                    pages={pages}
+                    options={options}
+                    selection={selection}
+                    openReelId={reelId}
+                    onOpen={showReel}
+                  />
+                )}
               </QueryView>
             </View>
           )}

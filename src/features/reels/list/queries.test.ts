@@ -1,4 +1,4 @@
-import { markReelsViewed } from '@/features/ledger/reel-records';
+import { markReelViewed } from '@/features/ledger/reel-records';
 import { createReels } from '@/features/ledger/reel-writes';
 import { createKnownMeasurement } from '@/features/measure/measurement';
 import { PAGE_SIZE } from '@/utils/database/paging';
@@ -110,6 +110,6 @@ test('the recent reels are the last five viewed', async () => {
   const reels = [];
   for (const name of 'ABCDEFG') reels.push(await insertKnownReel(database, 1, { name }));
   for (const index of [5, 4, 0, 3, 1, 2])
-    await database.write((transaction) => markReelsViewed(transaction, [reels[index].id]));
+    await database.write((transaction) => markReelViewed(transaction, reels[index].id));
   expect(getNames(await database.read(listRecentReels))).toEqual([...'CBDAE']);
 });

@@ -28,7 +28,7 @@ interface ReservationNoticeProps {
 function ReservationNotice({ reelId, spareMm }: ReservationNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatLength } = useLengthFormat();
-  const reservations = useReelReservations(reelId);
+  const { data: reservations = [] } = useReelReservations(reelId);
   const message = useReservationFormat()(reservations);
   const reservedMm = sumLengthsMm(reservations);
   if (message === null) return null;
