@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLengthFormat } from '@/utils/i18n/length-format';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
+import { useViewWidth } from '../layout/use-view-width';
 import { LiveRegion } from './LiveRegion';
 import { NUMBER_LINE_HEIGHT_RATIO, Text } from './Text';
 
@@ -30,13 +31,14 @@ export function BigLength({
 }: BigLengthProps): ReactNode {
   const { t } = useTranslation();
   const { formatLengthValue, formatSpokenLength, lengthUnit } = useLengthFormat();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, viewProps } = useViewWidth();
   const valueText = lengthMm === null ? '—' : formatLengthValue(lengthMm);
-  const fittingSize = Math.floor(width / (valueText.length * DIGIT_WIDTH_EM + UNIT_WIDTH_EM));
+  const widthEm = valueText.length * DIGIT_WIDTH_EM + UNIT_WIDTH_EM;
+  const fittingSize = Math.floor((width || INITIAL_WIDTH) / widthEm);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingSize));
 
   return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width || INITIAL_WIDTH)}>
+    <View {...viewProps}>
       <LiveRegion
         style={{ height: Math.ceil(fontSize * NUMBER_LINE_HEIGHT_RATIO) }}
         message={lengthMm === null ? t('common.noResult') : formatSpokenLength(lengthMm)}

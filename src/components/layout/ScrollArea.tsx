@@ -19,6 +19,7 @@ export function ScrollArea({ mode = 'scroll', children }: ScrollAreaProps): Reac
   const viewportRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const hasBeenScrollableRef = useRef(false);
 
   function revealActiveField(): void {
     if (mode !== 'scroll') return;
@@ -42,7 +43,8 @@ export function ScrollArea({ mode = 'scroll', children }: ScrollAreaProps): Reac
   useEffect(() => onActiveFieldChange(), [activeField]);
 
   useEffect(() => {
-    if (mode !== 'scroll') scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (mode === 'scroll') hasBeenScrollableRef.current = true;
+    else if (hasBeenScrollableRef.current) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [mode]);
 
   return (

@@ -7,7 +7,7 @@ import { useFieldScope } from '@/components/fields/keypad/FieldScope';
 import { useLengthInput } from '@/components/fields/use-number-input';
 import { Screen } from '@/components/layout/Screen';
 import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalog-measure-form';
-import { parseDraft } from '@/features/measure/draft';
+import { parseDraft } from '@/features/measure/draft-schema';
 import { usesCableSize } from '@/features/measure/fields';
 import { LengthNeededField } from '@/features/measure/LengthNeededField';
 import { MeasureFields } from '@/features/measure/MeasureFields';
@@ -57,7 +57,8 @@ export function CalculatorScreen(): ReactNode {
   const { t } = useTranslation();
   const { measure: templateDraft } = useLocalSearchParams();
   const form = useCatalogMeasureForm({
-    createInitialDraft: (emptyDraft) => parseDraft(templateDraft) ?? emptyDraft,
+    createInitialDraft: (emptyDraft) =>
+      (templateDraft ? parseDraft(templateDraft) : null) ?? emptyDraft,
   });
   const needed = useLengthInput();
   const { draft, actions, measurement } = form;

@@ -22,6 +22,12 @@ export interface CableChoices {
   families: CableFamily[];
 }
 
+export interface CableSources {
+  ownCables: CableChoice[];
+  /** Builds the cable table, which only the picker needs. */
+  listFamilies: () => CableFamily[];
+}
+
 export function hasCableSize({
   cableDiameterMm,
   cableWidthMm,

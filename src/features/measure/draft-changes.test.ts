@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/features/settings/settings';
 
 import { getCableSize } from './cable-choices';
-import { createDraft, restoreDraft } from './draft';
+import { createDraft } from './draft';
 import {
   applyCable,
   applyImperialUnits,
@@ -10,6 +10,7 @@ import {
   setDraftText,
   setDraftUnit,
 } from './draft-changes';
+import { restoreDraft } from './draft-schema';
 
 const EMPTY_DRAFT = createDraft(DEFAULT_SETTINGS);
 const TEMPLATE = {

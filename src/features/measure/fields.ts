@@ -125,3 +125,6 @@ export function getStoredTolerances(properties: Partial<ReelProperties>): CableT
   }
   return tolerances;
 }
+
+export const TOP_LAYER_FRACTIONS = [1, 0.75, 0.5, 0.25] as const;
+export type TopLayerFraction = (typeof TOP_LAYER_FRACTIONS)[number];

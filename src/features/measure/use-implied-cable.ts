@@ -7,7 +7,7 @@ import type { MeasureForm } from './use-measure-form';
 
 /** Fills the empty cable fields of `form` with the size that `cableType` remembers. */
 export function useImpliedCable(form: MeasureForm, cableType: string | null): void {
-  const { ownCables } = form.cableChoices;
+  const { ownCables } = form.cableSources;
   const cablesByKey = useMemo(
     () => new Map(ownCables.map((cable) => [createGroupKey(cable.name), cable])),
     [ownCables],

@@ -4,7 +4,7 @@ import type { Reel, ReelProperties } from '@/utils/database/schema/reels';
 import type { Settings } from '@/utils/database/schema/settings';
 import { MAX_LENGTH_MM } from '@/utils/units';
 
-import type { CableChoices } from './cable-choices';
+import type { CableSources } from './cable-choices';
 import { DEFAULT_ACROSS_TURN_COUNT, getAcrossTurnsToleranceMm } from './cable-tolerance';
 import { calculateMeasurement, getWindingInput, listRemainingSpans } from './calculate';
 import { calibrateEstimate, type Calibration, keepsCalibration } from './calibration';
@@ -26,7 +26,7 @@ import { findNarrowingStep, type NarrowingStep } from './winding-estimate';
 
 export interface MeasureFormOptions {
   settings: Settings;
-  cableChoices: CableChoices;
+  cableSources: CableSources;
   /** Receives an empty draft with the user's units and default fill coefficient. */
   createInitialDraft: (emptyDraft: MeasureDraft) => MeasureDraft;
   /** Must keep its identity between renders. */
@@ -38,7 +38,7 @@ export interface MeasureFormOptions {
 }
 
 export interface MeasureForm extends MeasureState {
-  cableChoices: CableChoices;
+  cableSources: CableSources;
   requiredFields: MeasureField[];
   /** The required fields and the optional ones that have an entry, in display order. */
   fields: MeasureField[];
@@ -75,7 +75,7 @@ function getOptionalFields({ method, entries }: MeasureDraft): MeasureField[] {
 
 export function useMeasureForm({
   settings,
-  cableChoices,
+  cableSources,
   createInitialDraft,
   onUnitChange,
   reel,
@@ -142,7 +142,7 @@ export function useMeasureForm({
   return {
     ...state,
     draft,
-    cableChoices,
+    cableSources,
     requiredFields,
     fields,
     readField: (field) => readField(draft, field),

@@ -1,6 +1,6 @@
 import { useTranslation } from '@/utils/i18n/use-translation';
 
-import type { TopLayerFraction } from './draft';
+import type { TopLayerFraction } from './fields';
 
 const FRACTION_TEXTS = { 0.75: '3/4', 0.5: '1/2', 0.25: '1/4' };
 

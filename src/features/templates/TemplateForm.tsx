@@ -33,7 +33,7 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
   const form = useCatalogMeasureForm({
     createInitialDraft: (emptyDraft) => fillDraft(emptyDraft, template ?? {}),
   });
-  const releaseGuard = useDiscardGuard(name !== initialName || form.isEdited);
+  const { discardGuard, releaseGuard } = useDiscardGuard(name !== initialName || form.isEdited);
   const requiredFields = form.requiredFields.filter((field) => field !== 'outerDiameter');
   const isNameMissing = name.trim() === '';
 
@@ -68,6 +68,7 @@ export function TemplateForm({ title, template }: TemplateFormProps): ReactNode 
       />
       <MeasureFields form={form} fields={[...requiredFields, 'flangeDiameter']} />
       <Notice message={t('templates.flangeHint')} />
+      {discardGuard}
     </Screen>
   );
 }

@@ -11,12 +11,17 @@ import { listNames } from '../names';
 /** Lists the cable types that have a size or a weight, those with the most reels first. */
 export async function listOwnCables(session: Session): Promise<CableChoice[]> {
   const { cableDiameterMm, cableWidthMm, cableWeightKgPerKm } = cableTypes;
-  const rows = await session
-    .select()
-    .from(cableTypes)
-    .where(or(isNotNull(cableDiameterMm), isNotNull(cableWidthMm), isNotNull(cableWeightKgPerKm)));
+  const [names, rows] = await Promise.all([
+    listNames(session, 'cableType'),
+    session
+      .select()
+      .from(cableTypes)
+      .where(
+        or(isNotNull(cableDiameterMm), isNotNull(cableWidthMm), isNotNull(cableWeightKgPerKm)),
+      ),
+  ]);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return (await listNames(session, 'cableType'))
+  return names
     .flatMap(({ id }) => rowsById.get(id) ?? [])
     .map((row) => ({
       ...getCableSize(row),

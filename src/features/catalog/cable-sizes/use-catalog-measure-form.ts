@@ -1,5 +1,4 @@
 import { useLocales } from 'expo-localization';
-import { useMemo } from 'react';
 
 import {
   type MeasureForm,
@@ -18,12 +17,11 @@ export function useCatalogMeasureForm(
   options: Pick<MeasureFormOptions, 'createInitialDraft' | 'reel' | 'calibrationLengthMm'>,
 ): MeasureForm {
   const [{ regionCode }] = useLocales();
-  const families = useMemo(() => listCableFamilies(regionCode), [regionCode]);
   const { data: ownCables = [] } = useDatabaseQuery(['ownCables'], listOwnCables);
   return useMeasureForm({
     ...options,
     settings: useSettings(),
-    cableChoices: { ownCables, families },
+    cableSources: { ownCables, listFamilies: () => listCableFamilies(regionCode) },
     onUnitChange: useRememberUnit(),
   });
 }

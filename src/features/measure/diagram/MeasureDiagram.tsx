@@ -1,6 +1,7 @@
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
+import { useViewWidth } from '@/components/layout/use-view-width';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
 import type { MeasureForm } from '../use-measure-form';
@@ -28,7 +29,7 @@ interface MeasureDiagramProps {
 
 const Diagram = memo(function Diagram({ form, height }: MeasureDiagramProps): ReactNode {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
+  const { width, viewProps } = useViewWidth();
   const scene = width > 0 ? buildScene(form, { width, height }) : null;
 
   function focusNearestField({ nativeEvent }: GestureResponderEvent): void {
@@ -43,7 +44,7 @@ const Diagram = memo(function Diagram({ form, height }: MeasureDiagramProps): Re
       accessible
       role="img"
       aria-label={t(`measure.hints.${form.draft.method}`)}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      {...viewProps}
       onStartShouldSetResponder={() => true}
       onResponderRelease={focusNearestField}
       style={{ height }}

@@ -3,8 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { ListRow } from '@/components/controls/ListRow';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
-import type { TopLayerFraction } from '../draft';
-import { isWindingMethod } from '../fields';
+import { isWindingMethod, type TopLayerFraction } from '../fields';
 import type { MeasureForm } from '../use-measure-form';
 import type { MeasureActions } from '../use-measure-state';
 import { useTopLayerFormat } from '../use-top-layer-format';

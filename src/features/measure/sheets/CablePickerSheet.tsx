@@ -31,7 +31,9 @@ export function CablePickerSheet({ form, onApply, onClosed }: MeasureSheetProps)
   const [query, setQuery] = useState('');
   const [showsAllOwn, setShowsAllOwn] = useState(false);
   const [openFamily, setOpenFamily] = useState<CableFamily | null>(null);
-  const choices = filterChoices(form.cableChoices, (cable) =>
+  const { ownCables, listFamilies } = form.cableSources;
+  const [families] = useState(listFamilies);
+  const choices = filterChoices({ ownCables, families }, (cable) =>
     form.draft.method === 'weight' ? cable.cableWeightKgPerKm !== null : hasCableSize(cable),
   );
   const nominalNotice = <Notice message={t('measure.cablePicker.nominal')} />;

@@ -14,7 +14,7 @@ import { useTranslation } from '@/utils/i18n/use-translation';
 
 import { buildTopLayerScene, TOP_LAYER_SCENE_SIZE } from '../diagram/detail-scenes';
 import { SceneView } from '../diagram/SceneView';
-import { TOP_LAYER_FRACTIONS, type TopLayerFraction } from '../draft';
+import { TOP_LAYER_FRACTIONS, type TopLayerFraction } from '../fields';
 import { useTopLayerFormat } from '../use-top-layer-format';
 import type { MeasureSheetProps } from './sheet-props';
 

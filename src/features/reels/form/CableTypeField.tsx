@@ -26,7 +26,7 @@ export function CableTypeField({ form, value, onChangeText }: CableTypeFieldProp
     ['similarCableTypes', pickedName],
     async (session) => {
       const ownNames = (await listNames(session, 'cableType')).map(({ name }) => name);
-      return findSimilarNames(form.cableChoices.families, pickedName, ownNames);
+      return findSimilarNames(form.cableSources.listFamilies(), pickedName, ownNames);
     },
     { enabled: pickedName !== '' },
   );

@@ -8,7 +8,7 @@ import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalo
 import { CalibrationCheckbox } from '@/features/measure/CalibrationCheckbox';
 import { CalibrationNotice } from '@/features/measure/CalibrationNotice';
 import { DiagramCard } from '@/features/measure/diagram/DiagramCard';
-import { parseDraft } from '@/features/measure/draft';
+import { parseDraft } from '@/features/measure/draft-schema';
 import { isWindingMethod, usesCableSize } from '@/features/measure/fields';
 import { MeasureFields } from '@/features/measure/MeasureFields';
 import { MethodSelector } from '@/features/measure/MethodSelector';
@@ -49,7 +49,7 @@ export function NewReelForm({
   const form = useCatalogMeasureForm({
     createInitialDraft: (emptyDraft) =>
       suspendedDraft?.measure ??
-      parseDraft(calculatorDraft) ??
+      (calculatorDraft ? parseDraft(calculatorDraft) : null) ??
       (startsWithKnownLength ? { ...emptyDraft, method: 'known' } : emptyDraft),
   });
   const { draft, actions, measurement } = form;

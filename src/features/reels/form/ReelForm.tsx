@@ -77,7 +77,9 @@ export function ReelForm<Result>({
     (photo) => changeDetails({ photo }),
   );
   const isPhotoPending = photoPicker.status === 'picking';
-  const releaseGuard = useDiscardGuard(isEdited || measureForm.isEdited || isPhotoPending);
+  const { discardGuard, releaseGuard } = useDiscardGuard(
+    isEdited || measureForm.isEdited || isPhotoPending,
+  );
   const name = details.name.trim() || details.cableType.trim();
   const isNameMissing = name === '';
 
@@ -165,6 +167,7 @@ export function ReelForm<Result>({
   return (
     <Screen title={title} pinned={pinned} aside={detailFields} hidesAsideForKeypad footer={footer}>
       {children(detailsState)}
+      {discardGuard}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { restoreDraft } from '@/features/measure/draft';
+import { restoreDraft } from '@/features/measure/draft-schema';
 import type { Database } from '@/utils/database/database';
 import { useDatabase } from '@/utils/database/DatabaseProvider';
 

@@ -41,7 +41,7 @@ export function ImportPreview({
   const { askToUpdatePastUses, questionSheet } = usePastUsesQuestion();
   const [progress, setProgress] = useState<number | null>(null);
   const { additions } = draft.plan;
-  useDiscardGuard(draft.isSelectionEdited && progress === null);
+  const { discardGuard } = useDiscardGuard(draft.isSelectionEdited && progress === null);
 
   async function confirmImport(): Promise<void> {
     const changes = [...draft.selectedChanges];
@@ -100,6 +100,7 @@ export function ImportPreview({
         placeholder={isWide ? placeholder : null}
       />
       {questionSheet}
+      {discardGuard}
     </Screen>
   );
 }

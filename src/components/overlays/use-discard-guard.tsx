@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 
 import { useTranslation } from '@/utils/i18n/use-translation';
 
@@ -20,12 +20,15 @@ export function useConfirmDiscard(): () => Promise<boolean> {
   };
 }
 
-/** Asks before leaving a screen with unsaved input. Call the returned function after saving. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+interface DiscardGuardProps {
+  hasUnsavedInput: boolean;
+  isReleasedRef: RefObject<boolean>;
+}
+
+/** A component of its own, because `usePreventRemove` renders its caller again after each change. */
+function DiscardGuard({ hasUnsavedInput, isReleasedRef }: DiscardGuardProps): null {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const isReleasedRef = useRef(false);
-
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
     if (isReleasedRef.current) {
       navigation.dispatch(action);
@@ -35,8 +38,23 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       if (isConfirmed) navigation.dispatch(action);
     });
   });
+  return null;
+}
 
-  return function releaseGuard() {
-    isReleasedRef.current = true;
+interface DiscardGuardHandle {
+  /** Render it inside the screen. */
+  discardGuard: ReactNode;
+  /** Call it after saving. */
+  releaseGuard: () => void;
+}
+
+/** Asks before leaving a screen with unsaved input. */
+export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuardHandle {
+  const isReleasedRef = useRef(false);
+  return {
+    discardGuard: <DiscardGuard hasUnsavedInput={hasUnsavedInput} isReleasedRef={isReleasedRef} />,
+    releaseGuard() {
+      isReleasedRef.current = true;
+    },
   };
 }
