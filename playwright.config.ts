@@ -28,7 +28,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npx sirv dist/preview --single --quiet --port ${port}`,
+    command: `npx sirv dist/preview --single --quiet --maxage 3600 --port ${port}`,
     port,
     timeout: 300_000,
   },

@@ -10,6 +10,7 @@ import {
   test,
 } from './support/app';
 import { chooseBackup, downloadBackup } from './support/backup';
+import { clearStorage } from './support/profile';
 import {
   choosePhoto,
   createReelA,
@@ -20,12 +21,10 @@ import {
 } from './support/reels';
 import { chooseStockFile, downloadCsv } from './support/spreadsheets';
 
-/** Deletes the database, the files and the subscription, as on a new phone. */
 async function resetInstall(page) {
   const { origin } = new URL(page.url());
   await page.goto('/metadata.json');
-  const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await clearStorage(page, origin);
 }
 
 async function addPhoto(page) {

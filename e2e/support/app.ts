@@ -1,12 +1,13 @@
-import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { installActivityTracker, waitForIdle } from './idle';
+import { profileTest } from './profile';
 import { installEventClock } from './taps';
 
 export { expect };
 
 /** Every test fails on a console error, an uncaught exception or a request to another host. */
-export const test = baseTest.extend({
+export const test = profileTest.extend({
   page: async ({ page, baseURL }, runTest) => {
     const problems: string[] = [];
     page.on('console', (message) => {
