@@ -120,7 +120,7 @@ function ScreenLayout({
           footer={visibleFooter}
           coversRightHalf={isDockInRightPane}
           isAboveTabBar={hasBottomTabs && !footer}
-          onHeightChange={isWide ? setDockHeight : undefined}
+          onHeightChange={setDockHeight}
         >
           <TitleBar title={title} leading={leading ?? backButton} trailing={trailing} />
           {pinned ? <View style={styles.pinned}>{pinned}</View> : null}

@@ -16,6 +16,8 @@ import { insertUse, updateReelDetails } from '@test/reels';
 
 import { hasStock } from './job-plan';
 
+const UNKNOWN_LOCATION_ID = 99;
+
 describe('a planned reel that a count did not find', () => {
   let database;
   let reel;
@@ -55,12 +57,15 @@ describe('a planned reel that a count did not find', () => {
     expect(hasStock(plan, plan.runs[0])).toBe(false);
   });
 
-  test("is listed as missing in its cable type's details", async () => {
-    const details = await database.read((session) =>
-      readCableType(session, reel.cableTypeId, null),
-    );
-    expect(details.missingReels).toEqual([{ id: reel.id, locationId: null, lengthMm: 67_000 }]);
-  });
+  test.each([null, NO_NAME_ID, UNKNOWN_LOCATION_ID])(
+    "is listed as missing in its cable type's details for locationId %s",
+    async (locationId) => {
+      const details = await database.read((session) =>
+        readCableType(session, reel.cableTypeId, locationId),
+      );
+      expect(details.missingReels).toEqual([{ id: reel.id, lengthMm: 67_000 }]);
+    },
+  );
 
   test.each([
     ['a use', () => insertUse(database, reel, 1)],

@@ -18,7 +18,6 @@ import {
 
 interface MissingReel {
   id: string;
-  locationId: number | null;
   lengthMm: number;
 }
 
@@ -30,15 +29,20 @@ export interface CableTypeDetails extends Pick<Stock, 'locations' | 'location'> 
   missingReels: MissingReel[];
 }
 
-function listMissingReels(session: Session, cableTypeId: number): Promise<MissingReel[]> {
+function listMissingReels(
+  session: Session,
+  cableTypeId: number,
+  locationId: number | null,
+): Promise<MissingReel[]> {
   return session
-    .select({ id: reels.id, locationId: reels.locationId, lengthMm: reels.currentLengthMm })
+    .select({ id: reels.id, lengthMm: reels.currentLengthMm })
     .from(reels)
     .where(
       and(
         IS_REEL_MISSING,
         isNull(reels.archivedAt),
         buildNameCondition(reels.cableTypeId, cableTypeId),
+        buildNameCondition(reels.locationId, locationId),
       ),
     );
 }
@@ -53,18 +57,17 @@ export async function readCableType(
     session.select().from(cableTypes).where(eq(cableTypes.id, cableTypeId)),
     readStock(session, { cableTypeId, locationId }),
     listLocations(session, cableTypeId),
-    listMissingReels(session, cableTypeId),
+    listMissingReels(session, cableTypeId, locationId),
   ]);
-  const { location } = stock;
   if (!record && cableTypeId !== NO_NAME_ID) return null;
+  // A location that has no reels selects all locations.
+  if (locationId !== null && !stock.location) return readCableType(session, cableTypeId, null);
   return {
     stock: stock.cableTypes[0] ?? createEmptyStock(cableTypeId, record?.name ?? null),
     size: getCableSize(record ?? {}),
     locations,
-    location,
-    missingReels: missingReels.filter(
-      (reel) => location === null || reel.locationId === location.id,
-    ),
+    location: stock.location,
+    missingReels,
   };
 }
 
