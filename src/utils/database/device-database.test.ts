@@ -1,15 +1,15 @@
 import { createTestConnection } from '@test/database';
 import { createExpoDatabase } from '@test/expo-sqlite';
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
 
-let connection, openDatabaseAsync, openDeviceDatabase;
+let connection, deviceScratchDatabase, openDatabaseAsync, openDeviceDatabase;
 
 beforeEach(async () => {
   jest.resetModules();
   connection = await createTestConnection();
   ({ openDatabaseAsync } = jest.requireMock('expo-sqlite'));
-  ({ openDeviceDatabase } = jest.requireActual('./device-database'));
+  ({ deviceScratchDatabase, openDeviceDatabase } = jest.requireActual('./device-database'));
   openDatabaseAsync.mockResolvedValue(createExpoDatabase(connection));
 });
 
@@ -33,4 +33,14 @@ test('a failed migration is retried on the same connection', async () => {
   await expect(openDeviceDatabase()).rejects.toThrow('Injected failure');
   await expect(openDeviceDatabase()).resolves.toHaveProperty('write');
   expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the scratch database gets a connection of its own', async () => {
+  openDatabaseAsync.mockResolvedValue({ closeAsync: jest.fn() });
+
+  await deviceScratchDatabase.create();
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('cabletally-scratch.db', {
+    useNewConnection: true,
+  });
 });
