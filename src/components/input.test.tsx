@@ -211,3 +211,19 @@ describe('a reel selected beside the list', () => {
     expect(getField('Search')).toHaveDisplayValue('reel');
   });
 });
+
+test.each([
+  [/Use cable from/, 'Length used'],
+  [/^Minimum/, 'Minimum'],
+])(
+  "the sheet of %s in Stock's second pane keeps its input in a narrow window",
+  async (buttonName, label) => {
+    const database = await createTestDatabase();
+    await insertReelA(database, { cableType: 'Cat6' });
+    await renderApp({ url: '/stock', database, window: LANDSCAPE_WINDOW });
+    await pressButton(buttonName);
+    await fillFields({ [label]: '77' });
+    await setWindow(PORTRAIT_WINDOW);
+    expect(getField(label)).toHaveDisplayValue('77');
+  },
+);

@@ -6,6 +6,7 @@ import { useLayout } from '@/components/layout/LayoutProvider';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/components/theme';
+import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
 import { useDatabaseQuery } from '@/utils/database/use-database-query';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
@@ -40,33 +41,35 @@ export function StockScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      isTabRoot
-      title={t('stock.title')}
-      trailing={query.data && <CountButton stock={query.data} />}
-      isScrollable={false}
-      isFullWidth={isWide}
-    >
-      <QueryView query={query}>
-        {(stock) => (
-          <View style={styles.panes}>
-            <View style={styles.pane}>
-              <StockList
-                stock={stock}
-                selectedTypeId={isWide ? selectedType?.id : undefined}
-                onLocationChange={setLocationId}
-                onOpenType={openType}
-              />
-            </View>
-            {isWide && selectedType && (
+    <ReelSheetHost>
+      <Screen
+        isTabRoot
+        title={t('stock.title')}
+        trailing={query.data && <CountButton stock={query.data} />}
+        isScrollable={false}
+        isFullWidth={isWide}
+      >
+        <QueryView query={query}>
+          {(stock) => (
+            <View style={styles.panes}>
               <View style={styles.pane}>
-                <CableTypePane cableTypeId={selectedType.id} locationId={locationId} />
+                <StockList
+                  stock={stock}
+                  selectedTypeId={isWide ? selectedType?.id : undefined}
+                  onLocationChange={setLocationId}
+                  onOpenType={openType}
+                />
               </View>
-            )}
-          </View>
-        )}
-      </QueryView>
-    </Screen>
+              {isWide && selectedType && (
+                <View style={styles.pane}>
+                  <CableTypePane cableTypeId={selectedType.id} locationId={locationId} />
+                </View>
+              )}
+            </View>
+          )}
+        </QueryView>
+      </Screen>
+    </ReelSheetHost>
   );
 }
 

@@ -78,7 +78,7 @@ function ReelSheetProvider({ children, ...listeners }: ReelSheetHostProps): Reac
   );
 }
 
-/** Renders a screen's reel sheet outside its list, whose rows are recycled. */
+/** Wraps a `Screen`, so that a reel's sheet outlives a recycled row and a pane that a rotation removes. */
 export function ReelSheetHost(props: ReelSheetHostProps): ReactNode {
   return (
     <SheetHost>

@@ -8,7 +8,6 @@ import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/components/theme';
 import type { ListedReel } from '@/features/reels/list/queries';
 import { ReelRow } from '@/features/reels/list/ReelRow';
-import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
 import type { PagedRows } from '@/utils/database/use-database-query';
 import { useTranslation } from '@/utils/i18n/use-translation';
 
@@ -26,7 +25,7 @@ interface CableTypeContentProps {
   children: ReactNode;
 }
 
-/** A cable type's summary above its reels. */
+/** A cable type's summary above its reels. It needs a `ReelSheetHost` above it. */
 export function CableTypeContent({ details, pages, children }: CableTypeContentProps): ReactNode {
   const { t } = useTranslation();
   const header = (
@@ -43,17 +42,15 @@ export function CableTypeContent({ details, pages, children }: CableTypeContentP
   }
 
   return (
-    <ReelSheetHost>
-      <CardList
-        data={pages.isError ? [] : pages.data}
-        resetKey={`${details.stock.id} ${details.location?.id}`}
-        keyExtractor={({ id }) => id}
-        renderItem={renderReel}
-        onEndReached={pages.loadNextPage}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<QueryView query={pages}>{() => null}</QueryView>}
-      />
-    </ReelSheetHost>
+    <CardList
+      data={pages.isError ? [] : pages.data}
+      resetKey={`${details.stock.id} ${details.location?.id}`}
+      keyExtractor={({ id }) => id}
+      renderItem={renderReel}
+      onEndReached={pages.loadNextPage}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryView query={pages}>{() => null}</QueryView>}
+    />
   );
 }
 

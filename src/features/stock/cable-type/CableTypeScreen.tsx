@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useOverlayState } from '@/components/overlays/OverlayProvider';
 import { useOpenRenameSheet } from '@/features/catalog/use-open-rename-sheet';
 import { usePremiumGate } from '@/features/premium/use-premium-gate';
+import { ReelSheetHost } from '@/features/reels/sheets/ReelSheetHost';
 import { useTranslation } from '@/utils/i18n/use-translation';
 import { openTab } from '@/utils/navigation';
 
@@ -80,25 +81,27 @@ export function CableTypeScreen(): ReactNode {
   }, [shouldClose]);
 
   return (
-    <Screen
-      title={cableType ? (cableType.name ?? t('reels.detail.noCableType')) : t('stock.title')}
-      trailing={cableType && <RenameButton cableType={cableType} />}
-      isScrollable={false}
-    >
-      <QueryView query={query} isPending={reelPages.isPending}>
-        {(details) =>
-          details && (
-            <CableTypeContent details={details} pages={reelPages}>
-              <LocationFilter
-                locations={details.locations}
-                location={details.location}
-                onChange={setLocationId}
-              />
-            </CableTypeContent>
-          )
-        }
-      </QueryView>
-    </Screen>
+    <ReelSheetHost>
+      <Screen
+        title={cableType ? (cableType.name ?? t('reels.detail.noCableType')) : t('stock.title')}
+        trailing={cableType && <RenameButton cableType={cableType} />}
+        isScrollable={false}
+      >
+        <QueryView query={query} isPending={reelPages.isPending}>
+          {(details) =>
+            details && (
+              <CableTypeContent details={details} pages={reelPages}>
+                <LocationFilter
+                  locations={details.locations}
+                  location={details.location}
+                  onChange={setLocationId}
+                />
+              </CableTypeContent>
+            )
+          }
+        </QueryView>
+      </Screen>
+    </ReelSheetHost>
   );
 }
 
