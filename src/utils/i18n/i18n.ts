@@ -11,13 +11,19 @@ declare module 'i18next' {
   }
 }
 
+/** Functions, so that only the catalogs in use are evaluated. */
+const CATALOG_GETTERS = { en: () => en, fr: () => fr, de: () => de };
+
 export function createI18n(language: Language): I18n {
   const instance = createInstance();
   // With bundled resources and `initAsync: false`, initialization completes synchronously.
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en }, fr: { translation: fr }, de: { translation: de } },
+    resources: {
+      en: { translation: en },
+      [language]: { translation: CATALOG_GETTERS[language]() },
+    },
     interpolation: { escapeValue: false },
     initAsync: false,
   });
