@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { createGroupKey, createSortKey, matchesSearch, trimToNull, truncateText } from './text';
+import {
+  createGroupKey,
+  createSortKey,
+  foldText,
+  matchesSearch,
+  trimToNull,
+  truncateText,
+} from './text';
 
 describe('createGroupKey', () => {
   test.each([
@@ -95,4 +102,12 @@ test.each([
   [undefined, null],
 ])('trimToNull(%j) is %j', (text, expected) => {
   expect(trimToNull(text)).toBe(expected);
+});
+
+test('foldText folds ASCII text alike with and without a zero-width space', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme-ascii', maxLength: 40 }), (text) => {
+      expect(foldText(text)).toBe(foldText(`${text}\u200b`));
+    }),
+  );
 });

@@ -1,10 +1,9 @@
 const LETTER_EXPANSIONS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l' };
 
-/**
- * Folds case, the accents of Latin letters, dashes, apostrophes, the multiplication sign, decimal
- * commas, zero-width characters and repeated spaces. In other scripts an accent makes a new letter.
- */
-export function foldText(text: string): string {
+/** Printable ASCII without the backtick: `foldCharacters` would change only its case. */
+const PLAIN_TEXT_PATTERN = /^[ -_a-~]*$/;
+
+function foldCharacters(text: string): string {
   return text
     .replace(/(\d) ?²/g, '$1mm²')
     .replace(/[‘’ʼ´`]/g, "'")
@@ -15,7 +14,16 @@ export function foldText(text: string): string {
     .normalize('NFC')
     .replace(/[\u00ad\u200b-\u200f\u2060]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/×/g, 'x')
+    .replace(/×/g, 'x');
+}
+
+/**
+ * Folds case, the accents of Latin letters, dashes, apostrophes, the multiplication sign, decimal
+ * commas, zero-width characters and repeated spaces. In other scripts an accent makes a new letter.
+ */
+export function foldText(text: string): string {
+  const foldedText = PLAIN_TEXT_PATTERN.test(text) ? text.toLowerCase() : foldCharacters(text);
+  return foldedText
     .replace(/(\d),(?=\d)/g, '$1.')
     .replace(/\s+/g, ' ')
     .trim();
