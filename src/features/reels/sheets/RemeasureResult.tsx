@@ -32,7 +32,7 @@ export function TitleBarResult({ form }: { form: MeasureForm }): ReactNode {
   const { lengthMm } = form.measurement;
   return (
     <LiveRegion message={formatSpokenLength(lengthMm)}>
-      <LengthText lengthMm={lengthMm} size={32} maxScale={1} />
+      <LengthText lengthMm={lengthMm} maxScale={1} />
     </LiveRegion>
   );
 }
