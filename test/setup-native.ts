@@ -33,10 +33,11 @@ TextInput.prototype.focus = function () {
   this.props.onFocus?.({ nativeEvent: {} });
 };
 
-// React's development build captures a stack for each element, and Jest's default is 100 frames.
+// React's development build reads this clock for each component, and captures 10,000 stacks after
+// each second that passes. The app reads the clock of the fake timers instead.
+performance.now = () => 0;
+// Jest's default is 100 frames.
 Error.stackTraceLimit = 12;
-// It also times each component, and the preset's mock of this function records every call.
-performance.now = Date.now;
 // Each read of one of these exports calls `require`, which is slow in Jest.
 const reactNative = jest.requireActual('react-native');
 for (const name of ['PixelRatio', 'Platform', 'Pressable', 'StyleSheet', 'Text', 'View']) {
