@@ -7,6 +7,7 @@ export function findLayoutProblems({ fontScale = 1, insets = { top: 0, bottom: 0
   const TOLERANCE = 1;
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const problems = [];
+  const measurementsByElement = new Map();
 
   const controlSelector =
     'button, input, textarea, a[href], [role=button], [role=radio], [role=checkbox], [role=link], [role=switch], [role=tab]';
@@ -21,15 +22,23 @@ export function findLayoutProblems({ fontScale = 1, insets = { top: 0, bottom: 0
       problems.push(`Target "${name}" is under a system bar`);
   }
 
+  function measureElement(element) {
+    if (!measurementsByElement.has(element)) {
+      const { overflowX, overflowY, position } = getComputedStyle(element);
+      const bounds = element.getBoundingClientRect();
+      const isControl = element.matches(controlSelector);
+      measurementsByElement.set(element, { overflowX, overflowY, position, bounds, isControl });
+    }
+    return measurementsByElement.get(element);
+  }
+
   /** Returns the part of `box` inside its scroll containers, and whether anything else clips it. */
   function clipToAncestors(box, element) {
     const visibleBox = { ...box };
     let isClipped = box.left < -TOLERANCE || box.right > innerWidth + TOLERANCE;
     let isInScrollContainer = false;
     for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
-      const { overflowX, overflowY, position } = getComputedStyle(ancestor);
-      const bounds = ancestor.getBoundingClientRect();
-      const isControl = ancestor.matches(controlSelector);
+      const { overflowX, overflowY, position, bounds, isControl } = measureElement(ancestor);
       if (overflowX !== 'visible' || isControl) {
         isClipped ||= box.left < bounds.left - TOLERANCE || box.right > bounds.right + TOLERANCE;
       }
