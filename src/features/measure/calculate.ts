@@ -4,7 +4,7 @@ import type { LengthUnit } from '@/utils/units';
 import { inferToleranceMm } from './cable-tolerance';
 import { keepsCalibration } from './calibration';
 import { getWinding } from './conflicts';
-import type { MeasureDraft } from './draft';
+import type { MeasureDraft } from './draft-schema';
 import {
   type CableTolerances,
   convertToProperties,

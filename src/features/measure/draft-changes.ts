@@ -3,7 +3,7 @@ import type { ReelProperties } from '@/utils/database/schema/reels';
 import type { Unit } from '@/utils/units';
 
 import { type CableChoice, getCableSize } from './cable-choices';
-import type { MeasureDraft } from './draft';
+import type { MeasureDraft } from './draft-schema';
 import {
   CABLE_FIELDS,
   type CableField,

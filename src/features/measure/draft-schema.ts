@@ -36,15 +36,16 @@ const MeasureDraftSchema = v.object({
   isCalibrating: v.optional(v.boolean(), false),
 });
 
-export type ParsedDraft = v.InferOutput<typeof MeasureDraftSchema>;
+/** The serializable state of the measurement fields. */
+export type MeasureDraft = v.InferOutput<typeof MeasureDraftSchema>;
 
 /** Returns a stored draft with the defaults of the properties that it lacks. */
-export function restoreDraft(storedDraft: unknown): ParsedDraft {
+export function restoreDraft(storedDraft: unknown): MeasureDraft {
   return v.parse(MeasureDraftSchema, storedDraft);
 }
 
 /** Returns null unless `json` is a serialized draft. */
-export function parseDraft(json: unknown): ParsedDraft | null {
+export function parseDraft(json: unknown): MeasureDraft | null {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), MeasureDraftSchema), json);
   return result.success ? result.output : null;
 }

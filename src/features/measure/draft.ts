@@ -1,14 +1,11 @@
 import type { Settings } from '@/utils/database/schema/settings';
 import { convertToMm, LENGTH_UNITS, type LengthUnit } from '@/utils/units';
 
-import type { ParsedDraft } from './draft-schema';
+import type { MeasureDraft } from './draft-schema';
 import { DIMENSION_FIELDS, isDimensionField, type MeasureField } from './fields';
 
 const KG_PER_LB = 0.45359237;
 const KM_PER_1000_FT = 0.3048;
-
-/** The serializable state of the measurement fields. */
-export type MeasureDraft = ParsedDraft;
 
 /** Returns the unit in which the user last read jacket marks. */
 export function getMarkUnit({ lastUnits, lengthUnit }: Settings): LengthUnit {

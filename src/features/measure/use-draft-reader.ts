@@ -4,8 +4,9 @@ import { useLocale } from '@/utils/i18n/LocaleProvider';
 import { removeFloatNoise } from '@/utils/rounding';
 
 import { getTypedToleranceMm } from './cable-tolerance';
-import { getFieldUnit, type MeasureDraft } from './draft';
+import { getFieldUnit } from './draft';
 import { hasTypedEntry } from './draft-changes';
+import type { MeasureDraft } from './draft-schema';
 import { CABLE_FIELDS, type CableTolerances, type FieldValues, type MeasureField } from './fields';
 import { useFieldValidators } from './use-field-validators';
 

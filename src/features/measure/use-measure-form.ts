@@ -9,7 +9,8 @@ import { DEFAULT_ACROSS_TURN_COUNT, getAcrossTurnsToleranceMm } from './cable-to
 import { calculateMeasurement, getWindingInput, listRemainingSpans } from './calculate';
 import { calibrateEstimate, type Calibration, keepsCalibration } from './calibration';
 import { type Conflict, findConflict } from './conflicts';
-import { createDraft, type MeasureDraft } from './draft';
+import { createDraft } from './draft';
+import type { MeasureDraft } from './draft-schema';
 import {
   convertToProperties,
   type FieldValues,

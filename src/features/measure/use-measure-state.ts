@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import type { LengthUnit, Unit } from '@/utils/units';
 
-import type { MeasureDraft } from './draft';
 import { setDraftMethod, setDraftText, setDraftUnit } from './draft-changes';
+import type { MeasureDraft } from './draft-schema';
 import { type DimensionField, type InputMethod, MEASURE_FIELDS, type MeasureField } from './fields';
 
 export type MeasureSheetName = 'cablePicker' | 'acrossTurns' | 'topLayer';

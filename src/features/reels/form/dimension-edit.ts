@@ -9,8 +9,8 @@ import { replayHistory } from '@/features/ledger/replay';
 import { redoLastMeasurement, replaceEntry } from '@/features/ledger/revisions';
 import { inferToleranceMm } from '@/features/measure/cable-tolerance';
 import { keepsCalibration } from '@/features/measure/calibration';
-import type { MeasureDraft } from '@/features/measure/draft';
 import { hasEntry } from '@/features/measure/draft-changes';
+import type { MeasureDraft } from '@/features/measure/draft-schema';
 import {
   CABLE_FIELDS,
   getRequiredFields,

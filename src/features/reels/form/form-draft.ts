@@ -1,4 +1,4 @@
-import type { MeasureDraft } from '@/features/measure/draft';
+import type { MeasureDraft } from '@/features/measure/draft-schema';
 import { defineDeviceState } from '@/utils/database/device-state';
 import type { JacketColor, Reel } from '@/utils/database/schema/reels';
 

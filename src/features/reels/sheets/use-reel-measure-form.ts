@@ -1,6 +1,6 @@
 import { useCatalogMeasureForm } from '@/features/catalog/cable-sizes/use-catalog-measure-form';
-import type { MeasureDraft } from '@/features/measure/draft';
 import { fillDraftFromReel } from '@/features/measure/draft-changes';
+import type { MeasureDraft } from '@/features/measure/draft-schema';
 import { type InputMethod, TOP_LAYER_FRACTIONS } from '@/features/measure/fields';
 import { useImpliedCable } from '@/features/measure/use-implied-cable';
 import type { MeasureForm } from '@/features/measure/use-measure-form';
